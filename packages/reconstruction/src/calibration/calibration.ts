@@ -1,0 +1,32 @@
+import type { Camera } from "../geometry/camera";
+import type { Vector3 } from "../geometry/vector";
+import type { Mask, RgbImage } from "../image/raster";
+
+/** One value for each photo of a capture. */
+export type PerPhoto<Value> = [front: Value, oblique: Value, top: Value];
+
+/** The image, mask and camera have the same dimensions. */
+export interface CalibratedView {
+  image: RgbImage;
+  /** The dish with its plate, bowl or board. */
+  mask: Mask;
+  camera: Camera;
+}
+
+/** Views in the world frame: the dish is centred on the Y axis and the front camera is on +Z. */
+export interface Calibration {
+  views: PerPhoto<CalibratedView>;
+  /** Largest horizontal extent of the dish in any direction. */
+  dishWidthM: number;
+  /** Triangulated feature points on the dish. */
+  dishPoints: Vector3[];
+  confidence: CalibrationConfidence;
+}
+
+export interface CalibrationConfidence {
+  /** For each photo, the number of its features that are matched in another photo. */
+  trackCounts: PerPhoto<number>;
+  reprojectionErrorPx: number;
+  /** Disagreement between the silhouettes' epipolar tangents, as a fraction of the dish width. */
+  silhouetteError: number;
+}
