@@ -1,0 +1,45 @@
+export type PhotoSource = "library" | "camera";
+
+/** PNG is for logos, whose transparency JPEG would lose. */
+export type PhotoFormat = "jpeg" | "png";
+
+/** An upright image in a temporary file. */
+export interface LocalPhoto {
+  uri: string;
+  format: PhotoFormat;
+  width: number;
+  height: number;
+  focalLength35mm: number | null;
+}
+
+/** An image as a camera or the photo library returns it, in any format and orientation. */
+export interface RawPhoto {
+  uri: string;
+  exif?: Record<string, unknown> | null;
+}
+
+export interface GrayscaleImage {
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export class CameraPermissionError extends Error {
+  override readonly name = "CameraPermissionError";
+
+  constructor() {
+    super("Camera permission is denied");
+  }
+}
+
+export interface PhotoService {
+  /**
+   * Opens the system's picker or camera and converts the result to `format` (default JPEG).
+   * Resolves with `null` when the user cancels.
+   * @throws CameraPermissionError
+   */
+  pickPhoto(source: PhotoSource, format?: PhotoFormat): Promise<LocalPhoto | null>;
+  convertPhoto(photo: RawPhoto, format?: PhotoFormat): Promise<LocalPhoto>;
+  /** Decodes the region of `photo` that the domain's sharpness rule measures. */
+  readSharpnessSample(photo: LocalPhoto): Promise<GrayscaleImage>;
+}
