@@ -70,6 +70,10 @@ describe("parsePrice", () => {
     expect(parsePrice("1.250", { fractionDigits: 3 })).toMatchObject({ price: "1.250" });
   });
 
+  it("reports a comma as ambiguous in a currency with three fraction digits", () => {
+    expect(parsePrice("5,000", { fractionDigits: 3 })).toMatchObject({ status: "ambiguous" });
+  });
+
   it("rejects a fraction that the currency cannot hold", () => {
     expect(parsePrice("9.50", { fractionDigits: 0 })).toEqual({ status: "invalid" });
   });

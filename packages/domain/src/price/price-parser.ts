@@ -90,7 +90,7 @@ export function parsePrice(text: string, options: PriceParseOptions = {}): Price
     return createResult(Big(amount), fractionDigits);
   }
   if (fractionDigits === 0) return createResult(Big(integer), fractionDigits);
-  if (fractionDigits === 3) return createResult(Big(decimal), fractionDigits);
+  if (fractionDigits === 3 && numberText.includes(".")) return createResult(Big(decimal), 3);
   return {
     status: "ambiguous",
     candidates: [Big(integer).toFixed(fractionDigits), Big(decimal).toFixed(fractionDigits)],

@@ -1,0 +1,17 @@
+const MEBIBYTE = 1024 * 1024;
+
+/** Limits of menu import. Sizes count bytes after decompression. */
+export const IMPORT_LIMITS = {
+  pdfBytes: 25 * MEBIBYTE,
+  csvBytes: 25 * MEBIBYTE,
+  htmlBytes: 10 * MEBIBYTE,
+  pdfPageCount: 60,
+  nestingDepth: 512,
+  redirectCount: 5,
+  fetchTimeoutMs: 15_000,
+  parseTimeoutMs: 20_000,
+  /** Links and files that one venue can read. */
+  readsPerHour: 60,
+  confirmationsPerHour: 30,
+  suggestedUrlCount: 12,
+} as const;
