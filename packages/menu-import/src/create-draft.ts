@@ -1,0 +1,79 @@
+import {
+  getCurrencyDecimalCount,
+  LIMITS,
+  matchLanguage,
+  type DraftProduct,
+  type ImportDraft,
+} from "@cloche/domain";
+import { cleanDescription, cleanName, limitText } from "./clean-text";
+import { listProducts, type ParsedCategory, type ParsedProduct } from "./parsed-menu";
+import { detectCurrency, readPrice, type CurrencyHints } from "./price-reader";
+import { resolveWebUrl } from "./web-url";
+
+/** The price of a product whose own could not be parsed. */
+export const FLAGGED_PRICE = "0.00";
+
+/** A printed `25.000` is thousands, except in the currencies whose menus show three decimals. */
+function readPrintedPrice(text: string, currency: string): string | null {
+  const [, separator] = /[1-9]\d*([.,])\d{3}$/.exec(text) ?? [];
+  const showsThreeDecimals = getCurrencyDecimalCount(currency) === 3 && currency !== "IQD";
+  const decimalSeparator = (separator === ".") === showsThreeDecimals ? "." : ",";
+  return readPrice(text, { fractionDigits: 3, decimalSeparator });
+}
+
+function createDraftProduct(
+  product: ParsedProduct,
+  currency: string,
+  baseUrl: URL | undefined,
+): DraftProduct {
+  const variants = product.prices
+    .slice(0, LIMITS.variantsPerProduct)
+    .map(({ label, amountText }) => ({
+      name: label && cleanName(label),
+      price: readPrintedPrice(amountText ?? "", currency),
+    }))
+    // Ordering systems list 0 for a product whose price depends on a choice.
+    .filter(({ price }) => Number(price) > 0)
+    .filter(
+      ({ name, price }, index, all) =>
+        index === all.findIndex((other) => other.price === price && (other.name === name || !name)),
+    );
+  const [first] = variants;
+  const marketPrice = !first && product.prices[0]?.amountText === null;
+  return {
+    name: cleanName(product.name),
+    description: cleanDescription(product.description),
+    portion: first && variants.length === 1 ? limitText(first.name, LIMITS.portionLength) : "",
+    price: marketPrice ? null : (first?.price ?? FLAGGED_PRICE),
+    marketPrice,
+    flagged: !first && !marketPrice,
+    variants: variants.length > 1 ? variants : [],
+    imageUrl: (product.imageUrl && resolveWebUrl(product.imageUrl, baseUrl)?.href) || null,
+  };
+}
+
+/** Cleans the text of a page's or PDF's menu, parses its prices and resolves its photo URLs. */
+export function createDraft(
+  categories: readonly ParsedCategory[],
+  hints: CurrencyHints,
+): ImportDraft {
+  const symbols = listProducts(categories).map(
+    (product) => product.prices[0]?.currencySymbol ?? "",
+  );
+  const currency = detectCurrency(symbols, hints);
+  const priceCurrency = currency ?? hints.venueCurrency ?? "";
+  return {
+    currency,
+    language: matchLanguage(hints.languageTag ?? "") ?? null,
+    categories: categories
+      .map(({ name, products }) => ({
+        name: cleanName(name),
+        items: products
+          .map((product) => createDraftProduct(product, priceCurrency, hints.baseUrl))
+          .filter((product) => product.name !== ""),
+      }))
+      .filter((category) => category.items.length > 0),
+    suggestedUrls: [],
+    ignoredColumns: [],
+  };
+}

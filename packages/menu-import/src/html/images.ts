@@ -1,0 +1,45 @@
+import { isTag, type Element } from "domhandler";
+import { findMaxBy } from "../collections";
+
+/** Lazy loaders keep the real address in one of these, and a placeholder in `src`. */
+const SOURCE_ATTRIBUTES = ["data-src", "data-lazy-src", "data-original", "data-lazy", "src"];
+const BACKGROUND_ATTRIBUTES = ["data-bg", "data-background", "data-background-image", "data-setbg"];
+const BACKGROUND_URL = /background[^;]*?url\(\s*(?:"([^"]+)"|'([^']+)'|([^)]+))/;
+const PHOTO_FILE = /\.(?:jpe?g|png|webp|avif)(?:$|\?)/i;
+const NON_PHOTO_URL =
+  /^data:|\.svg(?:$|\?)|(?:^|[/_.-])(?:icons?|logo|spacer|blank|placeholder|no-?image|divider)[/_.\d-]/i;
+const MAX_ICON_SIZE = 40;
+
+function findLargestCandidate(srcset: string | undefined): string | undefined {
+  const candidates = srcset?.matchAll(/(?:^|,)\s*(\S+)\s+([\d.]+)[wx]/g) ?? [];
+  return findMaxBy(candidates, (candidate) => Number(candidate[2]))?.[1];
+}
+
+/** Returns the address of the full-size photo that a thumbnail links to. */
+function findLinkedPhoto(element: Element): string | undefined {
+  const link = [element, element.parent, element.parent?.parent].find(
+    (node): node is Element => !!node && isTag(node) && node.name === "a",
+  );
+  const href = link?.attribs.href;
+  return href && PHOTO_FILE.test(href) ? href : undefined;
+}
+
+function findDisplayedImage({ name, attribs }: Element): string | undefined {
+  if (name !== "img") {
+    const match = attribs.style?.includes("url(") ? BACKGROUND_URL.exec(attribs.style) : null;
+    if (match) return match[1] ?? match[2] ?? match[3];
+    const attribute = BACKGROUND_ATTRIBUTES.find((key) => attribs[key]?.includes("."));
+    return attribute && attribs[attribute];
+  }
+  if (Number(attribs.width || NaN) <= MAX_ICON_SIZE) return undefined;
+  return (
+    findLargestCandidate(attribs["data-srcset"] ?? attribs.srcset) ??
+    SOURCE_ATTRIBUTES.map((key) => attribs[key]).find(Boolean)
+  );
+}
+
+/** Returns the best rendition of the photo that `element` shows, as written in the page. */
+export function findPhotoUrl(element: Element): string | null {
+  const url = findDisplayedImage(element)?.trim();
+  return url && !NON_PHOTO_URL.test(url) ? (findLinkedPhoto(element) ?? url) : null;
+}

@@ -1,0 +1,58 @@
+import type { Element } from "domhandler";
+import type { PanelLabel } from "../layout/text-run";
+import { getText, listElements } from "./dom";
+
+/** The page's tab, filter and accordion controls, by the ID, class or value that each one shows. */
+export interface PanelIndex {
+  labelsByKey: Map<string, PanelLabel>;
+  controls: Set<Element>;
+}
+
+const CONTROL_TAGS = new Set(["a", "button", "li", "label", "span"]);
+const TARGET_ATTRIBUTE =
+  /^(?:aria-controls|data-(?:.*-)?(?:target|filter|tab|cat|category|group))$/;
+const GENERIC_KEY = /^(?:\*|all|top|main|content|menu|home|)$/i;
+const MAX_LABEL_LENGTH = 50;
+
+function getControlKey({ attribs }: Element): string | undefined {
+  for (const name in attribs) {
+    if (TARGET_ATTRIBUTE.test(name)) return attribs[name]?.replace(/^[#.]/, "");
+  }
+  return attribs.href?.startsWith("#") ? attribs.href.slice(1) : undefined;
+}
+
+export function indexPanels(elements: readonly Element[]): PanelIndex {
+  const index: PanelIndex = { labelsByKey: new Map(), controls: new Set() };
+  for (const element of elements) {
+    if (!CONTROL_TAGS.has(element.name) && element.attribs.role !== "tab") continue;
+    const key = getControlKey(element);
+    if (key === undefined || GENERIC_KEY.test(key)) continue;
+    const fullText = getText(element);
+    // A product card can carry the same attributes as a control; its price tells them apart.
+    if (!fullText || fullText.length > MAX_LABEL_LENGTH || /\d[.,]\d|\d{3}|\p{Sc}/u.test(fullText))
+      continue;
+    const heading = listElements(element).find((child) => /^h\d$/.test(child.name));
+    if (!index.labelsByKey.has(key))
+      index.labelsByKey.set(key, { text: heading ? getText(heading) : fullText });
+    index.controls.add(element);
+  }
+  return index;
+}
+
+/** Returns the label of the control that shows `element`. */
+export function findPanelLabel(
+  element: Element,
+  { labelsByKey, controls }: PanelIndex,
+): PanelLabel | undefined {
+  if (labelsByKey.size === 0 || controls.has(element)) return undefined;
+  const { attribs } = element;
+  for (const name in attribs) {
+    if (name !== "id" && name !== "class" && !TARGET_ATTRIBUTE.test(name)) continue;
+    const value = attribs[name] ?? "";
+    for (const key of value.includes(" ") ? [value, ...value.split(" ")] : [value]) {
+      const label = labelsByKey.get(key);
+      if (label) return label;
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,24 @@
+import { getRatio } from "./collections";
+import { getSentenceScore } from "./layout/text-shape";
+import { FOOD_WORD } from "./layout/vocabulary";
+import { listProducts, type ParsedCategory } from "./parsed-menu";
+
+const MIN_PRODUCT_COUNT = 3;
+/** A price list this long is taken for a menu even if no word in it is a known food. */
+const LONG_PRICE_LIST_LENGTH = 15;
+
+/** Tells a menu from other price lists, such as fees, plans and shop goods. */
+export function isMenu(categories: readonly ParsedCategory[], isTitledMenu: boolean): boolean {
+  const texts = categories.flatMap((category) =>
+    category.products.map((product) => `${product.name} ${category.name} ${product.description}`),
+  );
+  const names = listProducts(categories).map((product) => product.name);
+  if (names.length < (isTitledMenu ? 2 : MIN_PRODUCT_COUNT)) return false;
+  if (names.length >= LONG_PRICE_LIST_LENGTH && isTitledMenu) return true;
+  const foodRatio = getRatio(texts.slice(0, 100), (text) => FOOD_WORD.test(text));
+  if (names.length >= LONG_PRICE_LIST_LENGTH) return foodRatio > 0.1;
+  return (
+    foodRatio > (isTitledMenu ? 0 : 0.25) &&
+    getRatio(names, (name) => getSentenceScore(name) < 2) > 0.6
+  );
+}

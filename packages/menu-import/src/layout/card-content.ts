@@ -1,0 +1,88 @@
+import { createCounter, findMaxBy } from "../collections";
+import type { Card } from "./cards";
+import { getBoundaryDepth, getCommonDepth, HEADING_PROMINENCE, type Token } from "./text-run";
+import { splitNameAndDescription } from "./text-shape";
+
+const MAX_TRAILING_TOKEN_COUNT = 4;
+const MAX_WRAPPED_NAME_LENGTH = 30;
+
+/**
+ * Returns the text of `card` other than its name and prices. A card without any takes the text that
+ * follows it in the same list, up to `endIndex`.
+ */
+function getDescription(
+  tokens: readonly Token[],
+  card: Card,
+  startIndex: number,
+  endIndex: number,
+): string {
+  const isDescription = (token: Token): boolean =>
+    token.kind === "text" &&
+    token.roleHint !== "badge" &&
+    token.roleHint !== "control" &&
+    token.text !== card.name.text;
+
+  let parts = tokens.slice(startIndex, card.end + 1).filter(isDescription);
+  if (!parts.some((token) => token.startsLine)) {
+    const limit = Math.min(endIndex, card.end + 1 + MAX_TRAILING_TOKEN_COUNT);
+    let end = card.end + 1;
+    while (end < limit && getBoundaryDepth(tokens, end) >= card.listDepth) end++;
+    parts = [...parts, ...tokens.slice(card.end + 1, end).filter(isDescription)];
+  }
+  const labels = new Set(card.prices.map((price) => price.label.trim()));
+  const amounts = new Set(card.prices.map((price) => price.amountText));
+  return parts
+    .filter((token) => !labels.has(token.text))
+    .map(({ text, index }) => {
+      const next = tokens[index + 1];
+      // A surcharge stays in the description with its amount.
+      return next?.price && !amounts.has(next.price.amountText) ? `${text} ${next.text}` : text;
+    })
+    .join(" ");
+}
+
+/** Returns the name and description of `card`. `endIndex` is where the next heading or card starts. */
+export function getCardText(
+  tokens: readonly Token[],
+  card: Card,
+  endIndex: number,
+): { name: string; description: string } {
+  const { text, index, style, depth, roleHint, prominence } = card.name;
+  const next = tokens[index + 1];
+  const wraps =
+    (roleHint === "name" || prominence >= HEADING_PROMINENCE) &&
+    index < card.end &&
+    next?.kind === "text" &&
+    next.style === style &&
+    next.boundaryDepth === depth &&
+    next.text.length <= MAX_WRAPPED_NAME_LENGTH;
+  const fullName = wraps ? `${text} ${next.text}` : text;
+  const description = getDescription(tokens, card, index + (wraps ? 2 : 1), endIndex);
+  if (description) return { name: fullName, description };
+  const [name, inlineDescription] = splitNameAndDescription(fullName);
+  return { name, description: inlineDescription };
+}
+
+/** Finds each card's photo: inside the card, or else next to it if most cards have one there. */
+export function findPhotoUrls(tokens: readonly Token[], cards: readonly Card[]): (string | null)[] {
+  const countUrl = createCounter(tokens.flatMap((token) => token.imageUrl ?? []));
+  function isPhoto(token: Token | undefined): boolean {
+    if (!token?.imageUrl) return false;
+    // An image that many products share is a placeholder, or an icon if it follows text.
+    const followsText = !token.startsLine && tokens[token.index - 1]?.kind !== "image";
+    return countUrl(token.imageUrl) <= (followsText ? 2 : Math.max(6, cards.length * 0.25));
+  }
+
+  const findAdjacent = (card: Card, index: number): Token | undefined =>
+    isPhoto(tokens[index]) && getCommonDepth(tokens, index, card.name.index) >= card.listDepth
+      ? tokens[index]
+      : undefined;
+  const countFound = (photos: (Token | undefined)[]): number => photos.filter(Boolean).length;
+
+  const inside = cards.map((card) => tokens.slice(card.start, card.end + 1).find(isPhoto));
+  const before = cards.map((card) => findAdjacent(card, card.start - 1));
+  const after = cards.map((card) => findAdjacent(card, card.end + 1));
+  const adjacent = findMaxBy([before, after], countFound) ?? [];
+  const useAdjacent = countFound(inside) === 0 && countFound(adjacent) > cards.length * 0.5;
+  return (useAdjacent ? adjacent : inside).map((token) => token?.imageUrl ?? null);
+}

@@ -1,0 +1,102 @@
+import { createCounter, getRatio } from "../collections";
+import { findPriceGroups, type PriceGroup } from "./price-groups";
+import { selectNames, type NamedPriceGroup } from "./select-names";
+import { createStyleProfiles, type StyleProfiles } from "./style-profiles";
+import type { Token } from "./text-run";
+import { getSentenceScore, splitNameAndDescription } from "./text-shape";
+import { findUnpricedMenuNames, findUnpricedSiblings } from "./unpriced-names";
+import { FOOD_WORD } from "./vocabulary";
+
+/** A product's name with the prices that belong to it, if it has any. */
+export interface Entry {
+  name: Token;
+  group: PriceGroup | null;
+}
+
+/** Fewer prices than this may be incidental to the page, unless they are presented alike. */
+const FEW_PRICES_COUNT = 20;
+const MIN_REPETITION_COUNT = 2;
+/** Plain integers are common outside menus, so they need more repetition to count as prices. */
+const MIN_BARE_REPETITION_COUNT = 5;
+
+function isBareNumber({ first }: PriceGroup): boolean {
+  return /^\d+(?:[.,]\d)?$/.test(first.text);
+}
+
+function isPriceList(entries: readonly NamedPriceGroup[], profiles: StyleProfiles): boolean {
+  if (entries.length >= FEW_PRICES_COUNT) return true;
+  const getPattern = ({ name, group }: NamedPriceGroup): string => name.style + group.first.style;
+  const countPattern = createCounter(entries.map(getPattern));
+  const isRepeated = (entry: NamedPriceGroup): boolean =>
+    countPattern(getPattern(entry)) >=
+      (isBareNumber(entry.group) ? MIN_BARE_REPETITION_COUNT : MIN_REPETITION_COUNT) &&
+    (profiles.get(entry.name.style)?.nameRatio ?? 0) > 0.25;
+  return getRatio(entries, isRepeated) > 0.5;
+}
+
+/** Whether `entry` is a heading or a remark that states a price, as in "Sides, $4 each". */
+function isPricedRemark(
+  { name, group }: Entry,
+  next: Entry | undefined,
+  profiles: StyleProfiles,
+): boolean {
+  const profile = profiles.get(name.style);
+  if (!group || !profile || (profile.nameRatio > 0.5 && profile.nameCount > 2)) return false;
+  const sentenceScore = getSentenceScore(splitNameAndDescription(name.text)[0]);
+  if (sentenceScore >= (profile.nameCount > 5 ? 4 : 1)) return true;
+  if (!next || next.name.index - group.last.index > 3) return false;
+  return (
+    (profiles.get(next.name.style)?.nameCount ?? 0) > profile.nameCount &&
+    (name.prominence > next.name.prominence || name.roleHint === "heading" || !next.group)
+  );
+}
+
+/** Removes the one-off prices before and after the menu, such as offers, fees and addresses. */
+function trimOutliers(
+  entries: readonly NamedPriceGroup[],
+  profiles: StyleProfiles,
+): NamedPriceGroup[] {
+  const belongsToMenu = ({ name, group }: NamedPriceGroup): boolean =>
+    (profiles.get(name.style)?.nameCount ?? 0) >= Math.min(3, entries.length) ||
+    (FOOD_WORD.test(name.text) && !isBareNumber(group));
+  return entries.slice(entries.findIndex(belongsToMenu), entries.findLastIndex(belongsToMenu) + 1);
+}
+
+function createUnpricedEntry(name: Token): Entry {
+  return { name, group: null };
+}
+
+/** Finds the products among `tokens`, in order, and how their names are presented. */
+export function findEntries(
+  tokens: readonly Token[],
+  isTitledMenu: boolean,
+): { entries: Entry[]; profiles: StyleProfiles } {
+  const candidates = selectNames(tokens, findPriceGroups(tokens));
+  const profiles = createStyleProfiles(
+    tokens,
+    candidates.map((entry) => entry.name),
+  );
+  const pricedEntries = isPriceList(candidates, profiles) ? trimOutliers(candidates, profiles) : [];
+
+  if (isTitledMenu && pricedEntries.length < FEW_PRICES_COUNT) {
+    const names = findUnpricedMenuNames(tokens);
+    const sharesStyle =
+      pricedEntries.filter(({ name }) => name.style === names[0]?.style).length > 2;
+    if (names.length > pricedEntries.length * 3 && !sharesStyle) {
+      return {
+        entries: names.map(createUnpricedEntry),
+        profiles: createStyleProfiles(tokens, names),
+      };
+    }
+  }
+  if (pricedEntries.length === 0) return { entries: [], profiles };
+  const unpricedNames = findUnpricedSiblings(
+    tokens,
+    pricedEntries.map((entry) => entry.name),
+    profiles,
+  );
+  const entries = [...pricedEntries, ...unpricedNames.map(createUnpricedEntry)]
+    .sort((left, right) => left.name.index - right.name.index)
+    .filter((entry, index, all) => !isPricedRemark(entry, all[index + 1], profiles));
+  return { entries, profiles };
+}

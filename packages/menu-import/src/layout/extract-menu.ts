@@ -1,0 +1,80 @@
+import { groupBy } from "../collections";
+import { isMenu } from "../is-menu";
+import { appendProduct, listProducts, type ParsedCategory, type ParsedPrice } from "../parsed-menu";
+import { findPhotoUrls, getCardText } from "./card-content";
+import { createCards, type Card } from "./cards";
+import { findEntries } from "./entries";
+import { findHeadings, getHeadingText } from "./headings";
+import { interleaveParallelColumns } from "./parallel-columns";
+import { findPriceGroups } from "./price-groups";
+import type { StyleProfiles } from "./style-profiles";
+import type { TextRun, Token } from "./text-run";
+import { tokenizeRuns } from "./tokenize";
+import { isPriceQualifier } from "./vocabulary";
+
+/** Labels a row of several prices with the sizes that head their columns. */
+function applyColumnLabels(prices: ParsedPrice[], labels: readonly string[]): ParsedPrice[] {
+  if (prices.length < 2 || prices.length !== labels.length) return prices;
+  return prices.map((price, index) => ({ ...price, label: price.label || (labels[index] ?? "") }));
+}
+
+function createCategories(
+  tokens: readonly Token[],
+  cards: readonly Card[],
+  profiles: StyleProfiles,
+): ParsedCategory[] {
+  const headings = findHeadings(tokens, cards, profiles);
+  const photoUrls = findPhotoUrls(tokens, cards);
+  const panelCount = new Set(cards.flatMap((card) => card.name.panelLabel ?? [])).size;
+  const prefersPanels = panelCount > headings.size;
+  const categories: ParsedCategory[] = [];
+  let categoryName = "";
+  let categoryPrices: ParsedPrice[] = [];
+  let columnLabels: string[] = [];
+
+  cards.forEach((card, index) => {
+    const previous = cards[index - 1];
+    const next = cards[index + 1];
+    const heading = headings.get(card);
+    const { panelLabel } = card.name;
+    const entersPanel = panelLabel && panelCount > 1 && panelLabel !== previous?.name.panelLabel;
+    const gap = tokens.slice(heading?.index ?? (previous?.end ?? -1) + 1, card.start);
+    if (entersPanel && prefersPanels && heading?.panelLabel !== panelLabel)
+      categoryName = panelLabel.text;
+    else if (heading) categoryName = getHeadingText(tokens, heading);
+    else if (entersPanel && card.listDepth > (tokens[card.start]?.boundaryDepth ?? 0))
+      categoryName = panelLabel.text;
+    if (heading)
+      categoryPrices =
+        findPriceGroups(gap.map((token, index) => ({ ...token, index })))[0]?.prices ?? [];
+    const sizes = gap.filter((token) => token.kind === "size" && !isPriceQualifier(token.text));
+    if (heading || sizes.length > 1) columnLabels = sizes.map((token) => token.text);
+
+    const endIndex = next ? (headings.get(next)?.index ?? next.start) : card.end + 2;
+    appendProduct(categories, categoryName, {
+      ...getCardText(tokens, card, endIndex),
+      prices:
+        card.prices.length > 0 ? applyColumnLabels(card.prices, columnLabels) : categoryPrices,
+      imageUrl: photoUrls[index] ?? null,
+    });
+  });
+  if (!prefersPanels) return categories;
+  // Filter buttons select from one list, in which a category's products need not be adjacent.
+  return [...groupBy(categories, (category) => category.name)].map(([name, parts]) => ({
+    name,
+    products: listProducts(parts),
+  }));
+}
+
+/**
+ * Recognises a menu in laid-out text: finds the prices, the text that names each, and the headings
+ * between them. `isTitledMenu` says that the document calls itself a menu, without which a list
+ * with no prices is not taken for one.
+ */
+export function extractMenu(runs: readonly TextRun[], isTitledMenu: boolean): ParsedCategory[] {
+  const tokens = tokenizeRuns(runs);
+  interleaveParallelColumns(tokens);
+  const { entries, profiles } = findEntries(tokens, isTitledMenu);
+  const categories = createCategories(tokens, createCards(tokens, entries, profiles), profiles);
+  return isMenu(categories, isTitledMenu) ? categories : [];
+}

@@ -1,0 +1,60 @@
+import type { ParsedPrice } from "../parsed-menu";
+import { getCommonDepth, type Token } from "./text-run";
+import { isPriceQualifier } from "./vocabulary";
+
+/** Consecutive prices with nothing but sizes between them, such as `Small 4.50 / Large 6`. */
+export interface PriceGroup {
+  first: Token;
+  last: Token;
+  prices: ParsedPrice[];
+}
+
+/** Returns the size written directly before or after the price at `index`. */
+function findSizeLabel(tokens: readonly Token[], index: number, direction: 1 | -1): string {
+  const token = tokens[index + direction];
+  if (token?.kind !== "size") return "";
+  const label = token.text
+    .replace(/^[\s/|,:–—•·-]+|[\s/|,:–—•·=-]+$/g, "")
+    .replace(/^\((.*)\)$/, "$1");
+  return isPriceQualifier(label) ? "" : label;
+}
+
+/** Whether two groups are one price shown twice in a card, as in a caption and a price tag. */
+function isRepeatedPrice(
+  tokens: readonly Token[],
+  groups: readonly PriceGroup[],
+  index: number,
+): boolean {
+  const [previous, left, right, next] = [-1, 0, 1, 2].map((offset) => groups[index + offset]);
+  if (!left || !right || left.first.style === right.first.style) return false;
+  if (left.prices[0]?.amountText !== right.prices[0]?.amountText) return false;
+  const depth = getCommonDepth(tokens, left.last.index, right.first.index);
+  return (
+    depth > getCommonDepth(tokens, previous?.last.index ?? -1, left.first.index) &&
+    depth > getCommonDepth(tokens, right.last.index, next?.first.index ?? tokens.length)
+  );
+}
+
+export function findPriceGroups(tokens: readonly Token[]): PriceGroup[] {
+  const groups: PriceGroup[] = [];
+  let openGroup: PriceGroup | null = null;
+  for (const token of tokens) {
+    if (token.kind === "text" || token.kind === "image") openGroup = null;
+    if (!token.price) continue;
+    // A price that lies further from the previous one than from the text on both sides starts a card.
+    const startsCard =
+      openGroup &&
+      token.boundaryDepth < openGroup.first.boundaryDepth &&
+      tokens[token.index + 1]?.kind === "text" &&
+      token.boundaryDepth < (tokens[token.index + 1]?.boundaryDepth ?? 0);
+    if (!openGroup || startsCard) {
+      openGroup = { first: token, last: token, prices: [] };
+      groups.push(openGroup);
+    }
+    const labelsPrecede = tokens[openGroup.first.index - 1]?.kind === "size";
+    const label = findSizeLabel(tokens, token.index, labelsPrecede ? -1 : 1);
+    openGroup.last = token;
+    openGroup.prices.push({ ...token.price, label });
+  }
+  return groups.filter((_group, index) => !isRepeatedPrice(tokens, groups, index));
+}

@@ -1,0 +1,98 @@
+import { CURRENCY_SYMBOL_PATTERN, normalizeDigits } from "@cloche/domain";
+import { MARKET_PRICE, SURCHARGE_PREFIX, SURCHARGE_SUFFIX, UNIT_SUFFIX } from "./vocabulary";
+
+/** A span of text that may be a price. */
+export interface PriceMatch {
+  start: number;
+  end: number;
+  amountText: string | null;
+  currencySymbol: string;
+  /** `currency` for `$9`, `cents` for `9.50`, `bare` for `9` and `market` for `Market price`. */
+  evidence: "currency" | "cents" | "bare" | "market";
+}
+
+const SYMBOL = `(${CURRENCY_SYMBOL_PATTERN})`;
+const NUMBER =
+  /\d+€\d\d(?![\d.,€])|\d{1,3}(?: \d\d0)+(?= ?[^\d\s.,/|])|\d+(?:[.,']\d+)*(?:k(?![a-z]))?|(?<=[ $£€]|^)\.\d\d/gi;
+const SYMBOL_BEFORE = new RegExp(`(?<=(${SYMBOL}[.:]? ?))`, "iy");
+const SYMBOL_AFTER = new RegExp(`(?:[.,][-–]+)? ?${SYMBOL}|[.,] ?[-–]+`, "iy");
+const UNMARKED_NUMBER = / ?\d[\d.,]*(?:$| ?[/|])/y;
+const TIME_RANGE =
+  /(?:[01]?\d|2[0-3])[.:][03]0 ?(?:[-–—]|bis|to|tot|till|à|a) ?(?:[01]?\d|2[0-4])[.:][03]0/;
+const DATE = /\b(?:19[1-9]|20[0-3])[1-9]\b|\b20[12]0\b/;
+/** After a number without a currency, these end the price: end of text, or a list separator. */
+const PRICE_END = /[.)*]*$| ?[/|•·]/y;
+const LETTER = /\p{Ll}|\p{Lu}/u;
+const CONTEXT_LENGTH = 70;
+
+function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+}
+
+function splitsWord(text: string, index: number): boolean {
+  return LETTER.test(text.charAt(index - 1)) && LETTER.test(text.charAt(index));
+}
+
+function classifyNumber(
+  text: string,
+  start: number,
+  amountText: string,
+  previousEnd: number,
+): PriceMatch | null {
+  const end = start + amountText.length;
+  const hasCents = /^(?:\d+|\d{1,3}[.,]\d{3})?[.,]\d\d$|\dk$|^\d+[.,]\d00$/i.test(amountText);
+  const match = { start, end, amountText, currencySymbol: "", evidence: "currency" as const };
+
+  const [, prefix, prefixSymbol = ""] = matchAt(SYMBOL_BEFORE, text, start) ?? [];
+  if (prefix && start - prefix.length >= previousEnd && !splitsWord(text, start - prefix.length)) {
+    return { ...match, start: start - prefix.length, currencySymbol: prefixSymbol };
+  }
+
+  const [suffix, suffixSymbol = ""] = matchAt(SYMBOL_AFTER, text, end) ?? [];
+  if (suffix && !splitsWord(text, end + suffix.length)) {
+    // In "Menu 2 €12" the symbol belongs to the second number.
+    if (!hasCents && matchAt(UNMARKED_NUMBER, text, end + suffix.length)) return null;
+    return { ...match, end: end + suffix.length, currencySymbol: suffixSymbol };
+  }
+
+  const isPartOfCode = /(?:[\p{L}#]|\d[:-])$/u.test(text.slice(Math.max(0, start - 2), start));
+  if (isPartOfCode || matchAt(UNIT_SUFFIX, text, end)) return null;
+  if (hasCents) return TIME_RANGE.test(text) ? null : { ...match, evidence: "cents" };
+  const isBare =
+    /^[1-9]\d{0,5}(?:[.,]\d)?$/.test(amountText) &&
+    !/(?:\(|\d[, ] ?)$/.test(text.slice(Math.max(0, start - 3), start)) &&
+    !/^1\/[2-4](?!\d)/.test(text.slice(start, start + 4)) &&
+    !DATE.test(text) &&
+    matchAt(PRICE_END, text, end);
+  return isBare ? { ...match, evidence: "bare" } : null;
+}
+
+function findMarketPrice(text: string): PriceMatch | null {
+  const offset = Math.max(0, text.length - 20);
+  const match = MARKET_PRICE.exec(text.slice(offset));
+  if (!match) return null;
+  const start = offset + match.index;
+  return { start, end: text.length, amountText: null, currencySymbol: "", evidence: "market" };
+}
+
+/**
+ * Finds the spans of `sourceText` that may be a product's price, leaving out quantities, times and
+ * surcharges. `nextText` is the text that follows it.
+ */
+export function scanPrices(sourceText: string, nextText = ""): PriceMatch[] {
+  const text = normalizeDigits(sourceText);
+  const matches: PriceMatch[] = [];
+  let previousEnd = 0;
+  for (const number of /\d/.test(text) ? text.matchAll(NUMBER) : []) {
+    const match = classifyNumber(text, number.index, number[0], previousEnd);
+    if (!match) continue;
+    const textBefore = text.slice(Math.max(0, match.start - CONTEXT_LENGTH), match.start);
+    const textAfter = text.slice(match.end, match.end + CONTEXT_LENGTH) || nextText;
+    if (!SURCHARGE_PREFIX.test(textBefore) && !SURCHARGE_SUFFIX.test(textAfter))
+      matches.push(match);
+    previousEnd = match.end;
+  }
+  const marketPrice = findMarketPrice(text);
+  return marketPrice && marketPrice.start >= previousEnd ? [...matches, marketPrice] : matches;
+}

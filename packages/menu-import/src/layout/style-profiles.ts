@@ -1,0 +1,41 @@
+import { getRatio, groupBy } from "../collections";
+import { findListHeight, type Token } from "./text-run";
+import { isUppercase } from "./text-shape";
+
+/** How a document uses one style in which product names are written. */
+export interface StyleProfile {
+  nameCount: number;
+  /** Fraction of the style's text that names a product. */
+  nameRatio: number;
+  /** Fraction of its names that differ from each other. Options such as "Chicken" repeat. */
+  distinctRatio: number;
+  uppercaseRatio: number;
+  /** Levels from a name up to the element that lists its siblings, or `null` without siblings. */
+  listHeight: number | null;
+}
+
+export type StyleProfiles = ReadonlyMap<string, StyleProfile>;
+
+export function createStyleProfiles(
+  tokens: readonly Token[],
+  names: readonly Token[],
+): StyleProfiles {
+  const textsByStyle = groupBy(
+    tokens.filter((token) => token.kind === "text"),
+    (token) => token.style,
+  );
+  const profiles = new Map<string, StyleProfile>();
+  for (const [style, styleNames] of groupBy(names, (name) => name.style)) {
+    profiles.set(style, {
+      nameCount: styleNames.length,
+      nameRatio: styleNames.length / (textsByStyle.get(style)?.length ?? 1),
+      distinctRatio: new Set(styleNames.map((name) => name.text)).size / styleNames.length,
+      uppercaseRatio: getRatio(styleNames, (name) => isUppercase(name.text)),
+      listHeight: findListHeight(
+        tokens,
+        styleNames.map((name) => name.index),
+      ),
+    });
+  }
+  return profiles;
+}

@@ -1,0 +1,35 @@
+import { CONTINUATION } from "./vocabulary";
+
+const UPPERCASE_LETTER = /\p{Lu}/u;
+const LOWERCASE_LETTER = /\p{Ll}/u;
+const NAME_SEPARATOR = /(?: [-–—|•]|[:–—]|-(?= ))\s*| (?=\([^)]*,[^)]*,)/;
+const UPPERCASE_NAME = /^([^\p{Ll}]*\p{Lu}{3}[^\p{Ll}( ]*) (?=\p{Lu}?\p{Ll}{2})/u;
+
+export function isUppercase(text: string): boolean {
+  return !LOWERCASE_LETTER.test(text) && UPPERCASE_LETTER.test(text);
+}
+
+/** Returns 0 for text that reads like a title, and more the more it reads like a sentence. */
+export function getSentenceScore(text: string): number {
+  const commaCount = text.match(/, |[،、]/g)?.length ?? 0;
+  return (
+    Math.min(3, Math.max(0, text.length - 35) / 30) +
+    Math.min(1.5, commaCount * 0.5) +
+    (LOWERCASE_LETTER.test(text.charAt(0)) ? 1.5 : 0) +
+    (".!。".includes(text.charAt(text.length - 1)) ? 1 : 0) +
+    (CONTINUATION.test(text) ? 1.5 : 0)
+  );
+}
+
+/** Splits text such as `Margherita – tomato, basil` into a name and a description. */
+export function splitNameAndDescription(text: string): [name: string, description: string] {
+  const separator = NAME_SEPARATOR.exec(text);
+  if (separator && /\p{L}{3}/u.test(text.slice(0, separator.index))) {
+    const description = text.slice(separator.index + separator[0].length);
+    if (getSentenceScore(description) >= 0.5) return [text.slice(0, separator.index), description];
+  }
+  const name = text.length > 35 ? UPPERCASE_NAME.exec(text.slice(0, 80))?.[1] : undefined;
+  return name && name.length > 4 && text.length - name.length > 20
+    ? [name, text.slice(name.length + 1)]
+    : [text, ""];
+}

@@ -1,0 +1,66 @@
+import type { ParsedPrice } from "../parsed-menu";
+import { locatePrices } from "./locate-prices";
+import { HEADING_PROMINENCE, type TextRun, type Token } from "./text-run";
+import { CONTROL_TEXT, isSizeText } from "./vocabulary";
+
+/** Product numbers (`12a.`, `#4`, `A1`) and allergen codes (`(a, g)`, `1,3,7`). */
+const CODE =
+  /^(?:(?:#|N[or]\.? ?)?[A-Z]{0,2}-?\d{1,3} ?[a-f]?[.):]?|\(?\w{1,2}(?: ?, ?\w{1,2})+\)?|\((?![SML]\))\w{1,2}\))$/;
+const LEADERS = /(?:[._…·] ?){2,}|…/g;
+const QUANTITY = /^\d[,.]\d+ ?l$/i;
+const ALPHANUMERIC = /[\p{L}\p{N}]/u;
+
+function classifyText(text: string, run: TextRun): "text" | "size" | null {
+  if (!ALPHANUMERIC.test(text) || CONTROL_TEXT.test(text)) return null;
+  if (CODE.test(text) && !QUANTITY.test(text)) return null;
+  const isTitle = run.prominence >= HEADING_PROMINENCE && text === run.text;
+  return !isTitle && isSizeText(text) ? "size" : "text";
+}
+
+/** Splits `runs` into text, size, price and image tokens, and drops numbering and decoration. */
+export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
+  const tokens: Token[] = [];
+  // The boundary before dropped text carries over to the next token.
+  let boundaryDepth = 0;
+  let startsLine = true;
+
+  function addToken(run: TextRun, kind: Token["kind"], text: string, price?: ParsedPrice): void {
+    tokens.push({
+      kind,
+      index: tokens.length,
+      text,
+      price: price ?? null,
+      boundaryDepth,
+      startsLine,
+      imageUrl: run.imageUrl,
+      style: run.style,
+      prominence: run.prominence,
+      roleHint: run.roleHint,
+      isLink: run.isLink,
+      depth: run.depth,
+      panelLabel: run.panelLabel,
+    });
+    boundaryDepth = run.depth + 0.5;
+    startsLine = false;
+  }
+
+  function addText(run: TextRun, start: number, end?: number): void {
+    const text = run.text.slice(start, end).replace(LEADERS, " ").trim();
+    const kind = text && classifyText(text, run);
+    if (kind) addToken(run, kind, text);
+  }
+
+  for (const { run, matches } of locatePrices(runs)) {
+    boundaryDepth = Math.min(boundaryDepth, run.boundaryDepth);
+    startsLine ||= run.startsLine;
+    if (run.imageUrl) addToken(run, "image", "");
+    let offset = 0;
+    for (const { start, end, amountText, currencySymbol } of matches) {
+      addText(run, offset, start);
+      addToken(run, "price", run.text.slice(start, end), { label: "", amountText, currencySymbol });
+      offset = end;
+    }
+    addText(run, offset);
+  }
+  return tokens;
+}

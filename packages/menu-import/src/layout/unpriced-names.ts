@@ -1,0 +1,70 @@
+import { findMaxBy, getRatio, groupBy } from "../collections";
+import type { StyleProfiles } from "./style-profiles";
+import type { Token } from "./text-run";
+import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
+import { CATEGORY_WORD, FOOD_WORD } from "./vocabulary";
+
+const MIN_UNPRICED_MENU_SIZE = 8;
+const MAX_DISTANCE_FROM_PRICED_NAMES = 12;
+
+/** Finds the names without a price in a priced menu: text presented exactly like the priced names. */
+export function findUnpricedSiblings(
+  tokens: readonly Token[],
+  names: readonly Token[],
+  profiles: StyleProfiles,
+): Token[] {
+  const nameSet = new Set(names);
+  const start = Math.max(0, (names[0]?.index ?? 0) - MAX_DISTANCE_FROM_PRICED_NAMES);
+  const end = (names.at(-1)?.index ?? 0) + MAX_DISTANCE_FROM_PRICED_NAMES;
+  return tokens.filter((token) => {
+    const profile = profiles.get(token.style);
+    if (token.kind !== "text" || !profile || nameSet.has(token)) return false;
+    if (profile.nameCount < 3 || profile.listHeight === null) return false;
+    const previous = tokens[token.index - 1];
+    const next = tokens[token.index + 1];
+    const listDepth = token.depth - profile.listHeight;
+    const sharesCard =
+      (token.boundaryDepth > listDepth &&
+        (previous?.style === token.style || previous?.kind === "price")) ||
+      (next?.style === token.style && next.boundaryDepth > listDepth);
+    if (sharesCard || /\+ ?\p{Sc}?\d/u.test(token.text)) return false;
+    if (token.roleHint === "name" && profile.nameRatio > 0.6)
+      return token.index >= start && token.index <= end + MAX_DISTANCE_FROM_PRICED_NAMES;
+
+    const isHeading =
+      (isUppercase(token.text) && profile.uppercaseRatio < 0.3) || CATEGORY_WORD.test(token.text);
+    return (
+      token.index >= start &&
+      token.index <= end &&
+      profile.nameRatio > (token.prominence > 0 ? 0.6 : 0.9) &&
+      getSentenceScore(token.text) < 1 &&
+      !isHeading
+    );
+  });
+}
+
+/** Finds the names in a menu that shows no prices: the repeated style that reads most like dishes. */
+export function findUnpricedMenuNames(tokens: readonly Token[]): Token[] {
+  const texts = tokens.filter(
+    (token) => token.kind === "text" && !token.isLink && (token.roleHint ?? "name") === "name",
+  );
+  const candidates = [...groupBy(texts, (token) => token.style).values()].filter(
+    (sameStyle) =>
+      new Set(sameStyle.map(({ text }) => text)).size >= MIN_UNPRICED_MENU_SIZE &&
+      getRatio(sameStyle, ({ text }) => getSentenceScore(splitNameAndDescription(text)[0]) < 1) >
+        0.7 &&
+      // A recipe's ingredients start with quantities.
+      getRatio(sameStyle, ({ text }) => /^[\d½¼¾/]+ ?\p{Ll}/u.test(text)) < 0.3 &&
+      getRatio(sameStyle, ({ text }) => CATEGORY_WORD.test(text)) < 0.25 &&
+      getRatio(sameStyle, ({ text, index }) =>
+        FOOD_WORD.test(`${text} ${tokens[index + 1]?.text.slice(0, 120) ?? ""}`),
+      ) > 0.5,
+  );
+  const best = findMaxBy(candidates, (sameStyle) => {
+    const isEmphasized = sameStyle.some(
+      (token) => token.prominence > 0 || token.roleHint === "name",
+    );
+    return sameStyle.length * (isEmphasized ? 2 : 1);
+  });
+  return best ?? [];
+}

@@ -1,0 +1,127 @@
+// Words that menus share across sites. Structure decides first; these settle what it leaves open.
+
+function joinAlternatives(words: string): string {
+  return words.trim().split(/\s+/).join("|").replaceAll("_", " ");
+}
+
+const UNITS = joinAlternatives(`
+  fl oz ounces? lbs? kg gr? grs grams? ml cl dl lt? ltr lit(?:er|re|ro)s? cc cm inch(?:es)?
+  pcs? pieces? pièces? pz pzas? uds? st stk stück stuks? ks szt db adet шт гр? мл л 個 本 人前
+`);
+
+const SIZES = joinAlternatives(`
+  small sm sml medium med md large lg lrg regular reg mini big jumbo extra_large x-?large xx?l
+  [smlpg] half full whole quarter single double triple dozen doz cup bowl glass gl gls bottle btl
+  carafe pitcher pint pt quart qt draft can shot slice tray personal individual family party
+  portion serves persons? people lunch dinner hot iced? cold tall grande venti
+  kleine?r? mittel gro(?:ß|ss)e?r? normal glas flasche fl tasse kännchen person(?:en|nes|as)? pers
+  petite? moyenne moyen grand verre bouteille pichet demi pinte coupe
+  piccol[ao] medi[ao] calice bottiglia pequeñ[ao] pequen[ao] median[ao] médi[ao] chic[ao] tapa
+  ración copa botella taça garrafa meia inteira groot fles liten stor flaska mal[áéý] velk[áéý]
+  mał[ay] duż[ay] kicsi nagy küçük orta büyük porsiyon kişilik size
+`);
+
+const PRICE_QUALIFIERS = joinAlternatives(`
+  each ea per pp pro je from only price preis prix precio preço prezzo prijs pris cena giá harga
+  fiyat цена ab desde dès vanaf od for or à_partir_de a_partir_de starting_at la le 税込 税抜 税別
+`);
+
+/** Matches, with `lastIndex` set, a unit that makes the number before it a quantity. */
+export const UNIT_SUFFIX = new RegExp(
+  ` ?(?:[%"”″°]|(?:${UNITS}|k?cal|min|[ap]\\.?m|uhr|h|km|vol|abv)(?!\\p{L}))`,
+  "iuy",
+);
+
+const SIZE_WORD = new RegExp(`^(?:${UNITS}|${SIZES}|${PRICE_QUALIFIERS})$`, "iu");
+const PRICE_QUALIFIER = new RegExp(`^(?:${PRICE_QUALIFIERS})$`, "iu");
+const MAX_SIZE_LENGTH = 30;
+
+/** Whether `text` only states a size or qualifies a price: `Large (16")`, `0,5 l`, `each`. */
+export function isSizeText(text: string): boolean {
+  if (text.length > MAX_SIZE_LENGTH) return false;
+  return (
+    SIZE_WORD.test(text) || (text.match(/\p{L}+/gu) ?? []).every((word) => SIZE_WORD.test(word))
+  );
+}
+
+export function isPriceQualifier(text: string): boolean {
+  return PRICE_QUALIFIER.test(text);
+}
+
+export const MARKET_PRICE = new RegExp(
+  `(?:^|[ .…($])(${joinAlternatives(`
+    market_price market_value mkt\\.?(?:_price)? m[./]?p a\\.?q p\\.?o\\.?a s/m seasonal_price
+    (?:nach_)?tagespreis prix_du_marché selon_arrivage seg[uú]n_mercado dagprijs 時価 时价
+  `)}|^market)[.)]*$`,
+  "i",
+);
+
+/** Text before an amount that makes it a surcharge or a fee. */
+export const SURCHARGE_PREFIX = new RegExp(
+  `\\+ ?$|(?:^|[ (*])(?:${joinAlternatives(`
+    add substitute additional surcharge upgrade suppl[eé]ment suppl suplemento aufpreis zzgl
+    minimum min\\._order orders?_(?:over|above) delivery_(?:fee|charge) shipping corkage
+    gift_(?:card|certificate|voucher)s? (?:sub)?total mindestbestellwert liefer\\S+ livraison
+    envío frete bezorgkosten doprava rozvoz dostawa доставка
+  `)})(?: [^.;]{0,50}|:? ?)$`,
+  "i",
+);
+
+/** Text after an amount that makes it a surcharge, a discount or a recurring charge. */
+export const SURCHARGE_SUFFIX = new RegExp(
+  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis)(?:$|[.,)])|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
+    mo month yr year night user seat hour monat jahr nacht mois nuit mes mês año noche
+  `)})\\b)`,
+  "i",
+);
+
+/** The start of a phrase that continues a name, and so begins a description. */
+export const CONTINUATION =
+  /^(?:[(+&*]|(?:with|w\/|served|choice|choose|includes?|topped|all|mit|dazu|alle|avec|servi|con|com|met|med) )/i;
+
+export const CONTROL_TEXT = new RegExp(
+  `^(?:${joinAlternatives(`
+    add(?:_to_\\w+)? order(?:_now|_online)? buy(?:_now)? (?:read|view|see|learn|show)_(?:more|details|all)
+    details quick_view select(?:_options)? back_to_top sold_out out_of_stock sale! new popular
+    bestellen in_den_warenkorb commander ajouter(?:_au_panier)? pedir añadir adicionar comprar
+    в_корзину заказать đặt_(?:món|hàng|mua) mua_ngay v|vg|ve|gf|df
+  `)})$`,
+  "i",
+);
+
+export const MENU_WORD = new RegExp(
+  joinAlternatives(`
+    men[uüúùy] \\bcart[ae]\\b karte kaart card[aá]pio l[ií]stek [eé]tlap jad[lł]ospis jelovnik
+    ruokalista th[uự]c.[dđ][oơ]n \\bfood\\b \\bdrinks\\b wine.list \\blunch\\b \\bdinner\\b \\bbrunch\\b
+    \\bbreakfast\\b \\bdesserts\\b \\bcocktails\\b speisen getr[aä]e?nke boissons bebidas меню μενού
+    תפריט منيو قائمة メニュー 品書 菜单 菜單 메뉴 เมนู
+  `),
+  "i",
+);
+
+export const CATEGORY_WORD = new RegExp(
+  `(?:^| )(?:${joinAlternatives(`
+    appeti[sz]ers starters soups salads sandwiches burgers pizzas pastas entr[eé]es mains courses
+    sides desserts? beverages drinks specials specialties dishes plates wraps beers wines cocktails
+    seafood breakfast antipasti primi secondi contorni dolci pizze insalate bevande \\S*speisen
+    \\S*gerichte salate suppen \\S*getränke beilagen plats salades boissons vins entrantes entradas
+    ensaladas postres bebidas carnes pescados sobremesas \\S*gerechten \\S*rätter předkrmy polévky
+  `)})(?:$|[ :])`,
+  "i",
+);
+
+export const FOOD_WORD = new RegExp(
+  joinAlternatives(`
+    chicken beef pork lamb fish shrimp prawn salmon tuna steak bacon \\bham\\b \\beggs?\\b chees \\brice
+    noodle soup salad sauce fried fries grill roast bread cake pizz pasta burger sandwich taco curry
+    sushi tomat potato onion garlic mushroom vegeta cream chocola vanill lemon coffee \\btea\\b latte\\b
+    espresso cappuc juice \\bbeer \\bwine cola\\b vodka whisk \\bgin\\b \\brum\\b mojito margarita sauvignon
+    chardonnay pinot lager \\bale\\b masala paneer mozzarella spaghetti kebab tofu salat suppe käse
+    fleisch schnitzel hähnchen kartoffel pommes kuchen kaffee bier wein poulet b[oœ]e?uf fromage jambon
+    frites crème caf[eé] \\bvino?\\b pollo queso carne arroz salsa patata cerveza frango queijo
+    formaggi pomodor tortilla ensalada jam[oó]n gambas prosciutto fungh champignon salami oliv mango tiramis falafel hummus gyros \\bkip kaas saus friet kyckling sås kuřecí sýr omáčk kurczak csirke sajt leves
+    tavuk peynir ayam nasi goreng cơm phở trà sữa салат суп соус сыр кури دجاج لحم 肉 鶏 鸡 雞 飯 饭
+    麺 面 茶 酒 丼 焼 밥 찌개 고기 ไก่ หมู ข้าว
+  `),
+  "i",
+);

@@ -1,0 +1,36 @@
+/** A price as the source wrote it. It is parsed once the document's currency is known. */
+export interface ParsedPrice {
+  /** The size or option that the price is for, or an empty string. */
+  label: string;
+  /** The amount, or `null` for a market price. */
+  amountText: string | null;
+  /** The currency symbol, word or code written with the amount, or an empty string. */
+  currencySymbol: string;
+}
+
+export interface ParsedProduct {
+  name: string;
+  description: string;
+  prices: ParsedPrice[];
+  imageUrl: string | null;
+}
+
+export interface ParsedCategory {
+  name: string;
+  products: ParsedProduct[];
+}
+
+export function listProducts(categories: readonly ParsedCategory[]): ParsedProduct[] {
+  return categories.flatMap((category) => category.products);
+}
+
+/** Appends `product` to the last category if that is named `categoryName`, else to a new one. */
+export function appendProduct(
+  categories: ParsedCategory[],
+  categoryName: string,
+  product: ParsedProduct,
+): void {
+  const lastCategory = categories.at(-1);
+  if (lastCategory?.name === categoryName) lastCategory.products.push(product);
+  else categories.push({ name: categoryName, products: [product] });
+}
