@@ -1,0 +1,15 @@
+import { getPageData } from "../page-data";
+import { restoreLanguage, startPageSwitching } from "../page-switching";
+import { pollPage, startPolling } from "../polling";
+import { startProductHistory } from "../product-history";
+import { startSharing } from "../sharing";
+import { startMenu } from "../start-menu";
+
+startMenu();
+startSharing();
+startPageSwitching();
+startPolling();
+
+const isLanguageRestored = restoreLanguage();
+startProductHistory();
+if (isLanguageRestored || getPageData().isExcerpt) pollPage();

@@ -1,0 +1,55 @@
+import { setCurrentTime } from "./clock";
+import { getPageData } from "./page-data";
+import { parsePage, updatePage } from "./page-update";
+
+const HEADERS_TIMEOUT_MS = 8_000;
+const BODY_TIMEOUT_MS = 45_000;
+
+export type LoadResult = "loaded" | "failed" | "superseded";
+
+let activeController: AbortController | undefined;
+
+export function isLoadingPage(): boolean {
+  return activeController !== undefined;
+}
+
+/** Returns the page at `url`, or undefined if it equals the current one. */
+async function fetchPage(url: URL, controller: AbortController): Promise<Document | undefined> {
+  const abort = (): void => {
+    controller.abort();
+  };
+  let timeout = setTimeout(abort, HEADERS_TIMEOUT_MS);
+  try {
+    const response = await fetch(url, {
+      headers: { "If-None-Match": document.body.dataset.etag ?? "" },
+      signal: controller.signal,
+    });
+    clearTimeout(timeout);
+    timeout = setTimeout(abort, BODY_TIMEOUT_MS);
+    if (response.status >= 500) throw new Error(`HTTP status ${String(response.status)}`);
+    const serverDate = response.headers.get("Date");
+    if (serverDate) setCurrentTime(Date.parse(serverDate));
+    const html = await response.text();
+    return response.status === 304 ? undefined : parsePage(html);
+  } finally {
+    clearTimeout(timeout);
+  }
+}
+
+/** Shows the page at `url` in place of the current one, which stays if the request fails. */
+export async function loadPage(url: URL): Promise<LoadResult> {
+  activeController?.abort();
+  const controller = new AbortController();
+  activeController = controller;
+  try {
+    const page = await fetchPage(url, controller);
+    if (!page) return "loaded";
+    if (getPageData(page).scriptVersion === getPageData().scriptVersion) updatePage(page);
+    else location.replace(url);
+    return "loaded";
+  } catch {
+    return activeController === controller ? "failed" : "superseded";
+  } finally {
+    if (activeController === controller) activeController = undefined;
+  }
+}

@@ -1,0 +1,42 @@
+import { formatMessage } from "../locales/format-message";
+import { isAgeRestricted } from "./age-gate";
+import { findCategoryLink } from "./category-navigation";
+import { findElements, setText } from "./dom";
+import { countActiveFilters, matchesFilters } from "./filters";
+import { getPageData } from "./page-data";
+import { addPageListener, emitPageEvent } from "./page-events";
+import { createQueryMatcher, getQuery } from "./search";
+
+function describeResults(resultCount: number): string {
+  const { messages } = getPageData();
+  if (resultCount === 0) return messages.noResults;
+  const count = resultCount.toLocaleString(document.documentElement.lang);
+  return formatMessage(messages.resultCount, { count });
+}
+
+/** Hides the products that the age gate, filters or search exclude, and emptied categories. */
+function filterProducts(): void {
+  const query = getQuery();
+  const matchesQuery = createQueryMatcher(query);
+  let resultCount = 0;
+  for (const category of findElements(".category")) {
+    let productCount = 0;
+    for (const product of findElements(".product", category)) {
+      const isShown = !isAgeRestricted(product) && matchesFilters(product) && matchesQuery(product);
+      product.toggleAttribute("hidden", !isShown);
+      if (isShown) productCount++;
+    }
+    category.toggleAttribute("hidden", productCount === 0);
+    category.style.setProperty("--product-count", String(productCount));
+    findCategoryLink(category)?.toggleAttribute("hidden", productCount === 0);
+    resultCount += productCount;
+  }
+  const isNarrowed = query !== "" || countActiveFilters() > 0;
+  setText("#search-status", isNarrowed ? describeResults(resultCount) : "");
+  emitPageEvent("productsFiltered", { query, resultCount });
+}
+
+export function startProductVisibility(): void {
+  addPageListener("pageRendered", filterProducts);
+  addPageListener("criteriaChanged", filterProducts);
+}

@@ -1,0 +1,114 @@
+import { isAgeRestricted } from "./age-gate";
+import { createElement, delegateEvent, findElement, findElements, setText } from "./dom";
+import { getPageData } from "./page-data";
+import { addPageListener } from "./page-events";
+import { findOpenProduct, findProduct, getProductName } from "./product-view";
+import { closeSheet } from "./sheets";
+import { readStoredValue, writeStoredValue } from "./storage";
+
+/** A list belongs to one visit. */
+const MAX_AGE_MS = 12 * 3_600_000;
+
+/** Entries carry their names, because a list can span several menus. */
+interface ShortlistEntry {
+  id: string;
+  name: string;
+  venueName: string;
+  quantity: number;
+  addedAt: number;
+}
+
+let entries: ShortlistEntry[] = [];
+
+function getStorageKey(): string {
+  return `shortlist.${String(getPageData().venueId)}`;
+}
+
+function getNames(product: HTMLElement): Pick<ShortlistEntry, "name" | "venueName"> {
+  const name = getProductName(product);
+  return { name, venueName: product.dataset.venueName ?? name };
+}
+
+function getShownEntries(): ShortlistEntry[] {
+  return entries.filter(({ id }) => {
+    const product = findProduct(id);
+    return !product || !isAgeRestricted(product);
+  });
+}
+
+function saveEntries(nextEntries: ShortlistEntry[]): void {
+  entries = nextEntries.filter(({ quantity }) => quantity > 0);
+  writeStoredValue("localStorage", getStorageKey(), entries);
+  renderIndicators();
+}
+
+function createRow(entry: ShortlistEntry): HTMLElement {
+  const { messages, venueLanguage } = getPageData();
+  const product = findProduct(entry.id);
+  const { name, venueName } = product ? getNames(product) : entry;
+  const soldOutLabel = product && findElement(".badges strong", product)?.textContent;
+  const note = [name !== venueName && name, soldOutLabel].filter(Boolean).join(" · ");
+  const names = createElement(
+    "p",
+    {},
+    createElement("strong", { lang: venueLanguage }, createElement("bdi", {}, venueName)),
+    createElement("small", {}, note),
+  );
+  const quantity = createElement("output", {}, String(entry.quantity));
+
+  const createStepButton = (step: number, symbol: string, label: string): HTMLElement => {
+    const attributes = { class: "button", "aria-label": `${label}: ${name}` };
+    const button = createElement("button", attributes, symbol);
+    button.onclick = () => {
+      entry.quantity += step;
+      quantity.textContent = String(entry.quantity);
+      if (entry.quantity === 0) button.parentElement?.remove();
+      saveEntries(entries);
+    };
+    return button;
+  };
+  const decrease = createStepButton(-1, "−", messages.decrease);
+  const increase = createStepButton(1, "+", messages.increase);
+  return createElement("li", {}, names, decrease, quantity, increase);
+}
+
+/** Updates the floating button, the marks in the menu and the product view's toggle. */
+function renderIndicators(): void {
+  const totalCount = getShownEntries().reduce((sum, { quantity }) => sum + quantity, 0);
+  findElement("#shortlist-button")?.toggleAttribute(
+    "hidden",
+    totalCount === 0 || !findElement("#shortlist"),
+  );
+  setText("#shortlist-button .count", String(totalCount));
+  if (totalCount === 0) closeSheet("shortlist");
+
+  for (const product of findElements(".is-shortlisted")) product.classList.remove("is-shortlisted");
+  for (const { id } of entries) findProduct(id)?.classList.add("is-shortlisted");
+
+  const { messages } = getPageData();
+  const isListed = findOpenProduct()?.matches(".is-shortlisted");
+  setText("#shortlist-toggle", isListed ? messages.removeFromShortlist : messages.addToShortlist);
+}
+
+function renderShortlist(): void {
+  findElement("#shortlist-rows")?.replaceChildren(...getShownEntries().map(createRow));
+  renderIndicators();
+}
+
+function toggleOpenProduct(): void {
+  const product = findOpenProduct();
+  if (!product) return;
+  const otherEntries = entries.filter(({ id }) => id !== product.id);
+  const newEntry = { id: product.id, ...getNames(product), quantity: 1, addedAt: Date.now() };
+  saveEntries(otherEntries.length < entries.length ? otherEntries : [...entries, newEntry]);
+}
+
+export function startShortlist(): void {
+  const storedEntries = readStoredValue("localStorage", getStorageKey()) as ShortlistEntry[] | null;
+  entries = storedEntries?.filter(({ addedAt }) => Date.now() - addedAt < MAX_AGE_MS) ?? [];
+  addPageListener("pageRendered", renderShortlist);
+  addPageListener("productOpened", renderIndicators);
+  addPageListener("criteriaChanged", renderIndicators);
+  delegateEvent("click", "#shortlist-button", renderShortlist);
+  delegateEvent("click", "#shortlist-toggle", toggleOpenProduct);
+}

@@ -1,0 +1,33 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
+import { getMenuLanguages, LANGUAGE_NAMES, type Menu } from "@cloche/domain";
+import type { VNode } from "preact";
+import type { PageContext } from "../page/page-context";
+import { createPageLink } from "../page/page-links";
+import { Icon } from "./Icon";
+
+interface LanguageLinksProps {
+  context: PageContext;
+  menu: Menu;
+}
+
+export function LanguageLinks({ context, menu }: LanguageLinksProps): VNode | null {
+  const languages = getMenuLanguages(menu, context.defaultLanguage);
+  if (languages.length === 1) return null;
+  return (
+    <nav class="languages scroller" id="languages" aria-label={context.messages.page.language}>
+      <Icon name="globe" />
+      {languages.map((language) => (
+        <a
+          href={createPageLink({ menuId: menu.id, language })}
+          lang={language}
+          hreflang={language}
+          aria-current={language === context.language || undefined}
+          data-switch=""
+        >
+          {LANGUAGE_NAMES[language].native}
+        </a>
+      ))}
+    </nav>
+  );
+}

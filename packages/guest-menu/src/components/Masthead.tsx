@@ -1,0 +1,71 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
+import type { VNode } from "preact";
+import type { GuestVenue, PageContext } from "../page/page-context";
+import { createTimetable } from "../page/schedule-text";
+import { Icon } from "./Icon";
+
+interface MastheadProps {
+  context: PageContext;
+  venue: GuestVenue;
+}
+
+/** Drops separators and the national "(0)" of numbers written as "+44 (0)20 …". */
+function toPhoneUrl(phone: string): string {
+  return `tel:${phone.replace(/\(0\)|[^\d+]/g, "")}`;
+}
+
+function OpeningHours({ context, venue }: MastheadProps): VNode {
+  const { openingHours, closed } = context.messages.page;
+  return (
+    <details class="hours">
+      <summary>
+        {openingHours}
+        <Icon name="chevron" />
+      </summary>
+      <dl>
+        {createTimetable(venue.openingHours, context).map(({ days, periods }) => (
+          <>
+            <dt>{days}</dt>
+            <dd>{periods.length > 0 ? periods.map((period) => <bdi>{period}</bdi>) : closed}</dd>
+          </>
+        ))}
+      </dl>
+    </details>
+  );
+}
+
+export function Masthead({ context, venue }: MastheadProps): VNode {
+  const { design, assets } = context;
+  return (
+    <header class="masthead" id="masthead">
+      {design.coverUrl && (
+        <img
+          class="cover"
+          src={assets.getMediaUrl(design.coverUrl, "wide")}
+          alt=""
+          fetchpriority="high"
+        />
+      )}
+      <div class="identity">
+        {design.logoUrl && (
+          <img class="logo" src={assets.getMediaUrl(design.logoUrl, "narrow")} alt="" />
+        )}
+        <h1 lang={venue.defaultLang}>
+          <bdi>{venue.name}</bdi>
+        </h1>
+        {(venue.address || venue.phone) && (
+          <address class="contact" lang={venue.defaultLang}>
+            {venue.address && <bdi>{venue.address}</bdi>}
+            {venue.phone && (
+              <a href={toPhoneUrl(venue.phone)} dir="ltr">
+                {venue.phone}
+              </a>
+            )}
+          </address>
+        )}
+        {venue.openingHours.length > 0 && <OpeningHours context={context} venue={venue} />}
+      </div>
+    </header>
+  );
+}

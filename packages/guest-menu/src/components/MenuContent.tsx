@@ -1,0 +1,53 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
+import type { MenuSnapshot } from "@cloche/domain";
+import type { VNode } from "preact";
+import { listCampaigns, type ListedCategory } from "../page/menu-content";
+import type { PageContext } from "../page/page-context";
+import { createPageLink } from "../page/page-links";
+import { describeServingTimes } from "../page/schedule-text";
+import { AgeGate } from "./AgeGate";
+import { Banners } from "./Banners";
+import { CategoryList } from "./CategoryList";
+import { MenuNavigation } from "./MenuNavigation";
+import { Notice } from "./Notice";
+
+interface MenuContentProps {
+  context: PageContext;
+  snapshot: MenuSnapshot;
+  categories: ListedCategory[];
+  isExcerpt: boolean;
+}
+
+export function MenuContent({ context, snapshot, categories, isExcerpt }: MenuContentProps): VNode {
+  const { notice, page } = context.messages;
+  if (categories.length === 0) {
+    const paragraphs = [describeServingTimes(snapshot, context), notice.askStaff];
+    return <Notice title={notice.nothingServedTitle} paragraphs={paragraphs} headingTag="h2" />;
+  }
+  if (isExcerpt) {
+    return (
+      <>
+        <CategoryList context={context} categories={categories} isExcerpt />
+        <a
+          class="button"
+          href={createPageLink({ menuId: snapshot.menu.id, language: context.language })}
+        >
+          {page.fullMenu}
+        </a>
+      </>
+    );
+  }
+
+  const campaigns = listCampaigns(snapshot, categories, context.now);
+  const products = categories.flatMap((category) => category.products);
+  const hasAgeGate = [...campaigns, ...products].some(({ isAgeGated }) => isAgeGated);
+  return (
+    <>
+      <Banners context={context} campaigns={campaigns} />
+      {hasAgeGate && <AgeGate context={context} />}
+      <MenuNavigation context={context} categories={categories} />
+      <CategoryList context={context} categories={categories} />
+    </>
+  );
+}

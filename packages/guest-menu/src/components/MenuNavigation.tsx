@@ -1,0 +1,53 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
+import type { VNode } from "preact";
+import type { ListedCategory } from "../page/menu-content";
+import type { PageContext } from "../page/page-context";
+import { Icon } from "./Icon";
+import { VenueText } from "./VenueText";
+
+const MAX_QUERY_LENGTH = 80;
+
+interface MenuNavigationProps {
+  context: PageContext;
+  categories: ListedCategory[];
+}
+
+/** The search field, the filter button and the sticky category links. */
+export function MenuNavigation({ context, categories }: MenuNavigationProps): VNode {
+  const { search, filters, page } = context.messages;
+  return (
+    <>
+      <form class="search needs-script" id="search" role="search">
+        <label>
+          <Icon name="search" />
+          <input
+            id="query"
+            type="search"
+            aria-label={search.label}
+            placeholder={search.label}
+            maxlength={MAX_QUERY_LENGTH}
+            autocomplete="off"
+          />
+        </label>
+        <button class="button" type="button" data-open-sheet="filters">
+          <Icon name="filter" />
+          {filters.title} <span class="count filter-count" />
+        </button>
+      </form>
+      <div class="toolbar" id="toolbar">
+        <nav class="categories scroller" aria-label={page.categories}>
+          {categories.map(({ id, names, isAgeGated }) => (
+            <a id={`link-${id}`} href={`#${id}`} hidden={isAgeGated}>
+              <VenueText context={context} translations={names} />
+            </a>
+          ))}
+        </nav>
+        <button class="needs-script" id="search-shortcut" aria-label={search.label}>
+          <Icon name="search" />
+        </button>
+      </div>
+      <p class="search-status" id="search-status" role="status" data-preserve="" />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+/* Category navigation for the styles with rounded controls. */
+.categories {
+  padding-block: 0.375rem;
+  padding-inline-start: var(--gutter);
+  font-weight: 600;
+
+  a {
+    border-radius: var(--control-radius);
+  }
+
+  [aria-current] {
+    background: var(--text);
+    box-shadow: none;
+    color: var(--background);
+  }
+}

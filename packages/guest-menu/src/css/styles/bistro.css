@@ -1,0 +1,63 @@
+/* A printed Parisian carte: double rules, dotted leaders, italic descriptions, round photos. */
+:root {
+  --radius: 2px;
+  --logo-radius: 32px;
+  --photo-size: min(5.25rem, 22vw);
+  --photo-radius: 50%;
+  --row-direction: row;
+  --row-padding: 0.875rem;
+  --row-rule: 0;
+  --card-border: 3px double var(--control-line);
+  --leader: 2px dotted var(--control-line);
+  --name-font: var(--display-weight) 1.125rem/1.3 var(--display-font);
+}
+
+.identity {
+  margin-block: 0.5rem 6px;
+  padding-inline: 1rem;
+  border: 4px double var(--accent);
+  background: var(--background);
+  box-shadow: 0 0 0 6px var(--background);
+
+  .cover + & {
+    margin-top: -2.5rem;
+  }
+
+  h1 {
+    color: var(--accent);
+  }
+}
+
+.categories {
+  font-size: 0.75rem;
+  letter-spacing: 0.12em;
+  text-transform: uppercase;
+}
+
+.category h2 {
+  display: flex;
+  gap: 0.875rem;
+  align-items: center;
+  color: var(--accent);
+  text-align: center;
+
+  &::before,
+  &::after {
+    content: "";
+    flex: 1 0 1rem;
+    border-top: 4px double;
+  }
+}
+
+.description,
+.contact {
+  font-style: italic;
+}
+
+.description {
+  font-size: 1rem;
+}
+
+.price {
+  color: inherit;
+}

@@ -1,0 +1,73 @@
+import { applyDiscount, type Menu, type VenueType } from "@cloche/domain";
+import type { ListedCategory, ListedProduct } from "./menu-content";
+import type { GuestVenue, PageContext } from "./page-context";
+import { addDefaultText, getText } from "./venue-text";
+
+const SCHEMA_TYPES: Record<VenueType, string> = {
+  restaurant: "Restaurant",
+  cafe: "CafeOrCoffeeShop",
+  bar: "BarOrPub",
+  hotel: "Hotel",
+};
+
+function describeOffers(product: ListedProduct, context: PageContext): object | undefined {
+  const describeOffer = (price: string, name?: string): object => ({
+    "@type": "Offer",
+    name,
+    price: applyDiscount(price, product.discountPct, product.currency),
+    priceCurrency: product.currency,
+    availability: product.isSoldOut ? "https://schema.org/SoldOut" : undefined,
+  });
+  if (product.marketPrice) return undefined;
+  if (product.variants.length > 0) {
+    return product.variants.map(({ price, names }) =>
+      describeOffer(price, getText(names, context)),
+    );
+  }
+  return product.price === null ? undefined : describeOffer(product.price);
+}
+
+function describeProduct(product: ListedProduct, context: PageContext): object {
+  const diets = [
+    product.vegan && "https://schema.org/VeganDiet",
+    product.glutenFree && "https://schema.org/GlutenFreeDiet",
+  ].filter(Boolean);
+  return {
+    "@type": "MenuItem",
+    name: getText(product.names, context),
+    description: getText(product.descriptions, context) || undefined,
+    offers: describeOffers(product, context),
+    suitableForDiet: diets.length > 0 ? diets : undefined,
+  };
+}
+
+/** Returns the schema.org `Menu` for `categories`, without what the age gate covers. */
+export function createStructuredData(
+  venue: GuestVenue,
+  menu: Menu,
+  categories: ListedCategory[],
+  context: PageContext,
+): object {
+  return {
+    "@context": "https://schema.org",
+    "@type": "Menu",
+    name: getText(addDefaultText(menu.nameTranslations, menu.name, context), context),
+    inLanguage: context.language,
+    provider: {
+      "@type": SCHEMA_TYPES[venue.type],
+      name: venue.name,
+      url: venue.url,
+      address: venue.address || undefined,
+      telephone: venue.phone || undefined,
+    },
+    hasMenuSection: categories
+      .filter(({ isAgeGated }) => !isAgeGated)
+      .map(({ names, products }) => ({
+        "@type": "MenuSection",
+        name: getText(names, context),
+        hasMenuItem: products
+          .filter(({ isAgeGated }) => !isAgeGated)
+          .map((product) => describeProduct(product, context)),
+      })),
+  };
+}

@@ -1,0 +1,67 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
+import type { MenuSnapshot } from "@cloche/domain";
+import { LanguageLinks } from "./components/LanguageLinks";
+import { Masthead } from "./components/Masthead";
+import { MenuContent } from "./components/MenuContent";
+import { MenuSheets } from "./components/MenuSheets";
+import { type MenuTab, MenuTabs } from "./components/MenuTabs";
+import { listCategories, type ListedCategory } from "./page/menu-content";
+import { createPageContext, type GuestVenue, type PageOptions } from "./page/page-context";
+import { createMenuMetadata, createProductMetadata } from "./page/page-metadata";
+import { renderDocument } from "./page/render-document";
+
+export interface GuestPageOptions extends PageOptions {
+  venue: GuestVenue;
+  snapshot: MenuSnapshot;
+  /** The menus that the guest can switch between, this one included. */
+  menuTabs?: MenuTab[];
+  /**
+   * The target of a direct link. The page is then an excerpt with that product only, unless the
+   * product is off the menu or behind the age gate.
+   */
+  productId?: string;
+}
+
+function findExcerpt(categories: ListedCategory[], productId?: string): ListedCategory | undefined {
+  return categories
+    .map((category) => ({
+      ...category,
+      products: category.products.filter(({ id, isAgeGated }) => id === productId && !isAgeGated),
+    }))
+    .find(({ products }) => products.length > 0);
+}
+
+/** Returns the HTML of a menu as it is at `options.now`. Pure, and runs on Node and Hermes. */
+export function renderGuestPage(options: GuestPageOptions): string {
+  const { venue, snapshot, menuTabs = [] } = options;
+  const { menu, design } = snapshot;
+  const context = createPageContext(options, design, venue.defaultLang);
+  const listedCategories = listCategories(snapshot, options.now, venue.timeZone);
+  const excerpt = findExcerpt(listedCategories, options.productId);
+  const linkedProduct = excerpt?.products[0];
+  const isExcerpt = excerpt !== undefined;
+  const categories = excerpt ? [excerpt] : listedCategories;
+  const metadata = {
+    ...createMenuMetadata(venue, menu, categories, context),
+    ...(linkedProduct && createProductMetadata(venue, linkedProduct, context)),
+  };
+
+  return renderDocument(
+    { context, metadata, venue, menuId: menu.id, isExcerpt },
+    <>
+      <LanguageLinks context={context} menu={menu} />
+      <Masthead context={context} venue={venue} />
+      <main id="main">
+        <MenuTabs context={context} tabs={menuTabs} currentMenuId={menu.id} />
+        <MenuContent
+          context={context}
+          snapshot={snapshot}
+          categories={categories}
+          isExcerpt={isExcerpt}
+        />
+      </main>
+      <MenuSheets context={context} />
+    </>,
+  );
+}
