@@ -18,12 +18,6 @@ export interface RawPhoto {
   exif?: Record<string, unknown> | null;
 }
 
-export interface GrayscaleImage {
-  pixels: Uint8Array;
-  width: number;
-  height: number;
-}
-
 export class CameraPermissionError extends Error {
   override readonly name = "CameraPermissionError";
 
@@ -40,6 +34,8 @@ export interface PhotoService {
    */
   pickPhoto(source: PhotoSource, format?: PhotoFormat): Promise<LocalPhoto | null>;
   convertPhoto(photo: RawPhoto, format?: PhotoFormat): Promise<LocalPhoto>;
-  /** Decodes the region of `photo` that the domain's sharpness rule measures. */
-  readSharpnessSample(photo: LocalPhoto): Promise<GrayscaleImage>;
+  /** Returns the RGBA pixels of the region of `photo` that `measureSharpness` expects. */
+  readSharpnessSample(photo: LocalPhoto): Promise<Uint8Array>;
+  /** Downloads `urls` into the image cache, so that they show offline. */
+  prefetchImages(urls: string[]): Promise<void>;
 }

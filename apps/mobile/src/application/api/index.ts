@@ -1,0 +1,2 @@
+export { callApi } from "./api.thunks";
+export { createQueryFn, serverApi } from "./server.api";

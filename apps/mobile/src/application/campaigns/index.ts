@@ -1,0 +1,2 @@
+export * from "./campaigns.selectors";
+export * from "./campaigns.thunks";

@@ -1,0 +1,2 @@
+export * from "./categories.selectors";
+export * from "./categories.thunks";

@@ -1,0 +1,2 @@
+export * from "./designs.selectors";
+export * from "./designs.thunks";

@@ -1,0 +1,3 @@
+export type { CaptureShot, CaptureSubmission } from "./capture.types";
+export * from "./captures.thunks";
+export * from "./jobs.selectors";

@@ -1,0 +1,3 @@
+export * from "./media.selectors";
+export * from "./media.thunks";
+export { useProductThumbnail } from "./useProductThumbnail";

@@ -1,0 +1,2 @@
+export * from "./menus.selectors";
+export * from "./menus.thunks";

@@ -1,0 +1,13 @@
+export type { FailedMutation, Mutation, MutationType } from "./mutation.types";
+export {
+  selectFailedMutations,
+  selectIsAvailabilityUnsent,
+  selectUnsentCount,
+} from "./outbox.selectors";
+export {
+  discardMutation,
+  enqueueMutation,
+  flushOutbox,
+  retryAllMutations,
+  retryMutation,
+} from "./outbox.thunks";

@@ -1,0 +1,30 @@
+import type { Endpoint } from "@cloche/domain";
+import { sendRequest } from "@/application/api/api.thunks";
+import type { AppThunk } from "@/application/store/store.types";
+import type { QueueWorker } from "@/application/sync/queue.worker";
+import { refreshRequested } from "@/application/sync/sync.slice";
+import { MUTATION_ENDPOINTS, type MutationType, type OutboxEntry } from "./mutation.types";
+import { selectPendingEntries } from "./outbox.selectors";
+import { entryAcknowledged, entryDeferred, entryFailed } from "./outbox.slice";
+
+/** The overlay cannot predict the codes that the server gives to new tables. */
+const TYPES_WITH_SERVER_VALUES: MutationType[] = ["putTable", "createTables"];
+
+function sendEntry({ id, venueId, mutation }: OutboxEntry): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const endpoint: Endpoint = MUTATION_ENDPOINTS[mutation.type];
+    const input = { params: undefined, query: undefined, body: undefined, ...mutation };
+    const { venueRevision } = await dispatch(
+      sendRequest(endpoint, input, { venueId, idempotencyKey: id }),
+    );
+    dispatch(entryAcknowledged({ id, venueRevision }));
+    if (TYPES_WITH_SERVER_VALUES.includes(mutation.type)) dispatch(refreshRequested());
+  };
+}
+
+export const outboxSender: QueueWorker<OutboxEntry> = {
+  selectNext: (state) => selectPendingEntries(state)[0],
+  send: sendEntry,
+  itemDeferred: entryDeferred,
+  itemFailed: entryFailed,
+};

@@ -1,0 +1,2 @@
+export * from "./products.selectors";
+export * from "./products.thunks";

@@ -1,0 +1,11 @@
+export { refreshAccount, switchVenue } from "./account.thunks";
+export {
+  selectCurrentVenue,
+  selectIsSessionExpired,
+  selectSessionStatus,
+  selectUser,
+  selectVenues,
+  type SessionStatus,
+} from "./session.selectors";
+export { signInWithPassword, signOut, startSession } from "./session.thunks";
+export { useCurrentVenue } from "./useCurrentVenue";

@@ -1,0 +1,3 @@
+export * from "./tables.selectors";
+export * from "./tables.thunks";
+export type { LocalTable } from "@/application/snapshot/collection.types";

@@ -1,0 +1,3 @@
+export type { DesignImageField, QueuedUpload, UploadTarget } from "./upload.types";
+export * from "./uploads.selectors";
+export { discardUpload, enqueuePhoto, retryUpload } from "./uploads.thunks";

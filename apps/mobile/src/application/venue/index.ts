@@ -1,0 +1,2 @@
+export * from "./venue.selectors";
+export * from "./venue.thunks";

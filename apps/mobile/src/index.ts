@@ -1,0 +1,19 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { z } from "zod";
+import { createApp } from "@/createApp";
+import { startCrashReporter } from "@/infrastructure/crash-reports/bugsnag.service";
+import { createDeviceServices } from "@/infrastructure/device-services";
+
+/** The `extra` field of app.config.ts. */
+const settingsSchema = z.object({
+  apiUrl: z.string(),
+  releaseStage: z.string(),
+  bugsnag: z.object({ apiKey: z.string().optional() }),
+});
+
+const settings = settingsSchema.parse(Constants.expoConfig?.extra);
+const crashReporter = startCrashReporter(settings.bugsnag.apiKey, settings.releaseStage);
+const { App } = createApp({ ...createDeviceServices(settings.apiUrl), crashReporter });
+
+registerRootComponent(App);

@@ -1,0 +1,30 @@
+import type { Credentials } from "@cloche/domain";
+import type { Account, Accounts } from "@/domain/accounts/accounts.interface";
+import { RequestError } from "@/domain/api/request.error";
+
+export const FAKE_TOKEN = "fake-session-token";
+
+/** Accepts any known e-mail address with any password, and returns a fixed token. */
+export class FakeAccounts implements Accounts {
+  private signedInAccount: Account | undefined;
+
+  constructor(private readonly accounts: Account[]) {}
+
+  signInWithPassword({ email }: Credentials): Promise<string> {
+    this.signedInAccount = this.accounts.find(({ user }) => user.email === email);
+    if (this.signedInAccount) return Promise.resolve(FAKE_TOKEN);
+    const message = `No account has the e-mail address ${email}`;
+    return Promise.reject(new RequestError({ code: "invalid_credentials", status: 401, message }));
+  }
+
+  getAccount(): Promise<Account> {
+    if (this.signedInAccount) return Promise.resolve(this.signedInAccount);
+    const message = "No account is signed in";
+    return Promise.reject(new RequestError({ code: "unauthenticated", status: 401, message }));
+  }
+
+  revokeToken(): Promise<void> {
+    this.signedInAccount = undefined;
+    return Promise.resolve();
+  }
+}
