@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { getErrorMessage } from "@/presentation/text/error.text";
+import type { PressHandler } from "../buttons/Touchable";
+import { EmptyState } from "./EmptyState";
+
+interface ErrorStateProps {
+  title: string;
+  error: unknown;
+  onRetry: PressHandler;
+}
+
+export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={title}
+      message={getErrorMessage(error)}
+      action={{ label: "Try again", onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACING } from "@/config/theme";
+import { useColors } from "@/presentation/hooks/useColors";
+import { IconButton } from "../buttons/IconButton";
+import { Text } from "../text/Text";
+
+const SLIDE_DISTANCE = 64;
+const SLIDE_DURATION_MS = 220;
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface BottomSheetProps extends SheetProps {
+  title: string;
+  /** "scroll" pads and scrolls `children`; "fill" is for children that hold their own list. */
+  layout?: "scroll" | "fill";
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  /** iOS only: called once the closing animation has ended. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+function SheetPanel({
+  title,
+  onClose,
+  layout = "scroll",
+  footer,
+  children,
+}: Omit<BottomSheetProps, "isOpen">): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+
+  useEffect(() => {
+    const config = { toValue: 0, duration: SLIDE_DURATION_MS, useNativeDriver: true };
+    Animated.timing(translateY, config).start();
+  }, [translateY]);
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        {
+          backgroundColor: colors.background,
+          marginTop: insets.top + SPACING.xl,
+          paddingBottom: Math.max(insets.bottom, SPACING.md),
+          transform: [{ translateY }],
+        },
+      ]}
+    >
+      <View style={styles.header}>
+        <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" size={24} onPress={onClose} />
+      </View>
+      {layout === "scroll" ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
+  );
+}
+
+/** `children` are mounted only while the sheet is open, so their state starts fresh each time. */
+export function BottomSheet({ isOpen, onDismiss, ...panelProps }: BottomSheetProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={panelProps.onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          accessible={false}
+          style={StyleSheet.absoluteFill}
+          onPress={panelProps.onClose}
+        />
+        <SheetPanel {...panelProps} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, justifyContent: "flex-end" },
+  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    paddingStart: SPACING.screen,
+    paddingEnd: SPACING.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
+});

@@ -1,0 +1,10 @@
+export { useAsyncAction } from "./useAsyncAction";
+export { useColors } from "./useColors";
+export { useDisclosure } from "./useDisclosure";
+export { useDispatchWithToast } from "./useDispatchWithToast";
+export { useErrorToast } from "./useErrorToast";
+export { usePaywall } from "./usePaywall";
+export { usePermission } from "./usePermission";
+export { useRefreshControl } from "./useRefreshControl";
+export { useSnapshotRefreshControl } from "./useSnapshotRefreshControl";
+export { useUnsavedChangesGuard } from "./useUnsavedChangesGuard";

@@ -1,0 +1,74 @@
+import type { PremiumFeature, Product } from "@cloche/domain";
+import type { DrawerScreenProps as BaseDrawerScreenProps } from "@react-navigation/drawer";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { StackScreenProps } from "@react-navigation/stack";
+
+// React Navigation needs type aliases here: an interface has no implicit index signature.
+
+export type AuthStackParams = {
+  SignIn: undefined;
+};
+
+export type DrawerParams = {
+  Home: undefined;
+  Availability: undefined;
+  Reservations: undefined;
+  Tables: undefined;
+  Analytics: undefined;
+  Team: undefined;
+  Profile: undefined;
+  Settings: undefined;
+};
+
+export type MenuStackParams = {
+  MenuEditor: { menuId: string; filter?: "flagged" };
+  MenuForm: { menuId?: string };
+  MenuOrder: undefined;
+  CategoryForm: { menuId: string; categoryId?: string; continuesToProduct?: boolean };
+  ProductForm: { menuId: string; categoryId?: string; productId?: string };
+  UndeclaredAllergens: { menuId: string };
+};
+
+export type CaptureStackParams = {
+  GuidedCapture: { productId: string; replacedMediaId?: string };
+};
+
+export type ImportStackParams = {
+  Import: { menuId?: string };
+};
+
+export type DesignStackParams = {
+  Design: { menuId: string };
+  Preview: { menuId: string; draftProduct?: Product };
+  Campaigns: { menuId: string };
+  Translations: { menuId: string };
+};
+
+export type RootStackParams = {
+  AuthStack: NavigatorScreenParams<AuthStackParams> | undefined;
+  NoVenue: undefined;
+  Drawer: NavigatorScreenParams<DrawerParams> | undefined;
+  MenuStack: NavigatorScreenParams<MenuStackParams>;
+  CaptureStack: NavigatorScreenParams<CaptureStackParams>;
+  ImportStack: NavigatorScreenParams<ImportStackParams>;
+  DesignStack: NavigatorScreenParams<DesignStackParams>;
+  FailedMutations: undefined;
+  /** `feature` is what the plan blocked; it is absent when the user chose to upgrade. */
+  Paywall: { feature?: PremiumFeature };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export type DrawerScreenProps<Name extends keyof DrawerParams> = CompositeScreenProps<
+  BaseDrawerScreenProps<DrawerParams, Name>,
+  StackScreenProps<RootStackParams>
+>;
+
+/** Props of a screen in a feature's stack: `FeatureScreenProps<MenuStackParams, "MenuForm">`. */
+export type FeatureScreenProps<
+  Params extends Record<string, object | undefined>,
+  Name extends keyof Params,
+> = CompositeScreenProps<StackScreenProps<Params, Name>, StackScreenProps<RootStackParams>>;
