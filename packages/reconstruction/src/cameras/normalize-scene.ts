@@ -1,0 +1,28 @@
+import { extent, mean } from "d3-array";
+import { FRONT, mapPhotos, type PerPhoto } from "../calibration/calibration";
+import type { Camera } from "../geometry/camera";
+import { getDiameter } from "../geometry/convex-polygon";
+import { scaleVector, type Vector3 } from "../geometry/vector";
+import { orbitCamera, translateCamera } from "./transform-camera";
+
+/**
+ * Moves `cameras` into the world frame: the table at y = 0, `outlinePoints` centred on the Y axis
+ * and `dishWidthM` across, and the front camera on +Z.
+ */
+export function normalizeScene(
+  cameras: PerPhoto<Camera>,
+  tableHeight: number,
+  outlinePoints: Vector3[],
+  dishWidthM: number,
+): PerPhoto<Camera> {
+  const centerX = mean(extent(outlinePoints, ([x]) => x))!;
+  const centerZ = mean(extent(outlinePoints, ([, , z]) => z))!;
+  const scale = dishWidthM / getDiameter(outlinePoints.map(([x, , z]) => [x, z]));
+  const [frontX, , frontZ] = cameras[FRONT].position;
+  const frontAzimuthRad = Math.atan2(frontX - centerX, frontZ - centerZ);
+  return mapPhotos(cameras, (camera) => {
+    const centered = translateCamera(camera, [-centerX, -tableHeight, -centerZ]);
+    const turned = orbitCamera(centered, [0, -frontAzimuthRad, 0]);
+    return { ...turned, position: scaleVector(turned.position, scale) };
+  });
+}

@@ -1,0 +1,64 @@
+import type { TargetIndex, Track } from "../cameras/scene";
+import { applyHomography, getPlaneHomography, type PlaneFrame } from "../geometry/homography";
+import { addScaledVector, addVectors, type Vector3 } from "../geometry/vector";
+import { alignPatch } from "./align-patch";
+import { extractFeatures } from "./extract-features";
+import type { FeatureView, Region } from "./feature-view";
+import { matchDescriptors } from "./match-descriptors";
+
+/** A square, centred on the Y axis, onto which both photos are rectified. */
+export interface MatchingPlane {
+  region: Region;
+  height: number;
+  /** 0 is level; a positive angle faces the plane towards +Z. */
+  tiltRad: number;
+  sideLength: number;
+  sizePx: number;
+}
+
+export interface PlaneMatchingTask {
+  oblique: FeatureView;
+  target: FeatureView;
+  targetIndex: TargetIndex;
+  plane: MatchingPlane;
+}
+
+/** A track with one observation, found without knowing the cameras. */
+export interface FeatureMatch extends Track {
+  /** The target camera's azimuth, as the rotation between the two features suggests it. */
+  azimuthRad: number;
+}
+
+function getPlaneFrame({ height, tiltRad, sideLength, sizePx }: MatchingPlane): PlaneFrame {
+  const pixelLength = sideLength / sizePx;
+  const uAxis: Vector3 = [pixelLength, 0, 0];
+  const vAxis: Vector3 = [0, -pixelLength * Math.sin(tiltRad), pixelLength * Math.cos(tiltRad)];
+  return {
+    origin: addScaledVector([0, height, 0], addVectors(uAxis, vAxis), -sizePx / 2),
+    uAxis,
+    vAxis,
+  };
+}
+
+/** Matches the features of surfaces that are roughly parallel to `plane`, at any azimuth. */
+export function matchOnPlane({
+  oblique,
+  target,
+  targetIndex,
+  plane,
+}: PlaneMatchingTask): FeatureMatch[] {
+  const frame = getPlaneFrame(plane);
+  const [sources = [], targets = []] = [oblique, target].map((view) =>
+    extractFeatures(view, plane.region, getPlaneHomography(view.camera, frame), plane.sizePx),
+  );
+  return matchDescriptors(sources, targets).flatMap(([from, to]) => {
+    const match = alignPatch(oblique.intensity, from.toPhoto, target.intensity, to.toPhoto);
+    if (match === null) return [];
+    return {
+      pixel: applyHomography(from.toPhoto, 0, 0),
+      surface: plane.region,
+      observations: [{ targetIndex, ...match }],
+      azimuthRad: to.angleRad - from.angleRad,
+    };
+  });
+}
