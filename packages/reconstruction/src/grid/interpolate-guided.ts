@@ -1,0 +1,121 @@
+import type { RgbImage } from "../image/raster";
+
+/** How strongly each pixel is tied to its right and lower neighbours. */
+export interface Affinities {
+  width: number;
+  right: Float32Array;
+  down: Float32Array;
+}
+
+/** Weighted observations of a value at each pixel. */
+export interface Observations {
+  weights: Float32Array;
+  weightedSums: Float32Array;
+}
+
+const EDGE_FALLOFF_LEVELS = 18;
+const MIN_AFFINITY = 0.01;
+/** Keeps the system definite for a pixel with no observation and no neighbour. */
+const MIN_DIAGONAL = 1e-7;
+
+export function createObservations(pixelCount: number): Observations {
+  return { weights: new Float32Array(pixelCount), weightedSums: new Float32Array(pixelCount) };
+}
+
+export function addObservation(
+  observations: Observations,
+  pixel: number,
+  value: number,
+  weight: number,
+): void {
+  observations.weights[pixel]! += weight;
+  observations.weightedSums[pixel]! += weight * value;
+}
+
+/** Ties neighbours of similar colour, scaled by `getFactor`. */
+export function computeAffinities(
+  { width, height, data }: RgbImage,
+  getFactor: (pixel: number, neighbor: number) => number,
+): Affinities {
+  function getAffinity(pixel: number, neighbor: number): number {
+    let difference = 0;
+    for (let channel = 0; channel < 3; channel++) {
+      difference += Math.abs(data[3 * pixel + channel]! - data[3 * neighbor + channel]!);
+    }
+    return (
+      getFactor(pixel, neighbor) * (MIN_AFFINITY + Math.exp(-difference / EDGE_FALLOFF_LEVELS))
+    );
+  }
+  const right = new Float32Array(width * height);
+  const down = new Float32Array(width * height);
+  for (let pixel = 0; pixel < width * (height - 1); pixel++) {
+    if ((pixel + 1) % width !== 0) right[pixel] = getAffinity(pixel, pixel + 1);
+    down[pixel] = getAffinity(pixel, pixel + width);
+  }
+  return { width, right, down };
+}
+
+/** Sets `product` to the system's matrix times `vector`. */
+function multiplySystem(
+  { width, right, down }: Affinities,
+  diagonal: Float64Array,
+  vector: Float64Array,
+  product: Float64Array,
+): void {
+  for (let pixel = 0; pixel < vector.length; pixel++)
+    product[pixel] = diagonal[pixel]! * vector[pixel]!;
+  for (let pixel = 0; pixel < vector.length - width; pixel++) {
+    product[pixel]! -= right[pixel]! * vector[pixel + 1]! + down[pixel]! * vector[pixel + width]!;
+    product[pixel + 1]! -= right[pixel]! * vector[pixel]!;
+    product[pixel + width]! -= down[pixel]! * vector[pixel]!;
+  }
+}
+
+/**
+ * Returns the least-squares compromise between `observations` and equality of tied neighbours.
+ * The system has one unknown per pixel, too many for a dense solver, so this runs preconditioned
+ * conjugate gradients from `initialValues` without forming the matrix.
+ */
+export function interpolateGuided(
+  affinities: Affinities,
+  { weights, weightedSums }: Observations,
+  initialValues: Float32Array,
+  iterationCount: number,
+): Float32Array {
+  const { width, right, down } = affinities;
+  const diagonal = new Float64Array(weights).map(
+    (weight, pixel) =>
+      MIN_DIAGONAL +
+      weight +
+      right[pixel]! +
+      down[pixel]! +
+      (right[pixel - 1] ?? 0) +
+      (down[pixel - width] ?? 0),
+  );
+  const values = new Float64Array(initialValues);
+  const product = new Float64Array(values.length);
+  multiplySystem(affinities, diagonal, values, product);
+  const residual = product.map((value, pixel) => weightedSums[pixel]! - value);
+  const direction = residual.map((value, pixel) => value / diagonal[pixel]!);
+  let error = residual.reduce((sum, value, pixel) => sum + value * direction[pixel]!, 0);
+  for (let iteration = 0; iteration < iterationCount && error > Number.EPSILON; iteration++) {
+    multiplySystem(affinities, diagonal, direction, product);
+    let curvature = 0;
+    for (let pixel = 0; pixel < values.length; pixel++)
+      curvature += direction[pixel]! * product[pixel]!;
+    const step = error / curvature;
+    let nextError = 0;
+    for (let pixel = 0; pixel < values.length; pixel++) {
+      values[pixel]! += step * direction[pixel]!;
+      residual[pixel]! -= step * product[pixel]!;
+      product[pixel] = residual[pixel]! / diagonal[pixel]!;
+      nextError += residual[pixel]! * product[pixel]!;
+    }
+    const momentum = nextError / error;
+    for (let pixel = 0; pixel < values.length; pixel++) {
+      direction[pixel] = product[pixel]! + momentum * direction[pixel]!;
+    }
+    error = nextError;
+  }
+  return new Float32Array(values);
+}

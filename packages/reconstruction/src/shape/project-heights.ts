@@ -1,0 +1,64 @@
+import { intersectLevelPlane, type Camera } from "../geometry/camera";
+import type { FloatImage } from "../image/raster";
+import { rasterizeTriangles } from "../render/rasterize";
+import { createGroundGrid, getGridCoordinate, GRID_SIZE_CELLS } from "./ground-grid";
+
+/** Neighbouring pixels whose heights differ by more lie on two sides of an occluding edge. */
+const MAX_STEP_WIDTHS = 0.04;
+/** The rasteriser keeps the smallest depth, so heights are measured down from above the dish. */
+const CEILING_WIDTHS = 10;
+
+/**
+ * Turns heights in a photo into heights on the ground grid, -Infinity where there is no food. What
+ * the food hides from the camera gets none, which makes its hidden sides vertical.
+ */
+export function projectHeights(camera: Camera, { width, data }: FloatImage): FloatImage {
+  const positions = new Float32Array(3 * data.length);
+  const indices: number[] = [];
+  data.forEach((height, pixel) => {
+    const point = intersectLevelPlane(
+      camera,
+      (pixel % width) + 0.5,
+      Math.floor(pixel / width) + 0.5,
+      height,
+    );
+    if (!point) return;
+    positions.set(
+      [getGridCoordinate(point[0]), getGridCoordinate(point[2]), CEILING_WIDTHS - height],
+      3 * pixel,
+    );
+    for (const direction of [1, -1]) {
+      const triangle = [pixel, pixel + direction, pixel + direction * width];
+      if (triangle.every((corner) => Math.abs(data[corner]! - height) < MAX_STEP_WIDTHS))
+        indices.push(...triangle);
+    }
+  });
+  const mesh = { positions, indices: new Uint32Array(indices) };
+  const { depth } = rasterizeTriangles(mesh, GRID_SIZE_CELLS, GRID_SIZE_CELLS);
+  return closeCracks(createGroundGrid((_x, _z, cell) => CEILING_WIDTHS - depth.data[cell]!));
+}
+
+const CRACK_RADIUS_CELLS = 2;
+
+function filterNeighborhood(
+  { data }: FloatImage,
+  select: (a: number, b: number) => number,
+): FloatImage {
+  return createGroundGrid((_x, _z, cell) => {
+    let value = data[cell]!;
+    for (let row = -CRACK_RADIUS_CELLS; row <= CRACK_RADIUS_CELLS; row++) {
+      for (let column = -CRACK_RADIUS_CELLS; column <= CRACK_RADIUS_CELLS; column++) {
+        value = select(value, data[cell + row * GRID_SIZE_CELLS + column] ?? value);
+      }
+    }
+    return value;
+  });
+}
+
+/** Fills the narrow gaps behind occluding edges from their lower side, by morphological closing. */
+function closeCracks(heights: FloatImage): FloatImage {
+  const closed = filterNeighborhood(filterNeighborhood(heights, Math.max), Math.min);
+  return createGroundGrid(
+    (_x, _z, cell) => (Number.isFinite(heights.data[cell]) ? heights : closed).data[cell]!,
+  );
+}

@@ -1,0 +1,119 @@
+import { getDistance, type Vector3 } from "../geometry/vector";
+import { findBest } from "../shape/maximize-score";
+import type { Paint } from "./blend-photos";
+import { getProjectedColor, getVisibility, type Projector } from "./projector";
+import { liftSurfel, type Surfel } from "./texels";
+
+/** Paints a region that no photo shows from a photographed region of the same shape and height. */
+export interface Patch {
+  target: Surfel;
+  source: Surfel;
+  projector: Projector;
+  /** Turns or mirrors horizontal offsets from `target` into offsets from `source`; row-major. */
+  matrix: [number, number, number, number];
+}
+
+interface PaintedSurfel {
+  surfel: Surfel;
+  lifted: Vector3;
+  paint: Paint;
+}
+
+export const PATCH_RADIUS_WIDTHS = 0.13;
+const PATCH_SPACING_WIDTHS = 0.55 * PATCH_RADIUS_WIDTHS;
+const MAX_TARGET_OPACITY = 0.5;
+const MIN_SOURCE_VISIBILITY = 0.2;
+const MAX_HEIGHT_DIFFERENCE_WIDTHS = 0.012;
+const MAX_NORMAL_Y_DIFFERENCE = 0.3;
+const CANDIDATE_COUNT = 60;
+const PROBE_COUNT = 48;
+const PROBE_DEPTH_TOLERANCE_WIDTHS = 0.04;
+const COLOR_TOLERANCE_LEVELS = 60;
+
+/** Returns the place in the patch's source region that corresponds to `surfel`. */
+export function transferSurfel(
+  { target, source, matrix }: Patch,
+  { position, normal }: Surfel,
+): Surfel {
+  const x = position[0] - target.position[0];
+  const z = position[2] - target.position[2];
+  return {
+    position: [
+      source.position[0] + matrix[0] * x + matrix[1] * z,
+      source.position[1] + position[1] - target.position[1],
+      source.position[2] + matrix[2] * x + matrix[3] * z,
+    ],
+    normal: [
+      matrix[0] * normal[0] + matrix[1] * normal[2],
+      normal[1],
+      matrix[2] * normal[0] + matrix[3] * normal[2],
+    ],
+  };
+}
+
+/** Returns the rotation and the reflection that each turn one horizontal normal into the other. */
+function listMatrices(target: Surfel, source: Surfel): Patch["matrix"][] {
+  const targetAngle = Math.atan2(target.normal[2], target.normal[0]);
+  const sourceAngle = Math.atan2(source.normal[2], source.normal[0]);
+  const difference = sourceAngle - targetAngle;
+  const sum = sourceAngle + targetAngle;
+  return [
+    [Math.cos(difference), -Math.sin(difference), Math.sin(difference), Math.cos(difference)],
+    [Math.cos(sum), Math.sin(sum), Math.sin(sum), -Math.cos(sum)],
+  ];
+}
+
+/** A good patch lands on well-photographed surface, and repeats the colours that are known. */
+function scorePatch(patch: Patch, probes: PaintedSurfel[]): number {
+  let score = 0;
+  for (const { surfel, paint } of probes) {
+    const transferred = transferSurfel(patch, surfel);
+    const visibility = getVisibility(patch.projector, transferred, PROBE_DEPTH_TOLERANCE_WIDTHS);
+    const difference = getDistance(
+      paint.color,
+      getProjectedColor(patch.projector, transferred.position),
+    );
+    score +=
+      (1 - paint.opacity / 2) * Math.sqrt(visibility) -
+      paint.opacity * Math.min(1, difference / COLOR_TOLERANCE_LEVELS);
+  }
+  return score;
+}
+
+/** Covers the surfels that `paints` leaves transparent with overlapping patches. */
+export function findPatches(projectors: Projector[], surfels: Surfel[], paints: Paint[]): Patch[] {
+  const painted = surfels.map((surfel, index) => ({
+    surfel,
+    lifted: liftSurfel(surfel),
+    paint: paints[index]!,
+  }));
+  const sources = surfels
+    .map((source) => ({
+      source,
+      projector: findBest(projectors, (projector) => getVisibility(projector, source)),
+    }))
+    .filter(({ source, projector }) => getVisibility(projector, source) > MIN_SOURCE_VISIBILITY);
+  const centers: Vector3[] = [];
+  const patches: Patch[] = [];
+  for (const { surfel: target, lifted, paint } of painted) {
+    if (paint.opacity > MAX_TARGET_OPACITY) continue;
+    if (centers.some((center) => getDistance(center, lifted) < PATCH_SPACING_WIDTHS)) continue;
+    centers.push(lifted);
+    const candidates = sources
+      .filter(
+        ({ source }) =>
+          Math.abs(source.position[1] - target.position[1]) < MAX_HEIGHT_DIFFERENCE_WIDTHS &&
+          Math.abs(source.normal[1] - target.normal[1]) < MAX_NORMAL_Y_DIFFERENCE,
+      )
+      .slice(0, CANDIDATE_COUNT)
+      .flatMap(({ source, projector }) =>
+        listMatrices(target, source).map((matrix) => ({ target, source, projector, matrix })),
+      );
+    if (candidates.length === 0) continue;
+    const probes = painted
+      .filter((other) => getDistance(other.lifted, lifted) < PATCH_RADIUS_WIDTHS)
+      .slice(0, PROBE_COUNT);
+    patches.push(findBest(candidates, (patch) => scorePatch(patch, probes)));
+  }
+  return patches;
+}

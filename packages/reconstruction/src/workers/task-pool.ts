@@ -1,0 +1,36 @@
+import { availableParallelism } from "node:os";
+import path from "node:path";
+import { Piscina } from "piscina";
+import type * as tasks from "./reconstruction.worker";
+
+type Tasks = typeof tasks;
+
+/** Runs the functions that `reconstruction.worker.ts` exports. Inputs and outputs are cloned. */
+export interface TaskPool {
+  run<Name extends keyof Tasks>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  close(): Promise<void>;
+}
+
+/** No stage splits into more tasks than this, and each thread costs memory. */
+const MAX_THREAD_COUNT = 6;
+
+export function createTaskPool(): TaskPool {
+  // The worker file is beside this module: TypeScript in the source tree, JavaScript in a bundle.
+  const extension = path.extname(import.meta.url);
+  const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
+  const piscina = new Piscina({
+    filename: new URL(`reconstruction.worker${extension}`, import.meta.url).href,
+    execArgv: extension === ".ts" ? ["--import", "tsx"] : [],
+    // Each thread loads this task as it starts; the worker file has no default export.
+    name: "frameView" satisfies keyof Tasks,
+    minThreads: threadCount,
+    maxThreads: threadCount,
+  });
+  return {
+    run: (name, input) => piscina.run(input, { name }),
+    close: () => piscina.destroy(),
+  };
+}
