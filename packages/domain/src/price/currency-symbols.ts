@@ -33,7 +33,7 @@ const CURRENCIES_BY_SYMBOL = new Map<string, readonly string[]>(
     ["nz$", "NZD"],
     ["s$", "SGD"],
     ["hk$", "HKD"],
-    ["nt$", "TWD"],
+    ["nt$ nt", "TWD"],
     ["mx$", "MXN"],
     ["₱", "PHP"],
     ["฿ บาท baht", "THB"],

@@ -86,7 +86,7 @@ function createContext(
     return context;
   }
   const tag = name === "td" ? `td${cellIndex}:${attribs.colspan ?? ""}` : name;
-  context.style = `${hints.roleHint ? "" : parent.selector}>${tag}.${hints.sharedNames}${font}${prominence}`;
+  context.style = `${parent.selector}>${tag}.${hints.sharedNames}${font}${prominence}${context.roleHint ?? ""}`;
   context.selector = `${tag}.${hints.sharedNames.split(".", 1).join()}`;
   context.depth++;
   context.isLink ||= name === "a" && !attribs.href?.startsWith("#");

@@ -40,7 +40,7 @@ function fillFromMarkup(
 ): ParsedCategory[] {
   const shownByName = groupBy(
     markup.flatMap(({ name, products }) =>
-      products.map((product) => ({ ...product, categoryName: name })),
+      products.map((product, index) => ({ ...product, heading: index === 0 ? name : "" })),
     ),
     (product) => product.name,
   );
@@ -49,8 +49,7 @@ function fillFromMarkup(
     let categoryName = section.name;
     for (const product of section.products) {
       const shown = shownByName.get(product.name)?.shift();
-      if (shown?.categoryName && markup.length >= structured.length)
-        categoryName = shown.categoryName;
+      if (shown?.heading && (markup.length > 1 || !categoryName)) categoryName = shown.heading;
       appendProduct(categories, categoryName, {
         name: product.name,
         description: product.description || (shown?.description ?? ""),

@@ -41,7 +41,11 @@ function isPricedRemark(
   profiles: StyleProfiles,
 ): boolean {
   const profile = profiles.get(name.style);
-  if (!group || !profile || (profile.nameRatio > 0.5 && profile.nameCount > 2)) return false;
+  if (!group || !profile) return false;
+  // "Chicken $12, Beef $14" above dishes without prices gives the options of each.
+  if (next && !next.group && next.name.style !== name.style && profile.distinctRatio <= 0.5)
+    return true;
+  if (profile.nameRatio > 0.5 && profile.nameCount > 2) return false;
   const sentenceScore = getSentenceScore(splitNameAndDescription(name.text)[0]);
   if (sentenceScore >= (profile.nameCount > 5 ? 4 : 1)) return true;
   if (!next || next.name.index - group.last.index > 3) return false;
@@ -95,8 +99,12 @@ export function findEntries(
     pricedEntries.map((entry) => entry.name),
     profiles,
   );
-  const entries = [...pricedEntries, ...unpricedNames.map(createUnpricedEntry)]
-    .sort((left, right) => left.name.index - right.name.index)
-    .filter((entry, index, all) => !isPricedRemark(entry, all[index + 1], profiles));
-  return { entries, profiles };
+  const lastToFirst = [...pricedEntries, ...unpricedNames.map(createUnpricedEntry)].sort(
+    (left, right) => right.name.index - left.name.index,
+  );
+  const entries: Entry[] = [];
+  for (const entry of lastToFirst) {
+    if (!isPricedRemark(entry, entries.at(-1), profiles)) entries.push(entry);
+  }
+  return { entries: entries.reverse(), profiles };
 }

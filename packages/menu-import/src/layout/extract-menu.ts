@@ -18,6 +18,15 @@ function applyColumnLabels(prices: ParsedPrice[], labels: readonly string[]): Pa
   return prices.map((price, index) => ({ ...price, label: price.label || (labels[index] ?? "") }));
 }
 
+/** Returns the prices between a heading and its first product, for the products that have none. */
+function findCategoryPrices(gap: readonly Token[]): ParsedPrice[] {
+  const groups = findPriceGroups(gap.map((token, index) => ({ ...token, index })));
+  if (groups.length === 1) return groups[0]?.prices ?? [];
+  return groups.flatMap(({ first, prices }) =>
+    prices.map((price) => ({ ...price, label: price.label || (gap[first.index - 1]?.text ?? "") })),
+  );
+}
+
 function createCategories(
   tokens: readonly Token[],
   cards: readonly Card[],
@@ -44,9 +53,7 @@ function createCategories(
     else if (heading) categoryName = getHeadingText(tokens, heading);
     else if (entersPanel && card.listDepth > (tokens[card.start]?.boundaryDepth ?? 0))
       categoryName = panelLabel.text;
-    if (heading)
-      categoryPrices =
-        findPriceGroups(gap.map((token, index) => ({ ...token, index })))[0]?.prices ?? [];
+    if (heading) categoryPrices = findCategoryPrices(gap);
     const sizes = gap.filter((token) => token.kind === "size" && !isPriceQualifier(token.text));
     if (heading || sizes.length > 1) columnLabels = sizes.map((token) => token.text);
 

@@ -40,6 +40,7 @@ export function findHeadings(
       (token.roleHint === "description" || token.roleHint === "badge" ? -2 : 0) +
       (isUppercase(title) && uppercaseRatio < 0.3 ? 1.5 : 0) +
       (CATEGORY_WORD.test(title) ? 1.5 : 0) +
+      (token.startsLine || tokens[token.index - 1]?.kind !== "price" ? 0 : -3) +
       (isOutsideList ? 1 : 0) +
       (isBodyStyle ? 0 : 1) -
       getSentenceScore(title) * (token.prominence > 0 ? 1 : 2)
@@ -68,7 +69,7 @@ export function findHeadings(
   cards.forEach((card, index) => {
     // Of nested headings the innermost names the category, unless it reads like a remark.
     const innermost = candidateLists[index]?.findLast(({ token, score }) =>
-      countHeadings(token.style) > 1
+      countHeadings(token.style) > 1 && tokens[token.index + 1]?.kind !== "price"
         ? getSentenceScore(token.text) < 2
         : (score >= 4 || token.roleHint === "heading" || token.roleHint === "name") &&
           getSentenceScore(token.text) < 0.5,

@@ -12,8 +12,18 @@ export interface PriceMatch {
 }
 
 const SYMBOL = `(${CURRENCY_SYMBOL_PATTERN})`;
-const NUMBER =
-  /\d+€\d\d(?![\d.,€])|\d{1,3}(?: \d\d0)+(?= ?[^\d\s.,/|])|\d+(?:[.,']\d+)*(?:k(?![a-z]))?|(?<=[ $£€]|^)\.\d\d/gi;
+const NUMBER = new RegExp(
+  [
+    /\d+€\d\d(?![\d.,€])/, // 9€50
+    /\d{1,3}(?: \d\d0)+(?:,\d\d)?(?=[.,] ?[-–]| ?[^\d\s.,/|])/, // 2 500 Ft
+    /(?<=^\D{0,3})(?:\d \d{3}|\d{2,3} \d00)(?:,\d\d)?(?![\d.])/, // 1 295, where no name precedes it
+    /\d+(?:[.,']\d+)*(?:k(?![\wč]))?/, // 1.234,50 or 25k
+    /(?<=[ $£€]|^)\.\d\d/, // .75
+  ]
+    .map((pattern) => pattern.source)
+    .join("|"),
+  "gi",
+);
 const SYMBOL_BEFORE = new RegExp(`(?<=(${SYMBOL}[.:]? ?))`, "iy");
 const SYMBOL_AFTER = new RegExp(`(?:[.,][-–]+)? ?${SYMBOL}|[.,] ?[-–]+`, "iy");
 const UNMARKED_NUMBER = / ?\d[\d.,]*(?:$| ?[/|])/y;

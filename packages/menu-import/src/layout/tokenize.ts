@@ -1,7 +1,7 @@
 import type { ParsedPrice } from "../parsed-menu";
 import { locatePrices } from "./locate-prices";
 import { HEADING_PROMINENCE, type TextRun, type Token } from "./text-run";
-import { CONTROL_TEXT, isSizeText } from "./vocabulary";
+import { CONTROL_TEXT, isPriceQualifier, isSizeText } from "./vocabulary";
 
 /** Product numbers (`12a.`, `#4`, `A1`) and allergen codes (`(a, g)`, `1,3,7`). */
 const CODE =
@@ -15,6 +15,16 @@ function classifyText(text: string, run: TextRun): "text" | "size" | null {
   if (CODE.test(text) && !QUANTITY.test(text)) return null;
   const isTitle = run.prominence >= HEADING_PROMINENCE && text === run.text;
   return !isTitle && isSizeText(text) ? "size" : "text";
+}
+
+/** Whether a word such as "Lunch" or "Hot" stands apart from prices and other sizes. */
+function isSizeWordTitle(
+  tokens: readonly Token[],
+  { kind, text, index, startsLine }: Token,
+): boolean {
+  if (kind !== "size" || !startsLine || /\d/.test(text) || isPriceQualifier(text)) return false;
+  const nextKind = tokens[index + 1]?.kind;
+  return tokens[index - 1]?.kind !== "size" && nextKind !== "size" && nextKind !== "price";
 }
 
 /** Splits `runs` into text, size, price and image tokens, and drops numbering and decoration. */
@@ -61,6 +71,9 @@ export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
       offset = end;
     }
     addText(run, offset);
+  }
+  for (const token of tokens) {
+    if (isSizeWordTitle(tokens, token)) token.kind = "text";
   }
   return tokens;
 }

@@ -5,6 +5,8 @@ import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-s
 import { CATEGORY_WORD, FOOD_WORD } from "./vocabulary";
 
 const MIN_UNPRICED_MENU_SIZE = 8;
+const LONG_UNPRICED_MENU_SIZE = 20;
+const SAMPLE_SIZE = 100;
 const MAX_DISTANCE_FROM_PRICED_NAMES = 12;
 
 /** Finds the names without a price in a priced menu: text presented exactly like the priced names. */
@@ -43,22 +45,29 @@ export function findUnpricedSiblings(
   });
 }
 
+/** Whether text of one style reads like a list of dishes. */
+function isDishList(tokens: readonly Token[], sameStyle: readonly Token[]): boolean {
+  if (new Set(sameStyle.map(({ text }) => text)).size < MIN_UNPRICED_MENU_SIZE) return false;
+  const sample = sameStyle.slice(0, SAMPLE_SIZE);
+  const mentionsFood = ({ text, index }: Token): boolean =>
+    FOOD_WORD.test(`${text} ${tokens[index + 1]?.text.slice(0, 120) ?? ""}`);
+  return (
+    getRatio(sample, ({ text }) => getSentenceScore(splitNameAndDescription(text)[0]) < 1.5) >
+      0.7 &&
+    // A recipe's ingredients start with quantities.
+    getRatio(sample, ({ text }) => /^[\d½¼¾/]+ ?\p{Ll}/u.test(text)) < 0.3 &&
+    getRatio(sample, ({ text }) => CATEGORY_WORD.test(text)) < 0.25 &&
+    getRatio(sample, mentionsFood) > (sameStyle.length >= LONG_UNPRICED_MENU_SIZE ? 0.25 : 0.5)
+  );
+}
+
 /** Finds the names in a menu that shows no prices: the repeated style that reads most like dishes. */
 export function findUnpricedMenuNames(tokens: readonly Token[]): Token[] {
   const texts = tokens.filter(
     (token) => token.kind === "text" && !token.isLink && (token.roleHint ?? "name") === "name",
   );
-  const candidates = [...groupBy(texts, (token) => token.style).values()].filter(
-    (sameStyle) =>
-      new Set(sameStyle.map(({ text }) => text)).size >= MIN_UNPRICED_MENU_SIZE &&
-      getRatio(sameStyle, ({ text }) => getSentenceScore(splitNameAndDescription(text)[0]) < 1) >
-        0.7 &&
-      // A recipe's ingredients start with quantities.
-      getRatio(sameStyle, ({ text }) => /^[\d½¼¾/]+ ?\p{Ll}/u.test(text)) < 0.3 &&
-      getRatio(sameStyle, ({ text }) => CATEGORY_WORD.test(text)) < 0.25 &&
-      getRatio(sameStyle, ({ text, index }) =>
-        FOOD_WORD.test(`${text} ${tokens[index + 1]?.text.slice(0, 120) ?? ""}`),
-      ) > 0.5,
+  const candidates = [...groupBy(texts, (token) => token.style).values()].filter((sameStyle) =>
+    isDishList(tokens, sameStyle),
   );
   const best = findMaxBy(candidates, (sameStyle) => {
     const isEmphasized = sameStyle.some(

@@ -18,7 +18,7 @@ const SIZES = joinAlternatives(`
   petite? moyenne moyen grand verre bouteille pichet demi pinte coupe
   piccol[ao] medi[ao] calice bottiglia pequeñ[ao] pequen[ao] median[ao] médi[ao] chic[ao] tapa
   ración copa botella taça garrafa meia inteira groot fles liten stor flaska mal[áéý] velk[áéý]
-  mał[ay] duż[ay] kicsi nagy küçük orta büyük porsiyon kişilik size
+  mał[ay] duż[ay] kicsi nagy küçük orta büyük porsiyon kişilik x size
 `);
 
 const PRICE_QUALIFIERS = joinAlternatives(`
@@ -119,7 +119,10 @@ export const FOOD_WORD = new RegExp(
     chardonnay pinot lager \\bale\\b masala paneer mozzarella spaghetti kebab tofu salat suppe käse
     fleisch schnitzel hähnchen kartoffel pommes kuchen kaffee bier wein poulet b[oœ]e?uf fromage jambon
     frites crème caf[eé] \\bvino?\\b pollo queso carne arroz salsa patata cerveza frango queijo
-    formaggi pomodor tortilla ensalada jam[oó]n gambas prosciutto fungh champignon salami oliv mango tiramis falafel hummus gyros \\bkip kaas saus friet kyckling sås kuřecí sýr omáčk kurczak csirke sajt leves
+    formaggi pomodor duck crab lobster oyster sausage waffle pancake \\bpie\\b shake smoothie ramen dumpling biryani
+    braten wurst knödel so(?:ß|ss)e gemüse schinken canard saumon crêpe glace tarte risotto gnocchi
+    pesce cerdo pescado molho soep slagroom wafel koffie pierogi zupa çorba köfte
+    tortilla ensalada jam[oó]n gambas prosciutto fungh champignon salami oliv mango tiramis falafel hummus gyros \\bkip kaas saus friet kyckling sås kuřecí sýr omáčk kurczak csirke sajt leves
     tavuk peynir ayam nasi goreng cơm phở trà sữa салат суп соус сыр кури دجاج لحم 肉 鶏 鸡 雞 飯 饭
     麺 面 茶 酒 丼 焼 밥 찌개 고기 ไก่ หมู ข้าว
   `),
