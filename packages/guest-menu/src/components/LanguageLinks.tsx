@@ -12,7 +12,10 @@ interface LanguageLinksProps {
 }
 
 export function LanguageLinks({ context, menu }: LanguageLinksProps): VNode | null {
-  const languages = getMenuLanguages(menu, context.defaultLanguage);
+  // The interface and the allergens can be in a language that the menu is not translated into.
+  const languages = [
+    ...new Set([...getMenuLanguages(menu, context.defaultLanguage), context.language]),
+  ];
   if (languages.length === 1) return null;
   return (
     <nav class="languages scroller" id="languages" aria-label={context.messages.page.language}>

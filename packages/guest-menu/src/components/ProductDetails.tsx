@@ -27,7 +27,7 @@ const LIST_SEPARATORS: Partial<Record<Language, string>> = {
 function ProductPrice({ context, product }: ProductProps): VNode | null {
   if (product.marketPrice) {
     return (
-      <p class="price is-text">
+      <p class="price">
         <b>{context.messages.product.marketPrice}</b>
       </p>
     );
@@ -75,7 +75,12 @@ function Badges({ context, product }: ProductProps): VNode | null {
 function Facts({ context, product }: ProductProps): VNode | null {
   const { calories, prepTime } = context.messages.product;
   const formatQuantity = (template: string, value: number | null): string | null =>
-    value === null ? null : formatMessage(template, { value: context.numberFormat.format(value) });
+    value === null
+      ? null
+      : formatMessage(template, { value: context.numberFormat.format(value) }).replace(
+          " ",
+          "\u00a0",
+        );
   const portions = addDefaultText(product.portionTranslations, product.portion, context);
   const facts = [
     product.portion && <VenueText context={context} translations={portions} />,

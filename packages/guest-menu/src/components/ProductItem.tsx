@@ -24,7 +24,7 @@ function listGalleryItems({
     .filter(({ kind }) => kind === "photo")
     .map((photo) => ({
       thumbUrl: assets.getMediaUrl(photo.thumbUrl),
-      url: assets.getMediaUrl(photo.url, "wide"),
+      url: assets.getMediaUrl(photo.url),
     }));
   return [...models, ...photos];
 }

@@ -46,19 +46,18 @@
   gap: 0.5rem;
   align-items: center;
   margin-top: 1rem;
-  padding: 0.75rem 0.875rem;
+  padding: 0.625rem 0.875rem;
   border-radius: var(--radius);
   background: var(--tint);
 
   p {
-    flex: 99 1 8rem;
+    flex: 99 1 11rem;
     font-size: 0.8125rem;
     line-height: 1.35;
   }
 
   strong {
     display: block;
-    font-size: 0.875rem;
   }
 
   div {

@@ -7,7 +7,7 @@
 
 .cover {
   width: 100%;
-  height: min(44vw, 20rem);
+  height: min(42vw, 20rem);
   background: var(--tint);
 }
 
@@ -15,7 +15,6 @@
   position: relative;
   display: flex;
   flex-direction: column;
-  gap: 0.375rem;
   align-items: var(--identity-align, center);
   width: calc(min(100%, var(--page-width)) - 2 * var(--gutter));
   margin: 0 auto;
@@ -23,6 +22,7 @@
   text-align: var(--identity-align, center);
 
   h1 {
+    margin-bottom: 0.375rem;
     font-size: clamp(1.9rem, 10vw, 3rem);
   }
 }
@@ -32,10 +32,17 @@
   min-width: 64px;
   max-width: 192px;
   height: 64px;
-  margin-bottom: 0.375rem;
+  margin-bottom: 0.625rem;
   border-radius: var(--logo-radius, var(--radius));
   background: #fff;
   object-fit: contain;
+
+  .cover + .identity & {
+    position: relative;
+    z-index: 1;
+    margin-top: calc(-1 * var(--logo-overlap, 3.5rem));
+    box-shadow: 0 0 0 4px var(--logo-ring, var(--background));
+  }
 }
 
 .contact,

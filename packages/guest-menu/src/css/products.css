@@ -65,10 +65,23 @@
   }
 }
 
+/* The name wraps beside its price. The price moves below before a word would break. */
 .priced {
   display: flex;
+  flex-wrap: wrap;
   gap: 0 0.375rem;
   align-items: baseline;
+
+  > :first-child {
+    flex: 999 1 min-content;
+    min-width: 0;
+    max-width: fit-content;
+    overflow-wrap: var(--name-wrap, break-word);
+  }
+
+  &:has(s) > :first-child {
+    flex-basis: auto;
+  }
 }
 
 .price {
@@ -157,16 +170,4 @@
     --on-brand: var(--background);
     color: var(--muted);
   }
-}
-
-/* A narrow viewport or enlarged text: the price moves below the name. */
-@media (max-width: 17em) {
-  .priced,
-  .price {
-    flex-wrap: wrap;
-  }
-}
-
-.priced:has(s) {
-  flex-wrap: wrap;
 }

@@ -25,10 +25,6 @@ html:has(dialog[open]) {
     gap: 0.625rem;
   }
 
-  .priced {
-    flex-wrap: wrap;
-  }
-
   .description,
   .price {
     font-size: 1.0625rem;

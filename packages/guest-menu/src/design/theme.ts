@@ -14,6 +14,8 @@ export interface Theme {
   /** The venue's colour as a fill, under `onBrand` text. */
   brand: string;
   onBrand: string;
+  /** For patterns that overlap themselves. */
+  brandTranslucent: string;
   line: string;
   controlLine: string;
 }
@@ -23,6 +25,9 @@ const MIN_TEXT_CONTRAST = 4.6;
 const MIN_CONTROL_CONTRAST = 3.1;
 const MIN_BODY_TEXT_CONTRAST = 9;
 
+/** At the minimum, an accent on a dark background looks dimmer than muted text. */
+const MIN_DARK_ACCENT_CONTRAST = 6;
+
 /** Against black or white. A mid-tone background would leave no room for muted or accent text. */
 const MIN_BACKGROUND_CONTRAST = 13;
 const MIN_FILL_CONTRAST = { light: 1.3, dark: 1.9 };
@@ -30,6 +35,8 @@ const MIN_FILL_CONTRAST = { light: 1.3, dark: 1.9 };
 /** The share of a dark-mode background image that shows through the background colour. */
 export const BACKGROUND_IMAGE_OPACITY = 0.2;
 
+/** The OKLCH chroma below which a colour reads as white, grey or black. */
+const NEUTRAL_CHROMA = 0.01;
 const LIGHTNESS_STEP = 0.01;
 const BLACK = "#000000";
 const WHITE = "#ffffff";
@@ -61,6 +68,15 @@ function ensureContrast(color: string, backgrounds: string[], minContrast: numbe
   return candidate;
 }
 
+/** Only a neutral `background` is mixed with `fill`; a coloured one could turn grey. */
+function createTint(background: string, fill: string): string {
+  const [lightness, backgroundChroma, hue] = chroma(background).oklch();
+  if (isDarkColor(background))
+    return setLightness(background, Math.max(lightness, 0.2) + 0.1, Infinity);
+  if (backgroundChroma < NEUTRAL_CHROMA) return mixColors(background, fill, 0.11);
+  return chroma.oklch(lightness - 0.045, backgroundChroma + 0.012, hue).hex();
+}
+
 /** A palette that is already dark serves both schemes. */
 function toDarkPalette([accent, background, text]: Palette): Palette {
   if (isDarkColor(background)) return [accent, background, text];
@@ -83,7 +99,7 @@ export function createTheme(
   );
   const fill = ensureContrast(accent, [background], MIN_FILL_CONTRAST[isDark ? "dark" : "light"]);
   const surface = mixColors(background, WHITE, isDark ? 0.05 : 0.7);
-  const tint = mixColors(background, fill, isDark ? 0.16 : 0.1);
+  const tint = createTint(background, fill);
 
   const backgrounds = [background, surface, tint];
   if (hasBackgroundImage) backgrounds.push(mixColors(background, WHITE, BACKGROUND_IMAGE_OPACITY));
@@ -96,9 +112,14 @@ export function createTheme(
     tint,
     text,
     muted: ensureContrast(mixColors(text, background, 0.28), backgrounds, MIN_TEXT_CONTRAST),
-    accent: ensureContrast(accent, backgrounds, MIN_TEXT_CONTRAST),
+    accent: ensureContrast(
+      accent,
+      backgrounds,
+      isDark ? MIN_DARK_ACCENT_CONTRAST : MIN_TEXT_CONTRAST,
+    ),
     brand: ensureContrast(fill, [onBrand], MIN_TEXT_CONTRAST),
     onBrand,
+    brandTranslucent: chroma(fill).alpha(0.45).hex(),
     line: mixColors(background, text, 0.15),
     controlLine: ensureContrast(
       mixColors(background, text, 0.35),

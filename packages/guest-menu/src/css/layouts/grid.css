@@ -2,7 +2,7 @@
 
 .products {
   --estimated-height: 11rem;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, max(8.5rem, 31%)), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, max(8rem, 31%)), 1fr));
   gap: 0.75rem;
 }
 
@@ -15,9 +15,10 @@
     padding: 0.75rem var(--card-padding, 0.6875rem);
 
     > .priced {
-      flex-direction: column;
+      --name-wrap: anywhere;
+      display: grid;
       gap: 0.25rem;
-      align-items: var(--text-align, start);
+      justify-items: var(--text-align, start);
 
       .price {
         flex-wrap: wrap;
@@ -29,12 +30,18 @@
     }
 
     h3 {
-      font-size: 1rem;
+      font-size: clamp(0.875rem, 4.2vw, 1.0625rem);
     }
   }
 
-  .variants .priced {
-    flex-wrap: wrap;
+  /* The product view has the whole text. */
+  @media screen {
+    .description {
+      display: -webkit-box;
+      overflow: hidden;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 5;
+    }
   }
 
   .description,
@@ -46,19 +53,11 @@
   .allergens {
     font-size: 0.75rem;
   }
+}
 
-  /* Without a photo, the text is the tile. */
-  .details:first-child {
-    justify-content: center;
-    padding: 1.25rem 0.75rem;
-    background: var(--tint);
-
-    h3 {
-      font-size: 1.125rem;
-    }
-
-    .badges span {
-      background: var(--background);
-    }
+/* On a phone's two columns, a last tile without a photo fills its row. */
+@media (max-width: 27rem) {
+  .product:last-child:nth-child(odd):not(:has(.photo)) {
+    grid-column: 1 / -1;
   }
 }

@@ -29,9 +29,9 @@
 }
 
 .categories {
-  font-size: 0.75rem;
-  letter-spacing: 0.12em;
-  text-transform: uppercase;
+  font-variant-caps: all-small-caps;
+  font-size: 1.0625rem;
+  letter-spacing: 0.07em;
 }
 
 .category h2 {

@@ -5,6 +5,7 @@
   --radius: 1rem;
   --control-radius: 0.875rem;
   --logo-radius: 32px;
+  --logo-ring: var(--tint);
   --photo-size: min(6.5rem, 26vw);
   --photo-radius: 58% 42% 52% 48% / 48% 56% 44% 52%;
   --row-padding: 1.125rem;
@@ -35,11 +36,6 @@
 .cover {
   height: min(54vw, 22rem);
   margin-top: -52px;
-
-  + .identity .logo {
-    margin-top: -3.5rem;
-    box-shadow: 0 0 0 5px var(--tint);
-  }
 }
 
 h1,

@@ -2,6 +2,8 @@
 :root {
   --radius: 0px;
   --text-align: center;
+  --logo-overlap: 3.75rem;
+  --logo-ring: var(--dark-background);
   --photo-size: 9.5rem;
   --photo-ratio: 3 / 2;
   --row-direction: column;
@@ -46,10 +48,16 @@
   }
 }
 
+h1,
+h2,
+.banner strong {
+  -webkit-text-stroke: 0.025em;
+}
+
 .categories,
 .menus {
-  font-size: 0.75rem;
-  letter-spacing: 0.16em;
+  font-size: 0.8125rem;
+  letter-spacing: 0.1em;
   text-transform: uppercase;
 }
 
@@ -92,8 +100,9 @@
     width: 100%;
 
     > .priced {
-      flex-direction: column;
-      align-items: center;
+      --name-wrap: anywhere;
+      display: grid;
+      justify-items: center;
     }
   }
 

@@ -5,6 +5,8 @@
   --radius: 0.875rem;
   --control-radius: 1.5rem;
   --logo-radius: 32px;
+  --logo-overlap: 3.75rem;
+  --logo-ring: var(--text);
   --row-direction: row;
   --row-rule: 3px dotted var(--line);
   --card-border: 2px solid var(--text);

@@ -25,11 +25,6 @@
   border-radius: 13rem 13rem 1rem 1rem;
   outline: 1px solid var(--accent);
   outline-offset: 6px;
-
-  + .identity .logo {
-    margin-top: -3.5rem;
-    box-shadow: 0 0 0 5px var(--background);
-  }
 }
 
 .identity {

@@ -2,11 +2,12 @@
 :root {
   --radius: 3px;
   --logo-radius: 32px;
+  --logo-overlap: 0.5rem;
+  --logo-ring: #0000;
   --photo-size: min(6.5rem, 26vw);
   --photo-ratio: 4 / 3;
   --row-direction: row;
   --row-padding: 0.75rem;
-  --name-font: var(--display-weight) 1.0625rem/1.3 var(--display-font);
 }
 
 .masthead {
@@ -25,6 +26,7 @@
 
 .cover {
   order: 1;
+  height: min(32vw, 16rem);
   border-top: 5px solid var(--background);
 }
 

@@ -3,6 +3,7 @@
   --gutter: min(1.5rem, 6vw);
   --radius: 0px;
   --identity-align: start;
+  --logo-overlap: 0px;
   --photo-size: min(5.5rem, 23vw);
   --photo-ratio: 4 / 5;
   --row-padding: 1.5rem;
@@ -13,7 +14,7 @@
 }
 
 .identity {
-  padding-top: 2rem;
+  padding-top: 1rem;
 
   h1 {
     margin-bottom: 0.5rem;
@@ -79,4 +80,8 @@
 .description {
   font-size: 0.875rem;
   line-height: 1.6;
+}
+
+body:not(.layout-list) .product {
+  border-bottom: var(--row-rule);
 }

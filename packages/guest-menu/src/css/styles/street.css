@@ -3,6 +3,7 @@
   --gutter: min(1rem, 4vw);
   --radius: 0px;
   --identity-align: start;
+  --logo-ring: var(--brand);
   --photo-size: min(6.5rem, 27vw);
   --row-padding: 0.75rem;
   --row-rule: 2px solid var(--text);

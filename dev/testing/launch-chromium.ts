@@ -1,0 +1,35 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { type Browser, chromium } from "playwright-core";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+const OFFLINE_ARGUMENTS = [
+  "--disable-background-networking",
+  "--disable-component-update",
+  "--disable-sync",
+  "--disable-quic",
+  "--no-first-run",
+];
+
+/** Renders WebGL on the CPU, so no GPU is needed. */
+export const SOFTWARE_WEBGL_ARGUMENTS = ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"];
+
+function findChromiumPath(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    (process.env.PATH ?? "")
+      .split(path.delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) throw new Error("Chromium is not on PATH: install it or set CHROMIUM_PATH");
+  return executablePath;
+}
+
+/** Starts the system's Chromium, headless and without its own background requests. */
+export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromiumPath(),
+    args: [...OFFLINE_ARGUMENTS, ...extraArguments],
+  });
+}
