@@ -1,0 +1,46 @@
+import { readdirSync, rmSync } from "node:fs";
+import { basename, join } from "node:path";
+import { build, type Plugin } from "esbuild";
+
+const OUTPUT_DIRECTORY = join(import.meta.dirname, "dist");
+const SOURCE_DIRECTORIES = [
+  "src",
+  "../../packages/menu-import/src",
+  "../../packages/reconstruction/src",
+];
+
+/** Each `*.worker.ts` file is the entry point of a worker thread, and is written beside the bundles. */
+function findThreadEntryPoints(): string[] {
+  return SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(join(import.meta.dirname, directory), { recursive: true, encoding: "utf8" })
+      .filter((path) => path.endsWith(".worker.ts"))
+      .map((path) => join(directory, path)),
+  );
+}
+
+/** Bundles the workspaces, which ship as TypeScript, and leaves other packages in node_modules. */
+const externalPackagesPlugin: Plugin = {
+  name: "external-packages",
+  setup(builder) {
+    builder.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
+      kind === "entry-point" || path.startsWith("@cloche/") ? undefined : { external: true },
+    );
+  },
+};
+
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: ["src/server.ts", "src/worker.ts", ...findThreadEntryPoints()].map((path) => ({
+    in: path,
+    out: basename(path, ".ts"),
+  })),
+  outdir: OUTPUT_DIRECTORY,
+  bundle: true,
+  format: "esm",
+  platform: "node",
+  target: "node20",
+  sourcemap: true,
+  plugins: [externalPackagesPlugin],
+  logLevel: "warning",
+});

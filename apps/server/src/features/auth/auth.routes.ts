@@ -1,0 +1,27 @@
+import { sessionApi } from "@cloche/domain";
+import type { FastifyInstance } from "fastify";
+import { getClientAddress } from "../../http/client-address";
+import { registerEndpoint } from "../../http/register-endpoint";
+import type { Services } from "../../services";
+import { listUserVenues } from "../venues/venues.service";
+import { verifyCredentials } from "./passwords.service";
+import { createSession, revokeSession, revokeUserSessions } from "./sessions.service";
+import { getUser, toUser } from "./users.service";
+
+export function registerAuthRoutes(app: FastifyInstance, services: Services): void {
+  const { database } = services;
+
+  registerEndpoint(app, sessionApi.signInWithPassword, async ({ body, request }) => {
+    const user = await verifyCredentials(services, body, getClientAddress(request));
+    return { token: await createSession(database, user.id) };
+  });
+
+  registerEndpoint(app, sessionApi.signOut, ({ body, userId, sessionId }) =>
+    body.everywhere ? revokeUserSessions(database, userId) : revokeSession(database, sessionId),
+  );
+
+  registerEndpoint(app, sessionApi.getCurrentUser, async ({ userId }) => ({
+    user: toUser(await getUser(database, userId)),
+    venues: await listUserVenues(services, userId),
+  }));
+}

@@ -1,0 +1,90 @@
+import { hash } from "node:crypto";
+import {
+  embedEtag,
+  type NoticePageOptions,
+  renderGuestPage,
+  renderNoticePage,
+} from "@cloche/guest-menu";
+import type { Venue } from "@cloche/domain";
+import { LRUCache } from "lru-cache";
+import type { Services } from "../../services";
+import { ASSET_URLS } from "./asset-urls";
+import { CompressedBody } from "./compressed-body";
+import type { GuestRequest } from "./guest-request";
+import { selectLanguage, selectPage } from "./page-selection.service";
+import { PublishedVenueCache } from "./published-venue.cache";
+
+const MAX_CACHE_BYTES = 128 * 1024 * 1024;
+
+/** A page's bytes with its Brotli and gzip copies, relative to the page alone. */
+const STORED_SIZE_FACTOR = 1.5;
+
+export interface GuestPage {
+  status: number;
+  /** A hash of the content, so a write that does not change this page costs guests no download. */
+  etag: string;
+  body: CompressedBody;
+}
+
+/** Renders each guest page once, and keeps it in an LRU cache bounded in bytes. */
+export class GuestPageService {
+  readonly #services: Services;
+  readonly #venues: PublishedVenueCache;
+  readonly #pages = new LRUCache<string, GuestPage>({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: ({ body }) => Math.ceil(body.bytes.length * STORED_SIZE_FACTOR),
+  });
+
+  constructor(services: Services) {
+    this.#services = services;
+    this.#venues = new PublishedVenueCache(services);
+  }
+
+  /** Never rejects: a failure becomes a notice page with status 503. */
+  async getPage(request: GuestRequest): Promise<GuestPage> {
+    try {
+      const published = await this.#venues.findVenue(request.address);
+      if (!published) return this.#getNoticePage(request, 404, "unknown");
+
+      const { venue } = published;
+      const now = this.#services.clock.now();
+      const selection = selectPage(published, request, now);
+      if (!selection) return this.#getNoticePage(request, 200, "unavailable", venue);
+      return this.#getCachedPage(selection.cacheKey, 200, () =>
+        renderGuestPage({ ...selection, venue, now, assets: ASSET_URLS }),
+      );
+    } catch (error) {
+      this.#services.logger.error({ err: error }, "Guest page failed");
+      return this.#getNoticePage(request, 503, "unavailable");
+    }
+  }
+
+  close(): Promise<void> {
+    return this.#venues.close();
+  }
+
+  #getNoticePage(
+    request: GuestRequest,
+    status: number,
+    reason: NoticePageOptions["reason"],
+    venue?: Venue,
+  ): GuestPage {
+    const language = selectLanguage(request, venue ? [venue.defaultLang] : []);
+    const cacheKey = [reason, venue?.id, venue?.revision, language].join();
+    const now = this.#services.clock.now();
+    return this.#getCachedPage(cacheKey, status, () =>
+      renderNoticePage({ reason, venue, language, now, assets: ASSET_URLS }),
+    );
+  }
+
+  #getCachedPage(cacheKey: string, status: number, renderPage: () => string): GuestPage {
+    let page = this.#pages.get(cacheKey);
+    if (!page) {
+      const html = renderPage();
+      const etag = `W/"${hash("sha1", html, "base64url")}"`;
+      page = { status, etag, body: new CompressedBody(embedEtag(html, etag)) };
+      this.#pages.set(cacheKey, page);
+    }
+    return page;
+  }
+}

@@ -1,0 +1,93 @@
+import { getMenuLanguages, type Language, matchLanguage, type MenuSnapshot } from "@cloche/domain";
+import { getPageExpiry, listCategories, type MenuTab } from "@cloche/guest-menu";
+import type { GuestRequest } from "./guest-request";
+import type { PublishedVenue } from "./published-venue.repository";
+
+/** Which of a venue's menus have a product on, from `startsAt` until `expiresAt`. */
+interface ServingPeriod {
+  startsAt: Date;
+  expiresAt: Date;
+  tabs: MenuTab[];
+}
+
+export interface PageSelection {
+  /** Equal for all requests that get the same page. It holds no table's identity. */
+  cacheKey: string;
+  snapshot: MenuSnapshot;
+  menuTabs: MenuTab[];
+  language: Language;
+  productId: string | undefined;
+}
+
+const periodByVenue = new WeakMap<PublishedVenue, ServingPeriod>();
+
+function getServingPeriod(published: PublishedVenue, now: Date): ServingPeriod {
+  const cachedPeriod = periodByVenue.get(published);
+  if (cachedPeriod && cachedPeriod.startsAt <= now && now < cachedPeriod.expiresAt)
+    return cachedPeriod;
+
+  const { snapshots, venue } = published;
+  const period = {
+    startsAt: now,
+    expiresAt: getPageExpiry(snapshots, now, venue.timeZone),
+    tabs: snapshots.map((snapshot) => ({
+      snapshot,
+      isServed: listCategories(snapshot, now, venue.timeZone).length > 0,
+    })),
+  };
+  periodByVenue.set(published, period);
+  return period;
+}
+
+/**
+ * Prefers `?lang=`, then a browser language in `menuLanguages`, then any supported browser
+ * language, in which the guest still gets the interface and the allergens.
+ */
+export function selectLanguage(request: GuestRequest, menuLanguages: Language[]): Language {
+  const requestedLanguage = request.language && matchLanguage(request.language);
+  if (requestedLanguage) return requestedLanguage;
+  const browserLanguages = request.negotiator
+    .languages()
+    .flatMap((tag) => matchLanguage(tag) ?? []);
+  const translatedLanguage = browserLanguages.find((language) => menuLanguages.includes(language));
+  return translatedLanguage ?? browserLanguages[0] ?? menuLanguages[0] ?? "en";
+}
+
+/** Returns the page that answers `request`, or undefined if the venue has no menu for it. */
+export function selectPage(
+  published: PublishedVenue,
+  request: GuestRequest,
+  now: Date,
+): PageSelection | undefined {
+  const { venue, menuIdByProductId, menuIdByTableCode } = published;
+  const { address } = request;
+  const productMenuId = menuIdByProductId.get(request.productId ?? "");
+  const tableMenuId = address.kind === "code" ? menuIdByTableCode.get(address.value) : undefined;
+  const requestedMenuIds = [productMenuId, request.menuId, tableMenuId];
+
+  const { tabs, expiresAt } = getServingPeriod(published, now);
+  const menuTabs = tabs.filter(
+    ({ snapshot: { menu } }) => !menu.unlisted || requestedMenuIds.includes(menu.id),
+  );
+  const candidates = [
+    ...requestedMenuIds.flatMap((id) => menuTabs.filter(({ snapshot }) => snapshot.menu.id === id)),
+    ...menuTabs,
+  ];
+  const snapshot = (candidates.find(({ isServed }) => isServed) ?? candidates[0])?.snapshot;
+  if (!snapshot) return undefined;
+
+  const language = selectLanguage(request, getMenuLanguages(snapshot.menu, venue.defaultLang));
+  const productId = productMenuId === snapshot.menu.id ? request.productId : undefined;
+  const unlistedMenuIds = menuTabs.flatMap(({ snapshot: { menu } }) =>
+    menu.unlisted ? menu.id : [],
+  );
+  const cacheKey = [
+    snapshot.menu.id,
+    venue.revision,
+    expiresAt.getTime(),
+    language,
+    productId,
+    ...unlistedMenuIds,
+  ].join();
+  return { cacheKey, snapshot, menuTabs, language, productId };
+}

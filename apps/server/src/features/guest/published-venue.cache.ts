@@ -1,0 +1,111 @@
+import { LRUCache } from "lru-cache";
+import type { Services } from "../../services";
+import {
+  findVenueId,
+  type PublishedVenue,
+  readPublishedVenue,
+  readRevisions,
+  type VenueAddress,
+} from "./published-venue.repository";
+
+const REFRESH_INTERVAL_MS = 1_000;
+const WARNING_INTERVAL_MS = 60_000;
+const MAX_CACHE_BYTES = 128 * 1024 * 1024;
+const MAX_ADDRESS_COUNT = 100_000;
+
+/** Slugs and codes have no other characters, so other values need no query. */
+const ADDRESS_PATTERN = /^[a-z0-9-]+$/;
+
+/**
+ * Holds the venues that guests have opened. Only a venue's first request reads the database;
+ * later changes are loaded in the background, and a failed load keeps the previous data.
+ */
+export class PublishedVenueCache {
+  readonly #services: Services;
+  /** A slug or code never moves to another venue, so these entries need no refresh. */
+  readonly #venueIds: LRUCache<string, string, VenueAddress>;
+  readonly #venues: LRUCache<string, PublishedVenue>;
+  readonly #timer: NodeJS.Timeout;
+  #pendingRefresh: Promise<void> | undefined;
+  #lastWarningMs = -Infinity;
+
+  constructor(services: Services) {
+    this.#services = services;
+    this.#venueIds = new LRUCache<string, string, VenueAddress>({
+      max: MAX_ADDRESS_COUNT,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context }) => findVenueId(services.database, context),
+    });
+    this.#venues = new LRUCache<string, PublishedVenue>({
+      maxSize: MAX_CACHE_BYTES,
+      sizeCalculation: (published) => Buffer.byteLength(JSON.stringify(published)),
+      ignoreFetchAbort: true,
+      fetchMethod: (venueId) => this.#readVenueIfExists(venueId),
+    });
+    this.#timer = setInterval(() => {
+      this.#pendingRefresh ??= this.#refreshVenues()
+        .catch((error: unknown) => this.#logRefreshFailure(error))
+        .finally(() => {
+          this.#pendingRefresh = undefined;
+        });
+    }, REFRESH_INTERVAL_MS).unref();
+  }
+
+  async findVenue(address: VenueAddress): Promise<PublishedVenue | undefined> {
+    if (!ADDRESS_PATTERN.test(address.value)) return undefined;
+    const key = getAddressKey(address);
+    const venueId = await this.#venueIds.fetch(key, { context: address });
+    const published = venueId === undefined ? undefined : await this.#venues.fetch(venueId);
+    // A deleted venue frees its slug.
+    if (!published) this.#venueIds.delete(key);
+    return published;
+  }
+
+  async close(): Promise<void> {
+    clearInterval(this.#timer);
+    await this.#pendingRefresh;
+  }
+
+  async #readVenueIfExists(venueId: string): Promise<PublishedVenue | undefined> {
+    const revisions = await readRevisions(this.#services.database, [venueId]);
+    return revisions.has(venueId) ? this.#readVenue(venueId) : undefined;
+  }
+
+  /** Also records the venue's addresses, so each of its tables opens while the database is down. */
+  async #readVenue(venueId: string): Promise<PublishedVenue> {
+    const published = await readPublishedVenue(this.#services, venueId);
+    this.#venueIds.set(getAddressKey({ kind: "slug", value: published.venue.slug }), venueId);
+    for (const value of published.menuIdByTableCode.keys()) {
+      this.#venueIds.set(getAddressKey({ kind: "code", value }), venueId);
+    }
+    return published;
+  }
+
+  async #refreshVenues(): Promise<void> {
+    const cachedVenues = [...this.#venues.values()].map(({ venue }) => venue);
+    if (cachedVenues.length === 0) return;
+    const revisions = await readRevisions(
+      this.#services.database,
+      cachedVenues.map(({ id }) => id),
+    );
+    // One venue at a time, so a burst of changes leaves the pool's other connections free.
+    for (const { id, revision } of cachedVenues) {
+      try {
+        if (!revisions.has(id)) this.#venues.delete(id);
+        else if (revisions.get(id) !== revision) this.#venues.set(id, await this.#readVenue(id));
+      } catch (error) {
+        this.#logRefreshFailure(error);
+      }
+    }
+  }
+
+  #logRefreshFailure(error: unknown): void {
+    if (performance.now() - this.#lastWarningMs < WARNING_INTERVAL_MS) return;
+    this.#lastWarningMs = performance.now();
+    this.#services.logger.warn({ err: error }, "Cannot refresh venues; serving cached pages");
+  }
+}
+
+function getAddressKey({ kind, value }: VenueAddress): string {
+  return `${kind}:${value}`;
+}

@@ -1,0 +1,7 @@
+import type { QueueWorker } from "../../infrastructure/queue-worker";
+import type { WorkerServices } from "../../services";
+import { mailQueue } from "./mail.queue";
+
+export function registerMailJobs(worker: QueueWorker, { mailer }: WorkerServices): void {
+  worker.register(mailQueue, (message) => mailer.sendMail(message));
+}

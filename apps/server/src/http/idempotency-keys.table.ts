@@ -1,0 +1,15 @@
+import { json, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { venueColumns } from "../features/venues/venues.table";
+import { timestamptz } from "../infrastructure/columns";
+
+export const idempotencyKeys = pgTable(
+  "idempotency_keys",
+  {
+    ...venueColumns,
+    key: uuid().notNull(),
+    operation: text().notNull(),
+    response: json(),
+    createdAt: timestamptz().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.venueId, table.key, table.operation] })],
+);

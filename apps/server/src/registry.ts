@@ -1,0 +1,53 @@
+import type { FastifyInstance } from "fastify";
+import { registerAuthRoutes } from "./features/auth/auth.routes";
+import { registerCampaignRoutes } from "./features/campaigns/campaigns.routes";
+import { registerCategoryRoutes } from "./features/categories/categories.routes";
+import { registerDesignRoutes } from "./features/designs/designs.routes";
+import { registerGuestAssetRoutes } from "./features/guest/guest-assets.routes";
+import { registerGuestPageRoutes } from "./features/guest/guest-page.routes";
+import { registerHealthRoutes } from "./features/health/health.routes";
+import { registerModelJobs } from "./features/jobs/model.jobs";
+import { failedModelQueue, modelQueue } from "./features/jobs/model.queue";
+import { registerJobRoutes } from "./features/jobs/jobs.routes";
+import { registerMailJobs } from "./features/mail/mail.jobs";
+import { mailQueue } from "./features/mail/mail.queue";
+import { registerMediaRoutes } from "./features/media/media.routes";
+import { registerMenuRoutes } from "./features/menus/menus.routes";
+import { registerProductRoutes } from "./features/products/products.routes";
+import { registerTableRoutes } from "./features/tables/tables.routes";
+import { registerUploadFileRoutes } from "./features/uploads/upload-files.routes";
+import { registerUploadRoutes } from "./features/uploads/uploads.routes";
+import { registerVenueRoutes } from "./features/venues/venues.routes";
+import type { QueueDefinition } from "./infrastructure/queue";
+import type { QueueWorker } from "./infrastructure/queue-worker";
+import type { Services, WorkerServices } from "./services";
+
+type RegisterRoutes = (app: FastifyInstance, services: Services) => void | Promise<void>;
+type RegisterJobs = (worker: QueueWorker, services: WorkerServices) => void;
+
+/** Routes behind Helmet, compression and the multipart parser. */
+export const API_ROUTES: RegisterRoutes[] = [
+  registerHealthRoutes,
+  registerAuthRoutes,
+  registerVenueRoutes,
+  registerMenuRoutes,
+  registerCategoryRoutes,
+  registerProductRoutes,
+  registerUploadRoutes,
+  registerMediaRoutes,
+  registerJobRoutes,
+  registerDesignRoutes,
+  registerCampaignRoutes,
+  registerTableRoutes,
+];
+
+/** Routes that every guest requests. They skip that middleware, and set their own headers. */
+export const GUEST_ROUTES: RegisterRoutes[] = [
+  registerGuestPageRoutes,
+  registerGuestAssetRoutes,
+  registerUploadFileRoutes,
+];
+
+export const QUEUES: QueueDefinition[] = [mailQueue, modelQueue, failedModelQueue];
+
+export const JOBS: RegisterJobs[] = [registerMailJobs, registerModelJobs];

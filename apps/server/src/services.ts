@@ -1,0 +1,49 @@
+import type { BaseConfig } from "./config";
+import type { ModelGenerator } from "./features/jobs/model-generator";
+import { type Clock, systemClock } from "./infrastructure/clock";
+import { connectDatabase, type Database } from "./infrastructure/database";
+import { createDirectoryStorage } from "./infrastructure/directory-storage";
+import type { FileStorage } from "./infrastructure/file-storage";
+import { createLogger, type Logger } from "./infrastructure/logger";
+import type { Mailer } from "./infrastructure/mailer";
+import { createQueue, type Queue } from "./infrastructure/queue";
+import { createRateLimiter, type RateLimiter } from "./infrastructure/rate-limiter";
+
+/** What the server and the worker depend on. Entry points construct it; features only use it. */
+export interface Services {
+  /** The origin in table URLs, media URLs and mail links, without a trailing slash. */
+  publicUrl: string;
+  /** IP addresses and ranges whose forwarded headers are believed. */
+  trustedProxies: string[];
+  logger: Logger;
+  clock: Clock;
+  database: Database;
+  queue: Queue;
+  rateLimiter: RateLimiter;
+  storage: FileStorage;
+}
+
+export interface WorkerServices extends Services {
+  mailer: Mailer;
+  modelGenerator: ModelGenerator;
+}
+
+/** Constructs the real services. Other entry points replace some of them in the result. */
+export function createServices(config: BaseConfig): Services {
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  return {
+    publicUrl: config.PUBLIC_URL,
+    trustedProxies: config.TRUSTED_PROXIES,
+    logger,
+    clock: systemClock,
+    database,
+    queue: createQueue(database),
+    rateLimiter: createRateLimiter(database),
+    storage: createDirectoryStorage(config.STORAGE_DIRECTORY),
+  };
+}
+
+export async function closeServices(services: Services): Promise<void> {
+  await services.database.$client.end();
+}
