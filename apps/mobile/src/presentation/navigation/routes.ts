@@ -21,7 +21,8 @@ export type DrawerParams = {
 };
 
 export type MenuStackParams = {
-  MenuEditor: { menuId: string; filter?: "flagged" };
+  /** `filter` is "flagged" or the ID of the one category to display. */
+  MenuEditor: { menuId: string; filter?: string };
   MenuForm: { menuId?: string };
   MenuOrder: undefined;
   CategoryForm: { menuId: string; categoryId?: string; continuesToProduct?: boolean };
@@ -31,6 +32,7 @@ export type MenuStackParams = {
 
 export type CaptureStackParams = {
   GuidedCapture: { productId: string; replacedMediaId?: string };
+  ModelViewer: { mediaId: string };
 };
 
 export type ImportStackParams = {
@@ -70,5 +72,5 @@ export type DrawerScreenProps<Name extends keyof DrawerParams> = CompositeScreen
 /** Props of a screen in a feature's stack: `FeatureScreenProps<MenuStackParams, "MenuForm">`. */
 export type FeatureScreenProps<
   Params extends Record<string, object | undefined>,
-  Name extends keyof Params,
+  Name extends keyof Params & string,
 > = CompositeScreenProps<StackScreenProps<Params, Name>, StackScreenProps<RootStackParams>>;

@@ -1,0 +1,38 @@
+import { hasPermission } from "@cloche/domain";
+import { createStackNavigator } from "@react-navigation/stack";
+import type { ReactElement } from "react";
+import { selectCurrentVenue, selectSessionStatus } from "@/application/session";
+import { useAppSelector } from "@/application/store/hooks";
+import { NoVenueScreen } from "@/presentation/screens/auth/NoVenueScreen";
+import type { RootStackParams } from "./routes";
+import { DrawerNavigator } from "./DrawerNavigator";
+import { getStackOptions } from "./screen.options";
+import { AuthStack } from "./stacks/AuthStack";
+import { CaptureStack } from "./stacks/CaptureStack";
+
+const Stack = createStackNavigator<RootStackParams>();
+
+/** A nested navigator draws its own headers. */
+const NESTED = { headerShown: false };
+
+export function RootNavigator(): ReactElement {
+  const isSignedIn = useAppSelector(selectSessionStatus) === "signedIn";
+  const venue = useAppSelector(selectCurrentVenue);
+  return (
+    <Stack.Navigator screenOptions={getStackOptions}>
+      {!isSignedIn && <Stack.Screen name="AuthStack" component={AuthStack} options={NESTED} />}
+      {isSignedIn && !venue && <Stack.Screen name="NoVenue" component={NoVenueScreen} />}
+      {isSignedIn && venue && (
+        // `navigationKey` closes every screen of the previous venue when the user switches.
+        <Stack.Group navigationKey={venue.id}>
+          <Stack.Screen name="Drawer" component={DrawerNavigator} options={NESTED} />
+          {hasPermission(venue.role, "menu:write") && (
+            <Stack.Group screenOptions={NESTED}>
+              <Stack.Screen name="CaptureStack" component={CaptureStack} />
+            </Stack.Group>
+          )}
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,136 @@
+import {
+  CAPTURE_ANGLES,
+  getLocalizedText,
+  LIMITS,
+  selectGenerationSource,
+  type CaptureAngle,
+} from "@cloche/domain";
+import { getLocales } from "expo-localization";
+import { useEffect, useState, type ReactElement } from "react";
+import {
+  discardCapture,
+  selectCaptureById,
+  submitCapture,
+  type CaptureShot,
+} from "@/application/jobs";
+import { selectMediaById, selectMediaSlots } from "@/application/media";
+import { selectProductById } from "@/application/products";
+import { useCurrentVenue } from "@/application/session";
+import { useAppDispatch, useAppSelector } from "@/application/store/hooks";
+import type { DishWidth } from "@/domain/capture/dish-width.rules";
+import {
+  DeletedRecordScreen,
+  EmptyState,
+  ScreenContainer,
+  ScreenHeader,
+  useToast,
+} from "@/presentation/components";
+import { useUnsavedChangesGuard } from "@/presentation/hooks";
+import type { CaptureStackParams, FeatureScreenProps } from "@/presentation/navigation/routes";
+import { GenerationCost } from "./GenerationCost";
+import { ReviewStep } from "./ReviewStep";
+import { SetupStep } from "./SetupStep";
+import { ShotStep } from "./ShotStep";
+
+type GuidedCaptureScreenProps = FeatureScreenProps<CaptureStackParams, "GuidedCapture">;
+
+function createInitialWidth(): DishWidth {
+  return { widthCm: null, unit: getLocales()[0]?.measurementSystem === "us" ? "in" : "cm" };
+}
+
+/** Leads from the dish's width through three photos to a submitted job. */
+export function GuidedCaptureScreen({ route }: GuidedCaptureScreenProps): ReactElement {
+  const { productId, replacedMediaId = "" } = route.params;
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const venue = useCurrentVenue();
+  const product = useAppSelector((state) => selectProductById(state, productId));
+  const replacedMedia = useAppSelector((state) => selectMediaById(state, replacedMediaId));
+  const slotCount = useAppSelector((state) => selectMediaSlots(state, productId).length);
+
+  const [dishWidth, setDishWidth] = useState(createInitialWidth);
+  const [isSetupOpen, setIsSetupOpen] = useState(true);
+  const [shotsByAngle, setShotsByAngle] = useState<Partial<Record<CaptureAngle, CaptureShot>>>({});
+  const [jobId, setJobId] = useState<string | null>(null);
+  const submission = useAppSelector((state) => selectCaptureById(state, jobId ?? ""));
+  const shots = CAPTURE_ANGLES.flatMap((angle) => shotsByAngle[angle] ?? []);
+  const { closeScreen } = useUnsavedChangesGuard(shots.length > 0 && jobId === null);
+
+  const isAccepted = jobId !== null && !submission;
+  useEffect(() => {
+    if (!isAccepted) return;
+    showToast("Your 3D model is being made");
+    closeScreen();
+  }, [isAccepted, showToast, closeScreen]);
+
+  async function submitShots(): Promise<void> {
+    const target = { productId, replacesMediaId: replacedMedia?.id };
+    setJobId(await dispatch(submitCapture({ ...target, shots, dishWidthCm: dishWidth.widthCm })));
+  }
+
+  /** Without an `angle`, all three are taken again. */
+  async function retakeShots(angle?: CaptureAngle): Promise<void> {
+    setShotsByAngle(angle ? { ...shotsByAngle, [angle]: undefined } : {});
+    setJobId(null);
+    if (jobId !== null) await dispatch(discardCapture(jobId));
+  }
+
+  function renderSetup(): ReactElement {
+    const isFull = !replacedMedia && slotCount >= LIMITS.mediaPerProduct;
+    if (isFull || !selectGenerationSource(venue, new Date())) {
+      return (
+        <ScreenContainer>
+          {isFull ? (
+            <EmptyState
+              icon="images-outline"
+              title="This item has no free slot"
+              message="Delete one of its photos or models first."
+            />
+          ) : (
+            <GenerationCost />
+          )}
+        </ScreenContainer>
+      );
+    }
+    return (
+      <SetupStep
+        dishWidth={dishWidth}
+        previousError={replacedMedia?.error}
+        onSubmit={(width) => {
+          setDishWidth(width);
+          setIsSetupOpen(false);
+        }}
+      />
+    );
+  }
+
+  function renderPhotoSteps(): ReactElement {
+    const angle = CAPTURE_ANGLES.find((candidate) => !shotsByAngle[candidate]);
+    return angle ? (
+      <ShotStep
+        key={angle}
+        angle={angle}
+        onConfirm={(shot) => setShotsByAngle({ ...shotsByAngle, [angle]: shot })}
+      />
+    ) : (
+      <ReviewStep
+        productId={productId}
+        isReplacement={replacedMedia !== undefined}
+        shots={shots}
+        dishWidth={dishWidth}
+        submission={submission}
+        onRetake={retakeShots}
+        onEditWidth={() => setIsSetupOpen(true)}
+        onSubmit={submitShots}
+      />
+    );
+  }
+
+  if (!product) return <DeletedRecordScreen noun="item" />;
+  return (
+    <>
+      <ScreenHeader title={`${getLocalizedText(product.names, venue.defaultLang)} in 3D`} />
+      {isSetupOpen ? renderSetup() : renderPhotoSteps()}
+    </>
+  );
+}

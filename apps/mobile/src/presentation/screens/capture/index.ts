@@ -1,0 +1,2 @@
+export { ModelSlotStatus } from "./ModelSlotStatus";
+export { useOpenCapture } from "./useOpenCapture";
