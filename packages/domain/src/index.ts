@@ -16,6 +16,7 @@ export * from "./design/design.entity";
 export * from "./import/import.api";
 export * from "./import/import.entity";
 export * from "./import/import.limits";
+export * from "./import/import.rules";
 export * from "./import/pasted-link.rules";
 export * from "./job/capture.rules";
 export * from "./job/job.api";

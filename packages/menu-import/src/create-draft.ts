@@ -1,4 +1,5 @@
 import {
+  FLAGGED_PRICE,
   getCurrencyDecimalCount,
   LIMITS,
   matchLanguage,
@@ -9,9 +10,6 @@ import { cleanDescription, cleanName, limitText } from "./clean-text";
 import { listProducts, type ParsedCategory, type ParsedProduct } from "./parsed-menu";
 import { detectCurrency, readPrice, type CurrencyHints } from "./price-reader";
 import { resolveWebUrl } from "./web-url";
-
-/** The price of a product whose own could not be parsed. */
-export const FLAGGED_PRICE = "0.00";
 
 /** A printed `25.000` is thousands, except in the currencies whose menus show three decimals. */
 function readPrintedPrice(text: string, currency: string): string | null {

@@ -23,15 +23,14 @@ async function parseSource({
   contentType = "",
   venueCurrency,
 }: MenuSource): Promise<ImportDraft> {
+  assertWithinLimit("Size in bytes", bytes.length, IMPORT_LIMITS.fileBytes);
   // Servers often send a PDF as application/octet-stream, so its signature decides.
   if (Buffer.from(bytes.subarray(0, PDF_SIGNATURE_RANGE)).includes("%PDF-")) {
-    assertWithinLimit("PDF size in bytes", bytes.length, IMPORT_LIMITS.pdfBytes);
     return parsePdfMenu(bytes, { venueCurrency });
   }
   if (contentType.startsWith("image/"))
     throw new MenuImportError("image", `Content-Type is ${contentType}`);
   if (!url || contentType.includes("csv") || /\.csv$/i.test(url)) {
-    assertWithinLimit("CSV size in bytes", bytes.length, IMPORT_LIMITS.csvBytes);
     return parseCsvMenu(bytes, { venueCurrency });
   }
   assertWithinLimit("HTML size in bytes", bytes.length, IMPORT_LIMITS.htmlBytes);

@@ -2,14 +2,15 @@ const MEBIBYTE = 1024 * 1024;
 
 /** Limits of menu import. Sizes count bytes after decompression. */
 export const IMPORT_LIMITS = {
-  pdfBytes: 25 * MEBIBYTE,
-  csvBytes: 25 * MEBIBYTE,
+  /** A PDF or CSV file, and any download. */
+  fileBytes: 25 * MEBIBYTE,
   htmlBytes: 10 * MEBIBYTE,
   pdfPageCount: 60,
   nestingDepth: 512,
   redirectCount: 5,
   fetchTimeoutMs: 15_000,
   parseTimeoutMs: 20_000,
+  parseMemoryBytes: 1024 * MEBIBYTE,
   /** Links and files that one venue can read. */
   readsPerHour: 60,
   confirmationsPerHour: 30,

@@ -1,4 +1,5 @@
 import {
+  FLAGGED_PRICE,
   getCurrencyDecimalCount,
   LIMITS,
   normalizeDigits,
@@ -10,7 +11,6 @@ import {
 } from "@cloche/domain";
 import { limitText } from "../clean-text";
 import { groupBy } from "../collections";
-import { FLAGGED_PRICE } from "../create-draft";
 import { scanPrices } from "../layout/scan-prices";
 import { MARKET_PRICE } from "../layout/vocabulary";
 import { assertWithinLimit, MenuImportError } from "../menu-import-error";

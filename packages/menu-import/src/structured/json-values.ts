@@ -1,4 +1,4 @@
-import { decodeHTML } from "entities";
+import { decodeHTMLStrict } from "entities";
 
 export type JsonObject = Record<string, unknown>;
 
@@ -19,7 +19,9 @@ export function getPlainText(value: unknown): string {
   if (Array.isArray(value)) return typeof value[0] === "string" ? getPlainText(value[0]) : "";
   if (typeof value === "number") return String(value);
   return typeof value === "string"
-    ? decodeHTML(value.replace(/<\/?(?:p|br|b|i|em|strong|span|div|ul|li)\b[^<>]*>/gi, " ")).trim()
+    ? decodeHTMLStrict(
+        value.replace(/<\/?(?:p|br|b|i|em|strong|span|div|ul|li)\b[^<>]*>/gi, " "),
+      ).trim()
     : "";
 }
 
