@@ -1,9 +1,10 @@
 import type { Services } from "@cloche/server";
+import { seedDemoMenus } from "./demo-menus.step";
 import { ensureDemoVenue } from "./demo-venue";
 import { seedFreeVenue } from "./free-venue.step";
 import type { SeedStep } from "./seed-step";
 
-const SEED_STEPS: SeedStep[] = [seedFreeVenue];
+const SEED_STEPS: SeedStep[] = [seedDemoMenus, seedFreeVenue];
 
 /** Runs, in order, the steps that this database has not completed. */
 export async function seedDemo(services: Services): Promise<void> {

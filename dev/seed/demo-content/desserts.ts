@@ -1,0 +1,80 @@
+import type { DemoCategory } from "./demo-category";
+
+export const DESSERTS: DemoCategory = {
+  names: {
+    en: "Desserts",
+    de: "Desserts",
+    es: "Postres",
+    fr: "Desserts",
+    ar: "الحلويات",
+    ja: "デザート",
+  },
+  products: [
+    {
+      names: {
+        en: "Basque cheesecake",
+        de: "Baskischer Käsekuchen",
+        es: "Tarta de queso vasca",
+        fr: "Cheesecake basque",
+        ar: "تشيز كيك الباسك",
+        ja: "バスクチーズケーキ",
+      },
+      descriptions: {
+        en: "Dark on top, soft in the middle, with sour cherries.",
+        de: "Oben dunkel, innen cremig, mit Sauerkirschen.",
+        es: "Tostada por fuera y cremosa por dentro, con guindas.",
+        fr: "Caramélisé dessus, fondant à cœur, avec des griottes.",
+        ar: "محمّرة من الأعلى وطرية من الداخل، مع الكرز الحامض.",
+        ja: "表面は香ばしく、中はとろり。サワーチェリー添え。",
+      },
+      price: "8.50",
+      allergens: ["eggs", "milk"],
+      calories: 480,
+      glutenFree: true,
+      chefPick: true,
+    },
+    {
+      names: {
+        en: "Chocolate fondant",
+        de: "Schokoladenfondant",
+        es: "Coulant de chocolate",
+        fr: "Fondant au chocolat",
+        ar: "فوندان الشوكولاتة",
+        ja: "フォンダンショコラ",
+      },
+      descriptions: {
+        en: "Baked to order, with vanilla ice cream.",
+        de: "Frisch gebacken, mit Vanilleeis.",
+        es: "Horneado al momento, con helado de vainilla.",
+        fr: "Cuit à la commande, avec une glace à la vanille.",
+        ar: "يُخبز عند الطلب، مع آيس كريم الفانيليا.",
+        ja: "焼きたてにバニラアイスを添えて。",
+      },
+      price: "9.00",
+      allergens: ["gluten", "eggs", "soybeans", "milk"],
+      calories: 590,
+      prepMin: 14,
+    },
+    {
+      names: {
+        en: "Sorbet of the week",
+        de: "Sorbet der Woche",
+        es: "Sorbete de la semana",
+        fr: "Sorbet de la semaine",
+        ar: "سوربيه الأسبوع",
+        ja: "今週のソルベ",
+      },
+      descriptions: {
+        en: "Three scoops. Ask us for today’s flavours.",
+        de: "Drei Kugeln. Fragen Sie nach den heutigen Sorten.",
+        es: "Tres bolas. Pregunte por los sabores de hoy.",
+        fr: "Trois boules. Demandez-nous les parfums du jour.",
+        ar: "ثلاث كرات. اسألونا عن نكهات اليوم.",
+        ja: "3スクープ。本日のフレーバーはスタッフまで。",
+      },
+      price: "6.50",
+      allergens: null,
+      vegan: true,
+    },
+  ],
+};

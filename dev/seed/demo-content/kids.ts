@@ -1,0 +1,87 @@
+import type { DemoCategory } from "./demo-category";
+
+export const KIDS: DemoCategory = {
+  names: {
+    en: "For under-twelves",
+    de: "Für Kinder unter zwölf",
+    es: "Para menores de doce años",
+    fr: "Pour les moins de douze ans",
+    ar: "للأطفال دون الثانية عشرة",
+    ja: "12歳未満のお子さま向け",
+  },
+  products: [
+    {
+      names: {
+        en: "Tomato pasta",
+        de: "Nudeln mit Tomatensauce",
+        es: "Pasta con tomate",
+        fr: "Pâtes à la tomate",
+        ar: "معكرونة بالطماطم",
+        ja: "トマトパスタ",
+      },
+      descriptions: {
+        en: "Mild tomato sauce, with cheese on the side.",
+        de: "Milde Tomatensauce, Käse separat.",
+        es: "Salsa de tomate suave, con el queso aparte.",
+        fr: "Sauce tomate douce, fromage à part.",
+        ar: "صلصة طماطم خفيفة مع الجبن جانبًا.",
+        ja: "やさしい味のトマトソース。チーズは別添え。",
+      },
+      price: "6.50",
+      allergens: ["gluten", "milk"],
+      calories: 380,
+      prepMin: 10,
+    },
+    {
+      names: {
+        en: "Fish fingers and peas",
+        de: "Fischstäbchen mit Erbsen",
+        es: "Palitos de pescado con guisantes",
+        fr: "Bâtonnets de poisson et petits pois",
+        ar: "أصابع السمك مع البازلاء",
+        ja: "フィッシュフィンガーとグリーンピース",
+      },
+      descriptions: {
+        en: "Cod in our own breadcrumbs.",
+        de: "Kabeljau in hausgemachter Panade.",
+        es: "Bacalao con nuestro rebozado casero.",
+        fr: "Cabillaud pané maison.",
+        ar: "سمك القد بفتات خبزنا الخاص.",
+        ja: "タラを自家製パン粉で揚げました。",
+      },
+      price: "7.50",
+      allergens: ["gluten", "eggs", "fish"],
+      calories: 420,
+      prepMin: 12,
+    },
+    {
+      names: {
+        en: "House lemonade",
+        de: "Hausgemachte Limonade",
+        es: "Limonada de la casa",
+        fr: "Citronnade maison",
+        ar: "ليموناضة منزلية",
+        ja: "自家製レモネード",
+      },
+      price: "2.80",
+      allergens: [],
+      portion: "200 ml",
+      vegan: true,
+      glutenFree: true,
+    },
+    {
+      names: {
+        en: "Vanilla ice cream",
+        de: "Vanilleeis",
+        es: "Helado de vainilla",
+        fr: "Glace à la vanille",
+        ar: "آيس كريم الفانيليا",
+        ja: "バニラアイス",
+      },
+      price: "3.00",
+      allergens: ["eggs", "milk"],
+      calories: 140,
+      glutenFree: true,
+    },
+  ],
+};
