@@ -6,5 +6,6 @@ export { useErrorToast } from "./useErrorToast";
 export { usePaywall } from "./usePaywall";
 export { usePermission } from "./usePermission";
 export { useRefreshControl } from "./useRefreshControl";
+export { useSheetTarget } from "./useSheetTarget";
 export { useSnapshotRefreshControl } from "./useSnapshotRefreshControl";
 export { useUnsavedChangesGuard } from "./useUnsavedChangesGuard";

@@ -4,10 +4,12 @@ import type { ReactElement } from "react";
 import { selectCurrentVenue, selectSessionStatus } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { NoVenueScreen } from "@/presentation/screens/auth/NoVenueScreen";
-import type { RootStackParams } from "./routes";
+import { FailedMutationsScreen } from "@/presentation/screens/sync/FailedMutationsScreen";
 import { DrawerNavigator } from "./DrawerNavigator";
+import type { RootStackParams } from "./routes";
 import { getStackOptions } from "./screen.options";
 import { AuthStack } from "./stacks/AuthStack";
+import { MenuStack } from "./stacks/MenuStack";
 import { CaptureStack } from "./stacks/CaptureStack";
 
 const Stack = createStackNavigator<RootStackParams>();
@@ -26,6 +28,7 @@ export function RootNavigator(): ReactElement {
         // `navigationKey` closes every screen of the previous venue when the user switches.
         <Stack.Group navigationKey={venue.id}>
           <Stack.Screen name="Drawer" component={DrawerNavigator} options={NESTED} />
+          <Stack.Screen name="FailedMutations" component={FailedMutationsScreen} />
           {hasPermission(venue.role, "menu:write") && (
             <Stack.Group screenOptions={NESTED}>
               <Stack.Screen name="CaptureStack" component={CaptureStack} />

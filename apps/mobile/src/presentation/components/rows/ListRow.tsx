@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { SPACING, type ColorName } from "@/config/theme";
 import { useColors } from "@/presentation/hooks/useColors";
 import { Touchable, type TouchableProps } from "../buttons/Touchable";
@@ -17,9 +17,11 @@ export interface RowContentProps {
   color?: ColorName;
   leading?: ReactNode;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-interface ListRowProps extends RowContentProps, Omit<TouchableProps, "children" | "disabled"> {
+interface ListRowProps
+  extends RowContentProps, Omit<TouchableProps, "children" | "disabled" | "style"> {
   /** Content at the right, inside the row's touch target. */
   trailing?: ReactNode;
   /** A second control at the right, which screen readers reach separately. */

@@ -1,0 +1,36 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet, useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
+import { selectAccent, selectThemeMode } from "@/application/preferences";
+import { useAppSelector } from "@/application/store/hooks";
+import { createTheme } from "@/config/theme";
+import { ToastProvider } from "./components/feedback/ToastProvider";
+import { RootNavigator } from "./navigation/RootNavigator";
+
+export function AppRoot(): ReactElement {
+  const themeMode = useAppSelector(selectThemeMode);
+  const accent = useAppSelector(selectAccent);
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const colorScheme = themeMode === "system" ? systemScheme : themeMode;
+  const theme = useMemo(() => createTheme(colorScheme, accent), [colorScheme, accent]);
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <NavigationContainer theme={theme}>
+          <StatusBar style={theme.dark ? "light" : "dark"} />
+          <ToastProvider>
+            <RootNavigator />
+          </ToastProvider>
+        </NavigationContainer>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

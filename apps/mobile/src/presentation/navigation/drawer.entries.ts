@@ -1,0 +1,30 @@
+import type { Permission } from "@cloche/domain";
+import type { ComponentType } from "react";
+import type { RootState } from "@/application/store/store.types";
+import type { IconName } from "@/presentation/components";
+import { AvailabilityScreen } from "@/presentation/screens/availability/AvailabilityScreen";
+import { HomeScreen } from "@/presentation/screens/home/HomeScreen";
+import type { DrawerParams } from "./routes";
+
+export interface DrawerEntry {
+  name: keyof DrawerParams;
+  title: string;
+  icon: IconName;
+  component: ComponentType;
+  /** A role without it neither sees the entry nor has the route. */
+  permission?: Permission;
+  /** The number in the entry's pill. */
+  selectCount?: (state: RootState) => number;
+}
+
+/** In display order. */
+export const DRAWER_ENTRIES: DrawerEntry[] = [
+  { name: "Home", title: "Home", icon: "home-outline", component: HomeScreen },
+  {
+    name: "Availability",
+    title: "Availability",
+    icon: "toggle-outline",
+    component: AvailabilityScreen,
+    permission: "availability:write",
+  },
+];

@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useCurrentVenue } from "@/application/session";
+import { SPACING } from "@/config/theme";
+import {
+  PlanBadge,
+  ScreenContainer,
+  ScreenHeader,
+  SnapshotGate,
+  Text,
+} from "@/presentation/components";
+import { usePermission, useSnapshotRefreshControl } from "@/presentation/hooks";
+import { AvailabilityList } from "../availability/AvailabilityList";
+import { useMenuNavigation } from "../menus/useMenuNavigation";
+import { MenuSection } from "./MenuSection";
+import { ReservationsShortcut } from "./ReservationsShortcut";
+import { SetupChecklist } from "./SetupChecklist";
+import { Shortcuts } from "./Shortcuts";
+
+function StaffHome(): ReactElement {
+  const venue = useCurrentVenue();
+  return (
+    <ScreenContainer layout="fill">
+      <ScreenHeader title={venue.name} />
+      <View style={styles.staffShortcut}>
+        <ReservationsShortcut />
+      </View>
+      <SnapshotGate>
+        <AvailabilityList />
+      </SnapshotGate>
+    </ScreenContainer>
+  );
+}
+
+function EditorHome(): ReactElement {
+  const venue = useCurrentVenue();
+  const refreshControl = useSnapshotRefreshControl();
+  const { openNewMenu } = useMenuNavigation();
+  return (
+    <ScreenContainer refreshControl={refreshControl}>
+      <ScreenHeader
+        title="Home"
+        actions={[{ label: "New menu", icon: "add", onPress: openNewMenu }]}
+      />
+      <View style={styles.venue}>
+        <Text variant="title" role="heading" numberOfLines={2} style={styles.venueName}>
+          {venue.name}
+        </Text>
+        <PlanBadge plan={venue.plan} />
+      </View>
+      <SnapshotGate>
+        <Shortcuts />
+        <MenuSection />
+        <SetupChecklist />
+      </SnapshotGate>
+    </ScreenContainer>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  return usePermission("menu:write") ? <EditorHome /> : <StaffHome />;
+}
+
+const styles = StyleSheet.create({
+  staffShortcut: {
+    flexDirection: "row",
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.sm,
+  },
+  venue: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  venueName: { flexShrink: 1 },
+});
