@@ -113,5 +113,5 @@ export async function addDish(
     await client.call(productApi.deleteProduct, { params });
     throw error;
   }
-  return `${venueUrl}?item=${params.id}`;
+  return `${venueUrl}?dish=${params.id}`;
 }
