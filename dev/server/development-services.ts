@@ -1,9 +1,21 @@
-import { type BaseConfig, createServices, type WorkerServices } from "@cloche/server";
+import {
+  type BaseConfig,
+  createFetcher,
+  createServices,
+  type WorkerServices,
+} from "@cloche/server";
 import { terminalMailer } from "../fakes/terminal-mailer";
+
+const LOOPBACK_RANGES = ["127.0.0.0/8", "::1/128"];
 
 /** The services of both processes of `npm run dev`: the real ones, with the stand-ins added. */
 export function createDevelopmentServices(
   config: BaseConfig,
 ): Omit<WorkerServices, "modelGenerator"> {
-  return { ...createServices(config), mailer: terminalMailer };
+  const allowedAddresses = process.env.IMPORT_ALLOW_LOOPBACK === "1" ? LOOPBACK_RANGES : [];
+  return {
+    ...createServices(config),
+    mailer: terminalMailer,
+    fetcher: createFetcher({ allowedAddresses }),
+  };
 }

@@ -2,6 +2,7 @@ import { type BaseConfig, createServices, type WorkerServices } from "@cloche/se
 import { FakeClock } from "../fakes/fake-clock";
 import { FakeMailer } from "../fakes/fake-mailer";
 import { FakeModelGenerator } from "../fakes/fake-model-generator";
+import { createLoopbackFetcher } from "../fakes/loopback-fetcher";
 
 /** `services`, and the fakes in it with their controls. */
 export interface TestServices {
@@ -20,5 +21,13 @@ export function createTestServices(
     mailer: new FakeMailer(),
     modelGenerator: new FakeModelGenerator(),
   };
-  return { ...fakes, services: { ...createServices(config), ...fakes, ...overrides } };
+  return {
+    ...fakes,
+    services: {
+      ...createServices(config),
+      ...fakes,
+      fetcher: createLoopbackFetcher(),
+      ...overrides,
+    },
+  };
 }

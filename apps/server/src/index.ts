@@ -7,6 +7,7 @@ export * from "./features/auth/users.service";
 export * from "./features/campaigns/campaigns.service";
 export * from "./features/categories/categories.service";
 export * from "./features/designs/designs.service";
+export * from "./features/import/fetcher";
 export * from "./features/jobs/jobs.service";
 export * from "./features/jobs/jobs.table";
 export * from "./features/jobs/ledger.service";

@@ -6,6 +6,9 @@ import { registerDesignRoutes } from "./features/designs/designs.routes";
 import { registerGuestAssetRoutes } from "./features/guest/guest-assets.routes";
 import { registerGuestPageRoutes } from "./features/guest/guest-page.routes";
 import { registerHealthRoutes } from "./features/health/health.routes";
+import { registerImportRoutes } from "./features/import/import.routes";
+import { registerPhotoCopyJobs } from "./features/import/photo-copy.jobs";
+import { photoCopyQueue } from "./features/import/photo-copy.queue";
 import { registerModelJobs } from "./features/jobs/model.jobs";
 import { failedModelQueue, modelQueue } from "./features/jobs/model.queue";
 import { registerJobRoutes } from "./features/jobs/jobs.routes";
@@ -39,6 +42,7 @@ export const API_ROUTES: RegisterRoutes[] = [
   registerDesignRoutes,
   registerCampaignRoutes,
   registerTableRoutes,
+  registerImportRoutes,
 ];
 
 /** Routes that every guest requests. They skip that middleware, and set their own headers. */
@@ -48,6 +52,6 @@ export const GUEST_ROUTES: RegisterRoutes[] = [
   registerUploadFileRoutes,
 ];
 
-export const QUEUES: QueueDefinition[] = [mailQueue, modelQueue, failedModelQueue];
+export const QUEUES: QueueDefinition[] = [mailQueue, modelQueue, failedModelQueue, photoCopyQueue];
 
-export const JOBS: RegisterJobs[] = [registerMailJobs, registerModelJobs];
+export const JOBS: RegisterJobs[] = [registerMailJobs, registerModelJobs, registerPhotoCopyJobs];

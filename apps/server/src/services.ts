@@ -1,4 +1,5 @@
 import type { BaseConfig } from "./config";
+import { createFetcher, type Fetcher } from "./features/import/fetcher";
 import type { ModelGenerator } from "./features/jobs/model-generator";
 import { type Clock, systemClock } from "./infrastructure/clock";
 import { connectDatabase, type Database } from "./infrastructure/database";
@@ -21,6 +22,7 @@ export interface Services {
   queue: Queue;
   rateLimiter: RateLimiter;
   storage: FileStorage;
+  fetcher: Fetcher;
 }
 
 export interface WorkerServices extends Services {
@@ -40,6 +42,7 @@ export function createServices(config: BaseConfig): Services {
     database,
     queue: createQueue(database),
     rateLimiter: createRateLimiter(database),
+    fetcher: createFetcher(),
     storage: createDirectoryStorage(config.STORAGE_DIRECTORY),
   };
 }

@@ -39,7 +39,7 @@ function createDraftProduct(
   const [first] = variants;
   const marketPrice = !first && product.prices[0]?.amountText === null;
   return {
-    name: cleanName(product.name),
+    name: product.isVerbatim ? limitText(product.name, LIMITS.nameLength) : cleanName(product.name),
     description: cleanDescription(product.description),
     portion: first && variants.length === 1 ? limitText(first.name, LIMITS.portionLength) : "",
     price: marketPrice ? null : (first?.price ?? FLAGGED_PRICE),

@@ -13,6 +13,8 @@ export interface ParsedProduct {
   description: string;
   prices: ParsedPrice[];
   imageUrl: string | null;
+  /** Set for schema.org data, whose text has no page decoration to remove. */
+  isVerbatim?: boolean;
 }
 
 export interface ParsedCategory {

@@ -51,7 +51,7 @@ function fillFromMarkup(
       const shown = shownByName.get(product.name)?.shift();
       if (shown?.heading && (markup.length > 1 || !categoryName)) categoryName = shown.heading;
       appendProduct(categories, categoryName, {
-        name: product.name,
+        ...product,
         description: product.description || (shown?.description ?? ""),
         prices: product.prices.length > 0 ? product.prices : (shown?.prices ?? []),
         imageUrl: product.imageUrl ?? shown?.imageUrl ?? null,

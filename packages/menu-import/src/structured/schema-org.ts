@@ -38,6 +38,7 @@ export function extractSchemaOrgMenu(documents: readonly unknown[]): ParsedCateg
           description: getPlainText(node.description),
           prices: listPrices(node),
           imageUrl: getImageUrl(node.image),
+          isVerbatim: true,
         });
         continue;
       }
