@@ -8,36 +8,49 @@ import {
 } from "@cloche/domain";
 import { useCallback } from "react";
 import { selectMenus } from "@/application/menus";
-import { saveProduct, selectMenuProducts, setProductAvailability } from "@/application/products";
+import {
+  applyBulkAction,
+  selectMenuProducts,
+  setProductAvailability,
+} from "@/application/products";
 import { useCurrentVenue } from "@/application/session";
 import { useAppStore } from "@/application/store/hooks";
 import type { RootState } from "@/application/store/store.types";
 import { confirmAction } from "@/presentation/components";
 import { formatAllergens } from "@/presentation/screens/allergens/allergen.text";
 
-export type SharedChange = Availability | { allergens: Allergen[] };
+type SharedChange = Availability | { allergens: Allergen[] };
+
+type SameNameOffer = (changed: Product | Product[], change: SharedChange) => Promise<void>;
 
 interface SameNameMatch {
   menuName: string;
+  sourceName: string;
   product: Product;
 }
 
-function getComparableName({ names }: Product, language: Language): string {
-  return getLocalizedText(names, language).normalize().toLowerCase().replace(/\s+/g, " ");
+function normalizeName(name: string): string {
+  return name.normalize().toLowerCase().replace(/\s+/g, " ");
 }
 
 function findMatchesInOtherMenus(
   state: RootState,
-  source: Product,
+  sources: Product[],
   language: Language,
 ): SameNameMatch[] {
-  const name = getComparableName(source, language);
+  const sourceIds = new Set(sources.map(({ id }) => id));
+  const sourceNames = new Map(
+    sources
+      .map(({ names }) => getLocalizedText(names, language))
+      .map((name) => [normalizeName(name), name]),
+  );
   return selectMenus(state).flatMap((menu) => {
     const products = selectMenuProducts(state, menu.id);
-    if (products.some(({ id }) => id === source.id)) return [];
-    return products
-      .filter((product) => getComparableName(product, language) === name)
-      .map((product) => ({ menuName: menu.name, product }));
+    if (products.some(({ id }) => sourceIds.has(id))) return [];
+    return products.flatMap((product) => {
+      const sourceName = sourceNames.get(normalizeName(getLocalizedText(product.names, language)));
+      return sourceName ? { menuName: menu.name, sourceName, product } : [];
+    });
   });
 }
 
@@ -47,43 +60,46 @@ function isChangeApplied(product: Product, change: SharedChange): boolean {
   return change.soldOut && product.soldOutUntil === (change.soldOutUntil ?? null);
 }
 
-function formatQuestion(change: SharedChange): string {
-  if ("allergens" in change)
-    return `Set its allergens there to “${formatAllergens(change.allergens)}” too?`;
-  return `Mark it ${change.soldOut ? "sold out" : "available"} there too?`;
+function confirmOffer(matches: SameNameMatch[], change: SharedChange): Promise<boolean> {
+  const menuNames = [...new Set(matches.map(({ menuName }) => menuName))].join(", ");
+  const names = [...new Set(matches.map(({ sourceName }) => sourceName))];
+  const subject = names.length === 1 ? `“${names[0]}” is` : `${names.length} of these items are`;
+  const pronoun = names.length === 1 ? "it" : "them";
+  return confirmAction({
+    title: `${subject} also on ${menuNames}`,
+    message:
+      "allergens" in change
+        ? `Set the allergens there to “${formatAllergens(change.allergens)}” too?`
+        : `Mark ${pronoun} ${change.soldOut ? "sold out" : "in stock"} there too?`,
+    confirmLabel: "Apply there too",
+    cancelLabel: "Only here",
+  });
 }
 
 /**
- * Returns a function to call after saving `change` to `product`. If other menus have products of
- * the same name that differ, it asks, and on confirmation saves `change` to them as well.
+ * Returns a function to call after saving `change` to products of one menu. If other menus have
+ * products of the same name that differ, it offers to save `change` to those as well.
  */
-export function useSameNameOffer(): (product: Product, change: SharedChange) => Promise<void> {
+export function useSameNameOffer(): SameNameOffer {
   const store = useAppStore();
   const { defaultLang } = useCurrentVenue();
 
-  return useCallback(
-    async (product, change) => {
-      const matches = findMatchesInOtherMenus(store.getState(), product, defaultLang).filter(
-        (match) => !isChangeApplied(match.product, change),
-      );
-      if (matches.length === 0) return;
+  return useCallback<SameNameOffer>(
+    async (changed, change) => {
+      const matches = findMatchesInOtherMenus(
+        store.getState(),
+        [changed].flat(),
+        defaultLang,
+      ).filter(({ product }) => !isChangeApplied(product, change));
+      if (matches.length === 0 || !(await confirmOffer(matches, change))) return;
 
-      const menuNames = [...new Set(matches.map(({ menuName }) => menuName))].join(", ");
-      const isConfirmed = await confirmAction({
-        title: `“${getLocalizedText(product.names, defaultLang)}” is also on ${menuNames}`,
-        message: formatQuestion(change),
-        confirmLabel: "Apply there too",
-        cancelLabel: "Only here",
-      });
-      if (!isConfirmed) return;
-
-      await Promise.all(
-        matches.map(({ product: { id } }) =>
-          store.dispatch(
-            "allergens" in change ? saveProduct(id, change) : setProductAvailability(id, change),
-          ),
-        ),
-      );
+      const ids = matches.map(({ product }) => product.id);
+      if ("allergens" in change || Array.isArray(changed)) {
+        await store.dispatch(applyBulkAction(ids, { type: "update", patch: change }));
+      } else {
+        // Staff can make this change, and have no access to bulk actions.
+        await Promise.all(ids.map((id) => store.dispatch(setProductAvailability(id, change))));
+      }
     },
     [store, defaultLang],
   );

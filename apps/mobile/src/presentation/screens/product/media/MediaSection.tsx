@@ -1,0 +1,126 @@
+import { LIMITS } from "@cloche/domain";
+import type { ReactElement } from "react";
+import { Linking, StyleSheet, View } from "react-native";
+import { useServices } from "@/application/services/useServices";
+import { useAppSelector } from "@/application/store/hooks";
+import { selectIsOnline } from "@/application/sync";
+import { SPACING } from "@/config/theme";
+import { CameraPermissionError, type PhotoSource } from "@/domain/device/photo-service.interface";
+import {
+  ActionSheet,
+  Button,
+  FieldMessage,
+  SectionHeader,
+  useToast,
+} from "@/presentation/components";
+import { useAsyncAction, useDisclosure } from "@/presentation/hooks";
+import { ModelSlotStatus } from "@/presentation/screens/capture";
+import { EmptyMediaTile, MediaTile } from "./MediaTile";
+import { UploadStatus } from "./UploadStatus";
+import type { EditorSlot, ProductMedia } from "./useProductMedia";
+
+interface MediaSectionProps {
+  media: ProductMedia;
+  isProductSaved: boolean;
+  onCapture: () => Promise<void>;
+}
+
+function SlotStatus({ slot, index }: { slot: EditorSlot; index: number }): ReactElement | null {
+  if (slot.kind === "upload") return <UploadStatus upload={slot.upload} slotNumber={index + 1} />;
+  if (slot.kind === "model" || slot.kind === "capture") return <ModelSlotStatus slot={slot} />;
+  return null;
+}
+
+export function MediaSection({
+  media,
+  isProductSaved,
+  onCapture,
+}: MediaSectionProps): ReactElement {
+  const { photos } = useServices();
+  const showToast = useToast();
+  const sheet = useDisclosure();
+  const isOnline = useAppSelector(selectIsOnline);
+  const addition = useAsyncAction((addMedia: () => Promise<void>) => addMedia());
+  const emptySlotCount = Math.max(0, LIMITS.mediaPerProduct - media.slots.length);
+  const captureHint = isProductSaved
+    ? "Three photos become a model that guests can turn"
+    : "Saves this item first, then takes three photos";
+
+  async function pickPhoto(source: PhotoSource): Promise<void> {
+    try {
+      const photo = await photos.pickPhoto(source);
+      if (photo) await media.addPhoto(photo);
+    } catch (error) {
+      if (!(error instanceof CameraPermissionError)) throw error;
+      showToast("Allow the camera in Settings, or choose a photo from your library.", {
+        label: "Settings",
+        onPress: () => Linking.openSettings(),
+      });
+    }
+  }
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title="Photos and 3D"
+        trailing={
+          <Button
+            variant="plain"
+            size="compact"
+            icon="add"
+            label="Add media"
+            isLoading={addition.isPending}
+            disabled={emptySlotCount === 0}
+            onPress={sheet.open}
+            style={styles.add}
+          />
+        }
+      />
+      <View style={styles.tiles}>
+        {media.slots.map((slot, index) => (
+          <MediaTile key={slot.id} slot={slot} index={index} media={media} />
+        ))}
+        {Array.from({ length: emptySlotCount }, (_, index) => (
+          <EmptyMediaTile key={index} onPress={sheet.open} />
+        ))}
+      </View>
+      {media.slots.map((slot, index) => (
+        <SlotStatus key={slot.id} slot={slot} index={index} />
+      ))}
+      <FieldMessage
+        error={addition.errorMessage ?? undefined}
+        hint={isProductSaved ? "Changes to photos and models are saved straight away." : undefined}
+      />
+      <ActionSheet
+        title="Add to this item"
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        actions={[
+          {
+            label: "Choose photo",
+            icon: "images-outline",
+            onPress: () => addition.run(() => pickPhoto("library")),
+          },
+          {
+            label: "Take photo",
+            icon: "camera-outline",
+            onPress: () => addition.run(() => pickPhoto("camera")),
+          },
+          {
+            label: "Capture 3D",
+            icon: "cube-outline",
+            subtitle: isOnline ? captureHint : "Capturing needs a connection.",
+            disabled: !isOnline,
+            onPress: () => addition.run(onCapture),
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  add: { paddingHorizontal: 0 },
+  tiles: { flexDirection: "row", gap: SPACING.sm },
+});

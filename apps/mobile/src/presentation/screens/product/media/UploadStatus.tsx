@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useAppSelector } from "@/application/store/hooks";
+import { selectIsOnline, selectTransferProgress } from "@/application/sync";
+import { retryUpload, type QueuedUpload } from "@/application/uploads";
+import { Notice } from "@/presentation/components";
+import { useDispatchWithToast } from "@/presentation/hooks";
+import { LabeledProgress } from "@/presentation/screens/capture/LabeledProgress";
+import { getErrorMessage } from "@/presentation/text/error.text";
+
+interface UploadStatusProps {
+  upload: QueuedUpload;
+  slotNumber: number;
+}
+
+export function UploadStatus({ upload, slotNumber }: UploadStatusProps): ReactElement {
+  const dispatchWithToast = useDispatchWithToast();
+  const isOnline = useAppSelector(selectIsOnline);
+  const progress = useAppSelector((state) => selectTransferProgress(state, upload.id));
+  const retryAction = { label: "Retry", onPress: () => dispatchWithToast(retryUpload(upload.id)) };
+
+  if (upload.failure) {
+    const message = `Photo ${slotNumber} wasn't uploaded. ${getErrorMessage(upload.failure)}`;
+    return <Notice tone="danger" message={message} action={retryAction} />;
+  }
+  if (!isOnline) {
+    const message = `Photo ${slotNumber} is saved on this phone, and uploads when you're back online.`;
+    return <Notice icon="cloud-offline-outline" message={message} action={retryAction} />;
+  }
+  return <LabeledProgress label={`Uploading photo ${slotNumber}`} progress={progress} />;
+}
