@@ -1,0 +1,27 @@
+import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+  __esModule: true,
+  default: jest.requireActual("@/presentation/test/FakeModal").FakeModal,
+}));
+
+jest.mock("react-native-webview", () => ({ WebView: jest.requireActual("react-native").View }));
+
+// Without measurements, FlashList renders every row.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+  };
+});

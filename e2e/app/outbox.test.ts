@@ -1,0 +1,280 @@
+import { productApi } from "@cloche/domain";
+import { readdirSync, writeFileSync } from "node:fs";
+import { saveCategory } from "@/application/categories";
+import { selectMediaSlots } from "@/application/media";
+import { saveMenu, selectMenuById, setMenuPublished } from "@/application/menus";
+import {
+  retryMutation,
+  selectFailedMutations,
+  selectIsAvailabilityUnsent,
+  selectUnsentCount,
+} from "@/application/outbox";
+import {
+  applyBulkAction,
+  deleteProduct,
+  saveProduct,
+  selectProductById,
+  setProductAvailability,
+} from "@/application/products";
+import { selectIsSessionExpired, signInWithPassword, signOut } from "@/application/session";
+import { refreshSnapshot } from "@/application/sync";
+import { enqueuePhoto, retryUpload, selectFailedUploads } from "@/application/uploads";
+import { createErrorResponse, dropResponse, interceptMatching } from "./test/fake-network";
+import { getSamplePhotoPath } from "./test/node-photo-service";
+import { setUpSyncedDevice } from "./test/synced-device";
+import { controlApi } from "./test/test-venue";
+
+const PHOTO = { uri: getSamplePhotoPath(), format: "jpeg" };
+const RAISE_PRICES = { type: "adjustPrices", percent: 10 };
+
+function answerWith(device, prefix, status, count?) {
+  device.network.intercept(interceptMatching(prefix, () => createErrorResponse(status), count));
+}
+
+function listFiles(device, prefix) {
+  return readdirSync(device.directory).filter((name) => name.startsWith(prefix));
+}
+
+describe("a mutation made offline", () => {
+  async function setUpOfflineMutation() {
+    const context = await setUpSyncedDevice();
+    context.device.goOffline();
+    await context.device.dispatch(saveProduct(context.product.id, { price: "12.50" }));
+    return context;
+  }
+
+  it("shows on the cached menu after the app is killed", async () => {
+    const { device, product } = await setUpOfflineMutation();
+    await device.restart();
+    expect(selectProductById(device.state, product.id)).toEqual({ ...product, price: "12.50" });
+  });
+
+  it("reaches the server after the cache is corrupted", async () => {
+    const { device, getServerProduct } = await setUpOfflineMutation();
+    writeFileSync(device.fileStorage.getUri("snapshot.json"), "{");
+    await device.restart();
+    device.goOnline();
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("12.50");
+  });
+
+  it("keeps a newer change to another field", async () => {
+    const { device, venue, product, getServerProduct } = await setUpOfflineMutation();
+    await venue.manager.call(productApi.putProduct, {
+      params: { id: product.id },
+      body: { allergens: ["milk"] },
+    });
+    device.goOnline();
+    await device.waitUntilSynced();
+    expect(await getServerProduct()).toMatchObject({ price: "12.50", allergens: ["milk"] });
+  });
+
+  it("resumes after a 401 when the same user signs in", async () => {
+    const { device, venue, getServerProduct } = await setUpOfflineMutation();
+    const { userId, email } = venue.logins.owner;
+    await venue.owner.call(controlApi.revokeSessions, { params: { id: userId } });
+    device.goOnline();
+    await device.waitUntil(selectIsSessionExpired);
+    await device.dispatch(signInWithPassword({ email, password: venue.password }));
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("12.50");
+  });
+
+  it("is neither shown to nor sent by another user", async () => {
+    const { device, venue, product } = await setUpOfflineMutation();
+    await device.dispatch(signOut());
+    device.goOnline();
+    await device.signIn(venue.logins.manager);
+    await device.dispatch(refreshSnapshot());
+    expect(selectProductById(device.state, product.id).price).toBe("10.00");
+    expect(device.state.outbox).toMatchObject([{ status: "pending" }]);
+  });
+
+  it("fails with its reason and values when the product was deleted", async () => {
+    const { device, venue, product } = await setUpOfflineMutation();
+    await venue.manager.call(productApi.deleteProduct, { params: { id: product.id } });
+    device.goOnline();
+    await device.waitUntilSynced();
+    expect(selectFailedMutations(device.state)).toMatchObject([
+      {
+        subjectName: "Risotto",
+        failure: { code: "deleted" },
+        mutation: { body: { price: "12.50" } },
+      },
+    ]);
+  });
+});
+
+describe("sending a mutation", () => {
+  it.each([429, 502, 503, 504])("keeps retrying on status %d", async (status) => {
+    const { device, product, getServerProduct } = await setUpSyncedDevice();
+    answerWith(device, "PUT", status, 6);
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("12.50");
+  });
+
+  it("does not take a captive portal's page for an acknowledgement", async () => {
+    const { device, product, getServerProduct } = await setUpSyncedDevice();
+    device.network.intercept(
+      interceptMatching("PUT", async () => ({ status: 200, data: "<html>" }), 1),
+    );
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("12.50");
+  });
+
+  it("fails on the fifth 500", async () => {
+    const { device, product } = await setUpSyncedDevice();
+    answerWith(device, "PUT", 500);
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.waitUntil((state) => selectFailedMutations(state).length === 1);
+    expect(device.network.requests.filter(({ method }) => method === "PUT")).toHaveLength(5);
+  });
+
+  it("goes on after a refused one", async () => {
+    const { device, venue, menu, category, product } = await setUpSyncedDevice();
+    answerWith(device, "PUT /products", 422);
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.dispatch(saveCategory(category.id, { names: { en: "Rice" } }));
+    await device.waitUntilSynced();
+    expect((await venue.getSnapshot(menu.id)).categories[0].names.en).toBe("Rice");
+  });
+
+  it("shows the server's value again after a refusal", async () => {
+    const { device, product } = await setUpSyncedDevice();
+    answerWith(device, "PUT", 403);
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.waitUntilSynced();
+    expect(selectProductById(device.state, product.id).price).toBe("10.00");
+  });
+
+  it("sends a failed one again on Retry", async () => {
+    const { device, product, getServerProduct } = await setUpSyncedDevice();
+    answerWith(device, "PUT", 403, 1);
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.waitUntilSynced();
+    await device.dispatch(retryMutation(selectFailedMutations(device.state)[0].id));
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("12.50");
+  });
+
+  it("applies a percentage once when its response is lost", async () => {
+    const { device, product, getServerProduct } = await setUpSyncedDevice();
+    device.network.intercept(interceptMatching("POST", dropResponse, 2));
+    await device.dispatch(applyBulkAction([product.id], RAISE_PRICES));
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("11.00");
+  });
+
+  it("shows an unacknowledged percentage once on a snapshot that contains it", async () => {
+    const { device, product } = await setUpSyncedDevice();
+    device.network.intercept(interceptMatching("POST", dropResponse));
+    await device.dispatch(applyBulkAction([product.id], RAISE_PRICES));
+    await device.waitUntil(({ snapshot }) => snapshot.products.byId[product.id].price === "11.00");
+    expect(selectProductById(device.state, product.id).price).toBe("11.00");
+  });
+});
+
+describe("the outbox file", () => {
+  it("withdraws a mutation that it could not store", async () => {
+    const { device, product } = await setUpSyncedDevice();
+    device.goOffline();
+    jest.spyOn(device.fileStorage, "writeText").mockRejectedValueOnce(new Error("ENOSPC"));
+    await expect(device.dispatch(saveProduct(product.id, { price: "12.50" }))).rejects.toThrow(
+      "ENOSPC",
+    );
+    expect(selectProductById(device.state, product.id).price).toBe("10.00");
+  });
+
+  it("is the only file that a mutation and its acknowledgement write", async () => {
+    const { device, product } = await setUpSyncedDevice({ timing: { snapshotPollMs: 600_000 } });
+    await device.dispatch(refreshSnapshot());
+    const writeText = jest.spyOn(device.fileStorage, "writeText");
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.waitUntilSynced();
+    await device.flushCache();
+    expect(new Set(writeText.mock.calls.map(([name]) => name))).toEqual(new Set(["outbox.json"]));
+  });
+
+  it("is set aside and reported when it is unreadable", async () => {
+    const { device } = await setUpSyncedDevice();
+    writeFileSync(device.fileStorage.getUri("outbox.json"), '{"version":2}');
+    await device.restart();
+    expect(listFiles(device, "outbox-unreadable")).toHaveLength(1);
+    expect(device.reportedErrors.splice(0)).toHaveLength(1);
+  });
+});
+
+describe("a queued photo", () => {
+  async function setUpQueuedPhoto() {
+    const context = await setUpSyncedDevice();
+    context.device.goOffline();
+    await context.device.dispatch(enqueuePhoto(PHOTO, { type: "product", id: context.product.id }));
+    return context;
+  }
+
+  it("survives a killed app and is attached after reconnecting", async () => {
+    const { device, venue, menu, product } = await setUpQueuedPhoto();
+    await device.restart();
+    device.goOnline();
+    await device.waitUntilSynced();
+    expect((await venue.getSnapshot(menu.id)).media).toMatchObject([{ productId: product.id }]);
+  });
+
+  it("does not hold up a sold-out change", async () => {
+    const { device, product, getServerProduct } = await setUpQueuedPhoto();
+    device.network.intercept(interceptMatching("POST /media", () => new Promise(() => {})));
+    await device.dispatch(setProductAvailability(product.id, { soldOut: true }));
+    device.goOnline();
+    await device.waitUntil((state) => !selectIsAvailabilityUnsent(state, product.id));
+    expect((await getServerProduct()).soldOut).toBe(true);
+  });
+
+  it("keeps its file for Retry when it is refused", async () => {
+    const { device, product } = await setUpQueuedPhoto();
+    answerWith(device, "POST /media", 413, 1);
+    device.goOnline();
+    await device.waitUntilSynced();
+    await device.dispatch(retryUpload(selectFailedUploads(device.state)[0].id));
+    await device.waitUntilSynced();
+    expect(selectMediaSlots(device.state, product.id)).toMatchObject([{ kind: "photo" }]);
+  });
+
+  it("is discarded with its product", async () => {
+    const { device, product } = await setUpQueuedPhoto();
+    await device.dispatch(deleteProduct(product.id));
+    expect([...device.state.uploads, ...listFiles(device, "photo")]).toEqual([]);
+  });
+
+  it("sets a design's image", async () => {
+    const { device, venue, menu } = await setUpSyncedDevice();
+    await device.dispatch(
+      enqueuePhoto(PHOTO, { type: "design", id: menu.designId, field: "coverUrl" }),
+    );
+    await device.waitUntilSynced();
+    expect((await venue.getSnapshot(menu.id)).design.coverUrl).toContain("/media/");
+  });
+});
+
+describe("publishing", () => {
+  it("follows the mutations before it", async () => {
+    const { device, venue, menu } = await setUpSyncedDevice();
+    await device.dispatch(saveMenu(menu.id, { name: "Supper" }));
+    await device.dispatch(setMenuPublished(menu.id, true));
+    expect((await venue.getSnapshot(menu.id)).menu).toMatchObject({
+      name: "Supper",
+      published: true,
+    });
+    expect(selectMenuById(device.state, menu.id).published).toBe(true);
+  });
+
+  it("is refused offline instead of being queued", async () => {
+    const { device, menu } = await setUpSyncedDevice();
+    device.goOffline();
+    await expect(device.dispatch(setMenuPublished(menu.id, true))).rejects.toMatchObject({
+      code: "network_unavailable",
+    });
+    expect(selectUnsentCount(device.state)).toBe(0);
+  });
+});

@@ -1,0 +1,43 @@
+import { SHARPNESS_CROP_FRACTION, SHARPNESS_SAMPLE_SIZE_PX } from "@cloche/domain";
+import path from "node:path";
+import sharp from "sharp";
+import type { LocalPhoto, PhotoService, RawPhoto } from "@/domain/device/photo-service.interface";
+
+/** Returns the path of a sharp 1200 x 1600 photo of a sample dish. */
+export function getSamplePhotoPath(angle = "oblique", dish = "margherita") {
+  return path.join(__dirname, "../../../dev/sample-dishes", dish, `${angle}.jpg`);
+}
+
+export class NodePhotoService implements PhotoService {
+  /** The files that the user picks, in order. When it is empty, the user cancels. */
+  readonly pickedPaths: string[] = [];
+  readonly prefetchedUrls: string[] = [];
+
+  async pickPhoto() {
+    const uri = this.pickedPaths.shift();
+    return uri === undefined ? null : this.convertPhoto({ uri });
+  }
+
+  async convertPhoto({ uri, exif }: RawPhoto): Promise<LocalPhoto> {
+    const { width, height } = await sharp(uri).metadata();
+    const focalLength35mm = exif ? Number(exif.FocalLenIn35mmFilm) : null;
+    return { uri, format: "jpeg", width, height, focalLength35mm };
+  }
+
+  readSharpnessSample({ uri, width, height }: LocalPhoto) {
+    const sidePx = Math.round(Math.min(width, height) * SHARPNESS_CROP_FRACTION);
+    const left = Math.floor((width - sidePx) / 2);
+    const top = Math.floor((height - sidePx) / 2);
+    return sharp(uri)
+      .extract({ left, top, width: sidePx, height: sidePx })
+      .resize(SHARPNESS_SAMPLE_SIZE_PX)
+      .ensureAlpha()
+      .raw()
+      .toBuffer();
+  }
+
+  prefetchImages(urls: string[]) {
+    this.prefetchedUrls.push(...urls);
+    return Promise.resolve();
+  }
+}
