@@ -100,6 +100,12 @@ export function findCoverMedia({ media }: ListedProduct): ReadyMedia | undefined
   return media.find(({ kind }) => kind === "photo") ?? media[0];
 }
 
+/** Returns the absolute URL of the product's full-size photo, or else of its model's poster. */
+export function findImageUrl(product: ListedProduct): string | undefined {
+  const media = findCoverMedia(product);
+  return media?.kind === "photo" ? media.url : media?.thumbUrl;
+}
+
 /** Returns an instant after `now` before which time alone changes no page of `snapshots`. */
 export function getPageExpiry(snapshots: MenuSnapshot[], now: Date, timeZone: string): Date {
   const schedules = snapshots

@@ -1,9 +1,9 @@
-import { findCoverMedia, type ListedCategory, type ListedProduct } from "./menu-content";
+import type { Menu } from "@cloche/domain";
+import { findImageUrl, type ListedCategory, type ListedProduct } from "./menu-content";
 import type { GuestVenue, PageContext } from "./page-context";
 import { createPageLink } from "./page-links";
 import { createStructuredData } from "./structured-data";
 import { addDefaultText, getText } from "./venue-text";
-import type { Menu } from "@cloche/domain";
 
 /** What search engines and link previews read. URLs are absolute. */
 export interface PageMetadata {
@@ -44,9 +44,6 @@ export function createProductMetadata(
     title: `${getText(product.names, context)} · ${venue.name}`,
     description: getText(product.descriptions, context),
     url: venue.url + createPageLink({ productId: product.id }),
-    imageUrl:
-      product.media.find(({ kind }) => kind === "photo")?.url ??
-      findCoverMedia(product)?.thumbUrl ??
-      context.design.coverUrl,
+    imageUrl: findImageUrl(product) ?? context.design.coverUrl,
   };
 }

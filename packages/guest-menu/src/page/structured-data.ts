@@ -1,5 +1,5 @@
 import { applyDiscount, type Menu, type VenueType } from "@cloche/domain";
-import type { ListedCategory, ListedProduct } from "./menu-content";
+import { findImageUrl, type ListedCategory, type ListedProduct } from "./menu-content";
 import type { GuestVenue, PageContext } from "./page-context";
 import { addDefaultText, getText } from "./venue-text";
 
@@ -36,6 +36,7 @@ function describeProduct(product: ListedProduct, context: PageContext): object {
     "@type": "MenuItem",
     name: getText(product.names, context),
     description: getText(product.descriptions, context) || undefined,
+    image: findImageUrl(product),
     offers: describeOffers(product, context),
     suitableForDiet: diets.length > 0 ? diets : undefined,
   };

@@ -1,0 +1,146 @@
+import { menuApi, productApi } from "@cloche/domain";
+import { expect, test } from "vitest";
+import {
+  expectAfterPolling,
+  getProduct,
+  listProductNames,
+  openProduct,
+  POLL_OPTIONS,
+  recordRequests,
+  setUpBrowser,
+} from "./test/guest-browser";
+import { addCampaign, LONG_MENU, setUpGuestServer, updateProduct } from "./test/guest-server";
+
+const { server, publishMenu } = await setUpGuestServer();
+const openPage = await setUpBrowser();
+
+const SHORT_MENU = {
+  Mains: [{ names: { en: "Risotto", de: "Pilzrisotto" }, allergens: [] }, "Lasagne"],
+};
+
+/** Opens a page whose timers run only through `page.clock`. */
+async function openPausedPage(url, deviceTime = Date.now()) {
+  const page = await openPage();
+  await page.clock.install({ time: deviceTime - 3_600_000 });
+  await page.clock.pauseAt(deviceTime);
+  await page.goto(url);
+  return page;
+}
+
+test("Acceptance check 6: staff mark a product sold out, and the next 5-second poll shows it", async () => {
+  const { venue, products, url } = await publishMenu(SHORT_MENU);
+  const page = await openPausedPage(url);
+  await venue.staff.call(productApi.setAvailability, {
+    params: { id: products[0].id },
+    body: { soldOut: true },
+  });
+  // The server's cache follows within one second.
+  await expect
+    .poll(async () => (await server.app.inject(`/m/${venue.slug}`)).body, POLL_OPTIONS)
+    .toContain("Sold out");
+  await page.clock.runFor(5_000);
+  await expect
+    .poll(() => getProduct(page, "Risotto").getByText("Sold out").isVisible(), POLL_OPTIONS)
+    .toBe(true);
+});
+
+test("a hidden page does not poll", async () => {
+  const page = await openPausedPage((await publishMenu(SHORT_MENU)).url);
+  await page.evaluate(() => Object.defineProperty(document, "hidden", { value: true }) && null);
+  const urls = recordRequests(page);
+  await page.clock.runFor(20_000);
+  expect(urls).not.toContain(page.url());
+});
+
+test("a product that disappears above the viewport does not move the visible ones", async () => {
+  const { venue, products, url } = await publishMenu(LONG_MENU);
+  const page = await openPage(url);
+  // Safari has no scroll anchoring of its own.
+  await page.addStyleTag({ content: "* { overflow-anchor: none }" });
+  await page.getByRole("link", { name: "Mains", exact: true }).click();
+  const product = getProduct(page, "Mains 1");
+  await product.hover();
+  const { y: expectedY } = await product.boundingBox();
+
+  await updateProduct(venue, products[0], { hidden: true });
+  await expectAfterPolling(page, () => listProductNames(page)).not.toContain("Starters 1");
+  expect((await product.boundingBox()).y).toBeCloseTo(expectedY, -1);
+});
+
+test("an open product view shows a new price and allergen", async () => {
+  const { venue, products, url } = await publishMenu(SHORT_MENU);
+  const page = await openPage(url);
+  const dialog = await openProduct(page, "Risotto");
+  await updateProduct(venue, products[0], { price: "12.50", allergens: ["peanuts"] });
+  await expectAfterPolling(page, () => dialog.innerText()).toMatch(/€12\.50.*Peanuts/s);
+});
+
+test("an open product view closes when its product leaves the menu", async () => {
+  const { venue, products, url } = await publishMenu(SHORT_MENU);
+  const page = await openPage(url);
+  await openProduct(page, "Risotto");
+  await updateProduct(venue, products[0], { hidden: true });
+  await expectAfterPolling(page, () => page.getByRole("dialog").count()).toBe(0);
+});
+
+test("an update keeps the typed search and its focus", async () => {
+  const { venue, products, url } = await publishMenu(SHORT_MENU);
+  const page = await openPage(url);
+  await page.getByRole("searchbox").fill("las");
+  await updateProduct(venue, products[1], { names: { en: "Lasagne verde" } });
+  await expectAfterPolling(page, () => listProductNames(page)).toEqual(["Lasagne verde"]);
+  expect(await page.locator(":focus").inputValue()).toBe("las");
+});
+
+test("the notice of an unpublished menu becomes a working menu on publication", async () => {
+  const { venue, menu, url } = await publishMenu(SHORT_MENU, { published: false });
+  const page = await openPage(url);
+  await venue.owner.call(menuApi.putMenu, { params: { id: menu.id }, body: { published: true } });
+  await expectAfterPolling(page, () => listProductNames(page)).toHaveLength(2);
+  expect(await (await openProduct(page, "Risotto")).innerText()).toContain("€10.00");
+});
+
+test("a banner counts down and vanishes at endsAt without a connection", async () => {
+  const { venue, menu, url } = await publishMenu(SHORT_MENU);
+  const { endsAt } = await addCampaign(venue, { menuId: menu.id, title: "Happy hour" });
+  const page = await openPausedPage(url, Date.parse(endsAt) - 3_000);
+  await page.context().setOffline(true);
+  await page.clock.runFor(1_000);
+  expect(await page.locator(".banner").innerText()).toContain("Ends in 00:00:02");
+  await page.clock.runFor(2_000);
+  expect(await page.locator(".banner").isVisible()).toBe(false);
+});
+
+test("the out-of-date warning shows only while there is no connection", async () => {
+  const page = await openPage((await publishMenu(SHORT_MENU)).url);
+  const isWarningVisible = () => page.getByText("This menu may be out of date").isVisible();
+  await page.context().setOffline(true);
+  await expectAfterPolling(page, isWarningVisible).toBe(true);
+  await page.context().setOffline(false);
+  await expectAfterPolling(page, isWarningVisible).toBe(false);
+});
+
+test.each([
+  ["a Wi-Fi sign-in page", 200],
+  ["a server error", 503],
+])("a poll answered by %s keeps the menu", async (_title, status) => {
+  const { url } = await publishMenu(SHORT_MENU);
+  const page = await openPage(url);
+  await page.route(url, (route) =>
+    route.fulfill({ status, contentType: "text/html", body: "<h1>Other</h1>" }),
+  );
+  await expectAfterPolling(page, () => page.getByText("may be out of date").isVisible()).toBe(true);
+  expect(await listProductNames(page)).toEqual(["Risotto", "Lasagne"]);
+});
+
+test("a failed language switch keeps the page and offers Retry", async () => {
+  const page = await openPage((await publishMenu(SHORT_MENU, { languages: ["en", "de"] })).url);
+  await page.context().setOffline(true);
+  await page.getByRole("link", { name: "Deutsch" }).click();
+  await page.getByRole("button", { name: "Retry" }).waitFor();
+  expect(await listProductNames(page)).toContain("Risotto");
+
+  await page.context().setOffline(false);
+  await page.getByRole("button", { name: "Retry" }).click();
+  await expect.poll(() => listProductNames(page), POLL_OPTIONS).toContain("Pilzrisotto");
+});
