@@ -9,6 +9,7 @@ import { selectSnapshotStatus, selectSyncStatus, type SyncTiming } from "@/appli
 import type { AppServices } from "@/domain/services.interface";
 import { createServerAccounts } from "@/infrastructure/accounts/server-accounts.service";
 import { createHttpApiClient } from "@/infrastructure/api/http-api.client";
+import { FakeDocumentService } from "../../../dev/mobile/fakes/fake-document-service";
 import { FakeKeyValueStorage } from "../../../dev/mobile/fakes/fake-key-value-storage";
 import { FakeMonitor } from "../../../dev/mobile/fakes/fake-monitor";
 import { FakeTokenStore } from "../../../dev/mobile/fakes/fake-token-store";
@@ -45,6 +46,7 @@ afterEach(async () => {
 /** A phone without screens: its storage and network outlive the app instances that run on it. */
 export class TestDevice {
   readonly directory = mkdtempSync(path.join(tmpdir(), "cloche-device-"));
+  readonly documents = new FakeDocumentService();
   readonly fileStorage = createNodeFileStorage(this.directory);
   readonly foreground = new FakeMonitor(true);
   readonly network = new FakeNetwork();
@@ -169,6 +171,7 @@ export class TestDevice {
         writeText: (name, text) => writeUnlessKilled(() => fileStorage.writeText(name, text)),
         deleteFile: (name) => writeUnlessKilled(() => fileStorage.deleteFile(name)),
       },
+      documents: this.documents,
       foregroundMonitor: this.foreground,
       networkMonitor: this.network.monitor,
       photos: this.photos,

@@ -1,6 +1,7 @@
 import type { Accounts } from "./accounts/accounts.interface";
 import type { ApiClient } from "./api/api-client.interface";
 import type { CrashReporter } from "./device/crash-reporter.interface";
+import type { DocumentService } from "./device/document-service.interface";
 import type { FileStorage } from "./device/file-storage.interface";
 import type { KeyValueStorage } from "./device/key-value-storage.interface";
 import type { ForegroundMonitor, NetworkMonitor } from "./device/monitors.interface";
@@ -13,6 +14,7 @@ export interface AppServices {
   accounts: Accounts;
   api: ApiClient;
   crashReporter: CrashReporter;
+  documents: DocumentService;
   fileStorage: FileStorage;
   foregroundMonitor: ForegroundMonitor;
   networkMonitor: NetworkMonitor;

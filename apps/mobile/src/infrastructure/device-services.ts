@@ -4,6 +4,7 @@ import type { AppServices } from "@/domain/services.interface";
 import { createServerAccounts } from "./accounts/server-accounts.service";
 import { deviceUploader } from "./api/device.uploader";
 import { createHttpApiClient } from "./api/http-api.client";
+import { deviceDocumentService } from "./device/document.service";
 import { createNetworkMonitor, foregroundMonitor } from "./device/monitors.service";
 import { devicePhotoService } from "./device/photo.service";
 import { accelerometerTiltSensor } from "./device/tilt-sensor.service";
@@ -19,6 +20,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
   return {
     accounts: createServerAccounts(api),
     api,
+    documents: deviceDocumentService,
     fileStorage: createDeviceFileStorage(),
     foregroundMonitor,
     networkMonitor: createNetworkMonitor(),

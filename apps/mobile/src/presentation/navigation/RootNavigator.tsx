@@ -9,6 +9,7 @@ import { DrawerNavigator } from "./DrawerNavigator";
 import type { RootStackParams } from "./routes";
 import { getStackOptions } from "./screen.options";
 import { AuthStack } from "./stacks/AuthStack";
+import { ImportStack } from "./stacks/ImportStack";
 import { MenuStack } from "./stacks/MenuStack";
 import { CaptureStack } from "./stacks/CaptureStack";
 
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
           {hasPermission(venue.role, "menu:write") && (
             <Stack.Group screenOptions={NESTED}>
               <Stack.Screen name="CaptureStack" component={CaptureStack} />
+              <Stack.Screen name="ImportStack" component={ImportStack} />
             </Stack.Group>
           )}
         </Stack.Group>

@@ -1,4 +1,4 @@
-import type { PremiumFeature, Product } from "@cloche/domain";
+import type { ImportDraft, PremiumFeature, Product } from "@cloche/domain";
 import type { DrawerScreenProps as BaseDrawerScreenProps } from "@react-navigation/drawer";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
@@ -37,6 +37,7 @@ export type CaptureStackParams = {
 
 export type ImportStackParams = {
   Import: { menuId?: string };
+  ImportReview: { draft: ImportDraft; menuId?: string };
 };
 
 export type DesignStackParams = {
