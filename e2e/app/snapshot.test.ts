@@ -14,6 +14,7 @@ import {
 import { selectFailedMutations } from "@/application/outbox";
 import {
   applyBulkAction,
+  createProductCountSelector,
   duplicateProduct,
   moveProduct,
   saveProduct,
@@ -196,11 +197,14 @@ describe("the overlay predicts the server's result", () => {
     ],
   };
 
+  const selectListedCount = createProductCountSelector(({ hidden }) => !hidden);
+
   /** Omits what only the server knows: a menu's `position` and a table's code. */
   function selectVisibleData(state) {
     const menus = selectMenuIds(state).map((id) => selectMenuSnapshot(state, id));
     return {
       menus: menus.map((snapshot) => ({ ...snapshot, menu: { ...snapshot.menu, position: 0 } })),
+      listedCounts: selectMenuIds(state).map((id) => selectListedCount(state, id)),
       tables: selectTables(state).map(({ id, label, menuId }) => ({ id, label, menuId })),
     };
   }

@@ -12,7 +12,7 @@ beforeEach(() => {
 /** A phone that renders the real screens. */
 export class TestApp extends TestDevice {
   /** This instance's queries. Testing Library sends events only to the instance rendered last. */
-  declare screen: RenderResult;
+  screen!: RenderResult;
 
   override async restart() {
     this.screen.unmount();

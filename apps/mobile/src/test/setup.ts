@@ -1,5 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
+import { resetFakeCamera } from "./fake-camera";
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -12,6 +13,9 @@ jest.mock("react-native/Libraries/Modal/Modal", () => ({
   __esModule: true,
   default: jest.requireActual("@/presentation/test/FakeModal").FakeModal,
 }));
+
+jest.mock("expo-camera", () => jest.requireActual("./fake-camera"));
+beforeEach(resetFakeCamera);
 
 jest.mock("react-native-webview", () => ({ WebView: jest.requireActual("react-native").View }));
 
