@@ -12,6 +12,25 @@ const OFFLINE_ARGUMENTS = [
   "--no-first-run",
 ];
 
+/** Chromium reads only the last `--disable-features`, so this list replaces Playwright's. */
+const DISABLED_FEATURES = [
+  // These make network requests of their own.
+  "AimEnabled",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+  // These interfere with automation.
+  "DestroyProfileOnBrowserClose",
+  "PaintHolding",
+  // These start unused renderer processes, which doubles the CPU time of opening a page.
+  "SpareRendererForSitePerProcess",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+];
+
 /** Renders WebGL on the CPU, so no GPU is needed. */
 export const SOFTWARE_WEBGL_ARGUMENTS = ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"];
 
@@ -30,6 +49,10 @@ function findChromiumPath(): string {
 export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromiumPath(),
-    args: [...OFFLINE_ARGUMENTS, ...extraArguments],
+    args: [
+      ...OFFLINE_ARGUMENTS,
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+      ...extraArguments,
+    ],
   });
 }
