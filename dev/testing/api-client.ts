@@ -22,6 +22,12 @@ export interface ApiResponse<Body = unknown> {
 
 type RequestParts = { params?: Record<string, string>; query?: unknown; body?: unknown };
 
+function getRequestTarget({ method, path }: Endpoint, input: unknown = {}): AxiosRequestConfig {
+  const { params = {}, query } = input as RequestParts;
+  const url = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ""));
+  return { method, url, params: query };
+}
+
 function getSuccessBody<Body>(
   { method, path }: Endpoint,
   { status, body }: ApiResponse<Body>,
@@ -60,13 +66,9 @@ export class ApiClient {
     input?: EndpointInput<E>,
     headers?: Record<string, string>,
   ): Promise<ApiResponse<EndpointResponse<E>>> {
-    const { params = {}, query, body } = (input ?? {}) as RequestParts;
+    const { body } = (input ?? {}) as RequestParts;
     return this.request({
-      method: endpoint.method,
-      url: endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
-        encodeURIComponent(params[name] ?? ""),
-      ),
-      params: query,
+      ...getRequestTarget(endpoint, input),
       data: body,
       headers: { "content-type": body !== undefined && "application/json", ...headers },
     });
@@ -77,12 +79,12 @@ export class ApiClient {
     endpoint: E,
     bytes: Uint8Array,
     fileName = "upload",
+    input?: EndpointInput<E>,
   ): Promise<ApiResponse<EndpointResponse<E>>> {
     const boundary = randomUUID();
     const head = `--${boundary}\r\nContent-Disposition: form-data; name="file"; filename="${fileName}"\r\n\r\n`;
     return this.request({
-      method: endpoint.method,
-      url: endpoint.path,
+      ...getRequestTarget(endpoint, input),
       data: Buffer.concat([Buffer.from(head), bytes, Buffer.from(`\r\n--${boundary}--\r\n`)]),
       headers: { "content-type": `multipart/form-data; boundary=${boundary}` },
     });

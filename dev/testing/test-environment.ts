@@ -28,7 +28,7 @@ export interface TestEnvironmentOptions {
   publicHostname?: string;
   /** Replaces fakes, for example with the real mailer or model generator. */
   services?: Partial<WorkerServices>;
-  /** Runs before the routes are registered. */
+  /** Adds hooks or routes before the server starts. */
   configureApp?: (app: FastifyInstance, testServices: TestServices) => void;
 }
 

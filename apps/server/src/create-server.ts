@@ -29,7 +29,7 @@ async function registerApi(app: FastifyInstance, services: Services): Promise<vo
   for (const registerRoutes of API_ROUTES) await registerRoutes(app, services);
 }
 
-/** Builds the HTTP application. Routes are registered at `ready` or `listen`. */
+/** Builds the HTTP application. It does not listen yet. */
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const logger: FastifyBaseLogger = services.logger;
   const app = fastify({
@@ -44,11 +44,11 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   registerAccessControl(app, services.database);
   await registerOpenApi(app);
 
-  void app.register((scope) => registerApi(scope, services));
+  await app.register((scope) => registerApi(scope, services));
   for (const registerRoutes of GUEST_ROUTES) {
     // At this level, requests are not logged and failures are.
     const logLevel = services.logger.isLevelEnabled("warn") ? "warn" : undefined;
-    void app.register(async (scope) => registerRoutes(scope, services), { logLevel });
+    await app.register(async (scope) => registerRoutes(scope, services), { logLevel });
   }
   return app;
 }

@@ -15,8 +15,8 @@ const QUERY_TIMEOUT_MS = 30_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 
-/** SQLSTATE classes: connection, authorization, catalog, resources, operator intervention, I/O. */
-const UNAVAILABLE_SQL_STATE = /^(08|28|3D|53|57|58)/;
+/** SQLSTATE classes: connection, login, catalog, resources, object state, intervention, I/O. */
+const UNAVAILABLE_SQL_STATE = /^(08|28|3D|53|55|57|58)/;
 
 export function connectDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
   const pool = new pg.Pool({

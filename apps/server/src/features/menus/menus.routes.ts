@@ -10,17 +10,14 @@ import { menus } from "./menus.table";
 import { duplicateMenu, getMenuEtag, readMenuSnapshot } from "./snapshot.service";
 
 export function registerMenuRoutes(app: FastifyInstance, services: Services): void {
-  registerEndpoint(app, menuApi.listMenus, ({ venueId }) =>
-    readVenue(services, venueId, async (scope) => ({
-      menus: await listMenus(scope),
-      revision: scope.venue.revision,
-    })),
-  );
+  registerEndpoint(app, menuApi.listMenus, async ({ venueId }) => ({
+    menus: await readVenue(services, venueId, listMenus),
+  }));
 
   registerEndpoint(app, menuApi.getMenu, ({ venueId, params, request, reply }) =>
     readVenue(services, venueId, async (scope) => {
       const etag = await getMenuEtag(scope, params.id);
-      reply.headers({ etag, "x-venue-revision": scope.venue.revision });
+      reply.header("etag", etag);
       return request.headers["if-none-match"]?.includes(etag)
         ? NOT_MODIFIED
         : readMenuSnapshot(scope, params.id);

@@ -1,0 +1,184 @@
+import { randomBytes } from "node:crypto";
+import { menuApi, productApi, sessionApi, venueApi } from "@cloche/domain";
+import { sql } from "drizzle-orm";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { runAsAdmin } from "../../../dev/database/admin-connection";
+import { createDatabaseIfMissing } from "../../../dev/database/create-database";
+import { getDatabaseName, replaceDatabaseName } from "../../../dev/database/database-url";
+import { writeVenue } from "./features/venues/venue-scope";
+import { toApiError } from "./http/error-handler";
+import { createLogger } from "./infrastructure/logger";
+import { migrateDatabase } from "./migrate-database";
+import { setUpServer } from "./test/set-up-server";
+import { QueueWorker } from "./infrastructure/queue-worker";
+import { runTransaction } from "./infrastructure/database";
+import { enqueueMail, mailQueue } from "./features/mail/mail.queue";
+import { modelQueue } from "./features/jobs/model.queue";
+
+const logLines = [];
+const logger = createLogger("info", { write: (line) => logLines.push(line) });
+const server = await setUpServer({
+  services: { logger },
+  configureApp(app, { services }) {
+    app.get("/failing/:secret", { config: { access: "public" } }, async ({ params }) =>
+      services.database.execute(sql`select missing_function(${params.secret})`),
+    );
+  },
+});
+const venue = await server.createVenue();
+
+describe("errors", () => {
+  test.each([
+    ["malformed JSON", 400, "bad_request", { data: "{" }],
+    ["a __proto__ key", 400, "bad_request", { data: '{"__proto__":{}}' }],
+    [
+      "a key that is no UUID",
+      400,
+      "bad_request",
+      { data: "{}", headers: { "idempotency-key": "1" } },
+    ],
+    [
+      "a venue ID that is no UUID",
+      400,
+      "bad_request",
+      { data: "{}", headers: { "x-venue-id": "1" } },
+    ],
+    ["an unknown path", 404, "not_found", { data: "{}", url: "/unknown" }],
+    ["a body over 1 MiB", 413, "payload_too_large", { data: `"${"a".repeat(2 ** 20)}"` }],
+    [
+      "XML",
+      415,
+      "unsupported_media_type",
+      { data: "<a/>", headers: { "content-type": "text/xml" } },
+    ],
+    [
+      "deep nesting",
+      422,
+      "validation_failed",
+      { data: `{"name":${"[".repeat(1e5)}${"]".repeat(1e5)}}` },
+    ],
+  ])("%s gets %i %s", async (_, status, code, { url = "/venue", data, headers }) => {
+    const response = await server.app.inject({
+      method: "PUT",
+      url,
+      body: data,
+      headers: {
+        authorization: `Bearer ${venue.logins.owner.token}`,
+        "x-venue-id": venue.id,
+        "content-type": "application/json",
+        ...headers,
+      },
+    });
+    expect(response.statusCode).toBe(status);
+    expect(response.json()).toMatchObject({ code, message: expect.any(String) });
+  });
+
+  test("an unexpected failure tells the client nothing of its cause", async () => {
+    const { status, body } = await server.anonymous.request({ url: "/failing/1" });
+    expect(status).toBe(500);
+    expect(JSON.stringify(body)).not.toContain("missing_function");
+  });
+
+  test("logs hold no token, path value, query string or SQL parameter", async () => {
+    await venue.owner.request({ url: "/failing/path-value?key=query-value" });
+    const log = logLines.join("");
+    expect(log).toContain("missing_function");
+    for (const secret of [venue.logins.owner.token, "path-value", "query-value"])
+      expect(log).not.toContain(secret);
+  });
+});
+
+test("a plain-HTTP origin gets neither HSTS nor upgrade-insecure-requests", async () => {
+  const { headers } = await server.anonymous.request({ url: "/health" });
+  expect(headers["strict-transport-security"]).toBeUndefined();
+  expect(headers["content-security-policy"]).not.toContain("upgrade-insecure-requests");
+});
+
+describe("the database", () => {
+  test("while it is down requests get 503, and afterwards they succeed with no restart", async () => {
+    const { product } = await venue.createMenuTree();
+    const sendRequests = async () =>
+      (
+        await Promise.all([
+          venue.owner.send(menuApi.listMenus),
+          venue.staff.send(productApi.setAvailability, {
+            params: product,
+            body: { soldOut: true },
+          }),
+          server.anonymous.send(sessionApi.signInWithPassword, {
+            body: { email: venue.logins.owner.email, password: venue.password },
+          }),
+        ])
+      ).map(({ status }) => status);
+    const name = getDatabaseName(server.databaseUrl);
+
+    await runAsAdmin(server.databaseUrl, async (client) => {
+      await client.query(`alter database ${name} allow_connections false`);
+      await client.query(
+        "select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1 and usename = current_user",
+        [name],
+      );
+      const statuses = await sendRequests();
+      await client.query(`alter database ${name} allow_connections true`);
+      expect(statuses).toEqual([503, 503, 503]);
+    });
+    expect(await sendRequests()).toEqual([200, 200, 200]);
+  });
+
+  test("a connection lost inside a write gets 503 and stores nothing", async () => {
+    const { revision } = await venue.getVenue();
+    const error = await writeVenue(server.services, venue.id, ({ transaction }) =>
+      transaction.execute("select pg_terminate_backend(pg_backend_pid())"),
+    ).catch(toApiError);
+    expect(error.status).toBe(503);
+    expect(await venue.owner.call(venueApi.updateVenue, { body: {} })).toMatchObject({
+      revision: revision + 1,
+    });
+  });
+
+  test("processes that start together all migrate it", async () => {
+    const name = `cloche_test_${randomBytes(8).toString("hex")}`;
+    const databaseUrl = replaceDatabaseName(server.databaseUrl, name);
+    await createDatabaseIfMissing(databaseUrl);
+    onTestFinished(() =>
+      runAsAdmin(databaseUrl, (client) => client.query(`drop database ${name}`)),
+    );
+    const results = await Promise.allSettled([1, 2, 3].map(() => migrateDatabase(databaseUrl)));
+    expect(results).toMatchObject(Array(3).fill({ status: "fulfilled" }));
+  });
+});
+
+describe("a worker with a running 3D job", () => {
+  const { database, queue } = server.services;
+
+  async function startBusyWorker(jobId) {
+    const events = [];
+    const worker = new QueueWorker(database, logger, { pollingIntervalMs: 20, stopTimeoutMs: 20 });
+    worker.register(modelQueue, (payload) => new Promise(() => events.push(payload.jobId)));
+    worker.register(mailQueue, async ({ to }) => void events.push(to));
+    await database.execute("delete from pgboss.job");
+    await runTransaction(database, (transaction) =>
+      queue.enqueue(transaction, modelQueue, { venueId: venue.id, jobId }),
+    );
+    await worker.start();
+    onTestFinished(() => worker.stop());
+    await expect.poll(() => events, { timeout: 30_000 }).toContain(jobId);
+    return { worker, events };
+  }
+
+  test("still sends mail", async () => {
+    const { events } = await startBusyWorker("first");
+    await runTransaction(database, (transaction) =>
+      enqueueMail(queue, transaction, { to: "a@example.com", subject: "Hi", blocks: [] }),
+    );
+    await expect.poll(() => events, { timeout: 30_000 }).toContain("a@example.com");
+  });
+
+  test("returns the job to its queue when it stops", async () => {
+    const { worker } = await startBusyWorker("second");
+    await worker.stop();
+    expect(
+      (await database.execute("select state from pgboss.job where name = 'model'")).rows,
+    ).toEqual([{ state: "retry" }]);
+  });
+});
