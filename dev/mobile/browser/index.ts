@@ -1,0 +1,11 @@
+// The entry point that `npm run screenshots` exports, so that layouts can be seen without a phone.
+import { registerRootComponent } from "expo";
+import { startSession } from "@/application/session";
+import { createApp } from "@/createApp";
+import { createBrowserServices } from "./browser-services";
+
+const { App, store, restored } = createApp(createBrowserServices(location.origin));
+const token = new URLSearchParams(location.search).get("token");
+if (token) void restored.then(() => store.dispatch(startSession(token)));
+
+registerRootComponent(App);

@@ -1,0 +1,35 @@
+import { readdir } from "node:fs/promises";
+import type { Page } from "playwright-core";
+import type { TEST_EMAILS } from "../test-logins";
+
+export interface SceneContext {
+  page: Page;
+  serverUrl: string;
+}
+
+/** One screen in one state. All scenes share a database, so none may change the demo venue. */
+export interface Scene {
+  /** The start of the file names. */
+  name: string;
+  /**
+   * A demo login (default "owner"), `null` for none, or a function that sets up its own venue and
+   * resolves to a token.
+   */
+  login?: keyof typeof TEST_EMAILS | null | ((serverUrl: string) => Promise<string>);
+  /** A page of the server to open instead of the app, such as "/m/demo". */
+  path?: string;
+  /** Leads from the first screen to the state to capture. */
+  prepare?: (context: SceneContext) => Promise<unknown>;
+}
+
+const SCENES_DIRECTORY = new URL("scenes/", import.meta.url);
+
+/** Loads the `scenes` export of every file in the scenes directory. */
+export async function loadScenes(): Promise<Scene[]> {
+  const scenes: Scene[] = [];
+  for (const fileName of await readdir(SCENES_DIRECTORY)) {
+    const module = (await import(new URL(fileName, SCENES_DIRECTORY).href)) as { scenes: Scene[] };
+    scenes.push(...module.scenes);
+  }
+  return scenes;
+}
