@@ -95,21 +95,10 @@ export function createImportedProduct(
   };
 }
 
-/** Finds the stored variant that a CSV row stands for: by ID, or else by name. */
-export function findStoredVariant(
-  product: Product,
-  draft: DraftVariant,
-  language: Language,
-): Variant | undefined {
-  return (
-    product.variants.find(({ id }) => id === draft.id) ??
-    createNameIndex(product.variants)(
-      combineDraftText(draft.name, draft.nameTranslations, language),
-    )
-  );
-}
-
-/** Returns the whole variant list if `drafts` changes or adds any. It never removes one. */
+/**
+ * Returns the whole variant list if `drafts` changes or adds any; it never removes one. Each stored
+ * variant matches one draft, by ID or else by name.
+ */
 function createVariantsPatch(
   product: Product,
   drafts: DraftVariant[],
@@ -118,13 +107,14 @@ function createVariantsPatch(
   const variantsById = new Map(
     product.variants.map(({ id, price }) => [id, { id, names: {}, price }]),
   );
+  let unmatched = product.variants;
   let hasChanges = false;
   for (const draft of drafts) {
-    const stored = findStoredVariant(product, draft, language);
-    const names = findChangedTexts(
-      stored?.names ?? {},
-      combineDraftText(draft.name, draft.nameTranslations, language),
-    );
+    const draftNames = combineDraftText(draft.name, draft.nameTranslations, language);
+    const stored =
+      unmatched.find(({ id }) => id === draft.id) ?? createNameIndex(unmatched)(draftNames);
+    unmatched = unmatched.filter((variant) => variant !== stored);
+    const names = findChangedTexts(stored?.names ?? {}, draftNames);
     const price = draft.price ?? stored?.price;
     if (price === undefined || (!names && price === stored?.price)) continue;
     const id = stored?.id ?? createId();

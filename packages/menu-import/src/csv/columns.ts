@@ -117,7 +117,8 @@ function identifyColumn(header: string, index: number): Column | undefined {
     /^(.+?)(?: in)?[ _.:-]+(?!id$)(\S+)$/i.exec(header) ??
     [];
   const field = FIELDS_BY_HEADER.get(normalizeHeader(header));
-  if (field) return { field, index, language: undefined, qualifier };
+  // "Size (id)" is the size in Indonesian, unlike "Size ID".
+  if (field && !findLanguage(qualifier)) return { field, index, language: undefined, qualifier };
 
   const qualifiedField = FIELDS_BY_HEADER.get(normalizeHeader(title));
   if (qualifiedField === "price") return { field: "price", index, language: undefined, qualifier };

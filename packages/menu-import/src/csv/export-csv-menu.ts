@@ -13,11 +13,18 @@ import { HEADERS_BY_FIELD, type Field } from "./columns";
 
 type Row = Partial<Record<Field, string | Translations>>;
 
+/** Text that import would take for an escaped formula gets one more apostrophe. */
+const ESCAPED_FORMULA_LOOKALIKE = /^'+[=+\-@＝＋－＠]/;
 const TEXT_FIELDS = ["category", "name", "description", "portion", "variantName"] as const;
 
 /** Keeps only the text that identifies a record, so that each translation has one cell to edit. */
 function omitTranslations(translations: Translations, defaultLang: Language): Translations {
   return translations[defaultLang] ? { [defaultLang]: translations[defaultLang] } : translations;
+}
+
+function getPriceText({ marketPrice, flagged, price }: Product): string {
+  if (marketPrice) return "Market price";
+  return flagged ? "" : (price ?? "");
 }
 
 function createProductRows(product: Product, defaultLang: Language): Row[] {
@@ -30,7 +37,7 @@ function createProductRows(product: Product, defaultLang: Language): Row[] {
     portion: index === 0 ? { ...product.portionTranslations, [defaultLang]: product.portion } : {},
     variantId: variant?.id,
     variantName: variant?.names,
-    price: variant?.price ?? (product.marketPrice ? "Market price" : (product.price ?? "")),
+    price: variant?.price ?? getPriceText(product),
     currency: product.currency,
   }));
 }
@@ -77,7 +84,8 @@ export function exportCsvMenu(
   const records = rows.map((row) =>
     columns.map(([field, language = defaultLang]) => {
       const value = row[field];
-      if (typeof value === "object") return value[language];
+      if (typeof value === "object")
+        return value[language]?.replace(ESCAPED_FORMULA_LOOKALIKE, "'$&");
       return field === "price" && usesDecimalComma ? value?.replace(".", ",") : value;
     }),
   );

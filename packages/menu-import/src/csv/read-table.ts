@@ -21,7 +21,7 @@ const PARSE_OPTIONS = {
   trim: true,
 } satisfies Options;
 /** The apostrophe with which export keeps a cell from running as a formula. */
-const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
+const FORMULA_ESCAPE = /^'(?='*[=+\-@＝＋－＠])/;
 
 function decodeText(bytes: Uint8Array): string {
   try {

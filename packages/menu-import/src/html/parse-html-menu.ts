@@ -1,11 +1,11 @@
 import type { ImportDraft } from "@cloche/domain";
-import { groupBy } from "../collections";
 import { createDraft } from "../create-draft";
+import { isMenu } from "../is-menu";
 import { extractMenu } from "../layout/extract-menu";
 import { HEADING_PROMINENCE, type TextRun } from "../layout/text-run";
 import { MENU_WORD } from "../layout/vocabulary";
 import { MenuImportError } from "../menu-import-error";
-import { appendProduct, listProducts, type ParsedCategory } from "../parsed-menu";
+import { listProducts, type ParsedCategory } from "../parsed-menu";
 import { extractEmbeddedMenu } from "../structured/embedded-data";
 import { readMicrodata } from "../structured/microdata";
 import { extractSchemaOrgMenu } from "../structured/schema-org";
@@ -13,8 +13,8 @@ import { readEmbeddedData, readJsonLd } from "../structured/script-data";
 import { resolveWebUrl } from "../web-url";
 import { getText, loadDocument, type HtmlDocument } from "./dom";
 import { flattenHtml } from "./flatten-html";
+import { mergeMenus } from "./merge-menus";
 import { suggestUrls } from "./suggest-urls";
-import { isMenu } from "../is-menu";
 
 export interface HtmlMenuOptions {
   /** The page's address after redirects. */
@@ -33,54 +33,21 @@ function countPriced(categories: readonly ParsedCategory[]): number {
   return listProducts(categories).filter((product) => product.prices.length > 0).length;
 }
 
-/** Adds what the markup shows and structured data omits: photos, descriptions and subcategories. */
-function fillFromMarkup(
-  structured: readonly ParsedCategory[],
-  markup: readonly ParsedCategory[],
-): ParsedCategory[] {
-  const shownByName = groupBy(
-    markup.flatMap(({ name, products }) =>
-      products.map((product, index) => ({ ...product, heading: index === 0 ? name : "" })),
-    ),
-    (product) => product.name,
-  );
-  const categories: ParsedCategory[] = [];
-  for (const section of structured) {
-    let categoryName = section.name;
-    for (const product of section.products) {
-      const shown = shownByName.get(product.name)?.shift();
-      if (shown?.heading && (markup.length > 1 || !categoryName)) categoryName = shown.heading;
-      appendProduct(categories, categoryName, {
-        ...product,
-        description: product.description || (shown?.description ?? ""),
-        prices: product.prices.length > 0 ? product.prices : (shown?.prices ?? []),
-        imageUrl: product.imageUrl ?? shown?.imageUrl ?? null,
-      });
-    }
-  }
-  return categories;
-}
-
-/** Prefers structured data, unless it lists only a selection of what the markup shows. */
 function selectMenu(
   { root, elements }: HtmlDocument,
   markup: ParsedCategory[],
   isTitledMenu: boolean,
 ): ParsedCategory[] {
   const scripts = elements.filter((element) => element.name === "script");
-  const shownCount = new Set(listProducts(markup).map((product) => product.name)).size;
-  const isComplete = (categories: ParsedCategory[]): boolean =>
-    listProducts(categories).length > shownCount * 0.85;
-
   const jsonLd = extractSchemaOrgMenu(readJsonLd(scripts));
-  if (isComplete(jsonLd)) return fillFromMarkup(jsonLd, markup);
-  const microdata = extractSchemaOrgMenu([readMicrodata(root)]);
-  if (isComplete(microdata)) return fillFromMarkup(microdata, markup);
-  if (countPriced(markup) >= SPARSE_MARKUP_PRODUCT_COUNT) return markup;
+  const structured = jsonLd.length > 0 ? jsonLd : extractSchemaOrgMenu([readMicrodata(root)]);
+  const categories = structured.length > 0 ? mergeMenus(structured, markup) : markup;
+  const pricedCount = countPriced(categories);
+  if (pricedCount >= SPARSE_MARKUP_PRODUCT_COUNT) return categories;
   const embedded = extractEmbeddedMenu(readEmbeddedData(scripts));
-  return countPriced(embedded) > countPriced(markup) * 2 && isMenu(embedded, isTitledMenu)
+  return countPriced(embedded) > pricedCount * 2 && isMenu(embedded, isTitledMenu)
     ? embedded
-    : markup;
+    : categories;
 }
 
 function hasMenuTitle(title: string, pageUrl: URL, runs: readonly TextRun[]): boolean {

@@ -36,7 +36,9 @@ function getDescription(
     .map(({ text, index }) => {
       const next = tokens[index + 1];
       // A surcharge stays in the description with its amount.
-      return next?.price && !amounts.has(next.price.amountText) ? `${text} ${next.text}` : text;
+      return next?.price && !next.startsLine && !amounts.has(next.price.amountText)
+        ? `${text} ${next.text}`
+        : text;
     })
     .join(" ");
 }

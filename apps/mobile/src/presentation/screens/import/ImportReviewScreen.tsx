@@ -162,7 +162,7 @@ export function ImportReviewScreen({
         ListHeaderComponent={
           <ReviewSettings
             settings={settings}
-            draftCurrencies={drafts.flatMap((page) => page.currency ?? [])}
+            drafts={drafts}
             unchangedCount={unchangedCount}
             onChange={setSettings}
           />

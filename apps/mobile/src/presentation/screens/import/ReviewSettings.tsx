@@ -1,4 +1,11 @@
-import { LANGUAGE_NAMES, LANGUAGES, LIMITS, menuNameSchema, type Language } from "@cloche/domain";
+import {
+  LANGUAGE_NAMES,
+  LANGUAGES,
+  LIMITS,
+  menuNameSchema,
+  type ImportDraft,
+  type Language,
+} from "@cloche/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { selectMenus } from "@/application/menus";
@@ -17,8 +24,7 @@ export interface ImportSettings {
 
 interface ReviewSettingsProps {
   settings: ImportSettings;
-  /** The currencies that the imported pages and files indicate. */
-  draftCurrencies: string[];
+  drafts: ImportDraft[];
   unchangedCount: number;
   onChange: (settings: ImportSettings) => void;
 }
@@ -35,13 +41,16 @@ export function getMenuNameError({ menuId, newMenuName }: ImportSettings): strin
 
 export function ReviewSettings({
   settings,
-  draftCurrencies,
+  drafts,
   unchangedCount,
   onChange,
 }: ReviewSettingsProps): ReactElement {
   const { currency } = useCurrentVenue();
   const menus = useAppSelector(selectMenus);
-  const otherCurrency = draftCurrencies.find((draftCurrency) => draftCurrency !== currency);
+  const otherCurrency = drafts
+    .flatMap((draft) => draft.currency ?? [])
+    .find((code) => code !== currency);
+  const ignoredColumns = drafts.flatMap((draft) => draft.ignoredColumns);
   return (
     <View style={styles.settings}>
       <View>
@@ -81,6 +90,9 @@ export function ReviewSettings({
       )}
       {menus.find(({ id }) => id === settings.menuId)?.published && (
         <Notice message="This menu is published, so guests see the changes at once." />
+      )}
+      {ignoredColumns.length > 0 && (
+        <Notice message={`These columns are not imported: ${ignoredColumns.join(", ")}.`} />
       )}
       {unchangedCount > 0 && (
         <Notice

@@ -1,0 +1,253 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { MenuImportError } from "../menu-import-error";
+import { summarizeDraft } from "../test/summarize-draft";
+import { parseHtmlMenu } from "./parse-html-menu";
+
+const MENU = {
+  "To begin": [
+    ["Tomato soup", "with basil and croutons", "6.50"],
+    ["Garlic bread", "baked to order, with parsley butter", "4.00"],
+    ["Calamari", "fried, with lemon and aioli", "9.00"],
+  ],
+  "From the grill": [
+    ["Rib-eye steak", "aged for 28 days, with fries", "27.00"],
+    ["Half chicken", "marinated overnight in paprika", "16.50"],
+    ["Sea bream", "served whole, with fennel", "21.00"],
+  ],
+};
+const EXPECTED_CATEGORIES = Object.entries(MENU).map(([name, products]) => ({
+  name,
+  items: products.map(([name, description, price]) => ({ name, description, price })),
+}));
+
+function parsePage(html: string) {
+  return parseHtmlMenu(Buffer.from(`<title>Menu</title>${html}`), {
+    url: "https://example.com/menu/",
+  });
+}
+
+function renderMenu(
+  productTemplate: string,
+  categoryTemplate = "<h2>TITLE</h2><div>PRODUCTS</div>",
+) {
+  const renderProduct = ([name = "", description = "", price = ""]: string[]) =>
+    productTemplate
+      .replaceAll("NAME", name)
+      .replace("DESCRIPTION", description)
+      .replaceAll("PRICE", price)
+      .replace("NUMBER", String(Number(price)))
+      .replace("UNITS", price.slice(0, -3))
+      .replace("CENTS", price.slice(-2));
+  return Object.entries(MENU)
+    .map(([title, products]) =>
+      categoryTemplate
+        .replace("TITLE", title)
+        .replace("PRODUCTS", () => products.map(renderProduct).join("")),
+    )
+    .join("");
+}
+
+/** Parses `card` as the first of several products. */
+function parseCard(card: string) {
+  const otherCards = renderMenu(
+    "<li><h3>NAME</h3><p>DESCRIPTION</p><div>$PRICE</div></li>",
+    "PRODUCTS",
+  );
+  const [category] = parsePage(`<h2>Food</h2><ul><li>${card}</li>${otherCards}</ul>`).categories;
+  expect(category?.items).toHaveLength(7);
+  return category?.items[0];
+}
+
+describe("layouts", () => {
+  it.each([
+    [
+      "cards",
+      "<div><h3>NAME</h3><p>DESCRIPTION</p><span>$PRICE</span><button>Add to cart</button></div>",
+    ],
+    ["unstyled cards", "<div><p>NAME</p><p>DESCRIPTION</p><p>PRICE €</p></div>"],
+    ["cards with the price first", "<div><span>£PRICE</span><h3>NAME</h3><p>DESCRIPTION</p></div>"],
+    [
+      "cards that repeat the price",
+      "<div><h3>NAME</h3><p>DESCRIPTION</p><b>$PRICE</b><button>$PRICE</button></div>",
+    ],
+    [
+      "prices in fragments",
+      "<div><h3>NAME</h3><p>DESCRIPTION</p><div><span>$</span>UNITS<sup>CENTS</sup></div></div>",
+    ],
+    ["plain numbers", "<h3>NAME NUMBER</h3><p>DESCRIPTION</p>"],
+    [
+      "a definition list",
+      "<dt>NAME</dt><dd>DESCRIPTION</dd><dd>$PRICE</dd>",
+      "<h2>TITLE</h2><dl>PRODUCTS</dl>",
+    ],
+    [
+      "a table",
+      "<tr><td>NAME<td>DESCRIPTION<td>PRICE",
+      "<table><tr><th colspan=3>TITLE PRODUCTS</table>",
+    ],
+    ["dot leaders", "<p>NAME ........ $PRICE</p><p>DESCRIPTION</p>", "<p><b>TITLE</b></p>PRODUCTS"],
+    ["line breaks", "<b>NAME</b> $PRICE<br>DESCRIPTION<br>"],
+    ["one line for each product", "<p>NAME – DESCRIPTION $PRICE</p>"],
+  ])("reads %s", (_layout, productTemplate, categoryTemplate?: string) => {
+    expect(parsePage(renderMenu(productTemplate, categoryTemplate)).categories).toMatchObject(
+      EXPECTED_CATEGORIES,
+    );
+  });
+
+  it("pairs a column of names with a column of prices", () => {
+    const draft = parsePage(
+      "<h2>Sides</h2><div>Fries<br>Rice<br>Slaw</div><div>$4<br>$3<br>$5</div>",
+    );
+    expect(summarizeDraft(draft)).toEqual([
+      "Sides: Fries 4.00",
+      "Sides: Rice 3.00",
+      "Sides: Slaw 5.00",
+    ]);
+  });
+
+  it("does not read product numbers as prices", () => {
+    const rows = ["Margherita", "Marinara", "Diavola"].map(
+      (name, index) => `<tr><td>${index + 1}<td>${name}<td>9,50`,
+    );
+    expect(summarizeDraft(parsePage(`<h2>Pizza</h2><table>${rows.join("")}</table>`))).toContain(
+      "Pizza: Marinara 9.50",
+    );
+  });
+
+  it("flags every product of a menu without prices", () => {
+    const names = ["Beef", "Lamb", "Fish", "Tofu"].flatMap((name) => [
+      `${name} curry`,
+      `${name} noodles`,
+    ]);
+    const [category] = parsePage(`<h2>Mains</h2><ul><li>${names.join("<li>")}</ul>`).categories;
+    expect(category?.items).toMatchObject(
+      names.map((name) => ({ name, price: "0.00", flagged: true })),
+    );
+  });
+});
+
+describe("categories", () => {
+  const renderProducts = (attributes: string, ...names: string[]) =>
+    names.map((name) => `<div ${attributes}><b>${name}</b> $3</div>`).join("");
+  const expectedLines = [
+    "Warm: Coffee 3.00",
+    "Warm: Tea 3.00",
+    "Chilled: Cola 3.00",
+    "Chilled: Juice 3.00",
+  ];
+
+  it("come from the tabs that show them", () => {
+    const html = `<nav><a href="#a">Warm</a><a href="#b">Chilled</a></nav>
+      <div id="a">${renderProducts("", "Coffee", "Tea")}</div><div id="b">${renderProducts("", "Cola", "Juice")}</div>`;
+    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
+  });
+
+  it("come from filter buttons over one list", () => {
+    const products = ["Coffee", "Cola", "Tea", "Juice"].map((name, index) =>
+      renderProducts(`data-category="c${index % 2}"`, name),
+    );
+    const html = `<button data-filter="c0">Warm</button><button data-filter="c1">Chilled</button><div>${products.join("")}</div>`;
+    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
+  });
+
+  it("give their price to products without one", () => {
+    const html = `${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}<h2>Sides $4</h2><div><div><h3>Fries</h3></div><div><h3>Rice</h3></div></div>`;
+    expect(summarizeDraft(parsePage(html)).slice(-2)).toEqual([
+      "Sides: Fries 4.00",
+      "Sides: Rice 4.00",
+    ]);
+  });
+});
+
+describe("a product's price", () => {
+  it.each([
+    [
+      "sizes",
+      "Small $9 / Large $14",
+      {
+        price: "9.00",
+        variants: [
+          { name: "Small", price: "9.00" },
+          { name: "Large", price: "14.00" },
+        ],
+      },
+    ],
+    ["one size", "16 oz $9", { price: "9.00", portion: "16 oz", variants: [] }],
+    ["a struck-out price", "<del>$12</del> $9", { price: "9.00", variants: [] }],
+    ["a thousands point", "$12.500", { price: "12500.00" }],
+    ["a thousands space", "12 990,-", { price: "12990.00" }],
+    ["a market price", "Market price", { price: null, marketPrice: true, flagged: false }],
+    ["an unparseable amount", "$9.5.0", { price: "0.00", flagged: true }],
+  ])("is read with %s", (_kind, text, expected) => {
+    expect(parseCard(`<h3>Chowder</h3><div>${text}</div>`)).toMatchObject({
+      name: "Chowder",
+      ...expected,
+    });
+  });
+
+  it("is not a surcharge in its description", () => {
+    const product = parseCard("<h3>Chowder</h3><p>In a bread bowl $2.50</p><div>$9</div>");
+    expect(product).toMatchObject({ price: "9.00", description: "In a bread bowl $2.50" });
+  });
+});
+
+describe("a product's photo", () => {
+  it.each([
+    ["the largest in srcset", '<img src="s.jpg" srcset="full.jpg 1200w, s.jpg 300w">'],
+    ["the lazily loaded source", '<img src="data:image/gif;base64,AAAA" data-src="full.jpg">'],
+    ["the file that its thumbnail links to", '<a href="full.jpg"><img src="s.jpg"></a>'],
+    ["a CSS background", `<div style="background-image: url('full.jpg')"></div>`],
+    ["the image after an icon", '<img src="chilli.png" width="16"><img src="full.jpg">'],
+  ])("is %s", (_kind, html) => {
+    expect(parseCard(`${html}<h3>Chowder</h3><div>$9</div>`)?.imageUrl).toBe(
+      "https://example.com/menu/full.jpg",
+    );
+  });
+
+  it("is never a URL other than HTTP or HTTPS", () => {
+    expect(
+      parseCard('<img src="file:///photo.jpg"><h3>Chowder</h3><div>$9</div>')?.imageUrl,
+    ).toBeNull();
+  });
+});
+
+it("removes decoration and allergen codes from a name", () => {
+  expect(parseCard("<h3>🔥 Chowder (a, g)<sup>1</sup> –</h3><div>$9</div>")?.name).toBe("Chowder");
+});
+
+it("returns a menu or a MenuImportError for any markup", () => {
+  const fragments = [
+    "<div>",
+    "</div>",
+    "<h2>",
+    "</h2>",
+    "<li>",
+    "<br>",
+    "<b>",
+    "<td>",
+    "<img src=a.jpg>",
+    "Soup ",
+    "Large ",
+    "$",
+    "9,50 ",
+    "12 ",
+    "/",
+    "MP",
+    "\0",
+    "…",
+  ];
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom(...fragments), { maxLength: 120, size: "max" }),
+      (parts) => {
+        try {
+          expect(parsePage(parts.join("")).categories).not.toEqual([]);
+        } catch (error) {
+          expect(error).toBeInstanceOf(MenuImportError);
+        }
+      },
+    ),
+    { seed: 7, numRuns: 300 },
+  );
+});

@@ -1,0 +1,60 @@
+import { groupBy } from "../collections";
+import {
+  appendProduct,
+  listProducts,
+  type ParsedCategory,
+  type ParsedProduct,
+} from "../parsed-menu";
+
+/** Structured data with fewer products than this share of the markup's is only a selection. */
+const MIN_COVERAGE = 0.85;
+
+function mergeProducts(described: ParsedProduct, shown: ParsedProduct): ParsedProduct {
+  return {
+    ...described,
+    description: described.description || shown.description,
+    prices: described.prices.length > 0 ? described.prices : shown.prices,
+    imageUrl: described.imageUrl ?? shown.imageUrl,
+  };
+}
+
+/** Adds what the markup shows and structured data omits: photos, descriptions and subcategories. */
+function fillFromMarkup(
+  structured: readonly ParsedCategory[],
+  markup: readonly ParsedCategory[],
+): ParsedCategory[] {
+  const shownByName = groupBy(listProducts(markup), (product) => product.name);
+  const headings = new Map(markup.map(({ name, products }) => [products[0], name]));
+  const categories: ParsedCategory[] = [];
+  for (const section of structured) {
+    let categoryName = section.name;
+    for (const product of section.products) {
+      const shown = shownByName.get(product.name)?.shift();
+      if (markup.length > 1 || !categoryName) categoryName = headings.get(shown) || categoryName;
+      appendProduct(categories, categoryName, shown ? mergeProducts(product, shown) : product);
+    }
+  }
+  return categories;
+}
+
+/** Combines a page's schema.org menu with the menu in its markup. Schema.org values win. */
+export function mergeMenus(
+  structured: readonly ParsedCategory[],
+  markup: readonly ParsedCategory[],
+): ParsedCategory[] {
+  const described = listProducts(structured);
+  const describedByName = groupBy(described, (product) => product.name);
+  const shownNames = new Set(listProducts(markup).map((product) => product.name));
+  const isSubset =
+    shownNames.size > describedByName.size && described.every(({ name }) => shownNames.has(name));
+  if (!isSubset && described.length > shownNames.size * MIN_COVERAGE)
+    return fillFromMarkup(structured, markup);
+
+  return markup.map(({ name, products }) => ({
+    name,
+    products: products.map((shown) => {
+      const product = describedByName.get(shown.name)?.shift();
+      return product ? mergeProducts(product, shown) : shown;
+    }),
+  }));
+}

@@ -1,0 +1,162 @@
+import { IMPORT_LIMITS } from "@cloche/domain";
+import { describe, expect, it } from "vitest";
+import { parseMenu } from "../parse-menu";
+import { summarizeDraft } from "../test/summarize-draft";
+
+const CARDS = `<h2>Soups</h2><div><img src="tomato.jpg"><h3>Tomato</h3>$6</div><div><h3>Onion</h3>$7</div><div><h3>Fish</h3>$9</div>`;
+const EXPECTED_LINES = ["Soups: Tomato 6.00", "Soups: Onion 7.00", "Soups: Fish 9.00"];
+
+function parsePage(html: string, options = {}) {
+  return parseMenu({ bytes: Buffer.from(html), url: "https://www.example.com/", ...options });
+}
+
+function renderJsonLd(...items: object[]) {
+  const hasMenuItem = items.map((item) => ({ "@type": "MenuItem", ...item }));
+  const hasMenu = {
+    "@type": "Menu",
+    hasMenuSection: { "@type": "MenuSection", name: "Soups", hasMenuItem },
+  };
+  return `<script type="application/ld+json">${JSON.stringify({ "@graph": [{ "@type": "Restaurant", hasMenu }] })}</script>`;
+}
+
+describe("structured data", () => {
+  it("is read from JSON-LD", async () => {
+    const offers = [
+      { name: "Cup", price: 4, priceCurrency: "CAD" },
+      { name: "Bowl", price: "6.5" },
+    ];
+    expect(
+      await parsePage(
+        renderJsonLd({ name: "Leek &amp; potato", image: { url: "/leek.jpg" }, offers }),
+      ),
+    ).toMatchObject({
+      currency: "CAD",
+      categories: [
+        {
+          name: "Soups",
+          items: [
+            {
+              name: "Leek & potato",
+              imageUrl: "https://www.example.com/leek.jpg",
+              variants: [
+                { name: "Cup", price: "4.00" },
+                { name: "Bowl", price: "6.50" },
+              ],
+            },
+          ],
+        },
+      ],
+    });
+  });
+
+  it("is completed from the markup when it lists a selection", async () => {
+    expect(
+      summarizeDraft(
+        await parsePage(renderJsonLd({ name: "Onion", offers: { price: 7 } }) + CARDS),
+      ),
+    ).toEqual(EXPECTED_LINES);
+  });
+
+  it("takes missing photos from the markup", async () => {
+    const draft = await parsePage(
+      renderJsonLd({ name: "Tomato" }, { name: "Onion" }, { name: "Fish" }) + CARDS,
+    );
+    expect(draft.categories[0]?.items[0]?.imageUrl).toBe("https://www.example.com/tomato.jpg");
+  });
+
+  it("is ignored when it is malformed", async () => {
+    expect(
+      summarizeDraft(
+        await parsePage(`<script type="application/ld+json">{"@type":</script>${CARDS}`),
+      ),
+    ).toEqual(EXPECTED_LINES);
+  });
+
+  it("is read from microdata", async () => {
+    const html = `<div itemscope itemtype="https://schema.org/MenuSection"><meta itemprop="name" content="Soups">
+      <p itemprop="hasMenuItem" itemscope itemtype="https://schema.org/MenuItem"><b itemprop="name">Tomato</b>
+      <span itemprop="offers" itemscope><meta itemprop="price" content="6"></span></p></div>`;
+    expect(summarizeDraft(await parsePage(html))).toEqual(["Soups: Tomato 6.00"]);
+  });
+});
+
+describe("embedded data", () => {
+  const items = [
+    { id: 1, name: "Tomato", price: 6 },
+    { id: 2, name: "Onion", price: { amount: "7.00" } },
+    { id: 3, title: "Fish", priceCents: 900 },
+  ];
+
+  it.each([
+    ["nests products in categories", { sections: [{ name: "Soups", items }] }],
+    [
+      "lists each category's product IDs",
+      { items, sections: [{ name: "Soups", itemIds: [1, 2, 3] }] },
+    ],
+    [
+      "gives products a category ID",
+      {
+        items: items.map((item) => ({ ...item, categoryId: 8 })),
+        categories: [{ id: 8, name: "Soups" }],
+      },
+    ],
+  ])("is read when it %s", async (_shape, data) => {
+    expect(
+      summarizeDraft(
+        await parsePage(`<script type="application/json">${JSON.stringify(data)}</script>`),
+      ),
+    ).toEqual(EXPECTED_LINES);
+  });
+
+  it("is read from a literal without running its script", async () => {
+    const script = `throw new Error(); const menu = { Soups: [{ name: 'Tomato', price: 6 }, { name: 'Onion', price: 7 }, { name: 'Fish', price: 9 },] };`;
+    expect(summarizeDraft(await parsePage(`<script>${script}</script>`))).toEqual(EXPECTED_LINES);
+  });
+});
+
+describe("a shared currency symbol", () => {
+  it.each([
+    ["the venue's currency", "", { venueCurrency: "NZD" }, "NZD"],
+    ["the site's domain", "", { url: "https://example.ca/" }, "CAD"],
+    ["the page's language", '<html lang="en-AU">', {}, "AUD"],
+  ])("is settled by %s", async (_hint, html, options, currency) => {
+    expect(await parsePage(html + CARDS, options)).toMatchObject({ currency });
+  });
+});
+
+it("suggests the site's other menu pages and PDFs only", async () => {
+  const links = `<a href="/">Menu</a><a href="/drinks#top">Drinks</a><a href="/contact">Contact</a>
+    <a href="https://cdn.example.net/wine-list.pdf">Download</a><a href="https://example.org/menu">Order</a>`;
+  const { suggestedUrls } = await parsePage(`<nav>${links}</nav>${CARDS}`);
+  expect(suggestedUrls).toEqual([
+    "https://www.example.com/drinks",
+    "https://cdn.example.net/wine-list.pdf",
+  ]);
+});
+
+it.each([
+  [
+    "opening hours",
+    "<h1>Pizza place</h1><p>Monday 11.30 - 22.00<p>Friday 11.30 - 23.00<p>Sunday 12.00 - 21.00",
+    "no_items",
+  ],
+  [
+    "subscription plans",
+    "<div><h3>Basic</h3>$9</div><div><h3>Team</h3>$29</div><div><h3>Enterprise</h3>$99</div>",
+    "no_items",
+  ],
+  [
+    "delivery fees",
+    "<h1>Menu</h1><p>Old town 2,50 €<p>Harbour 3,50 €<p>Airport 6,00 €",
+    "no_items",
+  ],
+  [
+    "an empty application shell",
+    '<div id="root"></div><script src="app.js"></script>',
+    "script_rendered",
+  ],
+  ["deep nesting", "<div>".repeat(IMPORT_LIMITS.nestingDepth), "too_large"],
+  ["an oversized page", " ".repeat(IMPORT_LIMITS.htmlBytes + 1), "too_large"],
+])("refuses %s", async (_kind, html, reason) => {
+  await expect(parsePage(html)).rejects.toMatchObject({ failure: { reason } });
+});
