@@ -8,6 +8,7 @@ export * from "./features/campaigns/campaigns.service";
 export * from "./features/categories/categories.service";
 export * from "./features/designs/designs.service";
 export * from "./features/import/fetcher";
+export * from "./features/guest/asset-urls";
 export * from "./features/jobs/jobs.service";
 export * from "./features/jobs/jobs.table";
 export * from "./features/jobs/ledger.service";
