@@ -32,6 +32,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="FailedMutations" component={FailedMutationsScreen} />
           {hasPermission(venue.role, "menu:write") && (
             <Stack.Group screenOptions={NESTED}>
+              <Stack.Screen name="MenuStack" component={MenuStack} />
               <Stack.Screen name="CaptureStack" component={CaptureStack} />
               <Stack.Screen name="ImportStack" component={ImportStack} />
             </Stack.Group>
