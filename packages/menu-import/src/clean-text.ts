@@ -1,32 +1,42 @@
 import { LIMITS } from "@cloche/domain";
 
+const DECORATION = " \u200d*•·●■◆★~_|/:：,=–—-";
+const LEADING_DECORATION = `${DECORATION}.>»`;
+const TRAILING_DECORATION = `${DECORATION}(†`;
+const IRREGULAR_WHITESPACE = /[\s\u200b]{2,}|[^\S ]|\u200b/g;
 const PICTOGRAPH = /(?![©®™])\p{Extended_Pictographic}|\p{Regional_Indicator}|\ufe0f/gu;
-const LEADING_DECORATION = /^[\s\u200d*•·●■◆★~_|/:,.>»=–—-]+/;
-const TRAILING_DECORATION = /(?<![\s\u200d*•·●■◆★~_|/:：,(†=–—-])[\s\u200d*•·●■◆★~_|/:：,(†=–—-]+$/;
+const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+/** Text without these needs neither of the two slower patterns above. */
+const RARE_CHARACTER = /[\0\u2030-\uffff]/;
 /** Diet marks and allergen codes after a name: `(V)`, `(GF, VG)`, `(a,c,g)`, `(1,3,7)`. */
-const TRAILING_CODES = /(?: ?\((?:v|vg|ve|gf|gfo|df|\w{1,2}(?: ?, ?\w{1,2})+)\))+$/i;
+const TRAILING_CODES = /(?: ?\((?:v|vg|ve|gf|gfo|df|(?!0)\w{1,2}(?: ?, ?\w{1,2})+)\))+$/i;
+
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(IRREGULAR_WHITESPACE, " ").trim();
+}
 
 /** Makes `text` storable: valid Unicode without NUL, trimmed, and at most `maxLength` long. */
 export function limitText(text: string, maxLength: number): string {
-  return text
-    .trim()
-    .slice(0, maxLength)
-    .replace(/[\0\p{Surrogate}]/gu, "")
-    .trim();
+  const limitedText = text.trim().slice(0, maxLength);
+  return (
+    RARE_CHARACTER.test(limitedText) ? limitedText.replace(UNSTORABLE, "") : limitedText
+  ).trim();
 }
 
-function removeDecoration(text: string): string {
-  return text
-    .replace(LEADING_DECORATION, "")
-    .replace(TRAILING_DECORATION, "")
-    .replace(/\s{2,}|[^\S ]/g, " ");
+function trimDecoration(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && LEADING_DECORATION.includes(text.charAt(start))) start++;
+  while (start < end && TRAILING_DECORATION.includes(text.charAt(end - 1))) end--;
+  return text.slice(start, end);
 }
 
 export function cleanName(text: string): string {
-  const name = removeDecoration(limitText(text, LIMITS.nameLength).replace(PICTOGRAPH, ""));
-  return name.replace(TRAILING_CODES, "");
+  const plainText = RARE_CHARACTER.test(text) ? text.replace(PICTOGRAPH, "") : text;
+  const name = trimDecoration(collapseWhitespace(limitText(plainText, LIMITS.nameLength)));
+  return name.endsWith(")") ? name.replace(TRAILING_CODES, "") : name;
 }
 
 export function cleanDescription(text: string): string {
-  return removeDecoration(limitText(text, LIMITS.descriptionLength));
+  return trimDecoration(limitText(text, LIMITS.descriptionLength));
 }

@@ -1,6 +1,6 @@
 /** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<Item, Key>(
-  items: Iterable<Item>,
+  items: readonly Item[],
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
@@ -14,7 +14,7 @@ export function groupBy<Item, Key>(
 }
 
 /** Returns a function that gives the number of times a key occurs in `keys`. */
-export function createCounter<Key>(keys: Iterable<Key>): (key: Key) => number {
+export function createCounter<Key>(keys: readonly Key[]): (key: Key) => number {
   const counts = new Map<Key, number>();
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
   return (key) => counts.get(key) ?? 0;
@@ -22,7 +22,7 @@ export function createCounter<Key>(keys: Iterable<Key>): (key: Key) => number {
 
 /** Returns the first item with the highest score. */
 export function findMaxBy<Item>(
-  items: Iterable<Item>,
+  items: readonly Item[],
   getScore: (item: Item) => number,
 ): Item | undefined {
   let bestItem: Item | undefined;
@@ -57,4 +57,14 @@ export function splitBefore<Item>(
     parts.at(-1)?.push(item);
   }
   return parts;
+}
+
+/** Wraps `compute` so that it runs once for each distinct argument. */
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    let value = values.get(key);
+    if (value === undefined) values.set(key, (value = compute(key)));
+    return value;
+  };
 }

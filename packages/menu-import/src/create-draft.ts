@@ -7,6 +7,7 @@ import {
   type ImportDraft,
 } from "@cloche/domain";
 import { cleanDescription, cleanName, limitText } from "./clean-text";
+import { memoize } from "./collections";
 import { listProducts, type ParsedCategory, type ParsedProduct } from "./parsed-menu";
 import { detectCurrency, readPrice, type CurrencyHints } from "./price-reader";
 import { resolveWebUrl } from "./web-url";
@@ -21,14 +22,14 @@ function readPrintedPrice(text: string, currency: string): string | null {
 
 function createDraftProduct(
   product: ParsedProduct,
-  currency: string,
+  readAmount: (text: string) => string | null,
   baseUrl: URL | undefined,
 ): DraftProduct {
   const variants = product.prices
     .slice(0, LIMITS.variantsPerProduct)
     .map(({ label, amountText }) => ({
       name: label && cleanName(label),
-      price: readPrintedPrice(amountText ?? "", currency),
+      price: readAmount(amountText ?? ""),
     }))
     // Ordering systems list 0 for a product whose price depends on a choice.
     .filter(({ price }) => Number(price) > 0)
@@ -59,7 +60,9 @@ export function createDraft(
     (product) => product.prices[0]?.currencySymbol ?? "",
   );
   const currency = detectCurrency(symbols, hints);
-  const priceCurrency = currency ?? hints.venueCurrency ?? "";
+  const readAmount = memoize((text: string) =>
+    readPrintedPrice(text, currency ?? hints.venueCurrency ?? ""),
+  );
   return {
     currency,
     language: matchLanguage(hints.languageTag ?? "") ?? null,
@@ -67,7 +70,7 @@ export function createDraft(
       .map(({ name, products }) => ({
         name: cleanName(name),
         items: products
-          .map((product) => createDraftProduct(product, priceCurrency, hints.baseUrl))
+          .map((product) => createDraftProduct(product, readAmount, hints.baseUrl))
           .filter((product) => product.name !== ""),
       }))
       .filter((category) => category.items.length > 0),

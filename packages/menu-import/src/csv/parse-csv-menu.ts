@@ -171,7 +171,7 @@ export function parseCsvMenu(
       : record,
   );
   const categoryRecords = groupBy(
-    productRecords.values(),
+    [...productRecords.values()],
     ([record]) => record && getFirstText(record.category),
   );
   return {

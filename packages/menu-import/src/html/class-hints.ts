@@ -1,5 +1,5 @@
 import type { Element } from "domhandler";
-import { groupBy } from "../collections";
+import { groupBy, memoize } from "../collections";
 import type { RoleHint } from "../layout/text-run";
 
 /** What a `class` attribute says about its element, in the words that web authors share. */
@@ -25,33 +25,29 @@ const BOLD = /bold\b/;
 const IGNORED =
   /\b(?:sr-only|visually-?hidden|screen-reader-text|material-(?:icons|symbols)|line-through|old[-_]?price|price[-_]+old|breadcrumbs?)(?: |$|-outlined)/;
 
-export const NO_CLASS_HINTS: ClassHints = {
-  sharedNames: "",
-  roleHint: null,
-  isBold: false,
-  isIgnored: false,
-};
-
-/** Returns the hints for each distinct `class` attribute value among `elements`. */
-export function indexClassHints(elements: readonly Element[]): Map<string | undefined, ClassHints> {
-  const elementsByValue = groupBy(elements, (element) => element.attribs.class ?? "");
+/** Returns a function that gives the hints in the `class` attribute of one of `elements`. */
+export function createClassHintReader(
+  elements: readonly Element[],
+): (classAttribute: string) => ClassHints {
   const useCounts = new Map<string, number>();
-  for (const [value, { length }] of elementsByValue) {
-    for (const name of value.split(/\s+/)) useCounts.set(name, (useCounts.get(name) ?? 0) + length);
+  for (const [classAttribute, { length }] of groupBy(
+    elements,
+    (element) => element.attribs.class,
+  )) {
+    if (!classAttribute || !/\d/.test(classAttribute)) continue;
+    for (const name of classAttribute.split(/\s+/))
+      useCounts.set(name, (useCounts.get(name) ?? 0) + length);
   }
-  return new Map(
-    [...elementsByValue.keys()].map((value) => {
-      const names = value.split(/\s+/);
-      const text = names.join(" ").toLowerCase();
-      const hints = {
-        sharedNames: names
-          .filter((name) => !/\d/.test(name) || (useCounts.get(name) ?? 0) > 2)
-          .join("."),
-        roleHint: ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null,
-        isBold: BOLD.test(text),
-        isIgnored: IGNORED.test(text),
-      };
-      return [value, hints];
-    }),
-  );
+  return memoize((classAttribute) => {
+    const names = classAttribute.split(/\s+/);
+    const text = names.join(" ").toLowerCase();
+    return {
+      sharedNames: names
+        .filter((name) => !/\d/.test(name) || (useCounts.get(name) ?? 0) > 2)
+        .join("."),
+      roleHint: ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null,
+      isBold: BOLD.test(text),
+      isIgnored: IGNORED.test(text),
+    };
+  });
 }

@@ -1,7 +1,8 @@
-import { loadBuffer } from "cheerio";
-import { isTag, isText, type AnyNode, type Element, type ParentNode } from "domhandler";
-import { adapter } from "parse5-htmlparser2-tree-adapter";
 import { IMPORT_LIMITS } from "@cloche/domain";
+import { DomHandler, isTag, isText, type AnyNode, type Element, type ParentNode } from "domhandler";
+import { decodeBuffer } from "encoding-sniffer";
+import { Parser } from "htmlparser2";
+import { collapseWhitespace } from "../clean-text";
 import { assertWithinLimit } from "../menu-import-error";
 
 export interface HtmlDocument {
@@ -10,24 +11,25 @@ export interface HtmlDocument {
   elements: Element[];
 }
 
+class DocumentBuilder extends DomHandler implements HtmlDocument {
+  readonly elements: Element[] = [];
+
+  override onopentag(name: string, attributes: Record<string, string>): void {
+    // Parsing is quadratic in nesting depth, so the limit is enforced as it proceeds.
+    assertWithinLimit("HTML nesting depth", this.tagStack.length, IMPORT_LIMITS.nestingDepth);
+    super.onopentag(name, attributes);
+    this.elements.push(this.tagStack.at(-1) as Element);
+  }
+}
+
 /** Parses HTML bytes. `charset` is the label from the `Content-Type` header. */
 export function loadDocument(bytes: Uint8Array, charset: string | undefined): HtmlDocument {
-  // HTML parsing is quadratic in nesting depth, so the limit is enforced while parsing.
-  let depth = 0;
-  const treeAdapter = {
-    ...adapter,
-    onItemPush(): void {
-      assertWithinLimit("HTML nesting depth", ++depth, IMPORT_LIMITS.nestingDepth);
-    },
-    onItemPop(): void {
-      depth--;
-    },
-  };
-  const encoding = { defaultEncoding: "utf-8", transportLayerEncodingLabel: charset };
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const [root] = loadBuffer(buffer, { encoding, treeAdapter, scriptingEnabled: false }).root();
-  if (!root) throw new Error("cheerio returned no document root");
-  return { root, elements: listElements(root) };
+  const builder = new DocumentBuilder();
+  new Parser(builder).end(
+    decodeBuffer(buffer, { defaultEncoding: "utf-8", transportLayerEncodingLabel: charset }),
+  );
+  return builder;
 }
 
 export function listElements(parent: ParentNode, elements: Element[] = []): Element[] {
@@ -46,5 +48,5 @@ export function getRawText(node: AnyNode): string {
 }
 
 export function getText(node: AnyNode): string {
-  return getRawText(node).replace(/\s+/g, " ").trim();
+  return collapseWhitespace(getRawText(node));
 }

@@ -3,7 +3,6 @@ import { findMaxBy } from "../collections";
 
 /** Lazy loaders keep the real address in one of these, and a placeholder in `src`. */
 const SOURCE_ATTRIBUTES = ["data-src", "data-lazy-src", "data-original", "data-lazy", "src"];
-const BACKGROUND_ATTRIBUTES = ["data-bg", "data-background", "data-background-image", "data-setbg"];
 const BACKGROUND_URL = /background[^;]*?url\(\s*(?:"([^"]+)"|'([^']+)'|([^)]+))/;
 const PHOTO_FILE = /\.(?:jpe?g|png|webp|avif)(?:$|\?)/i;
 const NON_PHOTO_URL =
@@ -12,7 +11,7 @@ const MAX_ICON_SIZE = 40;
 
 function findLargestCandidate(srcset: string | undefined): string | undefined {
   const candidates = srcset?.matchAll(/(?:^|,)\s*(\S+)\s+([\d.]+)[wx]/g) ?? [];
-  return findMaxBy(candidates, (candidate) => Number(candidate[2]))?.[1];
+  return findMaxBy([...candidates], (candidate) => Number(candidate[2]))?.[1];
 }
 
 /** Returns the address of the full-size photo that a thumbnail links to. */
@@ -28,8 +27,8 @@ function findDisplayedImage({ name, attribs }: Element): string | undefined {
   if (name !== "img") {
     const match = attribs.style?.includes("url(") ? BACKGROUND_URL.exec(attribs.style) : null;
     if (match) return match[1] ?? match[2] ?? match[3];
-    const attribute = BACKGROUND_ATTRIBUTES.find((key) => attribs[key]?.includes("."));
-    return attribute && attribs[attribute];
+    const lazyBackground = attribs["data-bg"] ?? attribs["data-background"];
+    return lazyBackground?.includes(".") ? lazyBackground : undefined;
   }
   if (Number(attribs.width || NaN) <= MAX_ICON_SIZE) return undefined;
   return (

@@ -155,7 +155,7 @@ it.each([
     '<div id="root"></div><script src="app.js"></script>',
     "script_rendered",
   ],
-  ["deep nesting", "<div>".repeat(IMPORT_LIMITS.nestingDepth), "too_large"],
+  ["deep nesting", "<div>".repeat(IMPORT_LIMITS.nestingDepth + 1), "too_large"],
   ["an oversized page", " ".repeat(IMPORT_LIMITS.htmlBytes + 1), "too_large"],
 ])("refuses %s", async (_kind, html, reason) => {
   await expect(parsePage(html)).rejects.toMatchObject({ failure: { reason } });

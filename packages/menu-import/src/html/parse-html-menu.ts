@@ -40,7 +40,9 @@ function selectMenu(
 ): ParsedCategory[] {
   const scripts = elements.filter((element) => element.name === "script");
   const jsonLd = extractSchemaOrgMenu(readJsonLd(scripts));
-  const structured = jsonLd.length > 0 ? jsonLd : extractSchemaOrgMenu([readMicrodata(root)]);
+  const hasMicrodata = elements.some((element) => element.attribs.itemtype?.endsWith("MenuItem"));
+  const structured =
+    jsonLd.length > 0 || !hasMicrodata ? jsonLd : extractSchemaOrgMenu([readMicrodata(root)]);
   const categories = structured.length > 0 ? mergeMenus(structured, markup) : markup;
   const pricedCount = countPriced(categories);
   if (pricedCount >= SPARSE_MARKUP_PRODUCT_COUNT) return categories;

@@ -1,10 +1,15 @@
 import { createCounter, findMaxBy } from "../collections";
 import type { Card } from "./cards";
-import { getBoundaryDepth, getCommonDepth, HEADING_PROMINENCE, type Token } from "./text-run";
+import { getCommonDepth, HEADING_PROMINENCE, type Token } from "./text-run";
 import { splitNameAndDescription } from "./text-shape";
 
 const MAX_TRAILING_TOKEN_COUNT = 4;
 const MAX_WRAPPED_NAME_LENGTH = 30;
+
+function isDescription({ kind, roleHint, text }: Token, card: Card): boolean {
+  if (kind !== "text" || roleHint === "badge" || roleHint === "control") return false;
+  return text !== card.name.text && card.prices.every(({ label }) => label.trim() !== text);
+}
 
 /**
  * Returns the text of `card` other than its name and prices. A card without any takes the text that
@@ -16,31 +21,21 @@ function getDescription(
   startIndex: number,
   endIndex: number,
 ): string {
-  const isDescription = (token: Token): boolean =>
-    token.kind === "text" &&
-    token.roleHint !== "badge" &&
-    token.roleHint !== "control" &&
-    token.text !== card.name.text;
-
-  let parts = tokens.slice(startIndex, card.end + 1).filter(isDescription);
-  if (!parts.some((token) => token.startsLine)) {
-    const limit = Math.min(endIndex, card.end + 1 + MAX_TRAILING_TOKEN_COUNT);
-    let end = card.end + 1;
-    while (end < limit && getBoundaryDepth(tokens, end) >= card.listDepth) end++;
-    parts = [...parts, ...tokens.slice(card.end + 1, end).filter(isDescription)];
+  const limit = Math.min(Math.max(endIndex, card.end + 1), card.end + 1 + MAX_TRAILING_TOKEN_COUNT);
+  const parts: string[] = [];
+  let hasOwnLine = false;
+  for (const token of tokens.slice(startIndex, limit)) {
+    if (token.index > card.end && (hasOwnLine || token.boundaryDepth < card.listDepth)) break;
+    if (!isDescription(token, card)) continue;
+    hasOwnLine ||= token.startsLine && token.index <= card.end;
+    parts.push(token.text);
+    // A surcharge stays in the description with its amount.
+    const next = tokens[token.index + 1];
+    if (!next?.price || next.startsLine) continue;
+    if (card.prices.every(({ amountText }) => amountText !== next.price?.amountText))
+      parts.push(next.text);
   }
-  const labels = new Set(card.prices.map((price) => price.label.trim()));
-  const amounts = new Set(card.prices.map((price) => price.amountText));
-  return parts
-    .filter((token) => !labels.has(token.text))
-    .map(({ text, index }) => {
-      const next = tokens[index + 1];
-      // A surcharge stays in the description with its amount.
-      return next?.price && !next.startsLine && !amounts.has(next.price.amountText)
-        ? `${text} ${next.text}`
-        : text;
-    })
-    .join(" ");
+  return parts.join(" ");
 }
 
 /** Returns the name and description of `card`. `endIndex` is where the next heading or card starts. */

@@ -11,16 +11,21 @@ export interface ScannedRun {
 }
 
 const SYMBOL_ONLY = new RegExp(`^(?:${CURRENCY_SYMBOL_PATTERN})\\.?$`, "i");
+const MAX_SYMBOL_LENGTH = 7;
 const PRICE_LIST_SEPARATOR = /^ ?[/|] ?$/;
+
+function isCurrencySymbol(text: string): boolean {
+  return text.length <= MAX_SYMBOL_LENGTH && SYMBOL_ONLY.test(text);
+}
 
 function continuesPrice(previous: TextRun, run: TextRun, next: TextRun | undefined): boolean {
   if (/^\d/.test(run.text)) {
     const endsMidPrice = !run.startsLine && /\d[.,]$|[$£+]$/.test(previous.text.slice(-2));
-    return SYMBOL_ONLY.test(previous.text) || (endsMidPrice && /^[\d.]+$/.test(run.text));
+    return isCurrencySymbol(previous.text) || (endsMidPrice && /^[\d.]+$/.test(run.text));
   }
   if (!/\d/.test(previous.text.slice(-1))) return false;
   const isPrefixOfNext = next && /^\d/.test(next.text) && next.boundaryDepth > run.boundaryDepth;
-  return /^[.,]\d\d/.test(run.text) || (SYMBOL_ONLY.test(run.text) && !isPrefixOfNext);
+  return /^[.,]\d\d/.test(run.text) || (isCurrencySymbol(run.text) && !isPrefixOfNext);
 }
 
 /** Joins prices that the markup splits, such as `$` + `14` or `9` + `.50` + `€`. */
@@ -29,7 +34,7 @@ function joinPriceFragments(runs: readonly TextRun[]): TextRun[] {
   runs.forEach((run, index) => {
     const previous = joinedRuns.at(-1);
     if (previous && continuesPrice(previous, run, runs[index + 1])) {
-      const { style, depth } = SYMBOL_ONLY.test(previous.text) ? run : previous;
+      const { style, depth } = isCurrencySymbol(previous.text) ? run : previous;
       joinedRuns[joinedRuns.length - 1] = {
         ...previous,
         text: previous.text + run.text,
@@ -56,6 +61,7 @@ function removeNumbering(pricedRuns: readonly ScannedRun[]): void {
 
 /** Whether the match at `index` shares a neighbour's currency symbol, as in `$9 / 12`. */
 function isInPriceList({ run, matches }: ScannedRun, index: number): boolean {
+  if (matches.length < 2) return false;
   const isJoined = (left?: PriceMatch, right?: PriceMatch): boolean =>
     !!left && !!right && PRICE_LIST_SEPARATOR.test(run.text.slice(left.end, right.start));
   return (

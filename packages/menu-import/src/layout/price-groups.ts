@@ -25,13 +25,15 @@ function isRepeatedPrice(
   groups: readonly PriceGroup[],
   index: number,
 ): boolean {
-  const [previous, left, right, next] = [-1, 0, 1, 2].map((offset) => groups[index + offset]);
+  const left = groups[index];
+  const right = groups[index + 1];
   if (!left || !right || left.first.style === right.first.style) return false;
   if (left.prices[0]?.amountText !== right.prices[0]?.amountText) return false;
   const depth = getCommonDepth(tokens, left.last.index, right.first.index);
   return (
-    depth > getCommonDepth(tokens, previous?.last.index ?? -1, left.first.index) &&
-    depth > getCommonDepth(tokens, right.last.index, next?.first.index ?? tokens.length)
+    depth > getCommonDepth(tokens, groups[index - 1]?.last.index ?? -1, left.first.index) &&
+    depth >
+      getCommonDepth(tokens, right.last.index, groups[index + 2]?.first.index ?? tokens.length)
   );
 }
 

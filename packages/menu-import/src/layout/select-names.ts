@@ -1,4 +1,4 @@
-import { createCounter, findMaxBy, groupBy } from "../collections";
+import { findMaxBy, memoize } from "../collections";
 import type { PriceGroup } from "./price-groups";
 import { getBoundaryDepth, getCommonDepth, type RoleHint, type Token } from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
@@ -73,83 +73,96 @@ function scoreAppearance({ token, isInCard }: Candidate): number {
   );
 }
 
-/** Finds the styles that repeat a few texts, as badges and buttons do. */
-function findRepetitiveStyles(candidates: readonly Candidate[]): Set<string> {
-  const styles = new Set<string>();
-  for (const [style, sameStyle] of groupBy(candidates, ({ token }) => token.style)) {
-    const distinctCount = new Set(sameStyle.map(({ token }) => token.text)).size;
-    if (distinctCount < sameStyle.length * 0.3) styles.add(style);
-  }
-  return styles;
+/** How one style, or one distance from the price, fares across the document's prices. */
+interface Tally {
+  candidateCount: number;
+  winCount: number;
 }
 
+interface StyleTally extends Tally {
+  /** The price groups that have a candidate in this style, by index. */
+  groupIndexes: Set<number>;
+  texts: Set<string>;
+}
+
+type GetStyleTally = (style: string) => StyleTally;
+
 /** Scores by appearance and by repetition: a name's style occurs beside most prices, a heading's few. */
-function scoreCandidates(candidateLists: readonly Candidate[][]): void {
-  const repetitiveStyles = findRepetitiveStyles(candidateLists.flat());
-  const countPricesBeside = createCounter(
-    candidateLists.flatMap((candidates) => [
-      ...new Set(candidates.map(({ token }) => token.style)),
-    ]),
-  );
-  const getMaxCount = (candidates: readonly Candidate[]): number =>
-    Math.max(...candidates.map(({ token }) => countPricesBeside(token.style)));
-  for (const candidates of candidateLists) {
-    const maxCount = getMaxCount(candidates);
-    const maxCountInCard = getMaxCount(candidates.filter((candidate) => candidate.isInCard));
-    let orderBonus = 1;
-    for (const candidate of candidates) {
-      const { style, roleHint } = candidate.token;
-      const coverage = countPricesBeside(style) / (candidate.isInCard ? maxCountInCard : maxCount);
-      const rarityPenalty = Math.max(0, 1 - coverage / 0.8) * (candidate.isInCard ? 3 : 5);
-      candidate.score = scoreAppearance(candidate) - rarityPenalty;
-      if (repetitiveStyles.has(style)) candidate.score -= 2;
-      else if (coverage > 0.6 && roleHint !== "badge") {
-        candidate.score += orderBonus;
-        orderBonus = 0;
-      }
+function scoreCandidates(candidates: readonly Candidate[], getStyleTally: GetStyleTally): void {
+  let maxCount = 0;
+  let maxCountInCard = 0;
+  for (const { token, isInCard } of candidates) {
+    const count = getStyleTally(token.style).groupIndexes.size;
+    maxCount = Math.max(maxCount, count);
+    if (isInCard) maxCountInCard = Math.max(maxCountInCard, count);
+  }
+  let orderBonus = 1;
+  for (const candidate of candidates) {
+    const { token, isInCard } = candidate;
+    const { groupIndexes, texts, candidateCount } = getStyleTally(token.style);
+    const coverage = groupIndexes.size / (isInCard ? maxCountInCard : maxCount);
+    const rarityPenalty = Math.max(0, 1 - coverage / 0.8) * (isInCard ? 3 : 5);
+    candidate.score = scoreAppearance(candidate) - rarityPenalty;
+    // Badges and buttons repeat a few texts.
+    if (texts.size < candidateCount * 0.3) {
+      candidate.score -= 2;
+    } else if (coverage > 0.6 && token.roleHint !== "badge") {
+      candidate.score += orderBonus;
+      orderBonus = 0;
     }
   }
 }
 
-/** Adds to each score how often candidates with the same key won, so that the majority corrects outliers. */
-function addConsensus(
-  candidates: readonly Candidate[],
-  winners: readonly Candidate[],
-  getKey: (candidate: Candidate) => string | number,
-  weight: number,
-): void {
-  const countCandidates = createCounter(candidates.map(getKey));
-  const countWinners = createCounter(winners.map(getKey));
-  for (const candidate of candidates) {
-    const key = getKey(candidate);
-    candidate.score += (weight * countWinners(key)) / (countCandidates(key) + 1);
-  }
+function getWinRate({ winCount, candidateCount }: Tally): number {
+  return winCount / (candidateCount + 1);
 }
 
-function findWinner(candidates: readonly Candidate[]): Candidate | undefined {
-  return findMaxBy(candidates, (candidate) => candidate.score);
-}
-
-/** Selects the token that names each price group. Groups with no text near them are left out. */
+/**
+ * Selects the token that names each price group. Each group first votes for its best candidate, and
+ * the majority then corrects the outliers. Groups with no text near them are left out.
+ */
 export function selectNames(
   tokens: readonly Token[],
   groups: readonly PriceGroup[],
 ): NamedPriceGroup[] {
-  const candidateLists = groups.map((group, index) =>
-    listCandidates(
+  const getOffsetTally = memoize<number, Tally>(() => ({ candidateCount: 0, winCount: 0 }));
+  const getStyleTally: GetStyleTally = memoize(() => ({
+    candidateCount: 0,
+    winCount: 0,
+    groupIndexes: new Set(),
+    texts: new Set(),
+  }));
+  const candidateLists = groups.map((group, index) => {
+    const candidates = listCandidates(
       tokens,
       group,
       groups[index - 1]?.last.index ?? -1,
       groups[index + 1]?.first.index ?? tokens.length,
-    ),
-  );
-  scoreCandidates(candidateLists);
-  const candidates = candidateLists.flat();
-  const winners = candidateLists.flatMap((list) => findWinner(list) ?? []);
-  addConsensus(candidates, winners, ({ token }) => token.style, 4);
-  addConsensus(candidates, winners, ({ offset }) => offset, 1);
-  return groups.flatMap((group, index) => {
-    const winner = findWinner(candidateLists[index] ?? []);
-    return winner ? { name: winner.token, group } : [];
+    );
+    for (const { token, offset } of candidates) {
+      const tally = getStyleTally(token.style);
+      tally.candidateCount++;
+      tally.groupIndexes.add(index);
+      tally.texts.add(token.text);
+      getOffsetTally(offset).candidateCount++;
+    }
+    return candidates;
   });
+
+  for (const candidates of candidateLists) {
+    scoreCandidates(candidates, getStyleTally);
+    const vote = findMaxBy(candidates, ({ score }) => score);
+    if (!vote) continue;
+    getStyleTally(vote.token.style).winCount++;
+    getOffsetTally(vote.offset).winCount++;
+  }
+
+  const getFinalScore = ({ score, token, offset }: Candidate): number =>
+    score + 4 * getWinRate(getStyleTally(token.style)) + getWinRate(getOffsetTally(offset));
+  return groups
+    .map((group, index) => ({
+      group,
+      name: findMaxBy(candidateLists[index] ?? [], getFinalScore)?.token,
+    }))
+    .filter((entry): entry is NamedPriceGroup => entry.name !== undefined);
 }

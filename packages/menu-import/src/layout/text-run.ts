@@ -62,10 +62,11 @@ export function findListHeight(
   runs: readonly TextRun[],
   indexes: readonly number[],
 ): number | null {
-  const heights = indexes.flatMap((index, position) => {
+  const heights: number[] = [];
+  indexes.forEach((index, position) => {
     const nextIndex = indexes[position + 1] ?? Infinity;
-    if (nextIndex - index > MAX_SIBLING_DISTANCE) return [];
-    return (runs[index]?.depth ?? 0) - getCommonDepth(runs, index, nextIndex);
+    if (nextIndex - index > MAX_SIBLING_DISTANCE) return;
+    heights.push((runs[index]?.depth ?? 0) - getCommonDepth(runs, index, nextIndex));
   });
   // Greater heights cross a grid row or a category, so the lower half is the list itself.
   const lowerHalf = heights.sort((a, b) => a - b).slice(0, Math.ceil(heights.length / 2));

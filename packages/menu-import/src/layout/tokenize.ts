@@ -54,7 +54,8 @@ export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
     startsLine = false;
   }
 
-  function addText(run: TextRun, start: number, end?: number): void {
+  function addText(run: TextRun, start: number, end = run.text.length): void {
+    if (start === end) return;
     const text = run.text.slice(start, end).replace(LEADERS, " ").trim();
     const kind = text && classifyText(text, run);
     if (kind) addToken(run, kind, text);

@@ -18,7 +18,7 @@ function countCharacters(boxes: readonly TextBox[]): number {
 
 function createRuns(lines: readonly TextLine[]): TextRun[] {
   const boxesBySize = groupBy(lines.flat(), (box) => box.fontSize);
-  const [bodySize = 1] = findMaxBy(boxesBySize, ([, boxes]) => countCharacters(boxes)) ?? [];
+  const [bodySize = 1] = findMaxBy([...boxesBySize], ([, boxes]) => countCharacters(boxes)) ?? [];
   return lines.flatMap((line) =>
     line.map((box, index) => ({
       text: box.text.replace(/\s+/g, " ").trim(),
