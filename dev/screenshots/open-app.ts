@@ -15,6 +15,7 @@ const PHONE_STYLES = `
     font-weight: 100 900;
     src: url(data:font/woff2;base64,${await readFile(FONT_URL, "base64")});
   }
+  h1 { font-family: Roboto !important; }
   * { outline: none; }
 `;
 

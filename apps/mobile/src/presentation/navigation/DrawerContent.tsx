@@ -1,5 +1,4 @@
 import type { DrawerContentComponentProps } from "@react-navigation/drawer";
-import { useDrawerStatus } from "@react-navigation/drawer";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -52,9 +51,8 @@ export function DrawerContent({ entries, state, navigation }: DrawerContentProps
   const { plan } = useCurrentVenue();
   const canManageBilling = usePermission("billing:manage");
   const { openPaywall } = usePaywall();
-  const isClosed = useDrawerStatus() === "closed";
   return (
-    <View aria-hidden={isClosed} style={[styles.fill, { paddingTop: insets.top }]}>
+    <View style={[styles.fill, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
         <DrawerAccount onPress={() => navigation.navigate("Profile")} />
         <View style={styles.entries}>
@@ -81,7 +79,7 @@ export function DrawerContent({ entries, state, navigation }: DrawerContentProps
               Upgrade to Premium
             </Text>
             <Text variant="caption" color="onFill">
-              Publish your menus and show dishes in 3D
+              Publish, and show dishes in 3D
             </Text>
           </View>
           <Icon name="chevron-forward" color="onFill" />

@@ -48,5 +48,5 @@ export function DrawerNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   toggle: { marginStart: 10 },
-  drawer: { maxWidth: 310, overflow: "hidden" },
+  drawer: { width: 288, overflow: "hidden" },
 });

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from "react";
-import { Platform, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import type { PressHandler } from "../buttons/Touchable";
 import { ListRow } from "../rows/ListRow";
 import type { IconName } from "../text/Icon";
@@ -48,6 +48,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
             icon={action.icon}
             color={action.isDestructive ? "danger" : undefined}
             disabled={action.disabled}
+            style={styles.action}
             onPress={() => selectAction(action)}
           />
         ))}
@@ -55,3 +56,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { borderBottomWidth: 0 },
+});

@@ -30,7 +30,13 @@ function StepRow({ step, isNext }: { step: SetupStep; isNext: boolean }): ReactE
   if (isNext) {
     const leading = <Icon name="ellipse-outline" color="primary" />;
     return (
-      <ChevronRow leading={leading} title={step.title} color="primary" onPress={step.onPress} />
+      <ChevronRow
+        leading={leading}
+        title={step.title}
+        style={styles.step}
+        color="primary"
+        onPress={step.onPress}
+      />
     );
   }
   const leading = step.isDone ? (
@@ -38,7 +44,7 @@ function StepRow({ step, isNext }: { step: SetupStep; isNext: boolean }): ReactE
   ) : (
     <Icon name="ellipse-outline" color="textMuted" />
   );
-  return <ListRow leading={leading} title={step.title} color="textMuted" />;
+  return <ListRow leading={leading} title={step.title} style={styles.step} color="textMuted" />;
 }
 
 /** Leads a new venue to its first printed code. Exporting a code dispatches `setupFinished`. */
@@ -116,5 +122,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  step: { borderBottomWidth: 0 },
   close: { marginEnd: -SPACING.md },
 });

@@ -91,8 +91,8 @@ export function ProductActionSheet({
       async function applyUpdate(): Promise<void> {
         const isSaved = await applyAction({ type: "update", patch }, outcome, targets);
         const { soldOut } = patch;
-        if (isSaved && soldOut !== undefined && onlyProduct)
-          await offerChange(onlyProduct, { soldOut }).catch(showError);
+        if (!isSaved || soldOut === undefined) return;
+        await offerChange(targets, { soldOut }).catch(showError);
       }
       return targets.length > 0 ? [{ ...display, onPress: applyUpdate }] : [];
     },

@@ -5,7 +5,7 @@ import { selectMenuReview } from "./menu-review.selectors";
 
 /** Warns that an age check has nothing to cover. */
 export function AgeGateNotice({ menuId }: { menuId: string }): ReactElement | null {
-  const hasAlcohol = useAppSelector((state) => selectMenuReview(state, menuId).hasAlcohol);
+  const hasAlcohol = useAppSelector((state) => selectMenuReview(state, menuId).alcoholCount > 0);
   if (hasAlcohol) return null;
   return (
     <Notice

@@ -42,7 +42,7 @@ export function DeleteMenuSheet({
       {...sheetProps}
     >
       <Text>
-        {`Its ${formatCount(categoryCount, "category", "categories")} and ${formatProductCount(productCount)} go with it, as do their photos and 3D models. This can't be undone.`}
+        {`This also deletes ${formatCount(categoryCount, "category", "categories")} and ${formatProductCount(productCount)}, with their photos and 3D models. It can't be undone.`}
       </Text>
       {tableCount > 0 && (
         <View role="radiogroup">

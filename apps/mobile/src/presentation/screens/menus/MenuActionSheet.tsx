@@ -1,5 +1,6 @@
 import { LIMITS, type Menu } from "@cloche/domain";
 import type { ReactElement } from "react";
+import { shareMenuCsv } from "@/application/import";
 import { duplicateMenu, setMenuPublished } from "@/application/menus";
 import { useServices } from "@/application/services/useServices";
 import {
@@ -82,6 +83,12 @@ export function MenuActionSheet({
       onPress: () => navigation.navigate("DesignStack", { screen, params }),
     })),
     { label: "Import items", icon: "download-outline", onPress: () => openImport(menu.id) },
+    {
+      label: "Export as CSV",
+      subtitle: "Edit prices and translations in a spreadsheet",
+      icon: "share-outline",
+      onPress: () => dispatchWithToast(shareMenuCsv(menu)),
+    },
     { label: "Duplicate", icon: "copy-outline", onPress: copyMenu },
     { label: "Delete", icon: "trash-outline", isDestructive: true, onPress: deleteSheet.open },
   ];

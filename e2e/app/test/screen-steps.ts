@@ -1,0 +1,25 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+/** Presses, in order, the controls that have these accessibility labels. */
+export async function pressControls(...labels: (string | RegExp)[]) {
+  for (const label of labels) fireEvent.press(await screen.findByLabelText(label));
+}
+
+export async function pressText(text: string | RegExp) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Compares counts, because Jest takes seconds to print an element for each failed attempt. */
+export function waitUntilGone(text: string | RegExp) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+/** The drawer becomes visible through an animation, which Jest does not run. */
+export async function openDrawerEntry(title: string) {
+  await pressControls("Open navigation");
+  fireEvent.press(screen.getByRole("menuitem", { name: title, includeHiddenElements: true }));
+}
