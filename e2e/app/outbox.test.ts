@@ -197,6 +197,23 @@ describe("the outbox file", () => {
     expect(new Set(writeText.mock.calls.map(([name]) => name))).toEqual(new Set(["outbox.json"]));
   });
 
+  it("opens in the format of version 1", async () => {
+    const { device, venue, product, getServerProduct } = await setUpSyncedDevice();
+    const entry = {
+      id: "0b9f3c1e-6a52-4f0d-8f57-3d2f7c9a1e44",
+      userId: venue.logins.owner.userId,
+      venueId: venue.id,
+      serverErrorCount: 0,
+      status: "pending",
+      mutation: { type: "putProduct", params: { id: product.id }, body: { price: "12.50" } },
+    };
+    const content = { version: 1, outbox: [entry], uploads: [], captures: [] };
+    writeFileSync(device.fileStorage.getUri("outbox.json"), JSON.stringify(content));
+    await device.restart();
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("12.50");
+  });
+
   it("is set aside and reported when it is unreadable", async () => {
     const { device } = await setUpSyncedDevice();
     writeFileSync(device.fileStorage.getUri("outbox.json"), '{"version":2}');

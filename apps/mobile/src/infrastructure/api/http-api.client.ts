@@ -110,6 +110,7 @@ export function createHttpApiClient(options: HttpApiClientOptions): ApiClient {
   ): Promise<ApiResponse<EndpointResponse<E>>> {
     const response = await sendRequest(endpoint, input as RequestParts, requestOptions).catch(
       (error: unknown) => {
+        if (error instanceof RequestError) throw error;
         throw createNetworkError(`${endpoint.method} ${endpoint.path} failed: ${String(error)}`);
       },
     );

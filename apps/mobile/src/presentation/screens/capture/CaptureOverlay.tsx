@@ -14,8 +14,12 @@ const { colors } = createTheme("dark", "plum");
 
 const PLATE_RADIUS = 115;
 
-/** How tall a round plate looks from each angle, relative to its width. */
-const FORESHORTENING: Record<CaptureAngle, number> = { front: 0.3, oblique: 0.7, top: 1 };
+/** A round plate as each angle sees it. From the side, it lies below the middle of the dish. */
+const PLATE_OUTLINES: Record<CaptureAngle, { cy: number; ry: number }> = {
+  front: { cy: 230, ry: PLATE_RADIUS * 0.3 },
+  oblique: { cy: 215, ry: PLATE_RADIUS * 0.7 },
+  top: { cy: 200, ry: PLATE_RADIUS },
+};
 
 const CORNERS_PATH = "M16 90 V66 H40 M260 66 H284 V90 M284 310 V334 H260 M40 334 H16 V310";
 
@@ -24,13 +28,7 @@ export function CaptureOverlay({ angle, isAligned }: CaptureOverlayProps): React
   const outline = (
     <>
       <Path d={CORNERS_PATH} />
-      <Ellipse
-        cx={150}
-        cy={200}
-        rx={PLATE_RADIUS}
-        ry={PLATE_RADIUS * FORESHORTENING[angle]}
-        strokeDasharray="6 9"
-      />
+      <Ellipse cx={150} rx={PLATE_RADIUS} {...PLATE_OUTLINES[angle]} strokeDasharray="6 9" />
     </>
   );
   return (
