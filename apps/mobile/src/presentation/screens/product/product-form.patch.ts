@@ -1,6 +1,7 @@
 import {
   getCurrencyDecimalCount,
   LANGUAGES,
+  mergeTranslations,
   normalizeDigits,
   parsePrice,
   type PriceParseResult,
@@ -27,6 +28,11 @@ function convertCount(text: string): number | null {
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
+/** react-hook-form stores `undefined` for a displayed field that has no text yet. */
+function omitEmptyTexts(translations: Translations): Translations {
+  return mergeTranslations({}, translations);
+}
+
 /** Unreadable prices become "" and unreadable counts `NaN`; `productPatchSchema` rejects both. */
 export function convertFormValues(
   { pricing, ...values }: ProductFormValues,
@@ -36,9 +42,13 @@ export function convertFormValues(
   const variants = pricing === "variants" ? values.variants : [];
   return {
     ...values,
+    names: omitEmptyTexts(values.names),
+    descriptions: omitEmptyTexts(values.descriptions),
+    portionTranslations: omitEmptyTexts(values.portionTranslations),
     price: hasPrice ? convertPrice(values.price, currency) : null,
     variants: variants.map((variant) => ({
-      ...variant,
+      id: variant.id,
+      names: omitEmptyTexts(variant.names),
       price: convertPrice(variant.price, currency),
     })),
     marketPrice: pricing === "market",

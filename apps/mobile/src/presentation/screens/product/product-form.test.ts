@@ -125,6 +125,10 @@ describe("createProductFormSchema", () => {
     expect(listErrors(typedValues)).toEqual([expectedError]);
   });
 
+  test("accepts a displayed text field that was never typed in", () => {
+    expect(listErrors({ descriptions: { en: undefined } })).toEqual([]);
+  });
+
   test("ignores the fields of a pricing that is not selected", () => {
     expect(
       listErrors({ pricing: "market", price: "nine", variants: [{ ...GLASS, price: "" }] }),
