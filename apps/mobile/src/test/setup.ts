@@ -4,6 +4,12 @@ import { resetFakeCamera } from "./fake-camera";
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// React captures a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
+// React Navigation reads the deprecated InteractionManager on import, in every test file.
+jest.mock("react-native/Libraries/Utilities/warnOnce");
+
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
