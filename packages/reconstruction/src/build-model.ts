@@ -1,8 +1,10 @@
 import type { JobStage } from "@cloche/domain";
-import type { Calibration } from "./calibration/calibration";
+import type { CalibratedView, Calibration } from "./calibration/calibration";
 import { scaleVector } from "./geometry/vector";
 import { scaleMesh } from "./mesh/scale-mesh";
 import { getBounds } from "./mesh/triangle-mesh";
+import { measureDepth } from "./stereo/measure-depth";
+import { bakeTexture } from "./texture/bake-texture";
 import type { TaskPool } from "./workers/task-pool";
 
 export interface DishModel {
@@ -15,35 +17,53 @@ export interface DishModel {
   triangleCount: number;
 }
 
+function scaleView(view: CalibratedView, scale: number): CalibratedView {
+  return {
+    ...view,
+    camera: { ...view.camera, position: scaleVector(view.camera.position, scale) },
+  };
+}
+
 /** Runs the stages from stereo to export. Until export, the unit of length is the dish's width. */
 export async function buildModel(
-  { views: calibratedViews, dishWidthM }: Calibration,
+  calibration: Pick<Calibration, "views" | "dishWidthM">,
   pool: TaskPool,
   onStage: (stage: JobStage) => void,
 ): Promise<DishModel> {
-  const photos = calibratedViews.map((view) => ({
-    ...view,
-    camera: { ...view.camera, position: scaleVector(view.camera.position, 1 / dishWidthM) },
-  }));
+  const widthM = calibration.dishWidthM;
+  const photos = calibration.views.map((view) => scaleView(view, 1 / widthM));
 
   onStage("stereo");
   const views = await Promise.all(photos.map((photo) => pool.run("frameView", photo)));
-  const depthMaps = await Promise.all(
-    views.map((_, referenceIndex) => pool.run("estimateDepth", { views, referenceIndex })),
-  );
+  const [stereoPairs, vesselBody] = await Promise.all([
+    measureDepth(views, pool),
+    pool.run("findVessel", views),
+  ]);
 
   onStage("shape");
-  const unitMesh = await pool.run("buildMesh", { views, depthMaps });
+  const volume = await pool.run("buildShape", { views, stereoPairs, vesselBody });
+
+  onStage("mesh");
+  const surface = await pool.run("buildMesh", volume);
+  const projectors = await Promise.all(
+    views.map((view, index) =>
+      pool.run("createProjector", { mesh: surface, photo: photos[index]!, view }),
+    ),
+  );
 
   onStage("texture");
-  const texture = await pool.run("bakeTexture", { mesh: unitMesh, photos, views });
+  const [unwrapped, plan] = await Promise.all([
+    pool.run("unwrapMesh", surface),
+    pool.run("planTexture", { mesh: surface, projectors }),
+  ]);
+  const texture = await bakeTexture(unwrapped, plan, pool);
 
   onStage("export");
-  const mesh = scaleMesh(unitMesh, dishWidthM);
+  const mesh = scaleMesh(unwrapped, widthM);
   const [files, poster] = await Promise.all([
     pool.run("exportModel", { mesh, texture }),
     pool.run("renderPoster", { mesh, texture }),
   ]);
   const heightM = getBounds(mesh.positions).max[1];
-  return { ...files, poster, widthM: dishWidthM, heightM, triangleCount: mesh.indices.length / 3 };
+  return { ...files, poster, widthM, heightM, triangleCount: mesh.indices.length / 3 };
 }

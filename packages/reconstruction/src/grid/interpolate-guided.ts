@@ -14,7 +14,7 @@ export interface Observations {
 }
 
 const EDGE_FALLOFF_LEVELS = 18;
-const MIN_AFFINITY = 0.01;
+
 /** Keeps the system definite for a pixel with no observation and no neighbour. */
 const MIN_DIAGONAL = 1e-7;
 
@@ -32,19 +32,17 @@ export function addObservation(
   observations.weightedSums[pixel]! += weight * value;
 }
 
-/** Ties neighbours of similar colour, scaled by `getFactor`. */
+/** `getTie` receives the similarity of two neighbours' colours, from 0 to 1. */
 export function computeAffinities(
   { width, height, data }: RgbImage,
-  getFactor: (pixel: number, neighbor: number) => number,
+  getTie: (similarity: number, pixel: number, neighbor: number) => number,
 ): Affinities {
   function getAffinity(pixel: number, neighbor: number): number {
     let difference = 0;
     for (let channel = 0; channel < 3; channel++) {
       difference += Math.abs(data[3 * pixel + channel]! - data[3 * neighbor + channel]!);
     }
-    return (
-      getFactor(pixel, neighbor) * (MIN_AFFINITY + Math.exp(-difference / EDGE_FALLOFF_LEVELS))
-    );
+    return getTie(Math.exp(-difference / EDGE_FALLOFF_LEVELS), pixel, neighbor);
   }
   const right = new Float32Array(width * height);
   const down = new Float32Array(width * height);

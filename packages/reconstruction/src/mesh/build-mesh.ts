@@ -1,25 +1,16 @@
-import { buildShape } from "../shape/build-shape";
-import type { DepthMap } from "../stereo/estimate-depth";
-import type { FramedView } from "../stereo/frame-view";
-import { selectPoints } from "../stereo/select-points";
+import type { Volume } from "../grid/volume";
 import { extractSurface } from "./extract-surface";
 import { simplifyMesh } from "./simplify-mesh";
 import { smoothMesh } from "./smooth-mesh";
-import type { UnwrappedMesh } from "./triangle-mesh";
-import { unwrapMesh } from "./unwrap-mesh";
+import type { ShadedMesh } from "./triangle-mesh";
+import { computeVertexNormals } from "./vertex-normals";
 
-const SMOOTHING_ITERATION_COUNT = 4;
+const SMOOTHING_ITERATION_COUNT = 2;
 const TRIANGLE_COUNT = 14_000;
 
-/** Returns the dish's closed surface in dish widths, with a UV atlas. */
-export async function buildMesh({
-  views,
-  depthMaps,
-}: {
-  views: FramedView[];
-  depthMaps: DepthMap[][];
-}): Promise<UnwrappedMesh> {
-  const volume = buildShape(views, selectPoints(depthMaps.map((levels) => levels.at(-1)!)));
+/** Returns the closed surface of `volume` within the triangle budget. */
+export async function buildMesh(volume: Volume): Promise<ShadedMesh> {
   const surface = smoothMesh(extractSurface(volume), SMOOTHING_ITERATION_COUNT);
-  return unwrapMesh(await simplifyMesh(surface, TRIANGLE_COUNT));
+  const mesh = await simplifyMesh(surface, TRIANGLE_COUNT);
+  return { ...mesh, normals: computeVertexNormals(mesh) };
 }

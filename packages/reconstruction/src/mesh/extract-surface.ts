@@ -24,9 +24,18 @@ function findCellVertex(cornerValues: Float32Array): Vector3 {
   return [sum[0] / crossingCount, sum[1] / crossingCount, sum[2] / crossingCount];
 }
 
+function countInside(data: Float32Array, index: number, strideY: number, strideZ: number): number {
+  return (
+    (data[index]! > 0 ? 1 : 0) +
+    (data[index + strideY]! > 0 ? 1 : 0) +
+    (data[index + strideZ]! > 0 ? 1 : 0) +
+    (data[index + strideY + strideZ]! > 0 ? 1 : 0)
+  );
+}
+
 /**
- * Meshes the zero level of `volume` with surface nets. The mesh is closed if no sample on the
- * volume's border is positive.
+ * Meshes the zero level of `volume` with surface nets. No sample on the volume's border may be
+ * positive, and so the mesh is closed.
  */
 export function extractSurface({ size, origin, spacing, data }: Volume): TriangleMesh {
   const strides: Vector3 = [1, size[0], size[0] * size[1]];
@@ -54,14 +63,14 @@ export function extractSurface({ size, origin, spacing, data }: Volume): Triangl
 
   for (let z = 0; z < size[2] - 1; z++) {
     for (let y = 0; y < size[1] - 1; y++) {
-      for (let x = 0; x < size[0] - 1; x++) {
+      for (let x = 0, insideCount = 0; x < size[0] - 1; x++) {
         const cell = x + y * strides[1] + z * strides[2];
-        let insideCount = 0;
-        for (let corner = 0; corner < CORNER_COUNT; corner++) {
+        // Each count of the four corners at one X serves two cells.
+        const previousCount = insideCount;
+        insideCount = countInside(data, cell + 1, strides[1], strides[2]);
+        if ((previousCount + insideCount) % CORNER_COUNT === 0) continue;
+        for (let corner = 0; corner < CORNER_COUNT; corner++)
           cornerValues[corner] = data[cell + cornerOffsets[corner]!]!;
-          if (cornerValues[corner]! > 0) insideCount++;
-        }
-        if (insideCount === 0 || insideCount === CORNER_COUNT) continue;
         const vertex = findCellVertex(cornerValues);
         cellVertices[cell] = positions.length / 3;
         positions.push(

@@ -1,9 +1,4 @@
-import {
-  getCrossProduct,
-  normalizeVector,
-  subtractVectors,
-  type Vector3,
-} from "../geometry/vector";
+import { getCrossProduct, subtractVectors, type Vector3 } from "../geometry/vector";
 
 /** Triangles wind counter-clockwise when seen from outside. */
 export interface TriangleMesh {
@@ -11,9 +6,12 @@ export interface TriangleMesh {
   indices: Uint32Array<ArrayBuffer>;
 }
 
-/** A mesh whose vertices are split at the seams of its UV atlas. The UV origin is the top left. */
-export interface UnwrappedMesh extends TriangleMesh {
+export interface ShadedMesh extends TriangleMesh {
   normals: Float32Array<ArrayBuffer>;
+}
+
+/** A mesh whose vertices are split at the seams of its UV atlas. The UV origin is the top left. */
+export interface UnwrappedMesh extends ShadedMesh {
   uvs: Float32Array<ArrayBuffer>;
 }
 
@@ -37,23 +35,11 @@ export function getBounds(positions: Float32Array): Bounds {
   return { min, max };
 }
 
-/** Returns unit normals, averaged over each vertex's triangles by area. */
-export function computeVertexNormals({ positions, indices }: TriangleMesh): Float32Array {
-  const normals = new Float32Array(positions.length);
-  for (let offset = 0; offset < indices.length; offset += 3) {
-    const origin = getVector(positions, indices[offset]!);
-    const normal = getCrossProduct(
-      subtractVectors(getVector(positions, indices[offset + 1]!), origin),
-      subtractVectors(getVector(positions, indices[offset + 2]!), origin),
-    );
-    for (const vertex of indices.subarray(offset, offset + 3)) {
-      for (let axis = 0; axis < 3; axis++) normals[3 * vertex + axis]! += normal[axis]!;
-    }
-  }
-  for (let vertex = 0; vertex < positions.length / 3; vertex++) {
-    const sum = getVector(normals, vertex);
-    // Opposite triangles can cancel out, and glTF forbids a normal of length 0.
-    normals.set(Math.hypot(...sum) > 0 ? normalizeVector(sum) : [0, 1, 0], 3 * vertex);
-  }
-  return normals;
+/** Returns the triangle's normal, with a length of twice its area. */
+export function getAreaNormal({ positions, indices }: TriangleMesh, triangle: number): Vector3 {
+  const origin = getVector(positions, indices[3 * triangle]!);
+  return getCrossProduct(
+    subtractVectors(getVector(positions, indices[3 * triangle + 1]!), origin),
+    subtractVectors(getVector(positions, indices[3 * triangle + 2]!), origin),
+  );
 }

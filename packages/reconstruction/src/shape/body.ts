@@ -18,8 +18,6 @@ export interface Body {
 }
 
 const WALL_BLUR_STEPS = 2;
-/** A small camera error shaves a thin rim off the hull, so the rim is put back at this thickness. */
-const MIN_RIM_THICKNESS_WIDTHS = 0.012;
 
 export function fitBody(views: FramedView[], footprint: Footprint, insideFraction: number): Body {
   const heights = listHeights(views, PROFILE_STEP_WIDTHS);
@@ -27,10 +25,6 @@ export function fitBody(views: FramedView[], footprint: Footprint, insideFractio
     findWallInset(views, footprint, height, insideFraction),
   );
   blurAxis(wallInsets, wallInsets.length, 1, WALL_BLUR_STEPS);
-  heights.forEach((height, layer) => {
-    const isRim = Math.abs(height - footprint.height) < MIN_RIM_THICKNESS_WIDTHS / 2;
-    if (isRim) wallInsets[layer] = Math.min(0, wallInsets[layer]!);
-  });
   return { footprint, wallInsets };
 }
 

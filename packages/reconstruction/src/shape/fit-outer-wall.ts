@@ -1,5 +1,5 @@
 import type { FramedView } from "../stereo/frame-view";
-import type { Footprint } from "./footprint";
+import { getInset, type Footprint } from "./footprint";
 import { getHullDistance } from "./visual-hull";
 
 /** Masks and cameras are not exact, so a wall may stand this far outside the visual hull. */
@@ -27,7 +27,7 @@ export function findWallInset(
     for (const { position, inward } of footprint.outline) {
       const x = position[0] + inset * inward[0];
       const z = position[1] + inset * inward[1];
-      if (footprint.getInset(x, z) < inset - CROSSING_TOLERANCE_WIDTHS) continue;
+      if (getInset(footprint, x, z) < inset - CROSSING_TOLERANCE_WIDTHS) continue;
       const isInside = getHullDistance(views, [x, height, z]) > -HULL_TOLERANCE_WIDTHS;
       surplus += Number(isInside) - insideFraction;
     }

@@ -1,7 +1,14 @@
+import { mean, range } from "d3-array";
+import { projectPoint } from "../geometry/camera";
 import { blurAxis } from "../grid/blur-grid";
-import { smoothStep } from "../grid/sample-grid";
+import { sampleColor, smoothStep } from "../grid/sample-grid";
+import type { FramedView } from "../stereo/frame-view";
 import type { SurfacePoint } from "../stereo/select-points";
 import { getHeightRange, PROFILE_STEP_WIDTHS, type Body } from "./body";
+import { createColorHistogram, getColorBin } from "./color-histogram";
+import { findCheapestPath } from "./find-cheapest-path";
+import { getInset } from "./footprint";
+import { getTopView } from "./visual-hull";
 
 /** The upper side is fitted in rings of this width, from the outline inwards. */
 export const RING_WIDTH_WIDTHS = 1 / 160;
@@ -13,9 +20,12 @@ const SUPPORT_TOLERANCE_WIDTHS = 0.006;
 /** Food may cover the vessel, but nothing can be seen below it. */
 const PIERCING_PENALTY = 2.5;
 // Costs per dish width of height. A ring that is measured all round has a reward of 1.
-const PRIOR_COST = 0.25;
-const SLOPE_COST = 2;
+const HOLLOW_COST = 0.3;
+const DESCENT_COST = 1;
+const OUT_OF_RANGE_COST = 1000;
 const RISE_COST = 30;
+const RIM_RINGS = range(2, 9);
+const MIN_RIM_COLOR_DENSITY = 5e-4;
 const PROFILE_BLUR_RINGS = 0.8;
 
 /** Returns, for each ring, the median measured height in each sector that has measurements. */
@@ -29,7 +39,7 @@ function collectRingHeights({ footprint }: Body, points: SurfacePoint[]): number
       footprint.outline.length,
   );
   for (const { position } of points) {
-    const ring = Math.floor(footprint.getInset(position[0], position[2]) / RING_WIDTH_WIDTHS);
+    const ring = Math.floor(getInset(footprint, position[0], position[2]) / RING_WIDTH_WIDTHS);
     const turn = Math.atan2(position[0] - centerX!, position[2] - centerZ!) / (2 * Math.PI) + 0.5;
     rings[ring]?.[Math.floor(turn * SECTOR_COUNT)]?.push(position[1]);
   }
@@ -40,12 +50,8 @@ function collectRingHeights({ footprint }: Body, points: SurfacePoint[]): number
   );
 }
 
-function computeRingCosts(
-  body: Body,
-  ring: number,
-  measuredHeights: number[],
-  isHollow: boolean,
-): Float32Array {
+/** Returns the heights between which the upper side can lie: the empty vessel, and the hull. */
+function getRingRange(body: Body, ring: number): [bottom: number, top: number] {
   const inset = Math.min(
     (ring + 0.5) * RING_WIDTH_WIDTHS,
     body.footprint.maxInset - RING_WIDTH_WIDTHS,
@@ -53,60 +59,75 @@ function computeRingCosts(
   const top = getHeightRange(body, inset)[1];
   const innerWall = Math.max(
     getHeightRange(body, inset - WALL_THICKNESS_WIDTHS)[0],
-    getHeightRange(body, inset - WALL_THICKNESS_WIDTHS / 2)[0] +
-      WALL_THICKNESS_WIDTHS * Math.sqrt(3 / 4),
+    getHeightRange(body, inset - WALL_THICKNESS_WIDTHS / 2)[0] + WALL_THICKNESS_WIDTHS,
   );
-  const bottom = inset < WALL_THICKNESS_WIDTHS ? top : Math.min(top, innerWall);
+  return [inset < WALL_THICKNESS_WIDTHS ? top : Math.min(top, innerWall), top];
+}
+
+/** Returns the colour bins that the top photo shows around a ring of the empty vessel. */
+function listRingColors({ camera, image }: FramedView, body: Body, ring: number): number[] {
+  const inset = (ring + 0.5) * RING_WIDTH_WIDTHS;
+  const [height] = getRingRange(body, ring);
+  return body.footprint.outline.map(({ position, inward }) => {
+    const [x, y] = projectPoint(camera, [
+      position[0] + inset * inward[0],
+      height,
+      position[1] + inset * inward[1],
+    ]);
+    return getColorBin(...sampleColor(image, x, y));
+  });
+}
+
+/** `bareFraction` is the share of the ring that has the rim's colours. */
+function computeRingCosts(
+  body: Body,
+  ring: number,
+  measuredHeights: number[],
+  bareFraction: number,
+): Float32Array {
+  const [bottom, top] = getRingRange(body, ring);
   return body.wallInsets.map((_, layer) => {
     const height = (layer + 1) * PROFILE_STEP_WIDTHS;
     let cost =
-      1000 * Math.max(0, bottom - height, height - top) +
-      (isHollow ? PRIOR_COST : -PRIOR_COST) * height;
+      OUT_OF_RANGE_COST * Math.max(0, bottom - height, height - top) +
+      HOLLOW_COST * bareFraction * height;
     for (const measured of measuredHeights) {
       const gap = (height - measured) / SUPPORT_TOLERANCE_WIDTHS;
-      cost += (PIERCING_PENALTY * smoothStep(0.5, 3, gap) - Math.exp(-gap * gap)) / SECTOR_COUNT;
+      cost +=
+        (PIERCING_PENALTY * smoothStep(0.5, 3, gap) - smoothStep(1.7, 0, Math.abs(gap))) /
+        SECTOR_COUNT;
     }
     return cost;
   });
 }
 
 /**
- * Returns the height of the body's upper side in each ring: the cheapest path, by dynamic
- * programming, through the measured points. Without points, a hollow body keeps to its wall and
- * any other fills the hull.
+ * Returns the height of the vessel's upper side in each ring: the cheapest path, by dynamic
+ * programming, through the measured points. Without points, it follows the wall down for as long
+ * as it has the rim's colours, and then stays level, as a smooth soup does.
  */
 export function fitUpperProfile(
+  views: FramedView[],
   body: Body,
   points: SurfacePoint[],
-  isHollow: boolean,
 ): Float32Array {
-  const descentCost = SLOPE_COST * PROFILE_STEP_WIDTHS;
-  const riseCost = (isHollow ? RISE_COST : SLOPE_COST) * PROFILE_STEP_WIDTHS;
-  const getStepCost = (from: number, to: number): number =>
-    to > from ? (to - from) * riseCost : (from - to) * descentCost;
-
-  const pathCosts: Float32Array[] = [];
-  for (const [ring, heights] of collectRingHeights(body, points).entries()) {
-    const arrivals = pathCosts.at(-1)?.slice() ?? new Float32Array(body.wallInsets.length);
-    for (let layer = 1; layer < arrivals.length; layer++) {
-      arrivals[layer] = Math.min(arrivals[layer]!, arrivals[layer - 1]! + riseCost);
-    }
-    for (let layer = arrivals.length - 2; layer >= 0; layer--) {
-      arrivals[layer] = Math.min(arrivals[layer]!, arrivals[layer + 1]! + descentCost);
-    }
-    const costs = computeRingCosts(body, ring, heights, isHollow);
-    pathCosts.push(costs.map((cost, layer) => cost + arrivals[layer]!));
-  }
-
-  const profile = new Float32Array(pathCosts.length);
-  let innerLayer: number | undefined;
-  for (let ring = pathCosts.length - 1; ring >= 0; ring--) {
-    const totals = pathCosts[ring]!.map(
-      (cost, layer) => cost + getStepCost(layer, innerLayer ?? layer),
+  const topView = getTopView(views);
+  const rimColors = createColorHistogram(
+    RIM_RINGS.flatMap((ring) => listRingColors(topView, body, ring)),
+    1,
+  );
+  const ringCosts = collectRingHeights(body, points).map((heights, ring) => {
+    const bareFraction = mean(listRingColors(topView, body, ring), (bin) =>
+      Number(rimColors[bin]! > MIN_RIM_COLOR_DENSITY),
     );
-    innerLayer = totals.indexOf(Math.min(...totals));
-    profile[ring] = (innerLayer + 1) * PROFILE_STEP_WIDTHS;
-  }
+    return computeRingCosts(body, ring, heights, bareFraction ?? 0);
+  });
+  const layers = findCheapestPath(
+    ringCosts,
+    RISE_COST * PROFILE_STEP_WIDTHS,
+    DESCENT_COST * PROFILE_STEP_WIDTHS,
+  );
+  const profile = Float32Array.from(layers, (layer) => (layer + 1) * PROFILE_STEP_WIDTHS);
   blurAxis(profile, profile.length, 1, PROFILE_BLUR_RINGS);
   return profile;
 }

@@ -1,17 +1,20 @@
+import { max } from "d3-array";
 import type { Vector2 } from "../geometry/vector";
 import { blurImage } from "../grid/blur-grid";
 import { listOutline, type OutlinePoint } from "../grid/list-outline";
 import { clamp } from "../grid/sample-grid";
 import { computeSignedDistance } from "../grid/signed-distance";
+import type { FloatImage } from "../image/raster";
 import { CELL_SIZE_WIDTHS, createGroundGrid, getCellCenter, sampleGroundGrid } from "./ground-grid";
 
 /** The widest level cross-section of a dish. Other cross-sections are insets of it. */
 export interface Footprint {
   height: number;
+  isRound: boolean;
+  /** On the ground grid, the distance from the outline in cells, positive inside. */
+  distance: FloatImage;
   /** In world X and Z. */
   outline: OutlinePoint[];
-  /** The horizontal distance from the outline, positive inside. */
-  getInset(x: number, z: number): number;
   maxInset: number;
 }
 
@@ -21,18 +24,30 @@ export interface Circle {
   height: number;
 }
 
-const OUTLINE_POINT_COUNT = 72;
+const OUTLINE_POINT_COUNT = 64;
 const OUTLINE_BLUR_CELLS = 1.5;
 
+function createFootprint(height: number, distance: FloatImage, isRound: boolean): Footprint {
+  const outline = listOutline(distance, OUTLINE_POINT_COUNT).map(
+    ({ position, inward }): OutlinePoint => ({
+      position: [getCellCenter(position[0] - 0.5), getCellCenter(position[1] - 0.5)],
+      inward,
+    }),
+  );
+  return {
+    height,
+    isRound,
+    distance,
+    outline,
+    maxInset: Math.max(1, max(distance.data)!) * CELL_SIZE_WIDTHS,
+  };
+}
+
 export function createRoundFootprint({ center, radius, height }: Circle): Footprint {
-  const outline = Array.from({ length: OUTLINE_POINT_COUNT }, (_, index): OutlinePoint => {
-    const angle = (2 * Math.PI * index) / OUTLINE_POINT_COUNT;
-    const inward: Vector2 = [Math.cos(angle), Math.sin(angle)];
-    return { position: [center[0] - radius * inward[0], center[1] - radius * inward[1]], inward };
-  });
-  const getInset = (x: number, z: number): number =>
-    radius - Math.sqrt((x - center[0]) ** 2 + (z - center[1]) ** 2);
-  return { height, outline, getInset, maxInset: radius };
+  const distance = createGroundGrid(
+    (x, z) => (radius - Math.hypot(x - center[0], z - center[1])) / CELL_SIZE_WIDTHS,
+  );
+  return createFootprint(height, distance, true);
 }
 
 /** `getDistance` is positive inside the footprint, and needs to be exact only near its outline. */
@@ -43,14 +58,14 @@ export function createFreeFootprint(
   const coverage = createGroundGrid((x, z) =>
     clamp(0.5 + getDistance(x, z) / CELL_SIZE_WIDTHS, 0, 1),
   );
-  const distance = blurImage(computeSignedDistance(coverage), OUTLINE_BLUR_CELLS);
-  return {
+  return createFootprint(
     height,
-    outline: listOutline(distance, OUTLINE_POINT_COUNT).map(({ position, inward }) => ({
-      position: [getCellCenter(position[0] - 0.5), getCellCenter(position[1] - 0.5)],
-      inward,
-    })),
-    getInset: (x, z) => sampleGroundGrid(distance, x, z) * CELL_SIZE_WIDTHS,
-    maxInset: distance.data.reduce((max, value) => Math.max(max, value), 1) * CELL_SIZE_WIDTHS,
-  };
+    blurImage(computeSignedDistance(coverage), OUTLINE_BLUR_CELLS),
+    false,
+  );
+}
+
+/** Returns the horizontal distance from the footprint's outline, positive inside. */
+export function getInset({ distance }: Footprint, x: number, z: number): number {
+  return sampleGroundGrid(distance, x, z) * CELL_SIZE_WIDTHS;
 }

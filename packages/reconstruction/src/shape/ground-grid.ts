@@ -1,3 +1,5 @@
+import type { Vector3 } from "../geometry/vector";
+import type { Volume } from "../grid/volume";
 import { sampleFloat } from "../grid/sample-grid";
 import { createFloatImage, type FloatImage } from "../image/raster";
 
@@ -28,4 +30,27 @@ export function createGroundGrid(
 
 export function sampleGroundGrid(grid: FloatImage, x: number, z: number): number {
   return sampleFloat(grid, getGridCoordinate(x), getGridCoordinate(z));
+}
+
+/** Empty layers below the table and above the dish, which close the mesh. */
+const MARGIN_LAYER_COUNT = 3;
+const MAX_RADIUS_WIDTHS = 0.57;
+
+/** Returns a volume over the ground grid, from below the table to above `height`. */
+export function createDishVolume(spacing: number, height: number): Volume {
+  const sideCount = Math.round((GRID_SIZE_CELLS * CELL_SIZE_WIDTHS) / spacing);
+  const layerCount = Math.ceil(height / spacing) + 2 * MARGIN_LAYER_COUNT;
+  const start = ((1 - sideCount) / 2) * spacing;
+  return {
+    size: [sideCount, layerCount, sideCount],
+    origin: [start, (0.5 - MARGIN_LAYER_COUNT) * spacing, start],
+    spacing,
+    data: createFloatImage(sideCount, layerCount * sideCount).data,
+  };
+}
+
+/** Signed distance to a box that stands on the table and keeps clear of a dish volume's border. */
+export function getBoundsDistance(point: Vector3, height: number): number {
+  const radius = Math.max(Math.abs(point[0]), Math.abs(point[2]));
+  return Math.min(point[1], height - point[1], MAX_RADIUS_WIDTHS - radius);
 }

@@ -27,12 +27,3 @@ export function maximizeScore(
   }
   return best;
 }
-
-/** Returns the first of the highest-scoring `candidates`, which must not be empty. */
-export function findBest<Candidate>(
-  candidates: Candidate[],
-  getScore: (candidate: Candidate) => number,
-): Candidate {
-  const scores = candidates.map(getScore);
-  return candidates[scores.indexOf(Math.max(...scores))]!;
-}

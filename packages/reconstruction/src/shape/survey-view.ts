@@ -1,10 +1,11 @@
 import { projectPoint } from "../geometry/camera";
 import { addScaledVector, type Vector3 } from "../geometry/vector";
-import { getPixelRay } from "../stereo/estimate-depth";
-import { halveView, type FramedView } from "../stereo/frame-view";
+
+import { getPixelRay, halveView, type FramedView } from "../stereo/frame-view";
 import type { SurfacePoint } from "../stereo/select-points";
-import { traceRay, type DistanceField } from "./trace-ray";
-import { getHullDistance } from "./visual-hull";
+import type { DistanceField } from "../grid/volume";
+import { traceRay } from "./trace-ray";
+import { createHullTracer } from "./visual-hull";
 
 /** What is known along the ray of one pixel of the dish. */
 export interface RaySample {
@@ -29,7 +30,7 @@ export function surveyView(
   views: FramedView[],
   viewIndex: number,
   points: SurfacePoint[],
-  vessel: DistanceField | null,
+  vessel: DistanceField,
 ): Survey {
   const view = halveView(views[viewIndex]!);
   const { camera } = view;
@@ -38,15 +39,14 @@ export function surveyView(
     const [x, y] = projectPoint(camera, point.position);
     pointsByPixel.set(Math.floor(y) * camera.width + Math.floor(x), point);
   }
-  const others = views.toSpliced(viewIndex, 1);
-  const hull: DistanceField = (point) => getHullDistance(others, point) + HULL_MARGIN_WIDTHS;
+  const traceHull = createHullTracer(views, viewIndex, HULL_MARGIN_WIDTHS);
   const samples: RaySample[] = [];
   view.silhouette.data.forEach((distance, pixel) => {
     if (distance <= 0) return;
     const ray = getPixelRay(camera, pixel);
-    const hullRange = traceRay(hull, camera.position, ray);
+    const hullRange = traceHull(ray);
     if (!hullRange) return;
-    const vesselRange = vessel && traceRay(vessel, camera.position, ray);
+    const vesselRange = traceRay(vessel, camera.position, ray);
     samples.push({
       pixel,
       hullEntry: addScaledVector(camera.position, ray, hullRange[0]),

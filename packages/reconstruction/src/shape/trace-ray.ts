@@ -1,7 +1,5 @@
 import { addScaledVector, getDotProduct, type Vector3 } from "../geometry/vector";
-
-/** A signed distance in dish widths, positive inside a solid. */
-export type DistanceField = (point: Vector3) => number;
+import type { DistanceField } from "../grid/volume";
 
 /** Every dish fits in a sphere of this radius around the origin. */
 const SCENE_RADIUS_WIDTHS = 2;

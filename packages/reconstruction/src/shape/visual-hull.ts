@@ -1,8 +1,12 @@
+import { greatest, range } from "d3-array";
 import { projectPoint } from "../geometry/camera";
 import type { Vector3 } from "../geometry/vector";
 import { sampleFloat } from "../grid/sample-grid";
 import type { FramedView } from "../stereo/frame-view";
-import { findBest } from "./maximize-score";
+import { traceRay } from "./trace-ray";
+
+const MAX_HEIGHT_WIDTHS = 2.5;
+const PROBE_SPACING_WIDTHS = 0.04;
 
 /** Signed distance from `point` to the cone of rays through a silhouette, positive inside. */
 export function getSilhouetteDistance({ camera, silhouette }: FramedView, point: Vector3): number {
@@ -21,13 +25,21 @@ export function getHullDistance(views: FramedView[], point: Vector3): number {
   return distance;
 }
 
-/** Returns the view that looks down most steeply. */
-export function getTopView(views: FramedView[]): FramedView {
-  return findBest(views, ({ camera }) => -camera.forward[1]);
+/** Returns a function that clips a ray of one view to the hull, enlarged by `margin`. */
+export function createHullTracer(
+  views: FramedView[],
+  viewIndex: number,
+  margin: number,
+): (ray: Vector3) => [entry: number, exit: number] | null {
+  const others = views.toSpliced(viewIndex, 1);
+  const field = (point: Vector3): number => getHullDistance(others, point) + margin;
+  return (ray) => traceRay(field, views[viewIndex]!.camera.position, ray);
 }
 
-const MAX_HEIGHT_WIDTHS = 2;
-const PROBE_SPACING_WIDTHS = 0.04;
+/** Returns the view that looks down most steeply. */
+export function getTopView(views: FramedView[]): FramedView {
+  return greatest(views, ({ camera }) => -camera.forward[1])!;
+}
 
 function isHullAtHeight(views: FramedView[], height: number): boolean {
   for (let x = -0.5; x <= 0.5; x += PROBE_SPACING_WIDTHS) {
@@ -38,11 +50,19 @@ function isHullAtHeight(views: FramedView[], height: number): boolean {
   return false;
 }
 
+/** Returns a height just above the visual hull. */
+export function measureHullHeight(views: FramedView[]): number {
+  let height = MAX_HEIGHT_WIDTHS;
+  while (
+    height > 2 * PROBE_SPACING_WIDTHS &&
+    !isHullAtHeight(views, height - PROBE_SPACING_WIDTHS)
+  ) {
+    height -= PROBE_SPACING_WIDTHS;
+  }
+  return height;
+}
+
 /** Returns the centres of layers of thickness `step`, from the table to just above the hull. */
 export function listHeights(views: FramedView[], step: number): number[] {
-  let top = MAX_HEIGHT_WIDTHS;
-  while (top > 2 * PROBE_SPACING_WIDTHS && !isHullAtHeight(views, top - PROBE_SPACING_WIDTHS)) {
-    top -= PROBE_SPACING_WIDTHS;
-  }
-  return Array.from({ length: Math.ceil(top / step) }, (_, index) => (index + 0.5) * step);
+  return range(step / 2, measureHullHeight(views), step);
 }

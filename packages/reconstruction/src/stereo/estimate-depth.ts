@@ -1,9 +1,9 @@
-import { getRayDirection, type Camera } from "../geometry/camera";
+import { resizeCamera, type Camera } from "../geometry/camera";
 import { addScaledVector, getDotProduct, normalizeVector, type Vector3 } from "../geometry/vector";
+import { createSharpPipeline, readRgbImage } from "../image/convert-image";
 import { getVector } from "../mesh/triangle-mesh";
-import { traceRay } from "../shape/trace-ray";
-import { getHullDistance } from "../shape/visual-hull";
-import { halveView, type FramedView } from "./frame-view";
+import { createHullTracer } from "../shape/visual-hull";
+import { getPixelRay, halveView, type FramedView } from "./frame-view";
 import { MAX_COST, PatchMatcher } from "./patch-matcher";
 
 /** The best-matching plane at each pixel of `camera`. */
@@ -18,34 +18,49 @@ export interface DepthMap {
 export interface DepthTask {
   views: FramedView[];
   referenceIndex: number;
+  sourceIndex: number;
 }
 
 interface Level {
   sweepCount: number;
-  /** One random change of the plane is tried at each of these scales; 1 is a new plane. */
-  perturbationScales: number[];
+  /** Whether to try an unrelated plane inside the visual hull at each visit of a pixel. */
+  isExploring: boolean;
+  /** The largest changes of depth and of the normal's components, one random change for each. */
+  perturbations: [depthWidths: number, normal: number][];
 }
 
 /** From the coarsest level to the finest. */
 const LEVELS: Level[] = [
-  { sweepCount: 6, perturbationScales: [1, 1, 0.3, 0.1] },
-  { sweepCount: 4, perturbationScales: [1, 0.25, 0.08] },
-  { sweepCount: 2, perturbationScales: [0.15, 0.06] },
+  {
+    sweepCount: 8,
+    isExploring: true,
+    perturbations: [
+      [0.04, 0.7],
+      [0.005, 0.25],
+    ],
+  },
+  {
+    sweepCount: 3,
+    isExploring: true,
+    perturbations: [
+      [0.02, 0.6],
+      [0.003, 0.2],
+    ],
+  },
+  {
+    sweepCount: 2,
+    isExploring: false,
+    perturbations: [
+      [0.004, 0.4],
+      [0.0015, 0.15],
+    ],
+  },
 ];
-/** Photos further apart than about 65 degrees have too little surface in common. */
-const MIN_SOURCE_COSINE = 0.42;
+/** The matcher reads the nearest pixel of an enlarged source, which is faster than interpolating. */
+const SOURCE_ENLARGEMENT = 2;
 const HULL_MARGIN_WIDTHS = 0.012;
-const NORMAL_PERTURBATION_FACTOR = 2.5;
 /** Steps of a four-dimensional low-discrepancy sequence: even coverage, and repeatable results. */
 const SEQUENCE_STEPS = [0.8566748839, 0.7338918566, 0.628706721, 0.5385972572];
-
-export function getPixelRay(camera: Camera, pixel: number): Vector3 {
-  return getRayDirection(
-    camera,
-    (pixel % camera.width) + 0.5,
-    Math.floor(pixel / camera.width) + 0.5,
-  );
-}
 
 /** Returns a value from -1 to 1. */
 function getSequenceValue(index: number, dimension: number): number {
@@ -53,44 +68,32 @@ function getSequenceValue(index: number, dimension: number): number {
   return 2 * (value - Math.floor(value)) - 1;
 }
 
-function selectSources(views: FramedView[], reference: FramedView): FramedView[] {
-  const getCosine = (view: FramedView): number =>
-    getDotProduct(view.camera.forward, reference.camera.forward);
-  return views
-    .filter((view) => view !== reference)
-    .sort((a, b) => getCosine(b) - getCosine(a))
-    .filter((view, rank) => rank === 0 || getCosine(view) > MIN_SOURCE_COSINE);
-}
-
-/** Returns the part of each pixel's ray that lies inside the visual hull. */
-function findDepthRanges(views: FramedView[], reference: FramedView): ([number, number] | null)[] {
-  const others = views.filter((view) => view !== reference);
-  const field = (point: Vector3): number => getHullDistance(others, point) + HULL_MARGIN_WIDTHS;
-  const { camera, silhouette } = reference;
-  return Array.from(silhouette.data, (distance, pixel) =>
-    distance > 0 ? traceRay(field, camera.position, getPixelRay(camera, pixel)) : null,
+async function enlargeView(view: FramedView): Promise<Pick<FramedView, "camera" | "image">> {
+  const image = await readRgbImage(
+    createSharpPipeline(view.image).resize({
+      width: SOURCE_ENLARGEMENT * view.image.width,
+      kernel: "linear",
+    }),
   );
+  return { image, camera: resizeCamera(view.camera, image.width, image.height) };
 }
 
-/** Runs PatchMatch with one plane for each pixel of `gridViews`, which have half the resolution. */
+/** Runs PatchMatch. `ranges` holds the depths allowed at each pixel of `camera`. */
 function matchLevel(
-  { views, referenceIndex }: DepthTask,
-  gridViews: FramedView[],
-  { sweepCount, perturbationScales }: Level,
+  matcher: PatchMatcher,
+  camera: Camera,
+  ranges: ([number, number] | null)[],
+  { sweepCount, isExploring, perturbations }: Level,
   coarseMap: DepthMap | undefined,
 ): DepthMap {
-  const matcher = new PatchMatcher(
-    views[referenceIndex]!,
-    selectSources(views, views[referenceIndex]!),
-  );
-  const { camera } = gridViews[referenceIndex]!;
-  const ranges = findDepthRanges(gridViews, gridViews[referenceIndex]!);
   const map: DepthMap = {
     camera,
     depths: new Float32Array(ranges.length),
     normals: new Float32Array(3 * ranges.length),
     costs: new Float32Array(ranges.length).fill(MAX_COST),
   };
+  // Most of a dish faces upwards or towards the camera.
+  const typicalNormal = addScaledVector([0, 1, 0], camera.forward, -0.5);
   let sequenceIndex = 0;
 
   function tryPlane(pixel: number, depth: number, normal: Vector3): void {
@@ -107,21 +110,17 @@ function matchLevel(
     const sourceDepth = source.depths[sourcePixel];
     if (!sourceDepth) return;
     const normal = getVector(source.normals, sourcePixel);
-    const planeOffset =
-      sourceDepth * getDotProduct(normal, getPixelRay(source.camera, sourcePixel));
-    tryPlane(pixel, planeOffset / getDotProduct(normal, getPixelRay(camera, pixel)), normal);
+    const offset = sourceDepth * getDotProduct(normal, getPixelRay(source.camera, sourcePixel));
+    tryPlane(pixel, offset / getDotProduct(normal, getPixelRay(camera, pixel)), normal);
   }
 
-  function perturbPlane(pixel: number, scale: number): void {
-    const range = ranges[pixel]!;
+  function perturbPlane(
+    pixel: number,
+    depth: number,
+    normal: Vector3,
+    radii: [number, number],
+  ): void {
     const index = ++sequenceIndex;
-    const isNew = scale === 1 || map.depths[pixel] === 0;
-    const depth = isNew ? (range[0] + range[1]) / 2 : map.depths[pixel]!;
-    const depthRadius = isNew ? (range[1] - range[0]) / 2 : (scale * scale) / 2;
-    // Most of a dish faces upwards or towards the camera.
-    const normal = isNew
-      ? addScaledVector([0, 1, 0], camera.forward, -0.5)
-      : getVector(map.normals, pixel);
     const change: Vector3 = [
       getSequenceValue(index, 1),
       getSequenceValue(index, 2),
@@ -129,10 +128,8 @@ function matchLevel(
     ];
     tryPlane(
       pixel,
-      depth + depthRadius * getSequenceValue(index, 0),
-      normalizeVector(
-        addScaledVector(normal, change, Math.min(1, NORMAL_PERTURBATION_FACTOR * scale)),
-      ),
+      depth + radii[0] * getSequenceValue(index, 0),
+      normalizeVector(addScaledVector(normal, change, radii[1])),
     );
   }
 
@@ -140,30 +137,61 @@ function matchLevel(
     const direction = sweep % 2 === 0 ? 1 : -1;
     for (let step = 0; step < ranges.length; step++) {
       const pixel = direction === 1 ? step : ranges.length - 1 - step;
-      if (!ranges[pixel]) continue;
-      const column = pixel % camera.width;
-      const row = Math.floor(pixel / camera.width);
-      matcher.selectPixel(2 * column + 1, 2 * row + 1);
-      if (!matcher.hasTexture()) continue;
-      if (sweep === 0 && coarseMap) {
-        propagatePlane(pixel, coarseMap, (row >> 1) * coarseMap.camera.width + (column >> 1));
-      }
+      const range = ranges[pixel];
+      if (!range || !matcher.selectPixel(pixel)) continue;
+      if (sweep === 0 && coarseMap)
+        propagatePlane(pixel, coarseMap, getParentPixel(pixel, camera.width));
       propagatePlane(pixel, map, pixel - direction);
       propagatePlane(pixel, map, pixel - direction * camera.width);
-      for (const scale of perturbationScales) perturbPlane(pixel, scale);
+      if (isExploring)
+        perturbPlane(pixel, (range[0] + range[1]) / 2, typicalNormal, [
+          (range[1] - range[0]) / 2,
+          1,
+        ]);
+      for (const radii of perturbations)
+        perturbPlane(pixel, map.depths[pixel]!, getVector(map.normals, pixel), radii);
     }
   }
   return map;
 }
 
-/** Returns the reference view's depth maps, from the coarsest to half the view's resolution. */
-export function estimateDepth({ views, referenceIndex }: DepthTask): DepthMap[] {
-  const pyramid = [views];
-  while (pyramid.length <= LEVELS.length) pyramid.unshift(pyramid[0]!.map(halveView));
-  const maps: DepthMap[] = [];
-  for (const [index, level] of LEVELS.entries()) {
-    const task = { views: pyramid[index + 1]!, referenceIndex };
-    maps.push(matchLevel(task, pyramid[index]!, level, maps.at(-1)));
+/** Returns the index of `pixel` in an image of half the size. */
+function getParentPixel(pixel: number, width: number): number {
+  return (Math.floor(pixel / width) >> 1) * (width / 2) + ((pixel % width) >> 1);
+}
+
+/** Returns the reference view's depth map, at half the view's resolution. */
+export async function estimateDepth({
+  views,
+  referenceIndex,
+  sourceIndex,
+}: DepthTask): Promise<DepthMap> {
+  const pyramid = [{ reference: halveView(views[referenceIndex]!), source: views[sourceIndex]! }];
+  while (pyramid.length < LEVELS.length) {
+    pyramid.unshift({
+      reference: halveView(pyramid[0]!.reference),
+      source: halveView(pyramid[0]!.source),
+    });
   }
-  return maps;
+  const traceRange = createHullTracer(views, referenceIndex, HULL_MARGIN_WIDTHS);
+  let map: DepthMap | undefined;
+  let ranges: ([number, number] | null)[] = [];
+  for (const [index, { reference, source }] of pyramid.entries()) {
+    const { camera, silhouette } = reference;
+    const level = LEVELS[index]!;
+    ranges = Array.from(silhouette.data, (distance, pixel) => {
+      if (distance < -0.5) return null;
+      return level.isExploring
+        ? traceRange(getPixelRay(camera, pixel))
+        : ranges[getParentPixel(pixel, camera.width)]!;
+    });
+    map = matchLevel(
+      new PatchMatcher(reference, await enlargeView(source)),
+      camera,
+      ranges,
+      level,
+      map,
+    );
+  }
+  return map!;
 }

@@ -4,7 +4,7 @@ import { getBlendWeight, type BlendMode, type Paint } from "./blend-photos";
 import { ColorSum } from "./color-sum";
 import { PATCH_RADIUS_WIDTHS, transferSurfel, type Patch } from "./find-patches";
 import { getProjectedColor, getVisibility } from "./projector";
-import { liftSurfel, type Surfel } from "./texels";
+import { liftSurfel, type Surfel } from "./surfel";
 
 const DEPTH_TOLERANCE_WIDTHS = 0.08;
 const OPAQUE_WEIGHT = 0.08;

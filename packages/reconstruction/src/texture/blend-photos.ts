@@ -2,7 +2,7 @@ import type { Vector3 } from "../geometry/vector";
 import { smoothStep } from "../grid/sample-grid";
 import { ColorSum } from "./color-sum";
 import { getProjectedColor, getVisibility, type Projector } from "./projector";
-import type { Surfel } from "./texels";
+import type { Surfel } from "./surfel";
 
 export interface Paint {
   color: Vector3;

@@ -3,64 +3,87 @@ import { blurAxis } from "../grid/blur-grid";
 import { clamp } from "../grid/sample-grid";
 import { getBounds } from "../mesh/triangle-mesh";
 import type { Paint } from "./blend-photos";
-import { liftSurfel, type Surfel } from "./texels";
+import { liftSurfel, type Surfel } from "./surfel";
 
-const CELL_SIZE_WIDTHS = 0.025;
-/** Red, green and blue times opacity, and opacity. */
+/** Colours on a coarse grid in space, and so continuous across the atlas's seams. */
+export interface ColorField {
+  origin: Vector3;
+  size: Vector3;
+  /** For each cell, red, green and blue times opacity, and then opacity. */
+  cells: Float32Array;
+}
+
+const CELL_SIZE_WIDTHS = 0.03;
 const CHANNEL_COUNT = 4;
 /** Each wider blur shows only where the narrower ones have almost no paint. */
-const BLURS = [
-  { sigmaCells: 0.8, weight: 1 },
-  { sigmaCells: 3, weight: 1e-2 },
-  { sigmaCells: 10, weight: 1e-4 },
-];
+const WIDER_BLUR_WEIGHT = 0.01;
 
-/** Blurs `paints` in space, so across the atlas's seams too, and spreads them where there are none. */
-export function createColorField(surfels: Surfel[], paints: Paint[]): (surfel: Surfel) => Vector3 {
-  const { min, max } = getBounds(new Float32Array(surfels.flatMap(liftSurfel)));
-  const size = max.map((value, axis) => Math.ceil((value - min[axis]!) / CELL_SIZE_WIDTHS) + 2);
-  const strides = [1, size[0]!, size[0]! * size[1]!].map((stride) => CHANNEL_COUNT * stride);
-  const getCoordinate = (point: Vector3, axis: number): number =>
-    clamp((point[axis]! - min[axis]!) / CELL_SIZE_WIDTHS, 0, size[axis]! - 2);
+function getCoordinate({ origin, size }: ColorField, point: Vector3, axis: 0 | 1 | 2): number {
+  return clamp((point[axis] - origin[axis]) / CELL_SIZE_WIDTHS, 0, size[axis] - 2);
+}
 
-  const splats = new Float32Array(strides[2]! * size[2]!);
-  paints.forEach(({ color, opacity }, index) => {
-    const point = liftSurfel(surfels[index]!);
-    const cell = strides.reduce(
-      (sum, stride, axis) => sum + stride * Math.round(getCoordinate(point, axis)),
-      0,
-    );
-    [...color, 1].forEach((value, channel) => (splats[cell + channel]! += opacity * value));
-  });
-  const cells = new Float32Array(splats.length);
-  for (const { sigmaCells, weight } of BLURS) {
-    strides.forEach((stride, axis) => {
-      blurAxis(splats, size[axis]!, stride, sigmaCells);
-    });
-    splats.forEach((value, index) => (cells[index]! += weight * value));
-  }
+function getCellOffset({ size }: ColorField, column: number, layer: number, row: number): number {
+  return CHANNEL_COUNT * ((row * size[1] + layer) * size[0] + column);
+}
 
-  return (surfel) => {
-    const point = liftSurfel(surfel);
-    const x = getCoordinate(point, 0);
-    const y = getCoordinate(point, 1);
-    const z = getCoordinate(point, 2);
-    let red = 0;
-    let green = 0;
-    let blue = 0;
-    let opacity = Number.MIN_VALUE;
-    for (let corner = 0; corner < 8; corner++) {
-      const column = (x | 0) + (corner & 1);
-      const layer = (y | 0) + ((corner >> 1) & 1);
-      const row = (z | 0) + (corner >> 2);
-      const weight =
-        (1 - Math.abs(x - column)) * (1 - Math.abs(y - layer)) * (1 - Math.abs(z - row));
-      const cell = column * strides[0]! + layer * strides[1]! + row * strides[2]!;
-      red += weight * cells[cell]!;
-      green += weight * cells[cell + 1]!;
-      blue += weight * cells[cell + 2]!;
-      opacity += weight * cells[cell + 3]!;
-    }
-    return [red / opacity, green / opacity, blue / opacity];
+/** Blurs `paints` by the first of `blursCells`, and fills the gaps from the later, wider blurs. */
+export function createColorField(
+  surfels: Surfel[],
+  paints: Paint[],
+  blursCells: number[],
+): ColorField {
+  const points = surfels.map(liftSurfel);
+  const { min: origin, max } = getBounds(new Float32Array(points.flat()));
+  const size = max.map(
+    (value, axis) => Math.ceil((value - origin[axis]!) / CELL_SIZE_WIDTHS) + 2,
+  ) as Vector3;
+  const field = {
+    origin,
+    size,
+    cells: new Float32Array(CHANNEL_COUNT * size[0] * size[1] * size[2]),
   };
+  const splats = new Float32Array(field.cells.length);
+  for (const [index, { color, opacity }] of paints.entries()) {
+    const offset = getCellOffset(
+      field,
+      Math.round(getCoordinate(field, points[index]!, 0)),
+      Math.round(getCoordinate(field, points[index]!, 1)),
+      Math.round(getCoordinate(field, points[index]!, 2)),
+    );
+    for (let channel = 0; channel < CHANNEL_COUNT; channel++)
+      splats[offset + channel]! += opacity * (color[channel] ?? 1);
+  }
+  for (const [rank, sigmaCells] of blursCells.entries()) {
+    blurAxis(splats, size[0], getCellOffset(field, 1, 0, 0), sigmaCells);
+    blurAxis(splats, size[1], getCellOffset(field, 0, 1, 0), sigmaCells);
+    blurAxis(splats, size[2], getCellOffset(field, 0, 0, 1), sigmaCells);
+    const weight = WIDER_BLUR_WEIGHT ** rank;
+    for (let index = 0; index < splats.length; index++)
+      field.cells[index]! += weight * splats[index]!;
+  }
+  return field;
+}
+
+export function sampleColorField(field: ColorField, surfel: Surfel): Vector3 {
+  const point = liftSurfel(surfel);
+  const x = getCoordinate(field, point, 0);
+  const y = getCoordinate(field, point, 1);
+  const z = getCoordinate(field, point, 2);
+  let red = 0;
+  let green = 0;
+  let blue = 0;
+  let opacity = 0;
+  for (let corner = 0; corner < 8; corner++) {
+    const column = (x | 0) + (corner & 1);
+    const layer = (y | 0) + ((corner >> 1) & 1);
+    const row = (z | 0) + (corner >> 2);
+    const weight = (1 - Math.abs(x - column)) * (1 - Math.abs(y - layer)) * (1 - Math.abs(z - row));
+    const offset = getCellOffset(field, column, layer, row);
+    red += weight * field.cells[offset]!;
+    green += weight * field.cells[offset + 1]!;
+    blue += weight * field.cells[offset + 2]!;
+    opacity += weight * field.cells[offset + 3]!;
+  }
+  const scale = opacity > 0 ? 1 / opacity : 0;
+  return [scale * red, scale * green, scale * blue];
 }

@@ -1,8 +1,9 @@
+import { greatest } from "d3-array";
 import { getDistance, type Vector3 } from "../geometry/vector";
-import { findBest } from "../shape/maximize-score";
+
 import type { Paint } from "./blend-photos";
 import { getProjectedColor, getVisibility, type Projector } from "./projector";
-import { liftSurfel, type Surfel } from "./texels";
+import { liftSurfel, type Surfel } from "./surfel";
 
 /** Paints a region that no photo shows from a photographed region of the same shape and height. */
 export interface Patch {
@@ -90,7 +91,7 @@ export function findPatches(projectors: Projector[], surfels: Surfel[], paints: 
   const sources = surfels
     .map((source) => ({
       source,
-      projector: findBest(projectors, (projector) => getVisibility(projector, source)),
+      projector: greatest(projectors, (projector) => getVisibility(projector, source))!,
     }))
     .filter(({ source, projector }) => getVisibility(projector, source) > MIN_SOURCE_VISIBILITY);
   const centers: Vector3[] = [];
@@ -113,7 +114,7 @@ export function findPatches(projectors: Projector[], surfels: Surfel[], paints: 
     const probes = painted
       .filter((other) => getDistance(other.lifted, lifted) < PATCH_RADIUS_WIDTHS)
       .slice(0, PROBE_COUNT);
-    patches.push(findBest(candidates, (patch) => scorePatch(patch, probes)));
+    patches.push(greatest(candidates, (patch) => scorePatch(patch, probes))!);
   }
   return patches;
 }

@@ -1,6 +1,6 @@
 import type { Vector3 } from "../geometry/vector";
 import { getProjectedColor, getVisibility, type Projector } from "./projector";
-import type { Surfel } from "./texels";
+import type { Surfel } from "./surfel";
 
 const MIN_VISIBILITY = 0.2;
 /** Darker values are mostly reflections and noise, and brighter ones are clipped. */

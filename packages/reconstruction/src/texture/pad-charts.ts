@@ -1,16 +1,19 @@
-import type { RgbImage } from "../image/raster";
+import type { Mask, RgbImage } from "../image/raster";
 
 /**
  * Extends each chart's colours over the empty pixels around it, so that filtering, mipmaps and JPEG
  * blocks do not darken the seams.
  */
-export function padCharts({ width, height, data }: RgbImage, covered: number[]): void {
-  const isFilled = new Uint8Array(width * height);
-  const queue = new Uint32Array(width * height);
-  queue.set(covered);
-  for (const pixel of covered) isFilled[pixel] = 1;
+export function padCharts({ texture, coverage }: { texture: RgbImage; coverage: Mask }): void {
+  const { width, data } = texture;
+  const isFilled = coverage.data.slice();
+  const queue = new Uint32Array(isFilled.length);
+  let tail = 0;
+  for (let pixel = 0; pixel < isFilled.length; pixel++) {
+    if (isFilled[pixel] === 1) queue[tail++] = pixel;
+  }
   const offsets = [-1, 1, -width, width];
-  for (let head = 0, tail = covered.length; head < tail; head++) {
+  for (let head = 0; head < tail; head++) {
     const pixel = queue[head]!;
     for (const offset of offsets) {
       const neighbor = pixel + offset;

@@ -7,7 +7,7 @@ import type { FloatImage } from "../image/raster";
 import type { TriangleMesh } from "../mesh/triangle-mesh";
 import { rasterizeMesh } from "../render/rasterize";
 import type { FramedView } from "../stereo/frame-view";
-import type { Surfel } from "./texels";
+import type { Surfel } from "./surfel";
 
 /** A photo that is ready to be projected onto the mesh. */
 export interface Projector {
@@ -28,11 +28,11 @@ const MIN_OCCLUSION_TRUST = 0.1;
 const MIN_FACING_COSINE = 0.1;
 const DEPTH_TOLERANCE_WIDTHS = 0.015;
 
-export function createProjector(
-  mesh: TriangleMesh,
-  photo: CalibratedView,
-  view: FramedView,
-): Projector {
+export function createProjector({
+  mesh,
+  photo,
+  view,
+}: { mesh: TriangleMesh } & Pick<Projector, "photo" | "view">): Projector {
   const { depth } = rasterizeMesh(mesh, view.camera);
   const isContinuous = depth.data.map((value, pixel) =>
     Number(

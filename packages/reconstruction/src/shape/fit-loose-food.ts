@@ -1,0 +1,121 @@
+import { greatest, mean, range } from "d3-array";
+import { getRayDirection } from "../geometry/camera";
+import { addScaledVector, type Vector3 } from "../geometry/vector";
+import { blurVolume } from "../grid/blur-grid";
+import { listOutline } from "../grid/list-outline";
+import { sampleVolume, updateVolume, type DistanceField, type Volume } from "../grid/volume";
+import type { FramedView } from "../stereo/frame-view";
+import type { SurfacePoint } from "../stereo/select-points";
+import { createDishVolume, getBoundsDistance } from "./ground-grid";
+import { guessLooseFood } from "./guess-loose-food";
+import { createHullTracer, getHullDistance, measureHullHeight } from "./visual-hull";
+
+const COARSE_ITERATIONS = 6;
+const MEDIUM_ITERATIONS = 3;
+/** Coarse levels round off the hull's corners, and fine ones add the measured detail. */
+const LEVELS = [
+  { spacingWidths: 1 / 36, iterationCount: COARSE_ITERATIONS },
+  { spacingWidths: 1 / 72, iterationCount: MEDIUM_ITERATIONS },
+  { spacingWidths: 1 / 144, iterationCount: 1 },
+];
+const BLUR_CELLS = 1;
+/** Each blur is followed by a wide correction and a narrow one. */
+const CORRECTION_RADII_CELLS = [5, 2.5];
+const ANCHORS_PER_CELL = 1;
+/** The weight of the mean correction, which inflates the sides that have no anchors. */
+const PRESSURE_WEIGHT = 0.5;
+const PRESSURE = 1;
+const OUTLIER_SCALE_CELLS = 1.5;
+const OUTLINE_RAY_COUNT = 300;
+const RAY_STEP_WIDTHS = 0.015;
+const HULL_MARGIN_WIDTHS = 0.002;
+const RAY_MARGIN_WIDTHS = 0.005;
+
+/** Returns points along each ray that grazes the dish. The surface touches each ray somewhere. */
+function listOutlineRays(views: FramedView[]): Vector3[][] {
+  return views.flatMap(({ camera, silhouette }, viewIndex) => {
+    const traceHull = createHullTracer(views, viewIndex, RAY_MARGIN_WIDTHS);
+    return listOutline(silhouette, OUTLINE_RAY_COUNT).map(({ position }) => {
+      const ray = getRayDirection(camera, ...position);
+      const [entry, exit] = traceHull(ray) ?? [0, 0];
+      return range(entry, exit, RAY_STEP_WIDTHS).map((depth) =>
+        addScaledVector(camera.position, ray, depth),
+      );
+    });
+  });
+}
+
+/** Adds to `volume` a smooth offset that moves its surface towards `anchors`. */
+function pullSurface(volume: Volume, anchors: Vector3[], radiusCells: number): void {
+  const { size, origin, spacing, data } = volume;
+  const offsets = anchors.map((anchor) => -sampleVolume(volume, anchor));
+  const weights = new Float32Array(data.length).fill(PRESSURE_WEIGHT);
+  const sums = new Float32Array(data.length).fill(
+    PRESSURE * PRESSURE_WEIGHT * (mean(offsets) ?? 0),
+  );
+  anchors.forEach((anchor, anchorIndex) => {
+    const [x, y, z] = anchor.map((value, axis) => (value - origin[axis]!) / spacing) as Vector3;
+    const trust = 1 / (1 + (offsets[anchorIndex]! / (OUTLIER_SCALE_CELLS * spacing)) ** 2) ** 2;
+    for (
+      let row = Math.max(0, Math.ceil(z - radiusCells));
+      row < Math.min(size[2], z + radiusCells);
+      row++
+    ) {
+      for (
+        let layer = Math.max(0, Math.ceil(y - radiusCells));
+        layer < Math.min(size[1], y + radiusCells);
+        layer++
+      ) {
+        const reachSquared = radiusCells ** 2 - (row - z) ** 2 - (layer - y) ** 2;
+        const reach = Math.sqrt(Math.max(0, reachSquared));
+        for (
+          let column = Math.max(0, Math.ceil(x - reach));
+          column < Math.min(size[0], x + reach);
+          column++
+        ) {
+          const index = (row * size[1] + layer) * size[0] + column;
+          const falloff = (reachSquared - (column - x) ** 2) / radiusCells ** 2;
+          weights[index]! += trust * falloff * falloff * falloff;
+          sums[index]! += trust * falloff * falloff * falloff * offsets[anchorIndex]!;
+        }
+      }
+    }
+  });
+  for (let index = 0; index < data.length; index++) data[index]! += sums[index]! / weights[index]!;
+}
+
+/**
+ * Models food without a plate as a balloon inside the visual hull: it passes through the measured
+ * points, touches every outline, and is evenly curved where no photo shows it.
+ */
+export function fitLooseFood(views: FramedView[], points: SurfacePoint[]): Volume {
+  const height = measureHullHeight(views);
+  const rays = listOutlineRays(views);
+  const limit: DistanceField = (point) =>
+    Math.min(getHullDistance(views, point) + HULL_MARGIN_WIDTHS, getBoundsDistance(point, height));
+  const guess = guessLooseFood(views);
+  let field: DistanceField = (point) => Math.min(guess(point), limit(point));
+  const volumes = LEVELS.map(({ spacingWidths, iterationCount }) => {
+    const volume = createDishVolume(spacingWidths, height);
+    updateVolume(volume, field);
+    field = (point) => sampleVolume(volume, point);
+    const stride = Math.ceil((points.length * spacingWidths ** 2) / ANCHORS_PER_CELL);
+    const measured = points
+      .filter((_, index) => index % stride === 0)
+      .map(({ position }) => position);
+    for (let iteration = 0; iteration < iterationCount; iteration++) {
+      blurVolume(volume, BLUR_CELLS);
+      for (const radiusCells of CORRECTION_RADII_CELLS) {
+        const contacts = rays
+          .map((ray) => greatest(ray, field))
+          .filter((point) => point !== undefined);
+        pullSurface(volume, [...measured, ...contacts], radiusCells);
+      }
+      updateVolume(volume, (point, value) =>
+        value < -spacingWidths ? value : Math.min(value, limit(point)),
+      );
+    }
+    return volume;
+  });
+  return volumes.at(-1)!;
+}
