@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { VNode } from "preact";
+import { Icon } from "./Icon";
 
 interface NoticeProps {
   title: string;
@@ -13,6 +14,7 @@ interface NoticeProps {
 export function Notice({ title, paragraphs, headingTag: Heading }: NoticeProps): VNode {
   return (
     <div class="notice" id="notice">
+      <Icon name="cloche" />
       <Heading>{title}</Heading>
       {paragraphs.map((paragraph) => paragraph && <p>{paragraph}</p>)}
     </div>

@@ -9,7 +9,7 @@
 .banner {
   display: flex;
   flex: 1 0 min(86%, 24rem);
-  margin-top: 1rem;
+  margin-top: 0.75rem;
   overflow: hidden;
   border-radius: var(--radius);
   background: var(--brand);
@@ -21,7 +21,7 @@
     flex: 1;
     gap: 0.125rem;
     align-content: center;
-    padding: 0.75rem 1rem;
+    padding: 0.625rem 1rem;
   }
 
   strong {
@@ -45,8 +45,8 @@
   flex-wrap: wrap;
   gap: 0.5rem;
   align-items: center;
-  margin-top: 1rem;
-  padding: 0.625rem 0.875rem;
+  margin-top: 0.75rem;
+  padding: 0.5rem 0.875rem;
   border-radius: var(--radius);
   background: var(--tint);
 

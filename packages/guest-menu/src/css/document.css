@@ -106,9 +106,18 @@ svg {
 .notice {
   display: grid;
   gap: 1rem;
+  align-content: center;
   justify-items: center;
-  padding: 3.5rem 0;
+  min-height: 55vh;
+  padding: 2rem 0;
   text-align: center;
+  text-wrap: balance;
+
+  svg {
+    color: var(--accent);
+    font-size: 4rem;
+    stroke-width: 0.75;
+  }
 
   p {
     max-width: 22rem;

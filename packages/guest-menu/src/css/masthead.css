@@ -7,7 +7,7 @@
 
 .cover {
   width: 100%;
-  height: min(42vw, 20rem);
+  height: min(38vw, 20rem);
   background: var(--tint);
 }
 

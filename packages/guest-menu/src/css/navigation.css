@@ -35,8 +35,7 @@ nav.scroller > :not(svg) {
 }
 
 .menus {
-  margin-top: 1rem;
-  padding: 0.1875rem;
+  margin-top: 0.75rem;
   border-radius: var(--control-radius);
   background: var(--tint);
   font-size: 0.9375rem;
@@ -68,7 +67,8 @@ nav.scroller > :not(svg) {
   display: flex;
   flex-wrap: wrap;
   gap: 0.5rem;
-  margin: 1rem 0 0.5rem;
+  margin: 0.75rem 0 0.375rem;
+  scroll-margin-top: -2.75rem;
 
   label {
     display: flex;

@@ -1,6 +1,10 @@
 .category {
   padding-top: 2rem;
-  scroll-margin-top: -1rem;
+  scroll-margin-top: -0.5rem;
+
+  &:first-child {
+    padding-top: 1.25rem;
+  }
 
   h2 {
     margin-bottom: 0.75rem;

@@ -34,7 +34,7 @@
 }
 
 .cover {
-  height: min(54vw, 22rem);
+  height: min(48vw, 22rem);
   margin-top: -52px;
 }
 

@@ -19,8 +19,8 @@
 }
 
 .cover {
-  width: min(72%, 26rem);
-  height: min(50vw, 18rem);
+  width: min(58%, 24rem);
+  height: min(37vw, 15rem);
   margin: 0.75rem auto 0;
   border-radius: 13rem 13rem 1rem 1rem;
   outline: 1px solid var(--accent);
@@ -28,7 +28,7 @@
 }
 
 .identity {
-  padding-bottom: 1.25rem;
+  padding-bottom: 0.75rem;
 }
 
 h1,

@@ -1,0 +1,81 @@
+import { DESIGN_LAYOUTS, DESIGN_STYLES } from "@cloche/domain";
+import { GUEST_STYLES } from "@cloche/guest-menu";
+import { createPreviewUpdateScript, renderPreviewPage } from "@cloche/guest-menu/preview";
+import { expect, test } from "vitest";
+import { findAxeViolations } from "./test/axe";
+import { openProduct, setUpBrowser } from "./test/guest-browser";
+import { createPreviewOptions } from "./test/sample-snapshot";
+
+const openPage = await setUpBrowser();
+
+const DESIGNS = DESIGN_STYLES.flatMap((style) =>
+  DESIGN_LAYOUTS.map((layout) => {
+    const { palette, font } = GUEST_STYLES[style];
+    return { style, layout, palette, font };
+  }),
+);
+
+/** The viewport holds the whole menu, because products outside it are not laid out. */
+async function openSampleMenu(contextOptions = {}) {
+  const page = await openPage(null, {
+    viewport: { width: 320, height: 2400 },
+    isMobile: false,
+    ...contextOptions,
+  });
+  await page.setContent(renderPreviewPage(createPreviewOptions()));
+  return page;
+}
+
+function showDesign(page, design, options = {}) {
+  const html = renderPreviewPage({ ...createPreviewOptions(design), ...options });
+  return page.evaluate(createPreviewUpdateScript(html));
+}
+
+test("no style, layout or mode has an axe violation", { timeout: 300_000 }, async () => {
+  const page = await openSampleMenu();
+  for (const design of DESIGNS) {
+    const label = `${design.style} ${design.layout}`;
+    await showDesign(page, design, { colorScheme: "light" });
+    expect.soft(await findAxeViolations(page), `${label} light`).toEqual([]);
+    // The modes differ in colour only.
+    await showDesign(page, design, { colorScheme: "dark" });
+    expect.soft(await findAxeViolations(page, ["color-contrast"]), `${label} dark`).toEqual([]);
+  }
+});
+
+test("no sheet has an axe violation", async () => {
+  const page = await openSampleMenu();
+  await openProduct(page, "Mushroom risotto");
+  expect(await findAxeViolations(page)).toEqual([]);
+  await page.getByRole("button", { name: "Add to my list" }).click();
+  for (const name of ["Filters", "My list 1"]) {
+    await page.keyboard.press("Escape");
+    await page.getByRole("button", { name }).click();
+    expect(await findAxeViolations(page), name).toEqual([]);
+  }
+});
+
+test("no design overflows 320 px with German text at 200%", async () => {
+  const page = await openSampleMenu();
+  await page.addStyleTag({
+    content: "html { font-size: 200% } * { content-visibility: visible !important }",
+  });
+  for (const design of DESIGNS) {
+    await showDesign(page, design, { language: "de" });
+    const overflowing = await page
+      .locator("html, .identity, .banner, .age-gate, .product")
+      .evaluateAll((elements) =>
+        elements
+          .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth + 1)
+          .map(({ className, tagName }) => className || tagName),
+      );
+    expect.soft(overflowing, `${design.style} ${design.layout}`).toEqual([]);
+  }
+});
+
+test("the printed menu has the products and no controls", async () => {
+  const page = await openSampleMenu();
+  await page.emulateMedia({ media: "print" });
+  expect(await page.getByText("€14.80").isVisible()).toBe(true);
+  expect(await page.locator("button, input, nav").filter({ visible: true }).count()).toBe(0);
+});
