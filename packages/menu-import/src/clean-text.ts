@@ -1,6 +1,6 @@
 import { LIMITS } from "@cloche/domain";
 
-const DECORATION = " \u200d*•·●■◆★~_|/:：,=–—-";
+const DECORATION = " \u200d*•·●■◆★~_|/:;：,=–—-";
 const LEADING_DECORATION = `${DECORATION}.>»`;
 const TRAILING_DECORATION = `${DECORATION}(†`;
 const IRREGULAR_WHITESPACE = /[\s\u200b]{2,}|[^\S ]|\u200b/g;

@@ -12,6 +12,18 @@ import { listProducts, type ParsedCategory, type ParsedProduct } from "./parsed-
 import { detectCurrency, readPrice, type CurrencyHints } from "./price-reader";
 import { resolveWebUrl } from "./web-url";
 
+interface DraftHints extends CurrencyHints {
+  /** Larger renditions by the address of the displayed photo. */
+  largeImageUrls?: ReadonlyMap<string, string>;
+}
+
+function resolveImageUrl(
+  reference: string | null | undefined,
+  baseUrl: URL | undefined,
+): string | undefined {
+  return reference ? resolveWebUrl(reference, baseUrl)?.href : undefined;
+}
+
 /** A printed `25.000` is thousands, except in the currencies whose menus show three decimals. */
 function readPrintedPrice(text: string, currency: string): string | null {
   const [, separator] = /[1-9]\d*([.,])\d{3}$/.exec(text) ?? [];
@@ -23,7 +35,7 @@ function readPrintedPrice(text: string, currency: string): string | null {
 function createDraftProduct(
   product: ParsedProduct,
   readAmount: (text: string) => string | null,
-  baseUrl: URL | undefined,
+  { baseUrl, largeImageUrls }: DraftHints,
 ): DraftProduct {
   const variants = product.prices
     .slice(0, LIMITS.variantsPerProduct)
@@ -47,15 +59,13 @@ function createDraftProduct(
     marketPrice,
     flagged: !first && !marketPrice,
     variants: variants.length > 1 ? variants : [],
-    imageUrl: (product.imageUrl && resolveWebUrl(product.imageUrl, baseUrl)?.href) || null,
+    imageUrl: resolveImageUrl(product.imageUrl, baseUrl) ?? null,
+    largeImageUrl: resolveImageUrl(largeImageUrls?.get(product.imageUrl ?? ""), baseUrl),
   };
 }
 
 /** Cleans the text of a page's or PDF's menu, parses its prices and resolves its photo URLs. */
-export function createDraft(
-  categories: readonly ParsedCategory[],
-  hints: CurrencyHints,
-): ImportDraft {
+export function createDraft(categories: readonly ParsedCategory[], hints: DraftHints): ImportDraft {
   const symbols = listProducts(categories).map(
     (product) => product.prices[0]?.currencySymbol ?? "",
   );
@@ -70,7 +80,7 @@ export function createDraft(
       .map(({ name, products }) => ({
         name: cleanName(name),
         items: products
-          .map((product) => createDraftProduct(product, readAmount, hints.baseUrl))
+          .map((product) => createDraftProduct(product, readAmount, hints))
           .filter((product) => product.name !== ""),
       }))
       .filter((category) => category.items.length > 0),

@@ -59,7 +59,10 @@ const draftProductSchema = z.object({
   /** The source text of a price that could not be parsed. */
   unparsedPrice: z.string().optional(),
   variants: z.array(draftVariantSchema),
+  /** The photo as the page displays it. */
   imageUrl: z.string().nullable(),
+  /** A larger rendition that the page offers, which is the one to copy. */
+  largeImageUrl: z.string().optional(),
 });
 
 const draftCategorySchema = z.object({

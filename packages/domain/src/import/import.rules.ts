@@ -15,7 +15,7 @@ export interface ImportContext {
 }
 
 /** Ignores case, accents, punctuation and a leading product number such as `12.`. */
-function getNameKey(name: string): string {
+export function getNameKey(name: string): string {
   return name
     .normalize("NFD")
     .toLowerCase()
@@ -91,7 +91,7 @@ export function createImportedProduct(
         ? []
         : { id: createId(), names: combineDraftText(name, nameTranslations, language), price },
     ),
-    imageUrl: draft.imageUrl,
+    imageUrl: draft.largeImageUrl ?? draft.imageUrl,
   };
 }
 

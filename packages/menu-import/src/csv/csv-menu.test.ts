@@ -42,6 +42,7 @@ describe("CSV import", () => {
       "Preis;Gericht;Kategorie\n9,50;Crème;Mains\n1250;Caviar;Mains",
     ],
     ["the category on its first row only", "Category,Name,Price\nMains,Crème,9.50\n,Caviar,1250"],
+    ["a category typed two ways", "Category,Name,Price\nMains,Crème,9.50\nMAINS.,Caviar,1250"],
   ])("gives the same result with %s", async (_form, text) => {
     expect(summarizeDraft(await parseCsv(text))).toEqual([
       "Mains: Crème 9.50",

@@ -1,6 +1,7 @@
 import {
   FLAGGED_PRICE,
   getCurrencyDecimalCount,
+  getNameKey,
   LIMITS,
   normalizeDigits,
   type DraftProduct,
@@ -31,8 +32,8 @@ function hasText([text, translations]: TranslatedText): boolean {
   return text !== "" || Object.keys(translations).length > 0;
 }
 
-function getFirstText([text, translations]: TranslatedText): string {
-  return text || (Object.values(translations)[0] ?? "");
+function getTextKey([text, translations]: TranslatedText): string {
+  return getNameKey(text || (Object.values(translations)[0] ?? ""));
 }
 
 function readRecords(
@@ -167,12 +168,12 @@ export function parseCsvMenu(
   };
   const productRecords = groupBy(records, (record) =>
     isVariant(record)
-      ? record.id || `${getFirstText(record.category)}\n${getFirstText(record.name)}`
+      ? record.id || `${getTextKey(record.category)}\n${getTextKey(record.name)}`
       : record,
   );
   const categoryRecords = groupBy(
     [...productRecords.values()],
-    ([record]) => record && getFirstText(record.category),
+    ([record]) => record && getTextKey(record.category),
   );
   return {
     currency,

@@ -11,6 +11,18 @@ import { createRootPresentation, getPresentation, type Presentation } from "./pr
 const STRAY_FIRST_LETTER = /^[\s\u200b]*[A-Z]$/;
 const STRAY_LAST_LETTER = /^[a-z]\s*(?:$|[\d$€£])/;
 
+/**
+ * Splits text whose line breaks a style sheet probably preserves. Style sheets are not read, so the
+ * sign is that many of its lines start with a number or end with a price.
+ */
+function splitPreformattedLines(text: string): string[] {
+  if (!text.trim().includes("\n")) return [text];
+  const lines = text.split("\n");
+  const filledLines = lines.map((line) => line.trim()).filter(Boolean);
+  const listedCount = filledLines.filter((line) => /^\d+\w?\.|\d ?\S?$/.test(line)).length;
+  return listedCount >= Math.max(3, filledLines.length * 0.3) ? lines : [text];
+}
+
 /** Reduces a page to its text and photos in reading order, without navigation and footer. */
 export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
   const getClassHints = createClassHintReader(elements);
@@ -57,6 +69,16 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
     }
   }
 
+  function addLines(text: string, presentation: Presentation): void {
+    splitPreformattedLines(text).forEach((line, index) => {
+      if (index > 0) {
+        startsLine = true;
+        openRun = null;
+      }
+      addText(line, presentation);
+    });
+  }
+
   /** Keeps raised cents and currency signs; other superscripts are footnote or allergen marks. */
   function addSuperscript(text: string, presentation: Presentation): void {
     const isCents = /^[.,]?\d\d$/.test(text) && /^\W*\d+$/.test(openRun?.text ?? "");
@@ -81,7 +103,7 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
   function visitChildren(parent: ParentNode, parentPresentation: Presentation): void {
     let siblingIndex = 0;
     for (const child of parent.children) {
-      if (isText(child)) addText(child.data, parentPresentation);
+      if (isText(child)) addLines(child.data, parentPresentation);
       if (!isTag(child)) continue;
       const presentation = getPresentation(
         parentPresentation,

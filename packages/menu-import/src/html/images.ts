@@ -9,7 +9,8 @@ const NON_PHOTO_URL =
   /^data:|\.svg(?:$|\?)|(?:^|[/_.-])(?:icons?|logo|spacer|blank|placeholder|no-?image|divider)[/_.\d-]/i;
 const MAX_ICON_SIZE = 40;
 
-function findLargestCandidate(srcset: string | undefined): string | undefined {
+function findLargestCandidate(attribs: Element["attribs"]): string | undefined {
+  const srcset = attribs["data-srcset"] ?? attribs.srcset;
   const candidates = srcset?.matchAll(/(?:^|,)\s*(\S+)\s+([\d.]+)[wx]/g) ?? [];
   return findMaxBy([...candidates], (candidate) => Number(candidate[2]))?.[1];
 }
@@ -31,14 +32,25 @@ function findDisplayedImage({ name, attribs }: Element): string | undefined {
     return lazyBackground?.includes(".") ? lazyBackground : undefined;
   }
   if (Number(attribs.width || NaN) <= MAX_ICON_SIZE) return undefined;
-  return (
-    findLargestCandidate(attribs["data-srcset"] ?? attribs.srcset) ??
-    SOURCE_ATTRIBUTES.map((key) => attribs[key]).find(Boolean)
+  const source = SOURCE_ATTRIBUTES.map((key) => attribs[key]).find(
+    (url) => url && !url.startsWith("data:"),
   );
+  return source ?? findLargestCandidate(attribs);
 }
 
-/** Returns the best rendition of the photo that `element` shows, as written in the page. */
+/** Returns the address of the photo that `element` shows, as written in the page. */
 export function findPhotoUrl(element: Element): string | null {
   const url = findDisplayedImage(element)?.trim();
-  return url && !NON_PHOTO_URL.test(url) ? (findLinkedPhoto(element) ?? url) : null;
+  return url && !NON_PHOTO_URL.test(url) ? url : null;
+}
+
+/** Maps each displayed photo to the larger rendition that the page links to or lists in `srcset`. */
+export function indexLargeRenditions(elements: readonly Element[]): Map<string, string> {
+  const largeUrls = new Map<string, string>();
+  for (const element of elements) {
+    const url = findPhotoUrl(element);
+    const largeUrl = url && (findLinkedPhoto(element) ?? findLargestCandidate(element.attribs));
+    if (largeUrl) largeUrls.set(url, largeUrl);
+  }
+  return largeUrls;
 }

@@ -114,6 +114,14 @@ describe("embedded data", () => {
   });
 });
 
+it.each([
+  ["R$ ", "BRL"],
+  ["Rs. ", "INR"],
+  ["CHF ", "CHF"],
+])("reads the currency of prices that start with %j", async (symbol, currency) => {
+  expect(await parsePage(CARDS.replaceAll("$", symbol))).toMatchObject({ currency });
+});
+
 describe("a shared currency symbol", () => {
   it.each([
     ["the venue's currency", "", { venueCurrency: "NZD" }, "NZD"],

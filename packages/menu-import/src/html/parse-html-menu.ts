@@ -3,7 +3,7 @@ import { createDraft } from "../create-draft";
 import { isMenu } from "../is-menu";
 import { extractMenu } from "../layout/extract-menu";
 import { HEADING_PROMINENCE, type TextRun } from "../layout/text-run";
-import { MENU_WORD } from "../layout/vocabulary";
+import { CATEGORY_WORD, MENU_WORD } from "../layout/vocabulary";
 import { MenuImportError } from "../menu-import-error";
 import { listProducts, type ParsedCategory } from "../parsed-menu";
 import { extractEmbeddedMenu } from "../structured/embedded-data";
@@ -13,6 +13,7 @@ import { readEmbeddedData, readJsonLd } from "../structured/script-data";
 import { resolveWebUrl } from "../web-url";
 import { getText, loadDocument, type HtmlDocument } from "./dom";
 import { flattenHtml } from "./flatten-html";
+import { indexLargeRenditions } from "./images";
 import { mergeMenus } from "./merge-menus";
 import { suggestUrls } from "./suggest-urls";
 
@@ -54,7 +55,8 @@ function selectMenu(
 
 function hasMenuTitle(title: string, pageUrl: URL, runs: readonly TextRun[]): boolean {
   const headings = runs.filter((run) => run.prominence >= HEADING_PROMINENCE).slice(0, 2);
-  return MENU_WORD.test([title, pageUrl.pathname, ...headings.map((run) => run.text)].join(" "));
+  const text = [title, pageUrl.pathname, ...headings.map((run) => run.text)].join(" ");
+  return MENU_WORD.test(text) || CATEGORY_WORD.test(text);
 }
 
 /** Reads the menu in a web page without running its scripts. Throws `MenuImportError` if it has none. */
@@ -72,6 +74,7 @@ export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): Impo
   const categories = selectMenu(document, extractMenu(runs, isTitledMenu), isTitledMenu);
   const draft = createDraft(categories, {
     baseUrl,
+    largeImageUrls: indexLargeRenditions(document.elements),
     languageTag: html?.attribs.lang,
     venueCurrency: options.venueCurrency,
   });

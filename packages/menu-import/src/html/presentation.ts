@@ -107,7 +107,8 @@ function createPresentation(
     if (!style.includes(format) && format !== " font" && format !== " span") style += format;
   } else {
     style = `${selector}>${tag}.${hints.sharedNames}${variation}${prominence}${roleHint ?? ""}`;
-    selector = `${tag}${tag === "td" ? variation : ""}.${hints.sharedNames.split(".", 1).join()}`;
+    // Numbered classes, such as `row-5`, would give every sibling's children their own style.
+    selector = `${tag}${tag === "td" ? variation : ""}.${hints.sharedNames.split(/[.\d]/, 1).join()}`;
     depth++;
   }
   return {

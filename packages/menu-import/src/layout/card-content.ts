@@ -67,7 +67,7 @@ export function findPhotoUrls(tokens: readonly Token[], cards: readonly Card[]):
     if (!token?.imageUrl) return false;
     // An image that many products share is a placeholder, or an icon if it follows text.
     const followsText = !token.startsLine && tokens[token.index - 1]?.kind !== "image";
-    return countUrl(token.imageUrl) <= (followsText ? 2 : Math.max(6, cards.length * 0.25));
+    return countUrl(token.imageUrl) <= (followsText ? 2 : Math.max(10, cards.length * 0.25));
   }
 
   const findAdjacent = (card: Card, index: number): Token | undefined =>

@@ -60,8 +60,10 @@ function trimOutliers(
   entries: readonly NamedPriceGroup[],
   profiles: StyleProfiles,
 ): NamedPriceGroup[] {
+  const countPriceStyle = createCounter(entries.map(({ group }) => group.first.style));
   const belongsToMenu = ({ name, group }: NamedPriceGroup): boolean =>
-    (profiles.get(name.style)?.nameCount ?? 0) >= Math.min(3, entries.length) ||
+    Math.max(profiles.get(name.style)?.nameCount ?? 0, countPriceStyle(group.first.style)) >=
+      Math.min(3, entries.length) ||
     (FOOD_WORD.test(name.text) && !isBareNumber(group));
   return entries.slice(entries.findIndex(belongsToMenu), entries.findLastIndex(belongsToMenu) + 1);
 }

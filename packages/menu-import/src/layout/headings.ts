@@ -121,7 +121,9 @@ function continuesHeading(tokens: readonly Token[], token: Token): boolean {
 export function getHeadingText(tokens: readonly Token[], heading: Token): string {
   const next = tokens[heading.index + 1];
   const joinedText =
-    next?.kind === "text" && continuesHeading(tokens, next) ? `${heading.text} ${next.text}` : "";
+    next?.kind === "text" && continuesHeading(tokens, next) && !/\d/.test(next.text)
+      ? `${heading.text} ${next.text}`
+      : "";
   return joinedText && getSentenceScore(joinedText) === 0
     ? joinedText
     : splitNameAndDescription(heading.text)[0];

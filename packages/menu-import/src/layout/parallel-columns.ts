@@ -12,6 +12,7 @@ function pairColumns(nameColumn: readonly Token[], priceColumn: readonly Token[]
   const lines = nameColumn.filter((token) => token.kind === "text" && token.startsLine);
   const nameReadings = [
     lines.filter((token) => getSentenceScore(token.text) < 1.5),
+    lines.filter((token) => /^\d+\w?\. /.test(token.text)),
     ...groupBy(lines, (token) => token.style).values(),
   ];
 

@@ -24,7 +24,8 @@ const NUMBER = new RegExp(
     .join("|"),
   "gi",
 );
-const SYMBOL_BEFORE = new RegExp(`(?<=(${SYMBOL}[.:]? ?))`, "iy");
+const SYMBOL_BEFORE = new RegExp(`(?<![a-z](?=[a-z]))${SYMBOL}[.:]? ?$`, "i");
+const MAX_PREFIX_LENGTH = 10;
 const SYMBOL_AFTER = new RegExp(`(?:[.,][-–]+)? ?${SYMBOL}|[.,] ?[-–]+`, "iy");
 const UNMARKED_NUMBER = / ?\d[\d.,]*(?:$| ?[/|])/y;
 const TIME_RANGE =
@@ -32,6 +33,8 @@ const TIME_RANGE =
 const DATE = /\b(?:19[1-9]|20[0-3])[1-9]\b|\b20[12]0\b/;
 /** After a number without a currency, these end the price: end of text, or a list separator. */
 const PRICE_END = /[.)*]*$| ?[/|•·]/y;
+/** Typists and character recognition both write `6,5O`. */
+const CENTS_WITH_LETTER_O = /\d[.,][\dO]O\b/g;
 const LETTER = /\p{Ll}|\p{Lu}/u;
 const CONTEXT_LENGTH = 70;
 
@@ -54,8 +57,9 @@ function classifyNumber(
   const hasCents = /^(?:\d+|\d{1,3}[.,]\d{3})?[.,]\d\d$|\dk$|^\d+[.,]\d00$/i.test(amountText);
   const match = { start, end, amountText, currencySymbol: "", evidence: "currency" as const };
 
-  const [, prefix, prefixSymbol = ""] = matchAt(SYMBOL_BEFORE, text, start) ?? [];
-  if (prefix && start - prefix.length >= previousEnd && !splitsWord(text, start - prefix.length)) {
+  const textBefore = text.slice(Math.max(previousEnd, start - MAX_PREFIX_LENGTH), start);
+  const [prefix, prefixSymbol = ""] = SYMBOL_BEFORE.exec(textBefore) ?? [];
+  if (prefix && !splitsWord(text, start - prefix.length)) {
     return { ...match, start: start - prefix.length, currencySymbol: prefixSymbol };
   }
 
@@ -91,7 +95,9 @@ function findMarketPrice(text: string): PriceMatch | null {
  * surcharges. `nextText` is the text that follows it.
  */
 export function scanPrices(sourceText: string, nextText = ""): PriceMatch[] {
-  const text = normalizeDigits(sourceText);
+  const text = normalizeDigits(sourceText).replace(CENTS_WITH_LETTER_O, (cents) =>
+    cents.replaceAll("O", "0"),
+  );
   const matches: PriceMatch[] = [];
   let previousEnd = 0;
   for (const number of /\d/.test(text) ? text.matchAll(NUMBER) : []) {

@@ -22,7 +22,8 @@ const SIZES = joinAlternatives(`
 `);
 
 const PRICE_QUALIFIERS = joinAlternatives(`
-  each ea per pp pro je from only price preis prix precio preço prezzo prijs pris cena giá harga
+  each ea per pp pro je from only prices? preise? prix precios? preços? prezz[io] prijs pris
+  cen[ay] ár(?:ak)? giá harga
   fiyat цена ab desde dès vanaf od for or à_partir_de a_partir_de starting_at la le 税込 税抜 税別
 `);
 
@@ -52,7 +53,8 @@ export const MARKET_PRICE = new RegExp(
   `(?:^|[ .…($])(${joinAlternatives(`
     market_price market_value mkt\\.?(?:_price)? m[./]?p a\\.?q p\\.?o\\.?a s/m seasonal_price
     (?:nach_)?tagespreis prix_du_marché selon_arrivage seg[uú]n_mercado dagprijs 時価 时价
-  `)}|^market)[.)]*$`,
+    price_on_request preis_auf_anfrage
+  `)}|^market|^sur demande)[.)]*$`,
   "i",
 );
 
@@ -101,7 +103,7 @@ export const MENU_WORD = new RegExp(
 
 export const CATEGORY_WORD = new RegExp(
   `(?:^| )(?:${joinAlternatives(`
-    appeti[sz]ers starters soups salads sandwiches burgers pizzas pastas entr[eé]es mains courses
+    appeti[sz]ers starters soups salads sandwiches burgers pizzas pastas entr[eé]es mains courses?
     sides desserts? beverages drinks specials specialties dishes plates wraps beers wines cocktails
     seafood breakfast antipasti primi secondi contorni dolci pizze insalate bevande \\S*speisen
     \\S*gerichte salate suppen \\S*getränke beilagen plats salades boissons vins entrantes entradas

@@ -72,7 +72,6 @@ const styles = StyleSheet.create({
   section: { paddingTop: SPACING.lg },
   fields: { marginBottom: -SPACING.md },
   name: {
-    flex: 0,
     fontSize: TYPOGRAPHY.heading.fontSize,
     fontWeight: TYPOGRAPHY.heading.fontWeight,
   },

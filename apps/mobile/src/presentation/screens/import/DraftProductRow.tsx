@@ -74,6 +74,7 @@ export const DraftProductRow = memo(function DraftProductRow({
           isInvalid={isSelected && getNameError(edit) !== undefined}
           isDimmed={!isSelected}
           onChangeText={(name) => onEdit([key], { name })}
+          style={styles.name}
         />
         {draft.variants.length === 0 &&
           renderPriceInput(0, title, draft.flagged ? null : draft.price)}
@@ -84,6 +85,7 @@ export const DraftProductRow = memo(function DraftProductRow({
             label={`Size ${index + 1} of ${title}`}
             value={product.variants[index]?.name}
             placeholder="Size"
+            style={styles.name}
             maxLength={LIMITS.nameLength}
             isDimmed={!isSelected}
             onChangeText={(nextName) =>
@@ -109,8 +111,8 @@ export const DraftProductRow = memo(function DraftProductRow({
       <FieldMessage error={error} />
       {isSelected && product.flagged && !error && (
         <Text variant="caption" color="warning">
-          {draft.unparsedPrice ? `Couldn't read “${draft.unparsedPrice}”.` : "No price."} Guests
-          won't see this item until you confirm it.
+          {draft.unparsedPrice ? `Couldn't read “${draft.unparsedPrice}”.` : "No price."} Hidden
+          from guests until confirmed.
         </Text>
       )}
     </ReviewRow>
@@ -120,6 +122,7 @@ export const DraftProductRow = memo(function DraftProductRow({
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   variant: { paddingStart: SPACING.lg },
-  price: { flex: 0, width: "28%", textAlign: "right" },
+  name: { flex: 1 },
+  price: { width: 92, textAlign: "right" },
   details: { flex: 1 },
 });

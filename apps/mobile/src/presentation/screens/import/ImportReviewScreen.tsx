@@ -96,14 +96,6 @@ export function ImportReviewScreen({
   }, []);
 
   const submission = useAsyncAction(async () => {
-    if (getMenuNameError(settings)) return listRef.current?.scrollToTop({ animated: true });
-    const invalidKey = findInvalidRowKey(selected, edits, currency);
-    if (invalidKey)
-      return listRef.current?.scrollToIndex({
-        index: rows.findIndex(({ key }) => key === invalidKey),
-        animated: true,
-      });
-
     const target = menuId ? { menuId } : { menuId: ids.newMenu, newMenuName };
     await dispatch(
       confirmImport({
@@ -117,6 +109,15 @@ export function ImportReviewScreen({
       StackActions.popTo("MenuStack", { screen: "MenuEditor", params: { menuId: target.menuId } }),
     );
   });
+
+  async function submitReview(): Promise<void> {
+    const invalidKey = findInvalidRowKey(selected, edits, currency);
+    const invalidIndex = rows.findIndex(({ key }) => key === invalidKey);
+    if (getMenuNameError(settings)) listRef.current?.scrollToTop({ animated: true });
+    else if (invalidIndex >= 0)
+      await listRef.current?.scrollToIndex({ index: invalidIndex, animated: true });
+    else await submission.run();
+  }
 
   function renderRow({ item: row }: { item: ListRow }): ReactElement {
     if (row.type === "category")
@@ -143,7 +144,7 @@ export function ImportReviewScreen({
             }
             isLoading={submission.isPending}
             disabled={!isOnline || selectedCount === 0}
-            onPress={submission.run}
+            onPress={submitReview}
           />
         </>
       }

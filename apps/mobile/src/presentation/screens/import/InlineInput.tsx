@@ -44,7 +44,6 @@ export function InlineInput({
 
 const styles = StyleSheet.create({
   input: {
-    flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.sm,
