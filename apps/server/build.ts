@@ -9,7 +9,7 @@ const SOURCE_DIRECTORIES = [
   "../../packages/reconstruction/src",
 ];
 
-/** Each `*.worker.ts` file is the entry point of a worker thread, and is written beside the bundles. */
+/** Each `*.worker.ts` file is the entry point of a thread or process, written beside the bundles. */
 function findThreadEntryPoints(): string[] {
   return SOURCE_DIRECTORIES.flatMap((directory) =>
     readdirSync(join(import.meta.dirname, directory), { recursive: true, encoding: "utf8" })

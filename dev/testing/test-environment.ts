@@ -46,8 +46,7 @@ export interface TestEnvironment extends TestServices {
   close(): Promise<void>;
 }
 
-/** A fake job that no test polls never ends, so it must block neither its queue nor `close`. */
-const WORKER_OPTIONS = { pollingIntervalMs: 100, minConcurrency: Infinity, stopTimeoutMs: 50 };
+const WORKER_OPTIONS = { pollingIntervalMs: 100, stopTimeoutMs: 50 };
 
 /** Starts the real server in this process, on a free port, with its own database and storage. */
 export async function startTestEnvironment(
@@ -103,7 +102,13 @@ export async function startTestEnvironment(
     anonymous: new ApiClient(url),
     createVenue: async (fields) => new TestVenue(url, await createVenueAccounts(services, fields)),
     async startWorker(workerOptions): Promise<QueueWorker> {
-      const worker = createWorker(services, { ...WORKER_OPTIONS, ...workerOptions });
+      // A fake job that no test polls never ends, so it must block neither its queue nor `close`.
+      const minConcurrency = options.services?.modelGenerator ? 1 : Infinity;
+      const worker = createWorker(services, {
+        ...WORKER_OPTIONS,
+        minConcurrency,
+        ...workerOptions,
+      });
       workers.push(worker);
       await worker.start();
       return worker;

@@ -52,7 +52,7 @@ await runEntryPoint(async () => {
 
   try {
     if (options.seedsDemo) await (await import("../seed/seed-demo")).seedDemo(services);
-    await environment.startWorker(options.usesRealGenerator ? { minConcurrency: 1 } : {});
+    await environment.startWorker();
   } catch (error) {
     await environment.close();
     throw error;

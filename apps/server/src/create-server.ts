@@ -23,7 +23,7 @@ async function registerApi(app: FastifyInstance, services: Services): Promise<vo
   await app.register(compress, {
     encodings: ["gzip"],
     globalDecompression: false,
-    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED, chunkSize: 128 * 1024 },
   });
   await app.register(multipart);
   for (const registerRoutes of API_ROUTES) await registerRoutes(app, services);
