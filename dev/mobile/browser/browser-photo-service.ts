@@ -5,6 +5,7 @@ import { devicePhotoService } from "@/infrastructure/device/photo.service";
 /** Expo's picker and image conversion run in a browser; its file system does not. */
 export const browserPhotoService: PhotoService = {
   ...devicePhotoService,
+  readCachedImage: (url) => Promise.resolve(url),
   // Noise passes the blur check.
   readSharpnessSample: () =>
     Promise.resolve(

@@ -36,6 +36,11 @@ export class NodePhotoService implements PhotoService {
       .toBuffer();
   }
 
+  /** The data URL holds `url` itself, so that a test can tell which image was embedded. */
+  async readCachedImage(url: string) {
+    return this.prefetchedUrls.includes(url) ? `data:image/webp,${url}` : null;
+  }
+
   prefetchImages(urls: string[]) {
     this.prefetchedUrls.push(...urls);
     return Promise.resolve();

@@ -1,8 +1,10 @@
+import { createSelector } from "@reduxjs/toolkit";
 import { selectCurrentVenueId } from "@/application/session/session.selectors";
 import { findRecord } from "@/application/snapshot/collection.queries";
 import { createChildrenSelector } from "@/application/snapshot/collection.selectors";
 import type { LocalTable } from "@/application/snapshot/collection.types";
 import type { RootState } from "@/application/store/store.types";
+import { sortByLabel } from "@/domain/tables/table-label.rules";
 
 const selectVenueTables = createChildrenSelector("tables");
 
@@ -10,6 +12,8 @@ const selectVenueTables = createChildrenSelector("tables");
 export function selectTables(state: RootState): LocalTable[] {
   return selectVenueTables(state, selectCurrentVenueId(state));
 }
+
+export const selectSortedTables = createSelector([selectTables], (tables) => sortByLabel(tables));
 
 export function selectTableById(state: RootState, tableId: string): LocalTable | undefined {
   return findRecord(state, "tables", tableId);

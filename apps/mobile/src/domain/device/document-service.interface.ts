@@ -1,3 +1,8 @@
+import type { RefObject } from "react";
+
+export type ImageFileType = "png" | "jpg";
+export type SharedFileType = ImageFileType | "pdf" | "zip" | "csv";
+
 export interface PickedDocument {
   uri: string;
   mimeType: string;
@@ -8,4 +13,9 @@ export interface DocumentService {
   pickMenuFile(): Promise<PickedDocument | null>;
   /** Opens the share sheet with `text` as the file `<baseName>.csv`. */
   shareCsv(baseName: string, text: string): Promise<void>;
+  /** Opens the share sheet with `content` in a file that is named after `title`. */
+  shareFile(title: string, fileType: SharedFileType, content: Uint8Array | string): Promise<void>;
+  printPdf(html: string, paper: { widthMm: number; heightMm: number }): Promise<Uint8Array>;
+  /** Returns an image of the mounted native view of `viewRef`. */
+  captureView(viewRef: RefObject<unknown>, fileType: ImageFileType): Promise<Uint8Array>;
 }

@@ -38,4 +38,6 @@ export interface PhotoService {
   readSharpnessSample(photo: LocalPhoto): Promise<Uint8Array>;
   /** Downloads `urls` into the image cache, so that they show offline. */
   prefetchImages(urls: string[]): Promise<void>;
+  /** Returns the cached upload `url` as a data URL, or `null` if it is not in the image cache. */
+  readCachedImage(url: string): Promise<string | null>;
 }

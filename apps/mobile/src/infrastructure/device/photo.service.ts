@@ -89,9 +89,16 @@ async function prefetchImages(urls: string[]): Promise<void> {
   }
 }
 
+/** The server stores every rendition that the app displays as WebP. */
+async function readCachedImage(url: string): Promise<string | null> {
+  const path = await Image.getCachePathAsync(url);
+  return path && `data:image/webp;base64,${await new File(`file://${path}`).base64()}`;
+}
+
 export const devicePhotoService: PhotoService = {
   pickPhoto,
   convertPhoto,
   readSharpnessSample,
   prefetchImages,
+  readCachedImage,
 };

@@ -12,6 +12,7 @@ import { AuthStack } from "./stacks/AuthStack";
 import { ImportStack } from "./stacks/ImportStack";
 import { MenuStack } from "./stacks/MenuStack";
 import { CaptureStack } from "./stacks/CaptureStack";
+import { TableStack } from "./stacks/TableStack";
 
 const Stack = createStackNavigator<RootStackParams>();
 
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="MenuStack" component={MenuStack} />
               <Stack.Screen name="CaptureStack" component={CaptureStack} />
               <Stack.Screen name="ImportStack" component={ImportStack} />
+              <Stack.Screen name="TableStack" component={TableStack} />
             </Stack.Group>
           )}
         </Stack.Group>

@@ -4,6 +4,7 @@ import type { RootState } from "@/application/store/store.types";
 import type { IconName } from "@/presentation/components";
 import { AvailabilityScreen } from "@/presentation/screens/availability/AvailabilityScreen";
 import { HomeScreen } from "@/presentation/screens/home/HomeScreen";
+import { TablesScreen } from "@/presentation/screens/tables/TablesScreen";
 import type { DrawerParams } from "./routes";
 
 export interface DrawerEntry {
@@ -26,5 +27,12 @@ export const DRAWER_ENTRIES: DrawerEntry[] = [
     icon: "toggle-outline",
     component: AvailabilityScreen,
     permission: "availability:write",
+  },
+  {
+    name: "Tables",
+    title: "Tables and QR",
+    icon: "qr-code-outline",
+    component: TablesScreen,
+    permission: "tables:manage",
   },
 ];

@@ -47,6 +47,13 @@ export type DesignStackParams = {
   Translations: { menuId: string };
 };
 
+export type TableStackParams = {
+  TableCode: { tableId: string };
+  TableForm: { tableId?: string };
+  AllCodes: undefined;
+  VenueCode: undefined;
+};
+
 export type RootStackParams = {
   AuthStack: NavigatorScreenParams<AuthStackParams> | undefined;
   NoVenue: undefined;
@@ -55,6 +62,7 @@ export type RootStackParams = {
   CaptureStack: NavigatorScreenParams<CaptureStackParams>;
   ImportStack: NavigatorScreenParams<ImportStackParams>;
   DesignStack: NavigatorScreenParams<DesignStackParams>;
+  TableStack: NavigatorScreenParams<TableStackParams>;
   FailedMutations: undefined;
   /** `feature` is what the plan blocked; it is absent when the user chose to upgrade. */
   Paywall: { feature?: PremiumFeature };
