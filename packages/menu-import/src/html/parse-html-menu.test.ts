@@ -64,6 +64,14 @@ describe("structured data", () => {
     expect(draft.categories[0]?.items[0]?.imageUrl).toBe("https://www.example.com/tomato.jpg");
   });
 
+  it("is combined across scripts without repeats", async () => {
+    const tomato = { name: "Tomato", offers: { price: 6 } };
+    const html =
+      renderJsonLd(tomato) +
+      renderJsonLd(tomato, { name: "Onion", offers: { price: 7 } }).replace("ld+", "");
+    expect(summarizeDraft(await parsePage(html))).toEqual(EXPECTED_LINES.slice(0, 2));
+  });
+
   it("is ignored when it is malformed", async () => {
     expect(
       summarizeDraft(

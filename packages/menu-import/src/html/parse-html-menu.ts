@@ -9,7 +9,7 @@ import { listProducts, type ParsedCategory } from "../parsed-menu";
 import { extractEmbeddedMenu } from "../structured/embedded-data";
 import { readMicrodata } from "../structured/microdata";
 import { extractSchemaOrgMenu } from "../structured/schema-org";
-import { readEmbeddedData, readJsonLd } from "../structured/script-data";
+import { readEmbeddedData, readSchemaOrgData } from "../structured/script-data";
 import { resolveWebUrl } from "../web-url";
 import { getText, loadDocument, type HtmlDocument } from "./dom";
 import { flattenHtml } from "./flatten-html";
@@ -40,7 +40,7 @@ function selectMenu(
   isTitledMenu: boolean,
 ): ParsedCategory[] {
   const scripts = elements.filter((element) => element.name === "script");
-  const jsonLd = extractSchemaOrgMenu(readJsonLd(scripts));
+  const jsonLd = extractSchemaOrgMenu(readSchemaOrgData(scripts));
   const hasMicrodata = elements.some((element) => element.attribs.itemtype?.endsWith("MenuItem"));
   const structured =
     jsonLd.length > 0 || !hasMicrodata ? jsonLd : extractSchemaOrgMenu([readMicrodata(root)]);

@@ -1,3 +1,4 @@
+import { MARKET_PRICE } from "../layout/vocabulary";
 import { appendProduct, type ParsedCategory, type ParsedPrice } from "../parsed-menu";
 import {
   getImageUrl,
@@ -15,17 +16,18 @@ function listPrices(item: JsonObject): ParsedPrice[] {
   const offers = listObjects(item.offers ?? item).flatMap((offer) =>
     listObjects(offer.offers ?? offer),
   );
-  return offers.flatMap((offer) => {
+  return offers.flatMap<ParsedPrice>((offer) => {
     const [specification] = listObjects(offer.priceSpecification);
     const amountText = getPlainText(offer.price ?? offer.lowPrice ?? specification?.price);
     const currencySymbol = getPlainText(offer.priceCurrency ?? specification?.priceCurrency);
     const label = offer === item ? "" : getPlainText(offer.name ?? offer.description);
+    if (MARKET_PRICE.test(amountText || label))
+      return { label: "", amountText: null, currencySymbol };
     return amountText ? { label, amountText, currencySymbol } : [];
   });
 }
 
-/** Reads the `MenuSection` and `MenuItem` nodes in schema.org data, from JSON-LD or microdata. */
-export function extractSchemaOrgMenu(documents: readonly unknown[]): ParsedCategory[] {
+function readSections(document: unknown): ParsedCategory[] {
   const categories: ParsedCategory[] = [];
 
   function visitValue(value: unknown, categoryName: string, depth: number): void {
@@ -48,6 +50,27 @@ export function extractSchemaOrgMenu(documents: readonly unknown[]): ParsedCateg
     }
   }
 
-  for (const document of documents) visitValue(document, "", 0);
+  visitValue(document, "", 0);
+  return categories;
+}
+
+/**
+ * Reads the `MenuSection` and `MenuItem` nodes in schema.org data. A later document adds to an
+ * earlier one's section of the same name, without repeating its products.
+ */
+export function extractSchemaOrgMenu(documents: readonly unknown[]): ParsedCategory[] {
+  const categories: ParsedCategory[] = [];
+  for (const document of documents) {
+    const earlierByName = new Map(categories.map((category) => [category.name, category]));
+    for (const section of readSections(document)) {
+      const earlier = earlierByName.get(section.name);
+      const earlierNames = new Set(earlier?.products.map(({ name }) => name));
+      if (earlier)
+        earlier.products = earlier.products.concat(
+          section.products.filter(({ name }) => !earlierNames.has(name)),
+        );
+      else categories.push(section);
+    }
+  }
   return categories;
 }

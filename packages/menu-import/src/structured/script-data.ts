@@ -47,8 +47,13 @@ function isJsonLd(script: Element): boolean {
   return script.attribs.type?.includes("ld+json") ?? false;
 }
 
-export function readJsonLd(scripts: readonly Element[]): unknown[] {
-  return scripts.filter(isJsonLd).flatMap((script) => parseLiteral(getRawText(script)));
+/** Returns the JSON that mentions schema.org's `MenuItem`, whether or not it is typed as JSON-LD. */
+export function readSchemaOrgData(scripts: readonly Element[]): unknown[] {
+  return scripts
+    .filter((script) => script.attribs.type?.includes("json"))
+    .map(getRawText)
+    .filter((source) => source.includes('MenuItem"'))
+    .flatMap(parseLiteral);
 }
 
 /** Returns the data that the page embeds for its own scripts, if it mentions a price. */
