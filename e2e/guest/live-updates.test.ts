@@ -134,7 +134,9 @@ test.each([
 });
 
 test("a failed language switch keeps the page and offers Retry", async () => {
-  const page = await openPage((await publishMenu(SHORT_MENU, { languages: ["en", "de"] })).url);
+  const page = await openPausedPage(
+    (await publishMenu(SHORT_MENU, { languages: ["en", "de"] })).url,
+  );
   await page.context().setOffline(true);
   await page.getByRole("link", { name: "Deutsch" }).click();
   await page.getByRole("button", { name: "Retry" }).waitFor();
@@ -143,4 +145,16 @@ test("a failed language switch keeps the page and offers Retry", async () => {
   await page.context().setOffline(false);
   await page.getByRole("button", { name: "Retry" }).click();
   await expect.poll(() => listProductNames(page), POLL_OPTIONS).toContain("Pilzrisotto");
+});
+
+test("a slow language switch holds although a product was opened meanwhile", async () => {
+  const page = await openPausedPage(
+    (await publishMenu(SHORT_MENU, { languages: ["en", "de"] })).url,
+  );
+  const heldRoute = new Promise((resolve) => page.route(/lang=de/, resolve, { times: 1 }));
+  await page.getByRole("link", { name: "Deutsch" }).click();
+  await openProduct(page, "Risotto");
+  await (await heldRoute).continue();
+  await page.getByRole("button", { name: "Schließen" }).click();
+  await expect.poll(() => page.url(), POLL_OPTIONS).toMatch(/lang=de$/);
 });

@@ -1,5 +1,6 @@
 import { type Allergen, isFreeOfAllergens } from "@cloche/domain";
 import { delegateEvent, setText } from "./dom";
+import { formatCount } from "./format-count";
 import { addPageListener, emitPageEvent } from "./page-events";
 import { readStoredValue, writeStoredValue } from "./storage";
 
@@ -29,7 +30,7 @@ export function matchesFilters(product: HTMLElement): boolean {
 
 function renderFilters(): void {
   for (const checkbox of findCheckboxes()) checkbox.checked = activeFilters.includes(checkbox.name);
-  setText(".filter-count", activeFilters.length > 0 ? String(activeFilters.length) : "");
+  setText(".filter-count", activeFilters.length > 0 ? formatCount(activeFilters.length) : "");
 }
 
 function setFilters(filters: string[]): void {

@@ -36,6 +36,12 @@ async function fetchPage(url: URL, controller: AbortController): Promise<Documen
   }
 }
 
+/** The running script reads its venue's stored state once, and knows only its own markup. */
+function canUpdateInPlace(page: Document): boolean {
+  const [current, next] = [getPageData(), getPageData(page)];
+  return next.scriptVersion === current.scriptVersion && next.venueId === current.venueId;
+}
+
 /** Shows the page at `url` in place of the current one, which stays if the request fails. */
 export async function loadPage(url: URL): Promise<LoadResult> {
   activeController?.abort();
@@ -44,7 +50,7 @@ export async function loadPage(url: URL): Promise<LoadResult> {
   try {
     const page = await fetchPage(url, controller);
     if (!page) return "loaded";
-    if (getPageData(page).scriptVersion === getPageData().scriptVersion) updatePage(page);
+    if (canUpdateInPlace(page)) updatePage(page);
     else location.replace(url);
     return "loaded";
   } catch {

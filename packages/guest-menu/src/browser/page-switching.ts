@@ -2,7 +2,7 @@ import { QUERY_PARAMETERS } from "../page/page-contract";
 import { createElement, delegateEvent, findElements } from "./dom";
 import { getPageData } from "./page-data";
 import { loadPage } from "./page-loader";
-import { addQueryParameter, getQueryParameter } from "./page-url";
+import { addQueryParameter, getMenuUrl, getQueryParameter, setMenuUrl } from "./page-url";
 import { readStoredValue, writeStoredValue } from "./storage";
 import { hideToast, showToast } from "./toasts";
 
@@ -17,7 +17,7 @@ async function switchPage(link: HTMLAnchorElement): Promise<void> {
   link.removeAttribute("aria-busy");
 
   if (result === "loaded") {
-    history.replaceState(null, "", url);
+    setMenuUrl(url);
     hideToast("offline");
     if (hreflang) writeStoredValue("localStorage", LANGUAGE_KEY, hreflang);
   } else if (result === "failed") {
@@ -35,8 +35,7 @@ export function restoreLanguage(): boolean {
     ({ lang }) => lang === language,
   );
   if (!link || getQueryParameter(QUERY_PARAMETERS.language)) return false;
-  const url = addQueryParameter(location.href, QUERY_PARAMETERS.language, link.lang);
-  history.replaceState(null, "", url);
+  setMenuUrl(addQueryParameter(getMenuUrl(), QUERY_PARAMETERS.language, link.lang));
   return true;
 }
 

@@ -3,7 +3,13 @@ import { isAgeAnswered } from "./age-gate";
 import { findElement } from "./dom";
 import { getPageData } from "./page-data";
 import { addPageListener } from "./page-events";
-import { addQueryParameter, getMenuUrl, getQueryParameter } from "./page-url";
+import {
+  addQueryParameter,
+  getMenuUrl,
+  getQueryParameter,
+  setMenuUrl,
+  showMenuUrl,
+} from "./page-url";
 import {
   closeProductView,
   findProduct,
@@ -31,10 +37,9 @@ function openLinkedProduct(): void {
 function followDirectLink(): void {
   linkedProductId = getUrlProductId();
   if (!linkedProductId) return;
-  const url = getMenuUrl();
   const { menuId } = getPageData();
-  if (menuId) url.searchParams.set(QUERY_PARAMETERS.menuId, menuId);
-  history.replaceState(null, "", url);
+  if (menuId) setMenuUrl(addQueryParameter(getMenuUrl(), QUERY_PARAMETERS.menuId, menuId));
+  showMenuUrl();
   findElement("#age-gate")?.scrollIntoView({ block: "nearest" });
   addPageListener("criteriaChanged", openLinkedProduct);
   openLinkedProduct();
@@ -52,8 +57,12 @@ export function startProductHistory(): void {
   });
   addEventListener("popstate", () => {
     const productId = getUrlProductId();
-    if (productId) openProductView(productId);
-    else closeProductView();
+    if (productId) {
+      openProductView(productId);
+    } else {
+      closeProductView();
+      showMenuUrl();
+    }
   });
   followDirectLink();
 }

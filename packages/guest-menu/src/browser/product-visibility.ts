@@ -3,6 +3,7 @@ import { isAgeRestricted } from "./age-gate";
 import { findCategoryLink } from "./category-navigation";
 import { findElements, setText } from "./dom";
 import { countActiveFilters, matchesFilters } from "./filters";
+import { formatCount } from "./format-count";
 import { getPageData } from "./page-data";
 import { addPageListener, emitPageEvent } from "./page-events";
 import { createQueryMatcher, getQuery } from "./search";
@@ -10,8 +11,7 @@ import { createQueryMatcher, getQuery } from "./search";
 function describeResults(resultCount: number): string {
   const { messages } = getPageData();
   if (resultCount === 0) return messages.noResults;
-  const count = resultCount.toLocaleString(document.documentElement.lang);
-  return formatMessage(messages.resultCount, { count });
+  return formatMessage(messages.resultCount, { count: formatCount(resultCount) });
 }
 
 /** Hides the products that the age gate, filters or search exclude, and emptied categories. */

@@ -1,5 +1,6 @@
 import { isAgeRestricted } from "./age-gate";
 import { createElement, delegateEvent, findElement, findElements, setText } from "./dom";
+import { formatCount } from "./format-count";
 import { getPageData } from "./page-data";
 import { addPageListener } from "./page-events";
 import { findOpenProduct, findProduct, getProductName } from "./product-view";
@@ -54,14 +55,14 @@ function createRow(entry: ShortlistEntry): HTMLElement {
     createElement("strong", { lang: venueLanguage }, createElement("bdi", {}, venueName)),
     createElement("small", {}, note),
   );
-  const quantity = createElement("output", {}, String(entry.quantity));
+  const quantity = createElement("output", {}, formatCount(entry.quantity));
 
   const createStepButton = (step: number, symbol: string, label: string): HTMLElement => {
     const attributes = { class: "button", "aria-label": `${label}: ${name}` };
     const button = createElement("button", attributes, symbol);
     button.onclick = () => {
       entry.quantity += step;
-      quantity.textContent = String(entry.quantity);
+      quantity.textContent = formatCount(entry.quantity);
       if (entry.quantity === 0) button.parentElement?.remove();
       saveEntries(entries);
     };
@@ -79,8 +80,8 @@ function renderIndicators(): void {
     "hidden",
     totalCount === 0 || !findElement("#shortlist"),
   );
-  setText("#shortlist-button .count", String(totalCount));
   if (totalCount === 0) closeSheet("shortlist");
+  else setText("#shortlist-button .count", formatCount(totalCount));
 
   for (const product of findElements(".is-shortlisted")) product.classList.remove("is-shortlisted");
   for (const { id } of entries) findProduct(id)?.classList.add("is-shortlisted");

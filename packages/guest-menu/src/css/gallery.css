@@ -21,6 +21,8 @@
 
 /* The poster stays until the model has loaded, and returns if the viewer fails. */
 .model {
+  --progress-bar-color: none;
+
   img {
     object-fit: contain;
   }

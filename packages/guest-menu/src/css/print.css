@@ -56,6 +56,11 @@
   .menu {
     columns: 2;
     column-gap: 10mm;
+    margin-top: 6mm;
+  }
+
+  .badges > * {
+    border: 1px solid #999;
   }
 
   .category h2 {

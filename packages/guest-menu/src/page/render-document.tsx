@@ -48,6 +48,7 @@ export function renderDocument(options: DocumentOptions, content: VNode): string
           type="application/ld+json"
           value={metadata.structuredData}
         />
+        <JsonScript id="age-gated-data" type="application/json" value={metadata.ageGatedData} />
         <script id="page-script" dangerouslySetInnerHTML={{ __html: script }} />
       </body>
     </html>,

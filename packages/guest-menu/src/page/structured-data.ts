@@ -18,7 +18,7 @@ function describeOffers(product: ListedProduct, context: PageContext): object | 
     priceCurrency: product.currency,
     availability: product.isSoldOut ? "https://schema.org/SoldOut" : undefined,
   });
-  if (product.marketPrice) return undefined;
+  if (product.marketPrice) return { "@type": "Offer", description: "Market price" };
   if (product.variants.length > 0) {
     return product.variants.map(({ price, names }) =>
       describeOffer(price, getText(names, context)),
@@ -42,6 +42,23 @@ function describeProduct(product: ListedProduct, context: PageContext): object {
   };
 }
 
+/** Returns `MenuSection` objects with the products on one side of the age gate. */
+export function describeSections(
+  categories: ListedCategory[],
+  context: PageContext,
+  { isAgeGated }: Pick<ListedProduct, "isAgeGated">,
+): object[] {
+  return categories
+    .map(({ names, products }) => ({
+      "@type": "MenuSection",
+      name: getText(names, context),
+      hasMenuItem: products
+        .filter((product) => product.isAgeGated === isAgeGated)
+        .map((product) => describeProduct(product, context)),
+    }))
+    .filter(({ hasMenuItem }) => hasMenuItem.length > 0);
+}
+
 /** Returns the schema.org `Menu` for `categories`, without what the age gate covers. */
 export function createStructuredData(
   venue: GuestVenue,
@@ -61,14 +78,6 @@ export function createStructuredData(
       address: venue.address || undefined,
       telephone: venue.phone || undefined,
     },
-    hasMenuSection: categories
-      .filter(({ isAgeGated }) => !isAgeGated)
-      .map(({ names, products }) => ({
-        "@type": "MenuSection",
-        name: getText(names, context),
-        hasMenuItem: products
-          .filter(({ isAgeGated }) => !isAgeGated)
-          .map((product) => describeProduct(product, context)),
-      })),
+    hasMenuSection: describeSections(categories, context, { isAgeGated: false }),
   };
 }

@@ -42,7 +42,10 @@ header {
 .venue, .label {
   font-family: ${getSystemFontStack(GUEST_FONTS[design.font].fontClass, language)}; font-weight: 700;
 }
-.venue { font-size: 1.25em; max-height: 2.4em; overflow: hidden }
+.venue {
+  display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden;
+  font-size: 1.25em;
+}
 .label { max-width: 94%; color: ${colors.accent}; line-height: 1.1 }
 .code { flex: none; width: ${layout.codeMm}mm; height: ${layout.codeMm}mm; fill: ${colors.ink} }
 .caption { font-weight: 600 }

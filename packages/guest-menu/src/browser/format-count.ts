@@ -1,0 +1,4 @@
+/** Formats `count` in the digits of the page's language. */
+export function formatCount(count: number): string {
+  return count.toLocaleString(document.documentElement.lang);
+}
