@@ -50,3 +50,15 @@ export function getRawText(node: AnyNode): string {
 export function getText(node: AnyNode): string {
   return collapseWhitespace(getRawText(node));
 }
+
+/** Returns the text of `element`, or an empty string as soon as it proves longer than `maxLength`. */
+export function getShortText(element: Element, maxLength: number): string {
+  let length = 0;
+  function fitsLimit(node: AnyNode): boolean {
+    if (isText(node)) length += node.data.trim().length;
+    return (
+      length <= maxLength && (!isTag(node) || node.name === "svg" || node.children.every(fitsLimit))
+    );
+  }
+  return fitsLimit(element) ? getText(element) : "";
+}

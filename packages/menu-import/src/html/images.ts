@@ -11,8 +11,10 @@ const MAX_ICON_SIZE = 40;
 
 function findLargestCandidate(attribs: Element["attribs"]): string | undefined {
   const srcset = attribs["data-srcset"] ?? attribs.srcset;
-  const candidates = srcset?.matchAll(/(?:^|,)\s*(\S+)\s+([\d.]+)[wx]/g) ?? [];
-  return findMaxBy([...candidates], (candidate) => Number(candidate[2]))?.[1];
+  const candidates = srcset
+    ?.split(/(?<=\d[wx]),|, /)
+    .map((candidate) => candidate.trim().split(/\s+/));
+  return findMaxBy(candidates ?? [], ([, descriptor = "1x"]) => parseFloat(descriptor))?.[0];
 }
 
 /** Returns the address of the full-size photo that a thumbnail links to. */

@@ -1,6 +1,6 @@
 import type { Element } from "domhandler";
 import type { PanelLabel } from "../layout/text-run";
-import { getText, listElements } from "./dom";
+import { getShortText, getText, listElements } from "./dom";
 
 /** The page's tab, filter and accordion controls, by the ID, class or value that each one shows. */
 export interface PanelIndex {
@@ -27,10 +27,9 @@ export function indexPanels(elements: readonly Element[]): PanelIndex {
     if (!CONTROL_TAGS.has(element.name) && element.attribs.role !== "tab") continue;
     const key = getControlKey(element);
     if (key === undefined || GENERIC_KEY.test(key)) continue;
-    const fullText = getText(element);
+    const fullText = getShortText(element, MAX_LABEL_LENGTH);
     // A product card can carry the same attributes as a control; its price tells them apart.
-    if (!fullText || fullText.length > MAX_LABEL_LENGTH || /\d[.,]\d|\d{3}|\p{Sc}/u.test(fullText))
-      continue;
+    if (!fullText || /\d[.,]\d|\d{3}|\p{Sc}/u.test(fullText)) continue;
     const heading = listElements(element).find((child) => /^h\d$/.test(child.name));
     if (!index.labelsByKey.has(key))
       index.labelsByKey.set(key, { text: heading ? getText(heading) : fullText });

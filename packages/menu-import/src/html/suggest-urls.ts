@@ -2,7 +2,7 @@ import { IMPORT_LIMITS } from "@cloche/domain";
 import type { Element } from "domhandler";
 import { CATEGORY_WORD, MENU_WORD } from "../layout/vocabulary";
 import { resolveWebUrl } from "../web-url";
-import { getText } from "./dom";
+import { getShortText } from "./dom";
 
 const LINK_ATTRIBUTES = new Map([
   ["a", "href"],
@@ -29,8 +29,7 @@ export function suggestUrls(elements: readonly Element[], pageUrl: URL, baseUrl:
     const attribute = LINK_ATTRIBUTES.get(element.name);
     const href = attribute && element.attribs[attribute];
     if (!href || href.startsWith("#") || element.attribs.hreflang) continue;
-    const fullText = getText(element);
-    const text = fullText.length <= MAX_LINK_TEXT_LENGTH ? fullText : "";
+    const text = getShortText(element, MAX_LINK_TEXT_LENGTH);
     const fileName = /([^/?#]*)\/?(?:[?#]|$)/.exec(href.slice(0, 300))?.[1] ?? "";
     const isPdf = /\.pdf$/i.test(fileName);
     const namesMenu =

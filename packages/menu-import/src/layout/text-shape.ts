@@ -1,3 +1,4 @@
+import { LIMITS } from "@cloche/domain";
 import { CONTINUATION } from "./vocabulary";
 
 const UPPERCASE_LETTER = /\p{Lu}/u;
@@ -23,7 +24,7 @@ export function getSentenceScore(text: string): number {
 
 /** Splits text such as `Margherita – tomato, basil` into a name and a description. */
 export function splitNameAndDescription(text: string): [name: string, description: string] {
-  const separator = NAME_SEPARATOR.exec(text);
+  const separator = NAME_SEPARATOR.exec(text.slice(0, LIMITS.nameLength));
   if (separator && /\p{L}{3}/u.test(text.slice(0, separator.index))) {
     const description = text.slice(separator.index + separator[0].length);
     if (getSentenceScore(description) >= 0.5) return [text.slice(0, separator.index), description];
