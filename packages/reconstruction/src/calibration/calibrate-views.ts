@@ -1,16 +1,28 @@
-import { CAPTURE_ANGLES, DEFAULT_DISH_WIDTH_CM, type Capture, type JobStage } from "@cloche/domain";
-import { mean } from "d3-array";
-import { createCameraPrior } from "../cameras/camera-prior";
-import { estimateCameras } from "../cameras/estimate-cameras";
-import { getTableHeightRange, locateTopOutline } from "../cameras/measure-dish";
+import {
+  CAPTURE_ANGLES,
+  capturePhotoSchema,
+  DEFAULT_DISH_WIDTH_CM,
+  type Capture,
+  type CaptureAngle,
+  type CapturePhoto,
+  type JobStage,
+} from "@cloche/domain";
+import { locateTopOutline } from "../cameras/measure-dish";
 import { normalizeScene } from "../cameras/normalize-scene";
-import { getMaskOutline } from "../cameras/outline";
+import type { RgbImage } from "../image/raster";
 import type { Segmenter } from "../segmentation/segmenter";
 import type { TaskPool } from "../workers/task-pool";
-import { mapPhotos, type Calibration, type PerPhoto } from "./calibration";
+import { mapPhotos, TOP, type Calibration, type PerPhoto } from "./calibration";
+import { checkDishFound, checkPhotosDiffer } from "./check-photos";
 import { decodePhoto } from "./decode-photo";
+import { readFocalLength } from "./read-focal-length";
+import type { WorkingPhoto } from "./reconcile-masks";
+import { solveCapture } from "./solve-capture";
+
+const CENTIMETRES_PER_METRE = 100;
 
 export interface CalibrationInput {
+  /** Encoded images. */
   photos: PerPhoto<Uint8Array>;
   capture?: Capture;
 }
@@ -21,47 +33,70 @@ export interface CalibrationContext {
   onStage?: (stage: JobStage) => void;
 }
 
-/** Finds the dish in each photo and the camera that took it. */
+async function getReadings(
+  encodedPhoto: Uint8Array,
+  angle: CaptureAngle,
+  capture?: Capture,
+): Promise<CapturePhoto> {
+  const readings =
+    capture?.photos.find((photo) => photo.angle === angle) ?? capturePhotoSchema.parse({ angle });
+  return {
+    ...readings,
+    focalLength35mm: readings.focalLength35mm ?? (await readFocalLength(encodedPhoto)),
+  };
+}
+
+async function segmentPhoto(
+  image: RgbImage,
+  isTopView: boolean,
+  { segmenter, pool }: CalibrationContext,
+): Promise<WorkingPhoto> {
+  const [matte, intensity] = await Promise.all([
+    segmenter.segment(image),
+    pool.run("computeIntensity", image),
+  ]);
+  const mask = await pool.run("extractDishMask", { matte, isTopView });
+  checkDishFound(mask, matte);
+  return { image, intensity, mask };
+}
+
+/**
+ * Finds the dish in each photo and the camera that took it. Rejects with a `ReconstructionError`
+ * if the photos cannot give a faithful model.
+ */
 export async function calibrateViews(
-  { photos, capture }: CalibrationInput,
-  { segmenter, pool, onStage }: CalibrationContext,
+  { photos: encodedPhotos, capture }: CalibrationInput,
+  context: CalibrationContext,
 ): Promise<Calibration> {
-  onStage?.("segmentation");
-  const images = await Promise.all(mapPhotos(photos, decodePhoto));
-  const views = await Promise.all(
-    mapPhotos(images, async (image) => ({
-      intensity: await pool.run("computeIntensity", image),
-      mask: await pool.run("extractDishMask", await segmenter.segment(image)),
-    })),
+  context.onStage?.("segmentation");
+  const images = await Promise.all(mapPhotos(encodedPhotos, decodePhoto));
+  const readings = await Promise.all(
+    mapPhotos(encodedPhotos, (photo, index) => getReadings(photo, CAPTURE_ANGLES[index], capture)),
+  );
+  await checkPhotosDiffer(images);
+  const segmentedPhotos = await Promise.all(
+    mapPhotos(images, (image, index) => segmentPhoto(image, index === TOP, context)),
   );
 
-  onStage?.("cameras");
-  const priors = mapPhotos(views, ({ mask }, index) => {
-    const readings = capture?.photos.find(({ angle }) => angle === CAPTURE_ANGLES[index]);
-    return createCameraPrior(
-      index,
-      mask,
-      getMaskOutline(mask),
-      readings ?? { elevationDeg: null, rollDeg: null, focalLength35mm: null },
-    );
-  });
-  const { scene } = await estimateCameras(views, priors, pool);
-  const dishWidthM = (capture?.dishWidthCm ?? DEFAULT_DISH_WIDTH_CM) / 100;
-  const tableHeight = scene.tableHeight ?? mean(getTableHeightRange(priors, scene.cameras))!;
-  const cameras = normalizeScene(
-    scene.cameras,
-    tableHeight,
-    locateTopOutline(priors, scene.cameras),
-    dishWidthM,
+  context.onStage?.("cameras");
+  const { photos, priors, scene } = await solveCapture(
+    segmentedPhotos,
+    readings,
+    context.segmenter,
+    context.pool,
   );
+  const tableHeight =
+    scene.tableHeight ??
+    (await context.pool.run("sweepTableHeight", {
+      images: photos,
+      priors,
+      cameras: scene.cameras,
+    }));
+  const dishWidthM = (capture?.dishWidthCm ?? DEFAULT_DISH_WIDTH_CM) / CENTIMETRES_PER_METRE;
+  const outlinePoints = locateTopOutline(priors, scene.cameras);
+  const cameras = normalizeScene(scene.cameras, tableHeight, outlinePoints, dishWidthM);
   return {
-    views: mapPhotos(views, ({ mask }, index) => ({
-      image: images[index],
-      mask,
-      camera: cameras[index],
-    })),
+    views: mapPhotos(photos, ({ image, mask }, index) => ({ image, mask, camera: cameras[index] })),
     dishWidthM,
-    dishPoints: [],
-    confidence: { trackCounts: [0, 0, 0], reprojectionErrorPx: 0, silhouetteError: 0 },
   };
 }

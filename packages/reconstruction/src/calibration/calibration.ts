@@ -1,5 +1,4 @@
 import type { Camera } from "../geometry/camera";
-import type { Vector3 } from "../geometry/vector";
 import type { Mask, RgbImage } from "../image/raster";
 
 /** One value for each photo of a capture. */
@@ -22,11 +21,14 @@ export function mapPhotos<Value, Result>(
   ];
 }
 
-/** The image, mask and camera have the same dimensions. */
-export interface CalibratedView {
+export interface SegmentedPhoto {
   image: RgbImage;
   /** The dish with its plate, bowl or board. */
   mask: Mask;
+}
+
+/** The image, mask and camera have the same dimensions. */
+export interface CalibratedView extends SegmentedPhoto {
   camera: Camera;
 }
 
@@ -35,15 +37,4 @@ export interface Calibration {
   views: PerPhoto<CalibratedView>;
   /** Largest horizontal extent of the dish in any direction. */
   dishWidthM: number;
-  /** Triangulated feature points on the dish. */
-  dishPoints: Vector3[];
-  confidence: CalibrationConfidence;
-}
-
-export interface CalibrationConfidence {
-  /** For each photo, the number of its features that are matched in another photo. */
-  trackCounts: PerPhoto<number>;
-  reprojectionErrorPx: number;
-  /** Disagreement between the silhouettes' epipolar tangents, as a fraction of the dish width. */
-  silhouetteError: number;
 }

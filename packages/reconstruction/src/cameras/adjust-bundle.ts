@@ -10,13 +10,17 @@ import { getTrackResiduals } from "./triangulate-track";
 
 /** Accuracy of a segmented outline, in dish widths. */
 const TANGENT_SIGMA = 0.002;
+/** Relative change of the focal length between photos, from refocusing. */
+const FOCAL_DRIFT_SIGMA = 0.003;
 /** Focal length, two angles of gravity, rim height and table height. */
 const SHARED_PARAMETER_COUNT = 5;
-const POSE_PARAMETER_COUNT = 6;
+/** Rotation, translation and focal length. */
+const CAMERA_PARAMETER_COUNT = 7;
 /** In standard deviations. */
 const FINAL_LOSS_SCALE = 2;
+export const WIDEST_LOSS_SCALE = 30;
 /** Wide scales first, so that a distant start converges before outliers are discounted. */
-export const GRADUATED_LOSS_SCALES = [30, 8, FINAL_LOSS_SCALE];
+export const GRADUATED_LOSS_SCALES = [WIDEST_LOSS_SCALE, 8, FINAL_LOSS_SCALE];
 
 /** The measurements that a scene is fitted to. */
 export interface Bundle {
@@ -41,14 +45,20 @@ export function getSilhouetteErrors(
   );
 }
 
-function getResiduals(bundle: Bundle, scene: Scene): number[] {
+function getResiduals(bundle: Bundle, scene: Scene, lossScale: number): number[] {
+  // Clutter can displace a tangent, so tangents count less until the loss can reject one.
+  const tangentSigma = (TANGENT_SIGMA * lossScale) / FINAL_LOSS_SCALE;
   const { priors, targetIndices, tracks } = bundle;
-  const { cameras, rimHeight } = scene;
+  const { cameras } = scene;
+  const logZooms = mapPhotos(cameras, ({ focalLengthPx }, index) =>
+    Math.log(focalLengthPx / priors[index].camera.focalLengthPx),
+  );
   return getTrackResiduals(scene, tracks).concat(
     getPriorResiduals(priors[OBLIQUE], cameras[OBLIQUE]),
     ...targetIndices.map((index) => getPriorResiduals(priors[index], cameras[index])),
-    getSilhouetteErrors(bundle, scene).map((error) => error / TANGENT_SIGMA),
-    rimHeight === null ? [] : getRimResiduals(priors, cameras, rimHeight),
+    targetIndices.map((index) => (logZooms[index] - logZooms[OBLIQUE]) / FOCAL_DRIFT_SIGMA),
+    getSilhouetteErrors(bundle, scene).map((error) => error / tangentSigma),
+    getRimResiduals(priors, scene),
   );
 }
 
@@ -56,8 +66,9 @@ function applyStep({ targetIndices }: Bundle, scene: Scene, step: number[]): Sce
   const [logZoom = 0, tiltX = 0, tiltZ = 0, rimOffset = 0, tableOffset = 0] = step;
   const cameras: Scene["cameras"] = [...scene.cameras];
   for (const [position, targetIndex] of targetIndices.entries()) {
-    const start = SHARED_PARAMETER_COUNT + position * POSE_PARAMETER_COUNT;
-    const orbited = orbitCamera(cameras[targetIndex], step.slice(start, start + 3) as Vector3);
+    const start = SHARED_PARAMETER_COUNT + position * CAMERA_PARAMETER_COUNT;
+    const zoomed = dollyZoomCamera(cameras[targetIndex], Math.exp(step[start + 6]!));
+    const orbited = orbitCamera(zoomed, step.slice(start, start + 3) as Vector3);
     cameras[targetIndex] = translateCamera(orbited, step.slice(start + 3, start + 6) as Vector3);
   }
   return {
@@ -69,8 +80,16 @@ function applyStep({ targetIndices }: Bundle, scene: Scene, step: number[]): Sce
   };
 }
 
+function createProblem(bundle: Bundle, lossScale: number): LeastSquaresProblem<Scene> {
+  return {
+    parameterCount: SHARED_PARAMETER_COUNT + CAMERA_PARAMETER_COUNT * bundle.targetIndices.length,
+    applyStep: (scene, step) => applyStep(bundle, scene, step),
+    getResiduals: (scene) => getResiduals(bundle, scene, lossScale),
+  };
+}
+
 export function getBundleCost(bundle: Bundle, scene: Scene): number {
-  return getRobustCost(getResiduals(bundle, scene), FINAL_LOSS_SCALE);
+  return getRobustCost(getResiduals(bundle, scene, FINAL_LOSS_SCALE), FINAL_LOSS_SCALE);
 }
 
 /** Fits `scene` to the tracks, outlines and priors of `bundle`, once for each loss scale. */
@@ -79,10 +98,8 @@ export function adjustBundle(
   scene: Scene,
   lossScales: number[] = [FINAL_LOSS_SCALE],
 ): Scene {
-  const problem: LeastSquaresProblem<Scene> = {
-    parameterCount: SHARED_PARAMETER_COUNT + POSE_PARAMETER_COUNT * bundle.targetIndices.length,
-    applyStep: (state, step) => applyStep(bundle, state, step),
-    getResiduals: (state) => getResiduals(bundle, state),
-  };
-  return lossScales.reduce((state, lossScale) => minimizeCost(problem, state, lossScale), scene);
+  return lossScales.reduce(
+    (state, lossScale) => minimizeCost(createProblem(bundle, lossScale), state, lossScale),
+    scene,
+  );
 }

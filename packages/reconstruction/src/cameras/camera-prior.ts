@@ -1,5 +1,5 @@
+import type { CaptureAngle, CapturePhoto } from "@cloche/domain";
 import { glMatrix } from "gl-matrix";
-import type { PerPhoto, PhotoIndex } from "../calibration/calibration";
 import { getCameraAxes, getRayDirection, projectPoint, type Camera } from "../geometry/camera";
 import { scaleVector } from "../geometry/vector";
 import type { Outline } from "./outline";
@@ -8,7 +8,7 @@ const { toRadian } = glMatrix;
 
 const FULL_FRAME_DIAGONAL_MM = Math.hypot(36, 24);
 const DEFAULT_FOCAL_LENGTH_35MM = 27;
-const DEFAULT_ELEVATIONS_DEG: PerPhoto<number> = [18, 45, 82];
+const DEFAULT_ELEVATIONS_DEG: Record<CaptureAngle, number> = { front: 18, oblique: 45, top: 82 };
 
 const MEASURED_TILT_SIGMA_RAD = toRadian(1.5);
 const DEFAULT_ELEVATION_SIGMA_RAD = toRadian(10);
@@ -22,34 +22,27 @@ const CENTER_SIGMA = 0.15;
 /** Relative difference between the diameter of an outline and the width of the dish. */
 const DIAMETER_SIGMA = 0.15;
 
-/** What the phone recorded with a photo. Unknown values are null. */
-export interface PhotoReadings {
-  elevationDeg: number | null;
-  rollDeg: number | null;
-  focalLength35mm: number | null;
-}
-
 /** What is known about a camera before any feature is matched. */
 export interface CameraPrior {
   /** The most likely camera, at azimuth 0, for a dish of unit width at the origin. */
   camera: Camera;
   outline: Outline;
+  isTiltMeasured: boolean;
   elevationSigmaRad: number;
   rollSigmaRad: number;
   focalSigma: number;
 }
 
 export function createCameraPrior(
-  photoIndex: PhotoIndex,
   { width, height }: Pick<Camera, "width" | "height">,
   outline: Outline,
-  { elevationDeg, rollDeg, focalLength35mm }: PhotoReadings,
+  { angle, elevationDeg, rollDeg, focalLength35mm }: CapturePhoto,
 ): CameraPrior {
   const pixelsPerMm = Math.hypot(width, height) / FULL_FRAME_DIAGONAL_MM;
   const focalLengthPx = (focalLength35mm ?? DEFAULT_FOCAL_LENGTH_35MM) * pixelsPerMm;
   const axes = getCameraAxes({
     azimuthRad: 0,
-    elevationRad: toRadian(elevationDeg ?? DEFAULT_ELEVATIONS_DEG[photoIndex]),
+    elevationRad: toRadian(elevationDeg ?? DEFAULT_ELEVATIONS_DEG[angle]),
     rollRad: toRadian(rollDeg ?? 0),
   });
   const camera: Camera = { width, height, focalLengthPx, position: [0, 0, 0], ...axes };
@@ -58,6 +51,7 @@ export function createCameraPrior(
   return {
     camera: { ...camera, position },
     outline,
+    isTiltMeasured: elevationDeg !== null,
     elevationSigmaRad:
       elevationDeg === null ? DEFAULT_ELEVATION_SIGMA_RAD : MEASURED_TILT_SIGMA_RAD,
     rollSigmaRad: rollDeg === null ? DEFAULT_ROLL_SIGMA_RAD : MEASURED_TILT_SIGMA_RAD,

@@ -9,6 +9,14 @@ import {
 } from "../geometry/vector";
 import type { Outline } from "./outline";
 
+function getPixelCoefficients(camera: Camera, axis: Vector3): Vector3 {
+  return [
+    getDotProduct(camera.right, axis) / camera.focalLengthPx,
+    getDotProduct(camera.down, axis) / camera.focalLengthPx,
+    getDotProduct(getRayDirection(camera, 0, 0), axis),
+  ];
+}
+
 /** Returns the extreme angles of the outline's rays, measured from `inward` towards `sideways`. */
 function getAngleRange(
   camera: Camera,
@@ -16,11 +24,15 @@ function getAngleRange(
   inward: Vector3,
   sideways: Vector3,
 ): Vector2 {
+  // Both components of a ray are linear in its pixel's coordinates.
+  const [sideX, sideY, sideOffset] = getPixelCoefficients(camera, sideways);
+  const [inX, inY, inOffset] = getPixelCoefficients(camera, inward);
   let minSlope = Infinity;
   let maxSlope = -Infinity;
   for (const vertex of outline.vertices) {
-    const ray = getRayDirection(camera, vertex[0], vertex[1]);
-    const slope = getDotProduct(ray, sideways) / getDotProduct(ray, inward);
+    const x = vertex[0];
+    const y = vertex[1];
+    const slope = (sideX * x + sideY * y + sideOffset) / (inX * x + inY * y + inOffset);
     if (slope < minSlope) minSlope = slope;
     if (slope > maxSlope) maxSlope = slope;
   }

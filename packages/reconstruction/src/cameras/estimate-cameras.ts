@@ -1,104 +1,68 @@
-import { least, mean, range } from "d3-array";
-import { FRONT, mapPhotos, OBLIQUE, TOP, type PerPhoto } from "../calibration/calibration";
-import type { FeatureView } from "../features/feature-view";
-import type { MatchingPlane } from "../features/match-on-plane";
+import { range } from "d3-array";
+import { FRONT, OBLIQUE, TOP, type PerPhoto } from "../calibration/calibration";
+import type { FeatureImage } from "../features/feature-image";
+import { getDistance } from "../geometry/vector";
 import type { TaskPool } from "../workers/task-pool";
-import { adjustBundle, getBundleCost, GRADUATED_LOSS_SCALES, type Bundle } from "./adjust-bundle";
 import type { CameraPrior } from "./camera-prior";
-import { createInitialScene, type PairEstimate } from "./estimate-pair";
-import { getTableHeightRange } from "./measure-dish";
-import { TARGET_INDICES, type Scene, type TargetIndex, type Track } from "./scene";
-import { transferCamera } from "./transform-camera";
+import { MIN_INLIER_COUNT } from "./estimate-pair";
+import { matchPair, SUFFICIENT_INLIER_COUNT } from "./match-pair";
+import { selectDishTracks, subsampleTracks, type Scene, type SceneEstimate } from "./scene";
 
-async function matchPair(
-  views: PerPhoto<FeatureView>,
-  priors: PerPhoto<CameraPrior>,
-  targetIndex: TargetIndex,
-  pool: TaskPool,
-): Promise<PairEstimate | null> {
-  const cameras = mapPhotos(views, ({ camera }) => camera);
-  const { diameterPx } = priors[OBLIQUE].outline;
-  const tableHeight = mean(getTableHeightRange(priors, cameras))!;
-  const planes: MatchingPlane[] = [
-    {
-      region: "background",
-      height: tableHeight,
-      tiltRad: 0,
-      sideLength: 1800 / diameterPx,
-      sizePx: 800,
-    },
-    ...(targetIndex === TOP ? [0, 0.5] : [0.1, 0.7]).map((tiltRad): MatchingPlane => ({
-      region: "dish",
-      height: 0,
-      tiltRad,
-      sideLength: 1.4,
-      sizePx: Math.min(560, Math.round(diameterPx)),
-    })),
-  ];
-  const lists = await Promise.all(
-    planes.map((plane) =>
-      pool.run("matchOnPlane", {
-        oblique: views[OBLIQUE],
-        target: views[targetIndex],
-        targetIndex,
-        plane,
-      }),
-    ),
-  );
-  const estimate = await pool.run("estimatePair", { priors, targetIndex, matches: lists.flat() });
-  return estimate;
+const MAX_TRACKING_ROUND_COUNT = 3;
+const TRACKING_TASK_COUNT = 4;
+const WELL_MATCHED_SEED_COUNT = 700;
+/** A camera that moves less than this, in dish widths, would find the same tracks again. */
+const CONVERGED_MOVEMENT = 0.02;
+
+/** Once the dish has moved on it, the table says nothing about the cameras around the dish. */
+function dropTable({ scene, tracks }: SceneEstimate): SceneEstimate {
+  const dishTracks = selectDishTracks(tracks);
+  return { scene, tracks: dishTracks.length >= MIN_INLIER_COUNT ? dishTracks : [] };
 }
 
+function hasConverged(previous: Scene, current: Scene): boolean {
+  return previous.cameras.every(
+    ({ position }, index) =>
+      getDistance(position, current.cameras[index]!.position) < CONVERGED_MOVEMENT,
+  );
+}
+
+/**
+ * Recovers the cameras: first from wide-baseline matches of each pair, then from the denser and
+ * more accurate tracks that those cameras make it possible to find.
+ */
 export async function estimateCameras(
-  photos: PerPhoto<Omit<FeatureView, "camera">>,
+  images: PerPhoto<FeatureImage>,
   priors: PerPhoto<CameraPrior>,
   pool: TaskPool,
-): Promise<{ scene: Scene; tracks: Track[] }> {
-  const bundle: Bundle = { priors, targetIndices: TARGET_INDICES, tracks: [] };
-  const initial = createInitialScene(priors);
-  const views = mapPhotos(photos, (photo, index) => ({ ...photo, camera: initial.cameras[index] }));
-  const [seeds, front, top] = await Promise.all([
-    pool.run("selectSeeds", views[OBLIQUE]),
-    matchPair(views, priors, FRONT, pool),
-    matchPair(views, priors, TOP, pool),
+): Promise<SceneEstimate> {
+  const [front, top, newSeeds] = await Promise.all([
+    matchPair(images, priors, FRONT, pool),
+    matchPair(images, priors, TOP, pool),
+    pool.run("selectSeeds", images[OBLIQUE]),
   ]);
-  bundle.tracks = [...(front?.inliers ?? []), ...(top?.inliers ?? [])];
-  const pairScenes = [front?.scene ?? initial, top?.scene ?? initial] as const;
-  const starts = pairScenes.map(({ cameras }) => {
-    const oblique = cameras[OBLIQUE];
-    const scene: Scene = {
-      ...initial,
-      cameras: [
-        transferCamera(pairScenes[0].cameras[FRONT], pairScenes[0].cameras[OBLIQUE], oblique),
-        oblique,
-        transferCamera(pairScenes[1].cameras[TOP], pairScenes[1].cameras[OBLIQUE], oblique),
-      ],
-    };
-    return adjustBundle(bundle, scene, GRADUATED_LOSS_SCALES);
-  });
-  let estimate = await pool.run("refineScene", {
-    priors,
-    scene: least(starts, (scene) => getBundleCost(bundle, scene))!,
-    tracks: bundle.tracks,
-  });
-  for (const searchMargin of [7, 3]) {
+  const hasDishMoved = front.hasDishMoved || top.hasDishMoved;
+  const pairs = hasDishMoved ? { front: dropTable(front), top: dropTable(top) } : { front, top };
+  const merged = await pool.run("mergePairs", { priors, ...pairs });
+  const isWellMatched =
+    Math.min(pairs.front.tracks.length, pairs.top.tracks.length) >= SUFFICIENT_INLIER_COUNT;
+  const seedCount = isWellMatched ? WELL_MATCHED_SEED_COUNT : newSeeds.length;
+  const allSeeds = [
+    ...merged.tracks,
+    ...subsampleTracks(hasDishMoved ? selectDishTracks(newSeeds) : newSeeds, seedCount),
+  ];
+
+  let estimate = await pool.run("refineScene", { priors, ...merged });
+  for (let round = 0; round < MAX_TRACKING_ROUND_COUNT; round++) {
     const { scene } = estimate;
-    const lists = await Promise.all(
-      range(4).map((part) =>
-        pool.run("trackSeeds", {
-          views,
-          priors,
-          scene,
-          searchMargin,
-          seeds: seeds.filter((_, index) => index % 4 === part),
-        }),
-      ),
+    const trackLists = await Promise.all(
+      range(TRACKING_TASK_COUNT).map((taskIndex) => {
+        const seeds = allSeeds.filter((_, index) => index % TRACKING_TASK_COUNT === taskIndex);
+        return pool.run("trackSeeds", { images, priors, scene, seeds });
+      }),
     );
-    estimate = await pool.run("refineScene", {
-      priors,
-      scene,
-      tracks: [...lists.flat(), ...bundle.tracks],
-    });
+    estimate = await pool.run("refineScene", { priors, scene, tracks: trackLists.flat() });
+    if (hasConverged(scene, estimate.scene)) break;
   }
   return estimate;
 }

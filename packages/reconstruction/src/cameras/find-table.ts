@@ -1,26 +1,27 @@
 import { greatest, range } from "d3-array";
-import { randomLcg } from "d3-random";
 import {
   getCrossProduct,
   getDotProduct,
   normalizeVector,
   scaleVector,
   subtractVectors,
+  UP,
   type Vector3,
 } from "../geometry/vector";
 import { mapPhotos, OBLIQUE, type PerPhoto } from "../calibration/calibration";
 import type { CameraPrior } from "./camera-prior";
+import { createRandomSampler } from "./random-sampler";
 import type { Scene, Track } from "./scene";
 import { orbitCamera } from "./transform-camera";
 import { triangulateTrack } from "./triangulate-track";
 
-const RANDOM_SEED = 0.5;
 const HYPOTHESIS_COUNT = 300;
 const MIN_POINT_COUNT = 12;
 /** In dish widths. */
 const MAX_PLANE_DISTANCE = 0.008;
+/** The origin is only roughly at the centre of the dish, and may be under a flat one. */
+const MAX_TABLE_HEIGHT = 0.25;
 const MAX_TILT_SIGMAS = 4;
-const UP: Vector3 = [0, 1, 0];
 
 interface Plane {
   normal: Vector3;
@@ -52,14 +53,13 @@ export function findTable(priors: PerPhoto<CameraPrior>, scene: Scene, tracks: T
     .map((track) => triangulateFreely(scene, track));
   if (points.length < MIN_POINT_COUNT) return { ...scene, tableHeight: null };
 
-  const random = randomLcg(RANDOM_SEED);
-  const pickPoint = (): Vector3 => points[Math.floor(random() * points.length)]!;
+  const pickItem = createRandomSampler();
   const countPoints = (plane: Plane): number =>
     points.filter((point) => isOnPlane(plane, point)).length;
   const minNormalY = Math.cos(MAX_TILT_SIGMAS * priors[OBLIQUE].elevationSigmaRad);
   const planes = range(HYPOTHESIS_COUNT)
-    .map(() => createUpwardPlane(pickPoint(), pickPoint(), pickPoint()))
-    .filter(({ normal, offset }) => normal[1] > minNormalY && offset < 0.1);
+    .map(() => createUpwardPlane(pickItem(points), pickItem(points), pickItem(points)))
+    .filter(({ normal, offset }) => normal[1] > minNormalY && offset < MAX_TABLE_HEIGHT);
   const table = greatest(planes, countPoints);
   if (table === undefined || countPoints(table) < MIN_POINT_COUNT)
     return { ...scene, tableHeight: null };

@@ -1,28 +1,35 @@
-import { least, range, sum } from "d3-array";
-import { FRONT, OBLIQUE, TOP, type PerPhoto } from "../calibration/calibration";
+import { cross, least, range, sum } from "d3-array";
+import {
+  FRONT,
+  mapPhotos,
+  OBLIQUE,
+  TOP,
+  type PerPhoto,
+  type PhotoIndex,
+} from "../calibration/calibration";
 import { getRayDirection, projectPoint, type Camera } from "../geometry/camera";
 import { getPolygonDistance } from "../geometry/convex-polygon";
 import { addScaledVector, type Vector3 } from "../geometry/vector";
 import type { CameraPrior } from "./camera-prior";
 import type { Outline } from "./outline";
+import type { Scene } from "./scene";
+import { orbitCamera } from "./transform-camera";
 
 // The rim of a plate, bowl or board is a level curve of any shape. It is the outline of the top
-// photo, and it forms part of the other outlines. That constrains cameras that have no matches.
-// Lengths are in dish widths.
+// photo, and it forms part of the other outlines. That gives gravity where the table does not, and
+// constrains cameras that have few matches. Lengths are in dish widths.
 
 /** About half the thickness of a rim. */
 const RIM_SIGMA = 0.006;
+/** The errors of a rim's points are correlated, so together they count as a few measurements. */
+const RIM_WEIGHT = 0.3;
 /** A rim point further inside an outline than this is hidden or in front of the vessel's wall. */
 const CONTACT_DISTANCE = 0.012;
-const CANDIDATE_HEIGHTS = range(-0.5, 0.5, 0.005);
-
-/** Returns the top photo's outline on the plane y = `rimHeight`. */
-function getRimPoints(camera: Camera, outline: Outline, rimHeight: number): Vector3[] {
-  return outline.samples.map(([x, y]) => {
-    const ray = getRayDirection(camera, x, y);
-    return addScaledVector(camera.position, ray, (rimHeight - camera.position[1]) / ray[1]);
-  });
-}
+/** The fraction of a rim that lies on the oblique outline. Food without a vessel has less. */
+const MIN_RIM_SUPPORT = 0.5;
+const CANDIDATE_HEIGHTS = range(-0.5, 0.5, 0.008);
+/** Corrections of gravity, in standard deviations of the prior. */
+const CANDIDATE_TILTS = [0, -0.4, 0.4, -0.8, 0.8, -1.2, 1.2];
 
 /** Returns how far `point` projects outside the outline, in dish widths; negative inside. */
 export function getOutlineDistance(camera: Camera, outline: Outline, point: Vector3): number {
@@ -30,36 +37,70 @@ export function getOutlineDistance(camera: Camera, outline: Outline, point: Vect
   return getPolygonDistance(outline.edges, x, y) / outline.diameterPx;
 }
 
-export function getRimResiduals(
+/** Projects the top photo's outline, through the plane y = `rimHeight`, against another outline. */
+function getPhotoResiduals(
   priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
   rimHeight: number,
+  photoIndex: PhotoIndex,
 ): number[] {
-  const residuals: number[] = [];
-  for (const point of getRimPoints(cameras[TOP], priors[TOP].outline, rimHeight)) {
-    for (const index of [FRONT, OBLIQUE] as const) {
-      const distance = getOutlineDistance(cameras[index], priors[index].outline, point);
-      residuals.push(Math.max(distance, -CONTACT_DISTANCE) / RIM_SIGMA);
-    }
-  }
-  return residuals;
+  const { position } = cameras[TOP];
+  return priors[TOP].outline.samples.map(([x, y]) => {
+    const ray = getRayDirection(cameras[TOP], x, y);
+    const point = addScaledVector(position, ray, (rimHeight - position[1]) / ray[1]);
+    const distance = getOutlineDistance(cameras[photoIndex], priors[photoIndex].outline, point);
+    return Math.max(distance, -CONTACT_DISTANCE) / RIM_SIGMA;
+  });
 }
 
-/** Returns the height at which the top photo's outline best follows the other two. */
+export function getRimResiduals(
+  priors: PerPhoto<CameraPrior>,
+  { cameras, rimHeight }: Scene,
+): number[] {
+  if (rimHeight === null) return [];
+  return [
+    ...getPhotoResiduals(priors, cameras, rimHeight, FRONT),
+    ...getPhotoResiduals(priors, cameras, rimHeight, OBLIQUE),
+  ].map((residual) => RIM_WEIGHT * residual);
+}
+
+function getRimCost(
+  priors: PerPhoto<CameraPrior>,
+  cameras: PerPhoto<Camera>,
+  rimHeight: number,
+): number {
+  return sum(getPhotoResiduals(priors, cameras, rimHeight, OBLIQUE), (residual) =>
+    Math.log1p(residual ** 2),
+  );
+}
+
+/** Returns the height at which the top photo's outline best follows the oblique photo's. */
 export function findRimHeight(priors: PerPhoto<CameraPrior>, cameras: PerPhoto<Camera>): number {
-  return least(CANDIDATE_HEIGHTS, (height) =>
-    sum(getRimResiduals(priors, cameras, height), (residual) => Math.log1p(residual ** 2)),
-  )!;
+  return least(CANDIDATE_HEIGHTS, (height) => getRimCost(priors, cameras, height))!;
 }
 
-/** Returns the fraction of the rim that lies on the oblique photo's outline. */
 export function getRimSupport(
   priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
   rimHeight: number,
 ): number {
-  const distances = getRimPoints(cameras[TOP], priors[TOP].outline, rimHeight).map((point) =>
-    getOutlineDistance(cameras[OBLIQUE], priors[OBLIQUE].outline, point),
-  );
-  return distances.filter((distance) => Math.abs(distance) < RIM_SIGMA).length / distances.length;
+  const residuals = getPhotoResiduals(priors, cameras, rimHeight, OBLIQUE);
+  return residuals.filter((residual) => Math.abs(residual) < 1).length / residuals.length;
+}
+
+/** Sets the scene's `rimHeight` if the dish has a rim, levelling by it if gravity is unknown. */
+export function fitRim(priors: PerPhoto<CameraPrior>, scene: Scene): Scene {
+  const isLevel = scene.tableHeight !== null || priors[OBLIQUE].isTiltMeasured;
+  const tiltsRad = isLevel
+    ? [0]
+    : CANDIDATE_TILTS.map((tilt) => tilt * priors[OBLIQUE].elevationSigmaRad);
+  const candidates = cross(tiltsRad, tiltsRad.slice(0, 3), (tiltX, tiltZ) => {
+    const cameras = mapPhotos(scene.cameras, (camera) => orbitCamera(camera, [tiltX, 0, tiltZ]));
+    return { cameras, rimHeight: findRimHeight(priors, cameras) };
+  });
+  const best = least(candidates, ({ cameras, rimHeight }) =>
+    getRimCost(priors, cameras, rimHeight),
+  )!;
+  const hasRim = getRimSupport(priors, best.cameras, best.rimHeight) >= MIN_RIM_SUPPORT;
+  return hasRim ? { ...scene, ...best } : { ...scene, rimHeight: null };
 }

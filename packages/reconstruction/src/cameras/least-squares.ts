@@ -5,8 +5,8 @@ const DIFFERENCE_STEP = 1e-6;
 const INITIAL_DAMPING = 10;
 const MAX_DAMPING = 1e9;
 const DAMPING_FACTOR = 8;
-const MAX_ITERATION_COUNT = 25;
-const CONVERGED_COST_CHANGE = 0.02;
+const MAX_ITERATION_COUNT = 20;
+const CONVERGED_COST_CHANGE = 0.2;
 
 export interface LeastSquaresProblem<State> {
   parameterCount: number;

@@ -1,5 +1,5 @@
-import { greatest, least, max, range } from "d3-array";
-import { FRONT, TOP, type PerPhoto, type PhotoIndex } from "../calibration/calibration";
+import { greatest, least, max, min, range } from "d3-array";
+import { FRONT, OBLIQUE, TOP, type PerPhoto, type PhotoIndex } from "../calibration/calibration";
 import { getRayDirection, projectPoint, unprojectPixel, type Camera } from "../geometry/camera";
 import type { Vector2, Vector3 } from "../geometry/vector";
 import type { CameraPrior } from "./camera-prior";
@@ -7,36 +7,44 @@ import { findRimHeight, getOutlineDistance } from "./fit-rim";
 
 // Lengths are in dish widths.
 const MAX_DEPTH_OFFSET = 0.7;
+const FINE_SPACING = 0.004;
 /** How strongly a point of the top outline prefers the rim's height among those that fit. */
 const RIM_ATTRACTION = 0.05;
+/** How far below the visual hull's front edge the foot of a bowl can reach. */
+const MAX_FOOT_HEIGHT = 0.16;
+const OUTLINE_TOLERANCE = 0.02;
+/** The outlines that bound each photo's rays. Oblique rays are needed before the front is known. */
+const BOUNDING_PHOTOS: PerPhoto<PhotoIndex[]> = [[OBLIQUE, TOP], [TOP], [FRONT, OBLIQUE]];
 
 interface RaySample {
   point: Vector3;
-  /** How far the point projects outside the other photos' outlines; 0 inside both. */
+  /** How far the point projects outside the bounding outlines; 0 inside them. */
   excess: number;
 }
 
-/** Samples the ray through `pixel` of photo `photoIndex` as it passes the dish, nearest first. */
-function sampleRay(
+/** Returns points `spacing` apart on the ray through `pixel` as it passes the dish, nearest first. */
+export function sampleRay(camera: Camera, pixel: Vector2, spacing: number): Vector3[] {
+  const [, , originDepth] = projectPoint(camera, [0, 0, 0]);
+  const depths = range(originDepth - MAX_DEPTH_OFFSET, originDepth + MAX_DEPTH_OFFSET, spacing);
+  return depths.map((depth) => unprojectPixel(camera, pixel[0], pixel[1], depth));
+}
+
+function measureRay(
   priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
   photoIndex: PhotoIndex,
   pixel: Vector2,
   spacing: number,
 ): RaySample[] {
-  const [, , originDepth] = projectPoint(cameras[photoIndex], [0, 0, 0]);
-  return range(originDepth - MAX_DEPTH_OFFSET, originDepth + MAX_DEPTH_OFFSET, spacing).map(
-    (depth) => {
-      const point = unprojectPixel(cameras[photoIndex], pixel[0], pixel[1], depth);
-      const distances = priors.map(({ outline }, index) =>
-        index === photoIndex ? 0 : getOutlineDistance(cameras[index]!, outline, point),
-      );
-      return { point, excess: max(distances)! };
-    },
-  );
+  return sampleRay(cameras[photoIndex], pixel, spacing).map((point) => {
+    const distance = max(BOUNDING_PHOTOS[photoIndex], (index) =>
+      getOutlineDistance(cameras[index], priors[index].outline, point),
+    );
+    return { point, excess: Math.max(distance!, 0) };
+  });
 }
 
-/** Returns the points, `spacing` apart, at which a pixel's ray is in or nearest to the convex visual hull. */
+/** Returns the samples of a pixel's ray that are in, or else nearest to, the convex visual hull. */
 export function clipRayToHull(
   priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
@@ -44,11 +52,9 @@ export function clipRayToHull(
   pixel: Vector2,
   spacing: number,
 ): Vector3[] {
-  const samples = sampleRay(priors, cameras, photoIndex, pixel, spacing);
-  const minExcess = Math.min(...samples.map(({ excess }) => excess));
-  return samples
-    .filter(({ excess }) => excess <= minExcess + spacing / 2)
-    .map(({ point }) => point);
+  const samples = measureRay(priors, cameras, photoIndex, pixel, spacing);
+  const maxExcess = min(samples, ({ excess }) => excess)! + spacing / 2;
+  return samples.filter(({ excess }) => excess <= maxExcess).map(({ point }) => point);
 }
 
 /** Returns points in space around the widest part of the dish. */
@@ -57,30 +63,22 @@ export function locateTopOutline(
   cameras: PerPhoto<Camera>,
 ): Vector3[] {
   const rimHeight = findRimHeight(priors, cameras);
-  return priors[TOP].outline.vertices.map((vertex) => {
-    const samples = sampleRay(priors, cameras, TOP, vertex, 0.004);
-    return least(
-      samples,
-      ({ point, excess }) =>
-        Math.max(excess, 0.004) + RIM_ATTRACTION * Math.abs(point[1] - rimHeight),
-    )!.point;
-  });
+  const getCost = ({ point, excess }: RaySample): number =>
+    Math.max(excess, FINE_SPACING) + RIM_ATTRACTION * Math.abs(point[1] - rimHeight);
+  return priors[TOP].outline.vertices.map(
+    (vertex) => least(measureRay(priors, cameras, TOP, vertex, FINE_SPACING), getCost)!.point,
+  );
 }
 
-/**
- * The front photo's lowest ray touches the base of the dish, so the table is between the ray's
- * heights where it enters the visual hull and where it passes under the middle of the dish.
- */
+/** The table is under the point at which the front photo's lowest ray enters the visual hull. */
 export function getTableHeightRange(
   priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
 ): [min: number, max: number] {
-  const camera = cameras[FRONT];
   const lowestVertex = greatest(
     priors[FRONT].outline.vertices,
-    ([x, y]) => -getRayDirection(camera, x, y)[1],
+    ([x, y]) => -getRayDirection(cameras[FRONT], x, y)[1],
   )!;
-  const points = clipRayToHull(priors, cameras, FRONT, lowestVertex, 0.005);
-  const middle = least(points, ([x, , z]) => Math.hypot(x, z))!;
-  return [middle[1], points[0]![1]];
+  const [entry] = clipRayToHull(priors, cameras, FRONT, lowestVertex, FINE_SPACING);
+  return [entry![1] - MAX_FOOT_HEIGHT, entry![1] + OUTLINE_TOLERANCE];
 }

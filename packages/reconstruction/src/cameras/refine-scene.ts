@@ -1,16 +1,11 @@
-import type { PerPhoto } from "../calibration/calibration";
+import { OBLIQUE, type PerPhoto } from "../calibration/calibration";
 import { adjustBundle, GRADUATED_LOSS_SCALES } from "./adjust-bundle";
+import { alignBaselines } from "./align-baselines";
 import type { CameraPrior } from "./camera-prior";
 import { findTable, labelTableTracks } from "./find-table";
-import { findRimHeight, getRimSupport } from "./fit-rim";
-import { TARGET_INDICES, type SceneEstimate } from "./scene";
-import { selectInliers } from "./triangulate-track";
-
-/** In standard deviations. */
-const COARSE_INLIER_ERROR = 8;
-const INLIER_ERROR = 4;
-/** Below this, the outline is not a level rim, as for a burger without a plate. */
-const MIN_RIM_SUPPORT = 0.5;
+import { fitRim } from "./fit-rim";
+import { isTargetMatched, TARGET_INDICES, type SceneEstimate } from "./scene";
+import { COARSE_INLIER_ERROR, INLIER_ERROR, selectInliers } from "./triangulate-track";
 
 export interface RefinementTask extends SceneEstimate {
   priors: PerPhoto<CameraPrior>;
@@ -19,15 +14,25 @@ export interface RefinementTask extends SceneEstimate {
 /** Bundle-adjusts all cameras, adding the table plane and the rim where they exist. */
 export function refineScene({ priors, scene, tracks }: RefinementTask): SceneEstimate {
   const bundle = { priors, targetIndices: TARGET_INDICES, tracks };
-  const free = adjustBundle(bundle, scene, GRADUATED_LOSS_SCALES.slice(1));
+  const adjusted = adjustBundle(
+    bundle,
+    alignBaselines({ ...scene, rimHeight: null }, tracks),
+    GRADUATED_LOSS_SCALES.slice(1),
+  );
 
-  const leveled = findTable(priors, free, selectInliers(free, tracks, INLIER_ERROR));
-  const labeledTracks = labelTableTracks(leveled, selectInliers(free, tracks, COARSE_INLIER_ERROR));
-  const onTable = adjustBundle({ ...bundle, tracks: labeledTracks }, leveled);
+  const leveled = findTable(priors, adjusted, selectInliers(adjusted, tracks, INLIER_ERROR));
+  const candidates = selectInliers(adjusted, tracks, COARSE_INLIER_ERROR);
+  const onTable = adjustBundle(
+    { ...bundle, tracks: labelTableTracks(leveled, candidates) },
+    leveled,
+  );
 
   const inliers = selectInliers(onTable, labelTableTracks(onTable, tracks), INLIER_ERROR);
-  const rimHeight = findRimHeight(priors, onTable.cameras);
-  const hasRim = getRimSupport(priors, onTable.cameras, rimHeight) >= MIN_RIM_SUPPORT;
-  const withRim = { ...onTable, rimHeight: hasRim ? rimHeight : null };
-  return { scene: adjustBundle({ ...bundle, tracks: inliers }, withRim), tracks: inliers };
+  const withRim = fitRim(priors, onTable);
+  // A rim may be slightly warped, so it moves the cameras only if nothing better determines them.
+  const isGravityKnown = onTable.tableHeight !== null || priors[OBLIQUE].isTiltMeasured;
+  const isDetermined =
+    isGravityKnown && TARGET_INDICES.every((index) => isTargetMatched(inliers, index));
+  const final = adjustBundle({ ...bundle, tracks: inliers }, isDetermined ? onTable : withRim);
+  return { scene: { ...final, rimHeight: final.rimHeight ?? withRim.rimHeight }, tracks: inliers };
 }

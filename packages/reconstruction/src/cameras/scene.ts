@@ -6,6 +6,9 @@ import type { Vector2 } from "../geometry/vector";
 export type TargetIndex = typeof FRONT | typeof TOP;
 export const TARGET_INDICES: TargetIndex[] = [FRONT, TOP];
 
+/** Guided search finds fewer tracks than this by chance, even around a wrong camera. */
+const MIN_MATCHED_TRACK_COUNT = 20;
+
 /**
  * The unknowns of camera estimation. Until `normalizeScene`, the origin is near the centre of the
  * dish and the unit of length is about one dish width.
@@ -37,4 +40,24 @@ export interface Observation {
 export interface SceneEstimate {
   scene: Scene;
   tracks: Track[];
+}
+
+export function findObservation(track: Track, targetIndex: TargetIndex): Observation | undefined {
+  return track.observations.find((observation) => observation.targetIndex === targetIndex);
+}
+
+/** Whether enough of `tracks` are seen in the target to determine its camera. */
+export function isTargetMatched(tracks: Track[], targetIndex: TargetIndex): boolean {
+  const observed = tracks.filter((track) => findObservation(track, targetIndex) !== undefined);
+  return observed.length >= MIN_MATCHED_TRACK_COUNT;
+}
+
+export function selectDishTracks<Item extends Track>(tracks: Item[]): Item[] {
+  return tracks.filter(({ surface }) => surface === "dish");
+}
+
+/** Returns at most `maxCount` evenly spaced elements of `tracks`. */
+export function subsampleTracks(tracks: Track[], maxCount: number): Track[] {
+  const stride = Math.ceil(tracks.length / maxCount);
+  return tracks.filter((_, index) => index % stride === 0);
 }

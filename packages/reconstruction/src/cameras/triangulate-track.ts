@@ -9,6 +9,10 @@ const MAX_DISH_DEPTH_OFFSET = 0.8;
 const MAX_BACKGROUND_DEPTH_OFFSET = 10;
 const MIN_DEPTH = 0.1;
 
+/** In standard deviations, for converged cameras and for cameras that are still approximate. */
+export const INLIER_ERROR = 4;
+export const COARSE_INLIER_ERROR = 10;
+
 /** Returns the depth along the oblique camera's `ray` that minimises the algebraic error. */
 function solveDepth({ cameras }: Scene, track: Track, ray: Vector3): number {
   const origin = cameras[OBLIQUE].position;

@@ -2,7 +2,7 @@ import { composeHomographies, createSimilarity, type Homography } from "../geome
 import { blurImage } from "../grid/blur-grid";
 import { describePatch, findOrientation } from "./describe-patch";
 import { detectBlobs } from "./detect-blobs";
-import { isPatchInRegion, type FeatureView, type Region } from "./feature-view";
+import { isPatchInRegion, type FeatureImage, type Region } from "./feature-image";
 import { warpImage } from "./warp-image";
 
 const LEVEL_COUNT = 4;
@@ -28,7 +28,7 @@ export interface Feature {
  * Two photos rectified onto the same plane differ by little more than a rotation.
  */
 export function extractFeatures(
-  { intensity, mask }: FeatureView,
+  { intensity, mask }: FeatureImage,
   region: Region,
   rectifiedToPhoto: Homography,
   sizePx: number,

@@ -1,9 +1,11 @@
+import { OBLIQUE, type PerPhoto } from "../calibration/calibration";
 import type { TargetIndex, Track } from "../cameras/scene";
+import type { Camera } from "../geometry/camera";
 import { applyHomography, getPlaneHomography, type PlaneFrame } from "../geometry/homography";
 import { addScaledVector, addVectors, type Vector3 } from "../geometry/vector";
 import { alignPatch } from "./align-patch";
 import { extractFeatures } from "./extract-features";
-import type { FeatureView, Region } from "./feature-view";
+import type { FeatureImage, Region } from "./feature-image";
 import { matchDescriptors } from "./match-descriptors";
 
 /** A square, centred on the Y axis, onto which both photos are rectified. */
@@ -17,8 +19,8 @@ export interface MatchingPlane {
 }
 
 export interface PlaneMatchingTask {
-  oblique: FeatureView;
-  target: FeatureView;
+  images: PerPhoto<FeatureImage>;
+  cameras: PerPhoto<Camera>;
   targetIndex: TargetIndex;
   plane: MatchingPlane;
 }
@@ -42,23 +44,33 @@ function getPlaneFrame({ height, tiltRad, sideLength, sizePx }: MatchingPlane): 
 
 /** Matches the features of surfaces that are roughly parallel to `plane`, at any azimuth. */
 export function matchOnPlane({
-  oblique,
-  target,
+  images,
+  cameras,
   targetIndex,
   plane,
 }: PlaneMatchingTask): FeatureMatch[] {
   const frame = getPlaneFrame(plane);
-  const [sources = [], targets = []] = [oblique, target].map((view) =>
-    extractFeatures(view, plane.region, getPlaneHomography(view.camera, frame), plane.sizePx),
+  const [sources = [], targets = []] = [OBLIQUE, targetIndex].map((index) =>
+    extractFeatures(
+      images[index]!,
+      plane.region,
+      getPlaneHomography(cameras[index]!, frame),
+      plane.sizePx,
+    ),
   );
-  return matchDescriptors(sources, targets).flatMap(([from, to]) => {
-    const match = alignPatch(oblique.intensity, from.toPhoto, target.intensity, to.toPhoto);
+  return matchDescriptors(sources, targets).flatMap(({ source, target }) => {
+    const match = alignPatch(
+      images[OBLIQUE].intensity,
+      source.toPhoto,
+      images[targetIndex].intensity,
+      target.toPhoto,
+    );
     if (match === null) return [];
     return {
-      pixel: applyHomography(from.toPhoto, 0, 0),
-      surface: plane.region,
+      pixel: applyHomography(source.toPhoto, 0, 0),
+      surface: plane.region === "dish" ? "dish" : "table",
       observations: [{ targetIndex, ...match }],
-      azimuthRad: to.angleRad - from.angleRad,
+      azimuthRad: target.angleRad - source.angleRad,
     };
   });
 }

@@ -4,6 +4,8 @@ import { vec3 } from "gl-matrix";
 export type Vector2 = [x: number, y: number];
 export type Vector3 = [x: number, y: number, z: number];
 
+export const UP: Vector3 = [0, 1, 0];
+
 export function addVectors(a: Vector3, b: Vector3): Vector3 {
   return vec3.add([0, 0, 0], a, b) as Vector3;
 }

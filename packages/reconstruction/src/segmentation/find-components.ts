@@ -1,4 +1,4 @@
-import type { Mask } from "../image/raster";
+import type { FloatImage, Mask, Raster } from "../image/raster";
 
 /** A 4-connected region of a mask. */
 export interface Component {
@@ -37,4 +37,16 @@ export function findComponents({ width, data }: Mask, value: 0 | 1): Component[]
       components.push({ pixels: queue.subarray(start, queueLength), touchesBorder });
   }
   return components;
+}
+
+export function paintComponent(
+  { data }: Mask | FloatImage,
+  { pixels }: Component,
+  value: 0 | 1,
+): void {
+  for (const pixel of pixels) data[pixel] = value;
+}
+
+export function getMeanValue({ data }: Raster<Uint8Array>, { pixels }: Component): number {
+  return pixels.reduce((sum, pixel) => sum + data[pixel]!, 0) / pixels.length;
 }

@@ -1,8 +1,10 @@
 // The tasks of the worker pool. Each takes one structured-cloneable argument.
 export { estimatePair } from "../cameras/estimate-pair";
+export { mergePairs } from "../cameras/merge-pairs";
 export { refineScene } from "../cameras/refine-scene";
+export { sweepTableHeight } from "../cameras/sweep-table-height";
 export { exportModel } from "../export/export-model";
-export { computeIntensity } from "../features/feature-view";
+export { computeIntensity } from "../features/feature-image";
 export { matchOnPlane } from "../features/match-on-plane";
 export { selectSeeds } from "../features/select-seeds";
 export { trackSeeds } from "../features/track-seeds";
@@ -10,6 +12,8 @@ export { buildMesh } from "../mesh/build-mesh";
 export { unwrapMesh } from "../mesh/unwrap-mesh";
 export { renderPoster } from "../render/render-poster";
 export { extractDishMask } from "../segmentation/extract-dish-mask";
+export { inpaintMask } from "../segmentation/inpaint-mask";
+export { trimMask } from "../segmentation/trim-mask";
 export { buildShape } from "../shape/build-shape";
 export { findVessel } from "../shape/find-vessel";
 export { estimateDepth } from "../stereo/estimate-depth";

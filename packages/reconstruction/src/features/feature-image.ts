@@ -1,4 +1,3 @@
-import type { Camera } from "../geometry/camera";
 import { applyHomography, type Homography } from "../geometry/homography";
 import type { Vector2 } from "../geometry/vector";
 import { blurImage } from "../grid/blur-grid";
@@ -13,11 +12,10 @@ const UNIT_SQUARE_CORNERS: Vector2[] = [
   [-1, 1],
 ];
 
-/** A photo as feature matching reads it, with the current estimate of its camera. */
-export interface FeatureView {
+/** A photo as feature matching reads it. */
+export interface FeatureImage {
   intensity: FloatImage;
   mask: Mask;
-  camera: Camera;
 }
 
 export type Region = "dish" | "background";
@@ -30,16 +28,20 @@ export function computeIntensity({ width, height, data }: RgbImage): FloatImage 
   return blurImage({ width, height, data: values }, INTENSITY_BLUR_PX);
 }
 
-/** Whether the square of half-size `radius`, mapped by `toPhoto`, is in the frame and in `region`. */
+/** Pixel coordinates outside the frame are in neither region. */
+export function isPixelInRegion(mask: Mask, region: Region, x: number, y: number): boolean {
+  const isInFrame = x >= 0 && y >= 0 && x < mask.width && y < mask.height;
+  return isInFrame && isInsideMask(mask, x, y) === (region === "dish");
+}
+
+/** Tests the corners of the square of half-size `radius`, as `toPhoto` maps them. */
 export function isPatchInRegion(
   mask: Mask,
   region: Region,
   toPhoto: Homography,
   radius: number,
 ): boolean {
-  return UNIT_SQUARE_CORNERS.every(([u, v]) => {
-    const [x, y] = applyHomography(toPhoto, u * radius, v * radius);
-    const isInFrame = x >= 0 && y >= 0 && x < mask.width && y < mask.height;
-    return isInFrame && isInsideMask(mask, x, y) === (region === "dish");
-  });
+  return UNIT_SQUARE_CORNERS.every(([u, v]) =>
+    isPixelInRegion(mask, region, ...applyHomography(toPhoto, u * radius, v * radius)),
+  );
 }

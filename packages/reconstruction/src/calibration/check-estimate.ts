@@ -1,0 +1,111 @@
+import { glMatrix, vec3 } from "gl-matrix";
+import { getSilhouetteErrors } from "../cameras/adjust-bundle";
+import {
+  isTargetMatched,
+  selectDishTracks,
+  TARGET_INDICES,
+  type TargetIndex,
+} from "../cameras/scene";
+import { ReconstructionError } from "../reconstruction-error";
+import { countBorderPixels, countMaskPixels } from "../segmentation/measure-mask";
+import { FRONT, OBLIQUE, TOP, type PerPhoto, type SegmentedPhoto } from "./calibration";
+import { getColorSimilarity } from "./compare-colors";
+import type { CaptureEstimate } from "./reconcile-masks";
+
+/** In dish widths. A plate that touches the frame along this length has lost 1% of its width. */
+const MAX_BORDER_CONTACT = 0.2;
+const MIN_VIEW_SEPARATION_DEG = 5;
+/** The front photo of a deep bowl shows none of the food, so it may differ more. */
+const MIN_COLOR_SIMILARITY: Record<TargetIndex, number> = { [FRONT]: 0.5, [TOP]: 0.85 };
+/** In dish widths. */
+const MAX_SILHOUETTE_ERROR = 0.04;
+/** How much of each mask must remain after trimming. Clutter overlaps most in the front photo. */
+const MIN_SUPPORTED_FRACTIONS: PerPhoto<number> = [0.4, 0.6, 0.75];
+
+function checkDishInFrame({ photos, priors }: CaptureEstimate): void {
+  for (const [index, { mask }] of photos.entries()) {
+    const contactPx = countBorderPixels(mask);
+    if (contactPx > MAX_BORDER_CONTACT * priors[index]!.outline.diameterPx) {
+      throw new ReconstructionError(
+        "dish_cut_off",
+        `Mask ${index} touches the frame along ${contactPx} px`,
+      );
+    }
+  }
+}
+
+/** Refuses photos taken from nearly the same position. */
+export function checkViewpointsDiffer({ scene: { cameras }, tracks }: CaptureEstimate): void {
+  for (const index of TARGET_INDICES) {
+    const angleDeg = glMatrix.toDegree(
+      vec3.angle(cameras[index].position, cameras[OBLIQUE].position),
+    );
+    if (isTargetMatched(tracks, index) && angleDeg < MIN_VIEW_SEPARATION_DEG) {
+      throw new ReconstructionError(
+        "duplicate_photos",
+        `Camera ${index} is ${angleDeg.toFixed(1)} degrees from the oblique camera`,
+      );
+    }
+  }
+}
+
+/** Matched features prove that a dish is the same. A smooth dish has none, and colour must do. */
+export function checkSameDish({ photos, tracks }: CaptureEstimate): void {
+  for (const index of TARGET_INDICES) {
+    if (isTargetMatched(selectDishTracks(tracks), index)) continue;
+    const similarity = getColorSimilarity(photos[index], photos[OBLIQUE]);
+    if (similarity < MIN_COLOR_SIMILARITY[index]) {
+      throw new ReconstructionError(
+        "different_dishes",
+        `Photo ${index} has a colour similarity of ${similarity.toFixed(2)} to the oblique photo`,
+      );
+    }
+  }
+}
+
+function checkCamerasDetermined({ priors, scene, tracks }: CaptureEstimate): void {
+  for (const index of TARGET_INDICES) {
+    // Outlines alone place a camera if they include a rim, or if the other two cameras and its own tilt are known.
+    const isPlacedByOutline =
+      scene.rimHeight !== null || (index === FRONT && priors[FRONT].isTiltMeasured);
+    if (!isTargetMatched(tracks, index) && !isPlacedByOutline) {
+      throw new ReconstructionError(
+        "cameras_not_recovered",
+        `Photo ${index} has too few matches, and the dish has no rim`,
+      );
+    }
+  }
+}
+
+function checkOutlinesAgree({ priors, scene, tracks }: CaptureEstimate): void {
+  const errors = getSilhouetteErrors({ priors, targetIndices: TARGET_INDICES, tracks }, scene);
+  if (!errors.every((error) => Math.abs(error) <= MAX_SILHOUETTE_ERROR)) {
+    throw new ReconstructionError(
+      "cameras_not_recovered",
+      `The outlines' tangents disagree by ${errors.map((error) => error.toFixed(3)).join(", ")} dish widths`,
+    );
+  }
+}
+
+/** Refuses cameras under which the masks rule out most of each other. */
+export function checkMasksSupported(
+  photos: PerPhoto<SegmentedPhoto>,
+  trimmedPhotos: PerPhoto<SegmentedPhoto>,
+): void {
+  for (const [index, { mask }] of photos.entries()) {
+    const fraction = countMaskPixels(trimmedPhotos[index]!.mask) / countMaskPixels(mask);
+    if (fraction < MIN_SUPPORTED_FRACTIONS[index]!) {
+      throw new ReconstructionError(
+        "cameras_not_recovered",
+        `The other photos support ${fraction.toFixed(2)} of mask ${index}`,
+      );
+    }
+  }
+}
+
+/** Refuses an estimate that would give a wrong model. The more specific reasons come first. */
+export function checkEstimate(estimate: CaptureEstimate): void {
+  checkDishInFrame(estimate);
+  checkCamerasDetermined(estimate);
+  checkOutlinesAgree(estimate);
+}

@@ -1,0 +1,109 @@
+import type { CameraPrior } from "../cameras/camera-prior";
+import { getTangentErrors } from "../cameras/epipolar-tangents";
+import { getOutlineDistance } from "../cameras/fit-rim";
+import { locateTopOutline } from "../cameras/measure-dish";
+import { getMaskOutline, type Outline } from "../cameras/outline";
+import { selectDishTracks, type Scene, type SceneEstimate } from "../cameras/scene";
+import { triangulateTrack } from "../cameras/triangulate-track";
+import type { FeatureImage } from "../features/feature-image";
+import type { Mask } from "../image/raster";
+import { recoverVessel } from "../segmentation/recover-vessel";
+import type { Segmenter } from "../segmentation/segmenter";
+import type { TaskPool } from "../workers/task-pool";
+import {
+  FRONT,
+  mapPhotos,
+  OBLIQUE,
+  TOP,
+  type PerPhoto,
+  type PhotoIndex,
+  type SegmentedPhoto,
+} from "./calibration";
+
+// The network segments each photo alone. Once the cameras are known, the masks correct each other.
+
+/** In dish widths. */
+const OUTLINE_TOLERANCE = 0.025;
+/** The top photo shows a vessel best, and then reveals whether the others lack it. */
+const VESSEL_SEARCH_ORDER: PhotoIndex[] = [TOP, OBLIQUE, FRONT];
+
+export type WorkingPhoto = SegmentedPhoto & FeatureImage;
+
+/** Segmented photos and the cameras estimated from them. */
+export interface CaptureEstimate extends SceneEstimate {
+  photos: PerPhoto<WorkingPhoto>;
+  priors: PerPhoto<CameraPrior>;
+}
+
+/** Whether another photo's outline shows that the dish extends beyond this one's. */
+function isOutlineNarrow(
+  outlines: PerPhoto<Outline>,
+  { cameras }: Scene,
+  photoIndex: PhotoIndex,
+): boolean {
+  return outlines.some((outline, otherIndex) => {
+    if (otherIndex === photoIndex) return false;
+    const [minError, maxError] = getTangentErrors(
+      cameras[photoIndex],
+      outlines[photoIndex],
+      cameras[otherIndex]!,
+      outline,
+    );
+    return minError > OUTLINE_TOLERANCE || maxError < -OUTLINE_TOLERANCE;
+  });
+}
+
+function replaceMasks(
+  photos: PerPhoto<WorkingPhoto>,
+  masks: PerPhoto<Mask | null>,
+): PerPhoto<WorkingPhoto> | null {
+  if (masks.every((mask) => mask === null)) return null;
+  return mapPhotos(photos, (photo, index) => ({ ...photo, mask: masks[index] ?? photo.mask }));
+}
+
+/** Adds the plate to the masks that lack it. Returns null if no mask changes. */
+export async function addMissingVessels(
+  { photos, priors, scene }: CaptureEstimate,
+  segmenter: Segmenter,
+  pool: TaskPool,
+): Promise<PerPhoto<WorkingPhoto> | null> {
+  const outlines = mapPhotos(priors, ({ outline }) => outline);
+  const masks: PerPhoto<Mask | null> = [null, null, null];
+  for (const index of VESSEL_SEARCH_ORDER) {
+    // Outlines also agree if all three lack the vessel, but then they have no rim.
+    const isSuspect =
+      isOutlineNarrow(outlines, scene, index) || (index === TOP && scene.rimHeight === null);
+    const mask = isSuspect
+      ? await recoverVessel(photos[index], index === TOP, segmenter, pool)
+      : null;
+    if (mask === null) continue;
+    masks[index] = mask;
+    outlines[index] = getMaskOutline(mask);
+  }
+  return replaceMasks(photos, masks);
+}
+
+/** Removes from each mask what the other two rule out. Returns null if no mask changes. */
+export async function removeOverlappingClutter(
+  { photos, priors, scene, tracks }: CaptureEstimate,
+  pool: TaskPool,
+): Promise<PerPhoto<WorkingPhoto> | null> {
+  const { cameras, tableHeight } = scene;
+  const views = mapPhotos(photos, (photo, index) => ({ ...photo, camera: cameras[index] }));
+  const dishPoints = selectDishTracks(tracks)
+    .map((track) => triangulateTrack(scene, track))
+    .concat(locateTopOutline(priors, cameras))
+    .filter((point) =>
+      priors.every(
+        ({ outline }, index) =>
+          getOutlineDistance(cameras[index]!, outline, point) < OUTLINE_TOLERANCE,
+      ),
+    );
+  const masks = await Promise.all(
+    mapPhotos(views, (view) => {
+      const otherViews = views.filter((other) => other !== view);
+      return pool.run("trimMask", { view, otherViews, dishPoints, tableHeight });
+    }),
+  );
+  return replaceMasks(photos, masks);
+}

@@ -1,0 +1,65 @@
+import type { CapturePhoto } from "@cloche/domain";
+import { createCameraPrior } from "../cameras/camera-prior";
+import { estimateCameras } from "../cameras/estimate-cameras";
+import { getMaskOutline } from "../cameras/outline";
+import { rebaseScene } from "../cameras/rebase-scene";
+import { isTargetMatched, TARGET_INDICES } from "../cameras/scene";
+import type { Segmenter } from "../segmentation/segmenter";
+import type { TaskPool } from "../workers/task-pool";
+import { mapPhotos, type PerPhoto } from "./calibration";
+import {
+  checkEstimate,
+  checkMasksSupported,
+  checkSameDish,
+  checkViewpointsDiffer,
+} from "./check-estimate";
+import {
+  addMissingVessels,
+  removeOverlappingClutter,
+  type CaptureEstimate,
+  type WorkingPhoto,
+} from "./reconcile-masks";
+
+/** Estimates the cameras, corrects the masks with them, and checks the result. */
+export async function solveCapture(
+  segmentedPhotos: PerPhoto<WorkingPhoto>,
+  readings: PerPhoto<CapturePhoto>,
+  segmenter: Segmenter,
+  pool: TaskPool,
+): Promise<CaptureEstimate> {
+  async function estimateCapture(
+    photos: PerPhoto<WorkingPhoto>,
+    previous?: CaptureEstimate,
+  ): Promise<CaptureEstimate> {
+    const priors = mapPhotos(photos, ({ mask }, index) =>
+      createCameraPrior(mask, getMaskOutline(mask), readings[index]),
+    );
+    if (
+      previous === undefined ||
+      !TARGET_INDICES.every((index) => isTargetMatched(previous.tracks, index))
+    ) {
+      return { photos, priors, ...(await estimateCameras(photos, priors, pool)) };
+    }
+    const scene = rebaseScene(previous.scene, previous.priors, priors);
+    return {
+      photos,
+      priors,
+      ...(await pool.run("refineScene", { priors, scene, tracks: previous.tracks })),
+    };
+  }
+
+  const initial = await estimateCapture(segmentedPhotos);
+  checkViewpointsDiffer(initial);
+
+  const completedPhotos = await addMissingVessels(initial, segmenter, pool);
+  const completed =
+    completedPhotos === null ? initial : await estimateCapture(completedPhotos, initial);
+  checkSameDish(completed);
+
+  const trimmedPhotos = await removeOverlappingClutter(completed, pool);
+  if (trimmedPhotos !== null) checkMasksSupported(completed.photos, trimmedPhotos);
+  const trimmed =
+    trimmedPhotos === null ? completed : await estimateCapture(trimmedPhotos, completed);
+  checkEstimate(trimmed);
+  return trimmed;
+}

@@ -1,0 +1,67 @@
+import { greatest, max, range } from "d3-array";
+import { computeSignedDistance } from "../grid/signed-distance";
+import type { FloatImage, Mask } from "../image/raster";
+import { findComponents, getMeanValue, paintComponent, type Component } from "./find-components";
+import { computeCellDistances, filterMask, sampleCells } from "./measure-mask";
+import type { Matte } from "./segmenter";
+
+// Radii are fractions of the largest circle that fits in the mask.
+
+/** A part narrower than this is a neck or a protrusion. */
+const NECK_RADIUS = 0.16;
+const MAX_TOP_VIEW_NECK_RADIUS = 0.3;
+/** From the side, a garnish such as a cherry is also a lobe on a neck, but at most this thick. */
+const MAX_GARNISH_RADIUS = 0.32;
+/** A protrusion with a lower mean matte is a pattern on the table, not a handle or a skewer. */
+const MIN_PROTRUSION_MATTE = 200;
+const MIN_CORE_CELL_COUNT = 8;
+
+/** Returns the regions that remain after eroding by `radius` cells. */
+function findCores(depths: FloatImage, radius: number): Component[] {
+  const data = new Uint8Array(depths.data.map((depth) => Number(depth > radius)));
+  return findComponents({ ...depths, data }, 1).filter(
+    ({ pixels }) => pixels.length >= MIN_CORE_CELL_COUNT,
+  );
+}
+
+/** Returns the component's area, with each cell weighted by its closeness to the image centre. */
+function getCentralArea({ width, height }: FloatImage, { pixels }: Component): number {
+  return pixels.reduce((sum, cell) => {
+    const offset = Math.hypot((cell % width) / width - 0.5, cell / width / height - 0.5);
+    return sum + (1 - Math.SQRT2 * offset) ** 4;
+  }, 0);
+}
+
+/** Clears, in place, everything but the central object, also where clutter joins it at a neck. */
+export function removeClutter(mask: Mask, matte: Matte, isTopView: boolean): void {
+  const depths = computeCellDistances(mask);
+  const maxDepth = max(depths.data)!;
+  if (maxDepth <= 0) return;
+  const neckRadii = range(
+    NECK_RADIUS * maxDepth,
+    isTopView ? MAX_TOP_VIEW_NECK_RADIUS * maxDepth : 0,
+  );
+  const neckRadius =
+    greatest(neckRadii, (radius) => findCores(depths, radius).length) ?? NECK_RADIUS * maxDepth;
+  const maxLobeRadius = isTopView ? neckRadius : MAX_GARNISH_RADIUS * maxDepth;
+  const dishCore = greatest(findCores(depths, neckRadius), (core) => getCentralArea(depths, core));
+  if (dishCore === undefined) return;
+
+  const coreCoverage = { ...depths, data: new Float32Array(depths.data.length) };
+  paintComponent(coreCoverage, dishCore, 1);
+  const coreDistances = computeSignedDistance(coreCoverage);
+  // In cells beyond the body of the dish, which is its core dilated again.
+  const getOverhang = (pixel: number): number =>
+    -sampleCells(coreDistances, mask, pixel) - neckRadius;
+  for (const protrusion of findComponents(
+    filterMask(mask, (pixel) => getOverhang(pixel) > 1),
+    1,
+  )) {
+    const isPartOfDish =
+      !protrusion.touchesBorder &&
+      getMeanValue(matte, protrusion) >= MIN_PROTRUSION_MATTE &&
+      protrusion.pixels.some((pixel) => getOverhang(pixel) < 2) &&
+      protrusion.pixels.every((pixel) => sampleCells(depths, mask, pixel) <= maxLobeRadius);
+    if (!isPartOfDish) paintComponent(mask, protrusion, 0);
+  }
+}
