@@ -110,7 +110,10 @@ export function createProductPatch(
     descriptions: diffTranslations(saved.descriptions, descriptions),
     portionTranslations: diffTranslations(saved.portionTranslations, portionTranslations),
   }).filter(([, translations]) => translations !== undefined);
+  // A product can store a price and a discount that its previous pricing did not display.
+  const { price, discountPct } = plainFields;
   return {
+    ...(values.pricing !== savedValues.pricing && { price, discountPct }),
     ...Object.fromEntries(changedFields),
     ...Object.fromEntries(changedTexts),
     ...diffVariants(saved.variants, variants),

@@ -6,8 +6,8 @@ import {
   type ProductPatch,
 } from "@cloche/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
-import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import { useCallback, useState, useSyncExternalStore } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
 import { selectCategoryIds } from "@/application/categories";
 import { saveProduct, selectProductById, selectProductIds } from "@/application/products";
 import { useServices } from "@/application/services/useServices";
@@ -62,10 +62,15 @@ export function useProductForm(params: MenuStackParams["ProductForm"]): ProductF
     defaultValues: savedValues,
     resolver: zodResolver(createProductFormSchema(venue, categoryIds)),
   });
-  const currentValues = useWatch({
-    control: form.control,
-    compute: (values: ProductFormValues) => values,
-  });
+  const subscribeToValues = useCallback(
+    (callback: () => void) => form.subscribe({ formState: { values: true }, callback }),
+    [form],
+  );
+  // Unlike `useWatch`, this does not re-render the whole form for each keystroke.
+  const hasChanges = useSyncExternalStore(
+    subscribeToValues,
+    () => !isEmptyPatch(createProductPatch(savedValues, form.getValues(), venue.currency)),
+  );
 
   function createPatch(values: ProductFormValues): ProductPatch {
     if (product) return createProductPatch(savedValues, values, venue.currency);
@@ -94,6 +99,5 @@ export function useProductForm(params: MenuStackParams["ProductForm"]): ProductF
     return applyProductPatch(product ?? { ...emptyProduct, position }, patch, venue);
   }
 
-  const hasChanges = !isEmptyPatch(createProductPatch(savedValues, currentValues, venue.currency));
   return { form, product, hasChanges, saveValues, createDraftProduct };
 }
