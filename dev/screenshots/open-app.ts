@@ -8,7 +8,7 @@ const FONT_URL = new URL(
   import.meta.resolve("@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2"),
 );
 
-/** Supplies Android's system font, and removes the focus ring that a phone does not draw. */
+/** Supplies Android's system font, and removes the browser's teal switch thumb and focus ring. */
 const PHONE_STYLES = `
   @font-face {
     font-family: Roboto;
@@ -16,6 +16,7 @@ const PHONE_STYLES = `
     src: url(data:font/woff2;base64,${await readFile(FONT_URL, "base64")});
   }
   h1 { font-family: Roboto !important; }
+  [style*="background-color: rgb(0, 150, 136)"] { background-color: white !important; }
   * { outline: none; }
 `;
 

@@ -4,13 +4,13 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { saveProduct } from "@/application/products";
+import { refreshSnapshot } from "@/application/sync";
 import * as productBadges from "@/presentation/screens/menu-editor/product-badges";
 import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
 import { createErrorResponse, interceptMatching } from "./test/fake-network";
 import { launchApp } from "./test/launch-app";
 import { pressControls, pressText, typeText, waitUntilGone } from "./test/screen-steps";
 import { createTestVenue } from "./test/test-venue";
-import { refreshSnapshot } from "@/application/sync";
 
 let venue, menu, mains, risotto, app;
 
@@ -112,6 +112,15 @@ describe("the Menu editor", () => {
 
     await screen.findByText("Steak");
     expect(screen.queryAllByText("Risotto").length).toBe(0);
+  });
+
+  test("opens a product's form again after it was closed", async () => {
+    await pressText("Steak");
+    await pressControls("Back");
+
+    await pressText("Steak");
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Steak");
   });
 
   test("moves a dropped product into another category", async () => {

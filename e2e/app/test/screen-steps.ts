@@ -21,5 +21,9 @@ export function waitUntilGone(text: string | RegExp) {
 /** The drawer becomes visible through an animation, which Jest does not run. */
 export async function openDrawerEntry(title: string) {
   await pressControls("Open navigation");
-  fireEvent.press(screen.getByRole("menuitem", { name: title, includeHiddenElements: true }));
+  const entry = screen
+    .getAllByLabelText(title, { includeHiddenElements: true })
+    .find(({ props }) => props.role === "menuitem");
+  if (!entry) throw new Error(`The drawer has no entry "${title}"`);
+  fireEvent.press(entry);
 }

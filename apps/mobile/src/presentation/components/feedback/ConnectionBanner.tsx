@@ -1,3 +1,4 @@
+import { useRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { selectFailedMutations } from "@/application/outbox";
@@ -9,7 +10,6 @@ import { useColors } from "@/presentation/hooks/useColors";
 import { useDelayedFlag } from "@/presentation/hooks/useDelayedFlag";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
 import { formatCount } from "@/presentation/text/count.text";
-import { useRoute } from "@react-navigation/native";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../text/Icon";
 import { Text } from "../text/Text";

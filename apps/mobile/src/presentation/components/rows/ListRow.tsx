@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
+    alignSelf: "stretch",
     minHeight: 54,
     paddingVertical: 10,
   },

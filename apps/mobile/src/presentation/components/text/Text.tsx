@@ -6,13 +6,13 @@ import { useColors } from "@/presentation/hooks/useColors";
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: "center" | "right";
+  align?: "left" | "center" | "right";
 }
 
 export function Text({
   variant = "body",
   color = "text",
-  align,
+  align = "left",
   style,
   ...textProps
 }: TextProps): ReactElement {

@@ -1,13 +1,12 @@
 import { getLocalizedText, isSoldOut, type Product } from "@cloche/domain";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useProductThumbnail } from "@/application/media";
 import { selectIsAvailabilityUnsent } from "@/application/outbox";
 import { selectProductById } from "@/application/products";
 import { useCurrentVenue } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { RADIUS, SPACING } from "@/config/theme";
-import { Icon, ListRow, Text, Thumbnail } from "@/presentation/components";
+import { Icon, ListRow, Text } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
 import { formatSoldOutStatus } from "./sold-out.text";
 
@@ -32,7 +31,6 @@ export const AvailabilityRow = memo(function AvailabilityRow({
   const { defaultLang, timeZone } = useCurrentVenue();
   const product = useAppSelector((state) => selectProductById(state, productId));
   const isUnsent = useAppSelector((state) => selectIsAvailabilityUnsent(state, productId));
-  const thumbnailUri = useProductThumbnail(productId);
   if (!product) return null;
 
   const soldOut = isSoldOut(product, now);
@@ -43,7 +41,7 @@ export const AvailabilityRow = memo(function AvailabilityRow({
       aria-label={`${getLocalizedText(product.names, defaultLang)} sold out`}
       aria-checked={soldOut}
       onPress={() => onChange(product, !soldOut)}
-      leading={<Thumbnail uri={thumbnailUri} size={44} />}
+      style={styles.row}
       title={getLocalizedText(product.names, defaultLang)}
       color={soldOut ? "textMuted" : "text"}
       subtitle={
@@ -69,6 +67,8 @@ export const AvailabilityRow = memo(function AvailabilityRow({
 });
 
 const styles = StyleSheet.create({
+  // Fits a status line, so that a tap does not move the rows below.
+  row: { minHeight: 62 },
   toggle: {
     flexDirection: "row",
     alignItems: "center",

@@ -47,7 +47,11 @@ function EditorHeader({ menu }: { menu: Menu }): ReactElement {
                 params: { menuId: menu.id },
               }),
           },
-          { label: "Menu actions", icon: "options-outline", onPress: actionSheet.open },
+          {
+            label: "Menu actions",
+            icon: "ellipsis-horizontal-circle-outline",
+            onPress: actionSheet.open,
+          },
           { label: "Add item", icon: "add", onPress: () => openNewProduct(menu.id) },
         ]}
       />

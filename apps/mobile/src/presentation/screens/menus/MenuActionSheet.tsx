@@ -64,13 +64,6 @@ export function MenuActionSheet({
   }
 
   const actions: SheetAction[] = [
-    menu.published
-      ? { label: "Unpublish", icon: "eye-off-outline", onPress: unpublishMenu }
-      : {
-          label: "Publish",
-          icon: "cloud-upload-outline",
-          onPress: () => requireFeature("publishing") && publishSheet.open(),
-        },
     {
       label: "Menu settings",
       subtitle: "Name, languages, schedule and age check",
@@ -90,6 +83,13 @@ export function MenuActionSheet({
       onPress: () => dispatchWithToast(shareMenuCsv(menu)),
     },
     { label: "Duplicate", icon: "copy-outline", onPress: copyMenu },
+    menu.published
+      ? { label: "Unpublish", icon: "eye-off-outline", onPress: unpublishMenu }
+      : {
+          label: "Publish",
+          icon: "cloud-upload-outline",
+          onPress: () => requireFeature("publishing") && publishSheet.open(),
+        },
     { label: "Delete", icon: "trash-outline", isDestructive: true, onPress: deleteSheet.open },
   ];
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { DragEndParams } from "react-native-draggable-flatlist";
 
 /** Leaves short movements to scrolling, the back gesture and pull to refresh. */
-const ACTIVATION_DISTANCE = 16;
+const ACTIVATION_DISTANCE = 20;
 
 interface ReorderableListProps<Row> {
   data: Row[];
