@@ -19,7 +19,6 @@ import {
   Text,
 } from "@/presentation/components";
 import {
-  useColors,
   useDispatchWithToast,
   useErrorToast,
   useSnapshotRefreshControl,
@@ -47,7 +46,6 @@ function CategoryHeading({ categoryId }: { categoryId: string }): ReactElement {
 
 /** Every product of every menu, with one tap to mark it sold out. */
 export function AvailabilityList(): ReactElement {
-  const colors = useColors();
   const dispatchWithToast = useDispatchWithToast();
   const showError = useErrorToast();
   const offerChange = useSameNameOffer();
@@ -136,6 +134,15 @@ export function AvailabilityList(): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <SwitchRow
+            icon="moon-outline"
+            title="Back in stock at 04:00"
+            subtitle="For the items you mark next"
+            value={isUntilTomorrow}
+            onChange={setIsUntilTomorrow}
+          />
+        }
         ListEmptyComponent={
           query ? (
             <EmptyState
@@ -153,14 +160,6 @@ export function AvailabilityList(): ReactElement {
           )
         }
       />
-      <SwitchRow
-        icon="moon-outline"
-        title="Back in stock at 04:00"
-        subtitle="For the items you mark next"
-        value={isUntilTomorrow}
-        onChange={setIsUntilTomorrow}
-        style={[styles.footer, { borderTopColor: colors.border }]}
-      />
     </>
   );
 }
@@ -169,9 +168,4 @@ const styles = StyleSheet.create({
   search: { marginHorizontal: SPACING.screen, marginTop: SPACING.sm, marginBottom: SPACING.xs },
   list: { paddingHorizontal: SPACING.screen },
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
-  footer: {
-    paddingHorizontal: SPACING.screen,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderBottomWidth: 0,
-  },
 });

@@ -125,6 +125,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-end",
     columnGap: 6,
-    maxWidth: "55%",
+    maxWidth: "42%",
   },
 });
