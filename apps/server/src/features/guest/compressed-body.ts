@@ -8,14 +8,14 @@ type Encoding = "br" | "gzip";
 /** In order of preference. Browsers offer Brotli over HTTPS only. */
 const ENCODINGS: Encoding[] = ["br", "gzip"];
 
-/** Brotli's highest quality takes about two seconds a megabyte, which the first guest waits for. */
-const MAX_BYTES_AT_HIGHEST_QUALITY = 256 * 1024;
-const LARGE_BODY_QUALITY = 9;
+/** Quality 10 is a tenth smaller than 9 and several times slower, which the first guest waits for. */
+const BROTLI_QUALITY = { smallBody: 10, largeBody: 9 };
+const MAX_SMALL_BODY_BYTES = 512 * 1024;
 
 function compressBytes(bytes: Buffer, encoding: Encoding): Promise<Buffer> {
   if (encoding === "gzip") return promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION });
-  const isLarge = bytes.length > MAX_BYTES_AT_HIGHEST_QUALITY;
-  const quality = isLarge ? LARGE_BODY_QUALITY : constants.BROTLI_MAX_QUALITY;
+  const isLarge = bytes.length > MAX_SMALL_BODY_BYTES;
+  const quality = isLarge ? BROTLI_QUALITY.largeBody : BROTLI_QUALITY.smallBody;
   return promisify(brotliCompress)(bytes, {
     params: { [constants.BROTLI_PARAM_QUALITY]: quality },
   });
