@@ -16,6 +16,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "purchase_ledger" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"transaction_id" text NOT NULL,
+	"sequence" integer NOT NULL,
+	"kind" text NOT NULL,
+	"sku" text NOT NULL,
+	"credit_change" integer NOT NULL,
+	"price" numeric,
+	"currency" text,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"external_id" text NOT NULL,
+	"replaced_external_id" text,
+	"sku" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"warned_expires_at" timestamp (3) with time zone,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "campaigns" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"venue_id" uuid NOT NULL,
@@ -213,6 +243,8 @@ CREATE TABLE "rate_limits" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_ledger" ADD CONSTRAINT "purchase_ledger_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_menu_id_menus_id_fk" FOREIGN KEY ("menu_id") REFERENCES "public"."menus"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -248,6 +280,12 @@ ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_venue_id_venues_id_fk" FOREI
 ALTER TABLE "venues" ADD CONSTRAINT "venues_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "purchase_ledger_store_transaction_id_sequence_index" ON "purchase_ledger" USING btree ("store","transaction_id","sequence");--> statement-breakpoint
+CREATE INDEX "purchase_ledger_venue_id_created_at_index" ON "purchase_ledger" USING btree ("venue_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "subscriptions_store_external_id_venue_id_index" ON "subscriptions" USING btree ("store","external_id","venue_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_store_replaced_external_id_index" ON "subscriptions" USING btree ("store","replaced_external_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_venue_id_index" ON "subscriptions" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "campaigns_venue_id_index" ON "campaigns" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "campaigns_menu_id_index" ON "campaigns" USING btree ("menu_id");--> statement-breakpoint
 CREATE INDEX "campaigns_upload_id_index" ON "campaigns" USING btree ("upload_id");--> statement-breakpoint
