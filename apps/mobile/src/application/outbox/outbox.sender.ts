@@ -7,8 +7,18 @@ import { MUTATION_ENDPOINTS, type MutationType, type OutboxEntry } from "./mutat
 import { selectPendingEntries } from "./outbox.selectors";
 import { entryAcknowledged, entryDeferred, entryFailed } from "./outbox.slice";
 
-/** The overlay cannot predict the codes that the server gives to new tables. */
-const TYPES_WITH_SERVER_VALUES: MutationType[] = ["putTable", "createTables"];
+/**
+ * The overlay cannot predict the codes of new tables. The other types can put a whole menu into the
+ * overlay, which would slow every later edit.
+ */
+const TYPES_REQUIRING_REFRESH: MutationType[] = [
+  "putTable",
+  "createTables",
+  "applyBulkAction",
+  "duplicateMenu",
+  "deleteMenu",
+  "updateVenue",
+];
 
 function sendEntry({ id, venueId, mutation }: OutboxEntry): AppThunk<Promise<void>> {
   return async (dispatch) => {
@@ -18,7 +28,7 @@ function sendEntry({ id, venueId, mutation }: OutboxEntry): AppThunk<Promise<voi
       sendRequest(endpoint, input, { venueId, idempotencyKey: id }),
     );
     dispatch(entryAcknowledged({ id, venueRevision }));
-    if (TYPES_WITH_SERVER_VALUES.includes(mutation.type)) dispatch(refreshRequested());
+    if (TYPES_REQUIRING_REFRESH.includes(mutation.type)) dispatch(refreshRequested());
   };
 }
 
