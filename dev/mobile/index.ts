@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { createApp } from "@/createApp";
 import { createDeviceServices } from "@/infrastructure/device-services";
+import { InteractiveFakeBilling } from "./fakes/interactive-fake-billing";
 
 /** The development server runs on the machine that served this bundle. */
 function findServerUrl(): string {
@@ -11,8 +12,10 @@ function findServerUrl(): string {
   return `http://${new URL(`http://${hostUri}`).hostname}:${serverPort}`;
 }
 
+const services = createDeviceServices(findServerUrl());
 const { App } = createApp({
-  ...createDeviceServices(findServerUrl()),
+  ...services,
+  billing: new InteractiveFakeBilling(services.api, services.preferenceStorage),
   crashReporter: { reportError: console.error },
 });
 

@@ -1,10 +1,11 @@
 import type { Services } from "@cloche/server";
+import { seedBilling } from "./billing.step";
 import { seedDemoMenus } from "./demo-menus.step";
 import { ensureDemoVenue } from "./demo-venue";
 import { seedFreeVenue } from "./free-venue.step";
 import type { SeedStep } from "./seed-step";
 
-const SEED_STEPS: SeedStep[] = [seedDemoMenus, seedFreeVenue];
+const SEED_STEPS: SeedStep[] = [seedBilling, seedDemoMenus, seedFreeVenue];
 
 /** Runs, in order, the steps that this database has not completed. */
 export async function seedDemo(services: Services): Promise<void> {

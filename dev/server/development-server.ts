@@ -7,10 +7,12 @@ import {
   type BaseConfig,
   closeOnSignal,
   closeServices,
+  createServer,
   migrateDatabase,
   startServer,
 } from "@cloche/server";
 import { getDatabaseName } from "../database/database-url";
+import { registerFakeStoreRoutes } from "../fakes/fake-store.routes";
 import { seedDemo } from "../seed/seed-demo";
 import { createDevelopmentServices } from "./development-services";
 import { printInstructions } from "./print-instructions";
@@ -53,7 +55,9 @@ export async function startDevelopmentServer(
     );
   }
 
-  const app = await startServer(services, config);
+  const app = await createServer(services);
+  registerFakeStoreRoutes(app, services);
+  await startServer(app, config);
   const children = [startWorkerProcess()];
   closeOnSignal(services.logger, async () => {
     await Promise.all([app.close(), ...children.map(stopProcess)]);

@@ -4,6 +4,7 @@ import {
   createServices,
   type WorkerServices,
 } from "@cloche/server";
+import { FakeStore } from "../fakes/fake-store";
 import { terminalMailer } from "../fakes/terminal-mailer";
 
 const LOOPBACK_RANGES = ["127.0.0.0/8", "::1/128"];
@@ -13,8 +14,11 @@ export function createDevelopmentServices(
   config: BaseConfig,
 ): Omit<WorkerServices, "modelGenerator"> {
   const allowedAddresses = process.env.IMPORT_ALLOW_LOOPBACK === "1" ? LOOPBACK_RANGES : [];
+  const services = createServices(config);
+  const store = new FakeStore(services.database, services.clock);
   return {
-    ...createServices(config),
+    ...services,
+    storeVerifiers: { apple: store, google: store },
     mailer: terminalMailer,
     fetcher: createFetcher({ allowedAddresses }),
   };

@@ -6,6 +6,7 @@ import {
   type WorkerServices,
 } from "@cloche/server";
 import type { FastifyInstance } from "fastify";
+import { registerFakeStoreRoutes } from "../fakes/fake-store.routes";
 import { registerControlRoutes } from "./control.routes";
 import type { TestServerAddress, TestServerOptions } from "./start-test-server";
 import { startTestEnvironment } from "./test-environment";
@@ -44,6 +45,7 @@ await runEntryPoint(async () => {
     configureApp(app, testServices) {
       allowCrossOriginRequests(app);
       registerControlRoutes(app, testServices);
+      registerFakeStoreRoutes(app, testServices.services);
     },
   });
   const { services, url, databaseUrl } = environment;

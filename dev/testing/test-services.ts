@@ -2,6 +2,7 @@ import { type BaseConfig, createServices, type WorkerServices } from "@cloche/se
 import { FakeClock } from "../fakes/fake-clock";
 import { FakeMailer } from "../fakes/fake-mailer";
 import { FakeModelGenerator } from "../fakes/fake-model-generator";
+import { FakeStore } from "../fakes/fake-store";
 import { createLoopbackFetcher } from "../fakes/loopback-fetcher";
 
 /** `services`, and the fakes in it with their controls. */
@@ -10,6 +11,7 @@ export interface TestServices {
   clock: FakeClock;
   mailer: FakeMailer;
   modelGenerator: FakeModelGenerator;
+  store: FakeStore;
 }
 
 export function createTestServices(
@@ -21,12 +23,16 @@ export function createTestServices(
     mailer: new FakeMailer(),
     modelGenerator: new FakeModelGenerator(),
   };
+  const services = createServices(config);
+  const store = new FakeStore(services.database, fakes.clock);
   return {
     ...fakes,
+    store,
     services: {
-      ...createServices(config),
+      ...services,
       ...fakes,
       fetcher: createLoopbackFetcher(),
+      storeVerifiers: { apple: store, google: store },
       ...overrides,
     },
   };

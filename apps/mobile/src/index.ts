@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { z } from "zod";
 import { createApp } from "@/createApp";
+import { StoreBilling } from "@/infrastructure/billing/store-billing.service";
 import { startCrashReporter } from "@/infrastructure/crash-reports/bugsnag.service";
 import { createDeviceServices } from "@/infrastructure/device-services";
 
@@ -14,6 +15,10 @@ const settingsSchema = z.object({
 
 const settings = settingsSchema.parse(Constants.expoConfig?.extra);
 const crashReporter = startCrashReporter(settings.bugsnag.apiKey, settings.releaseStage);
-const { App } = createApp({ ...createDeviceServices(settings.apiUrl), crashReporter });
+const { App } = createApp({
+  ...createDeviceServices(settings.apiUrl),
+  billing: new StoreBilling(),
+  crashReporter,
+});
 
 registerRootComponent(App);

@@ -32,6 +32,8 @@ export const baseConfigSchema = z.object({
     )
     .default([]),
   STORAGE_DIRECTORY: z.string(),
+  TERMS_URL: z.httpUrl().optional(),
+  PRIVACY_URL: z.httpUrl().optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 

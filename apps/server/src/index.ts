@@ -4,6 +4,8 @@ export * from "./create-worker";
 export * from "./features/auth/passwords.service";
 export * from "./features/auth/sessions.service";
 export * from "./features/auth/users.service";
+export * from "./features/billing/purchases.service";
+export * from "./features/billing/store-verifier";
 export * from "./features/campaigns/campaigns.service";
 export * from "./features/categories/categories.service";
 export * from "./features/designs/designs.service";

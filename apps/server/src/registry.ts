@@ -1,5 +1,8 @@
 import type { FastifyInstance } from "fastify";
 import { registerAuthRoutes } from "./features/auth/auth.routes";
+import { registerBillingJobs } from "./features/billing/billing.jobs";
+import { BILLING_QUEUES } from "./features/billing/billing.queue";
+import { registerBillingRoutes } from "./features/billing/billing.routes";
 import { registerCampaignRoutes } from "./features/campaigns/campaigns.routes";
 import { registerCategoryRoutes } from "./features/categories/categories.routes";
 import { registerDesignRoutes } from "./features/designs/designs.routes";
@@ -12,6 +15,7 @@ import { photoCopyQueue } from "./features/import/photo-copy.queue";
 import { registerModelJobs } from "./features/jobs/model.jobs";
 import { failedModelQueue, modelQueue } from "./features/jobs/model.queue";
 import { registerJobRoutes } from "./features/jobs/jobs.routes";
+import { registerLegalRoutes } from "./features/legal/legal.routes";
 import { registerMailJobs } from "./features/mail/mail.jobs";
 import { mailQueue } from "./features/mail/mail.queue";
 import { registerMediaRoutes } from "./features/media/media.routes";
@@ -43,6 +47,8 @@ export const API_ROUTES: RegisterRoutes[] = [
   registerCampaignRoutes,
   registerTableRoutes,
   registerImportRoutes,
+  registerBillingRoutes,
+  registerLegalRoutes,
 ];
 
 /** Routes that every guest requests. They skip that middleware, and set their own headers. */
@@ -52,6 +58,17 @@ export const GUEST_ROUTES: RegisterRoutes[] = [
   registerUploadFileRoutes,
 ];
 
-export const QUEUES: QueueDefinition[] = [mailQueue, modelQueue, failedModelQueue, photoCopyQueue];
+export const QUEUES: QueueDefinition[] = [
+  ...BILLING_QUEUES,
+  mailQueue,
+  modelQueue,
+  failedModelQueue,
+  photoCopyQueue,
+];
 
-export const JOBS: RegisterJobs[] = [registerMailJobs, registerModelJobs, registerPhotoCopyJobs];
+export const JOBS: RegisterJobs[] = [
+  registerBillingJobs,
+  registerMailJobs,
+  registerModelJobs,
+  registerPhotoCopyJobs,
+];

@@ -1,4 +1,6 @@
+import type { LegalDocument } from "@cloche/domain";
 import type { BaseConfig } from "./config";
+import type { StoreVerifiers } from "./features/billing/store-verifier";
 import { createFetcher, type Fetcher } from "./features/import/fetcher";
 import type { ModelGenerator } from "./features/jobs/model-generator";
 import { type Clock, systemClock } from "./infrastructure/clock";
@@ -16,6 +18,8 @@ export interface Services {
   publicUrl: string;
   /** IP addresses and ranges whose forwarded headers are believed. */
   trustedProxies: string[];
+  /** The operator's own pages, which replace the built-in ones. */
+  legalUrls: Partial<Record<LegalDocument, string>>;
   logger: Logger;
   clock: Clock;
   database: Database;
@@ -23,6 +27,7 @@ export interface Services {
   rateLimiter: RateLimiter;
   storage: FileStorage;
   fetcher: Fetcher;
+  storeVerifiers: StoreVerifiers;
 }
 
 export interface WorkerServices extends Services {
@@ -37,12 +42,14 @@ export function createServices(config: BaseConfig): Services {
   return {
     publicUrl: config.PUBLIC_URL,
     trustedProxies: config.TRUSTED_PROXIES,
+    legalUrls: { terms: config.TERMS_URL, privacy: config.PRIVACY_URL },
     logger,
     clock: systemClock,
     database,
     queue: createQueue(database),
     rateLimiter: createRateLimiter(database),
     fetcher: createFetcher(),
+    storeVerifiers: {},
     storage: createDirectoryStorage(config.STORAGE_DIRECTORY),
   };
 }

@@ -2,6 +2,7 @@ import type { Uploader } from "@/domain/device/uploader.interface";
 import type { AppServices } from "@/domain/services.interface";
 import { createServerAccounts } from "@/infrastructure/accounts/server-accounts.service";
 import { createHttpApiClient } from "@/infrastructure/api/http-api.client";
+import { FakeBilling } from "../fakes/fake-billing";
 import { FakeDocumentService } from "../fakes/fake-document-service";
 import { FakeFileStorage } from "../fakes/fake-file-storage";
 import { FakeKeyValueStorage } from "../fakes/fake-key-value-storage";
@@ -31,6 +32,7 @@ export function createBrowserServices(serverUrl: string): AppServices {
   return {
     accounts: createServerAccounts(api),
     api,
+    billing: new FakeBilling(api, new FakeKeyValueStorage()),
     crashReporter: { reportError },
     documents: new FakeDocumentService(),
     fileStorage: new FakeFileStorage(),

@@ -9,6 +9,7 @@ import { selectSnapshotStatus, selectSyncStatus, type SyncTiming } from "@/appli
 import type { AppServices } from "@/domain/services.interface";
 import { createServerAccounts } from "@/infrastructure/accounts/server-accounts.service";
 import { createHttpApiClient } from "@/infrastructure/api/http-api.client";
+import { FakeBilling } from "../../../dev/mobile/fakes/fake-billing";
 import { FakeDocumentService } from "../../../dev/mobile/fakes/fake-document-service";
 import { FakeKeyValueStorage } from "../../../dev/mobile/fakes/fake-key-value-storage";
 import { FakeMonitor } from "../../../dev/mobile/fakes/fake-monitor";
@@ -53,6 +54,15 @@ export class TestDevice {
   readonly photos = new NodePhotoService();
   readonly tiltSensor = new FakeMonitor({ x: 0, y: -1, z: 0 });
   readonly tokenStore = new FakeTokenStore();
+  /** The store has a connection of its own, which `network` neither records nor interrupts. */
+  readonly billing = new FakeBilling(
+    createHttpApiClient({
+      baseUrl: getServerUrl(),
+      tokenStore: this.tokenStore,
+      ...new FakeNetwork().createTransports(() => true),
+    }),
+    new FakeKeyValueStorage(),
+  );
   /** Errors sent to the crash reporter. Any that remain after a test fail it. */
   readonly reportedErrors: unknown[] = [];
   private readonly preferenceStorage = new FakeKeyValueStorage();
@@ -161,6 +171,7 @@ export class TestDevice {
     return {
       accounts: createServerAccounts(api),
       api,
+      billing: this.billing,
       crashReporter: {
         reportError: (error) => {
           if (isRunning()) this.reportedErrors.push(error);

@@ -2,6 +2,7 @@ import { createListenerMiddleware } from "@reduxjs/toolkit";
 import { persistStore, type Persistor } from "redux-persist";
 import type { AppServices } from "@/domain/services.interface";
 import { serverApi } from "./api/server.api";
+import { watchPurchases } from "./billing/receipts.watcher";
 import { captureSender } from "./jobs/captures.sender";
 import { pollJobs } from "./jobs/jobs.poller";
 import { createOutboxFile } from "./outbox/outbox.file";
@@ -36,6 +37,7 @@ const BACKGROUND_TASKS: ((listener: AppListener) => Promise<void>)[] = [
   (listener) => runQueue(listener, captureSender),
   pollSnapshot,
   pollJobs,
+  watchPurchases,
 ];
 
 function waitForRehydration(persistor: Persistor): Promise<void> {

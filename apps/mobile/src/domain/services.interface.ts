@@ -1,5 +1,6 @@
 import type { Accounts } from "./accounts/accounts.interface";
 import type { ApiClient } from "./api/api-client.interface";
+import type { Billing } from "./billing/billing.interface";
 import type { CrashReporter } from "./device/crash-reporter.interface";
 import type { DocumentService } from "./device/document-service.interface";
 import type { FileStorage } from "./device/file-storage.interface";
@@ -13,6 +14,7 @@ import type { TokenStore } from "./device/token-store.interface";
 export interface AppServices {
   accounts: Accounts;
   api: ApiClient;
+  billing: Billing;
   crashReporter: CrashReporter;
   documents: DocumentService;
   fileStorage: FileStorage;

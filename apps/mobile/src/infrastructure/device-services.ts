@@ -12,7 +12,7 @@ import { createDeviceFileStorage } from "./storage/device-file.storage";
 import { secureTokenStore } from "./storage/secure-token.store";
 
 /** Each entry point supplies the services whose native modules Expo Go lacks. */
-type DeviceServices = Omit<AppServices, "crashReporter">;
+type DeviceServices = Omit<AppServices, "billing" | "crashReporter">;
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
   const tokenStore = secureTokenStore;

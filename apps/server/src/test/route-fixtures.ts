@@ -20,8 +20,12 @@ export const PUBLIC_ROUTES = [
   "GET /m/:slug",
   "GET /media/:id/:fileName",
   "GET /openapi.json",
+  "GET /privacy",
   "GET /t/:code",
+  "GET /terms",
   "POST /auth/password",
+  "POST /billing/notifications/apple",
+  "POST /billing/notifications/google",
 ];
 
 /**
@@ -68,16 +72,14 @@ export async function createRecords(write: VenueWrite, text: string) {
     capture: { dishWidthCm: null, photos: [] },
   });
   const replacesMediaId = randomUUID();
-  await transaction
-    .insert(media)
-    .values({
-      id: replacesMediaId,
-      venueId,
-      productId,
-      kind: "model",
-      status: "failed",
-      position: 2,
-    });
+  await transaction.insert(media).values({
+    id: replacesMediaId,
+    venueId,
+    productId,
+    kind: "model",
+    status: "failed",
+    position: 2,
+  });
 
   return {
     venueId,
@@ -109,6 +111,7 @@ export const FIELD_VALUES = {
  * upload, and `expectedCode` where even a valid request cannot succeed without an outside service.
  */
 export const ROUTE_FIXTURES = {
+  "POST /billing/receipts": () => ({ expectedCode: "invalid_receipt" }),
   "POST /import": () => ({ expectedCode: "no_menu_found" }),
   "POST /import/confirm": ({ productId }) => ({
     body: { updates: [{ id: productId, patch: { price: "1.00" } }], categories: [] },

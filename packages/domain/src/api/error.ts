@@ -22,6 +22,7 @@ export const STATUS_BY_ERROR_CODE = {
   photo_too_small: 422,
   photo_blurry: 422,
   no_menu_found: 422,
+  invalid_receipt: 422,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { selectCurrentVenue, selectSessionStatus } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { NoVenueScreen } from "@/presentation/screens/auth/NoVenueScreen";
+import { PaywallScreen } from "@/presentation/screens/paywall/PaywallScreen";
 import { FailedMutationsScreen } from "@/presentation/screens/sync/FailedMutationsScreen";
 import { DrawerNavigator } from "./DrawerNavigator";
 import type { RootStackParams } from "./routes";
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Group navigationKey={venue.id}>
           <Stack.Screen name="Drawer" component={DrawerNavigator} options={NESTED} />
           <Stack.Screen name="FailedMutations" component={FailedMutationsScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
           {hasPermission(venue.role, "menu:write") && (
             <Stack.Group screenOptions={NESTED}>
               <Stack.Screen name="MenuStack" component={MenuStack} />

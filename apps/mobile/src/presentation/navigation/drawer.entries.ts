@@ -4,6 +4,7 @@ import type { RootState } from "@/application/store/store.types";
 import type { IconName } from "@/presentation/components";
 import { AvailabilityScreen } from "@/presentation/screens/availability/AvailabilityScreen";
 import { HomeScreen } from "@/presentation/screens/home/HomeScreen";
+import { ProfileScreen } from "@/presentation/screens/profile/ProfileScreen";
 import { TablesScreen } from "@/presentation/screens/tables/TablesScreen";
 import type { DrawerParams } from "./routes";
 
@@ -35,4 +36,5 @@ export const DRAWER_ENTRIES: DrawerEntry[] = [
     component: TablesScreen,
     permission: "tables:manage",
   },
+  { name: "Profile", title: "Profile", icon: "person-circle-outline", component: ProfileScreen },
 ];

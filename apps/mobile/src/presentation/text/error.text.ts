@@ -1,10 +1,12 @@
 import { LIMITS, type ErrorCode } from "@cloche/domain";
 import { isRequestFailure, NETWORK_ERROR_CODE } from "@/domain/api/request.error";
+import { STORE_ERROR_CODE } from "@/domain/billing/store.error";
 
 const DEFAULT_MESSAGE = "Something went wrong. Try again.";
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   [NETWORK_ERROR_CODE]: "This needs a connection. Check your signal and try again.",
+  [STORE_ERROR_CODE]: "The store isn't available right now. Try again later.",
   bad_request: "Cloche couldn't accept this. Update the app and try again.",
   unauthenticated: "You were signed out. Sign in again to continue.",
   invalid_credentials: "The e-mail address or password is wrong.",
@@ -24,10 +26,14 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   unknown_upload: "This photo is no longer available. Add it again.",
   photo_too_small: "This photo is too small. Take it again.",
   photo_blurry: "This photo is blurry. Take it again.",
+  invalid_receipt:
+    "The store didn't confirm this purchase. If you were charged, tap Restore purchases.",
   rate_limited: "Too many attempts. Wait a few minutes and try again.",
   internal_error: "Something went wrong on our side. Try again.",
   service_unavailable: "Cloche is unavailable for a moment. Try again soon.",
-} satisfies Partial<Record<ErrorCode | typeof NETWORK_ERROR_CODE, string>>;
+} satisfies Partial<
+  Record<ErrorCode | typeof NETWORK_ERROR_CODE | typeof STORE_ERROR_CODE, string>
+>;
 
 /** Returns the user's words for `error`. An error's own `message` is technical and never shown. */
 export function getErrorMessage(error: unknown): string {

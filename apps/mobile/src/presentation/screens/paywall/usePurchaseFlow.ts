@@ -1,0 +1,45 @@
+import type { Sku } from "@cloche/domain";
+import { useState } from "react";
+import { buyProduct, restorePurchases, type PurchaseOutcome } from "@/application/billing";
+import { useServices } from "@/application/services/useServices";
+import { useAppDispatch, useAppSelector } from "@/application/store/hooks";
+import type { AppThunk } from "@/application/store/store";
+import { selectIsOnline } from "@/application/sync";
+import { useToast } from "@/presentation/components";
+import { useAsyncAction } from "@/presentation/hooks";
+import { describeOutcome, type OutcomeNotice } from "./billing.text";
+
+export interface PurchaseFlow {
+  buy: (sku: Sku) => Promise<void>;
+  restore: () => Promise<void>;
+  isPending: boolean;
+  isDisabled: boolean;
+  /** Why the last attempt granted nothing. */
+  notice: OutcomeNotice | null;
+}
+
+/** Runs one purchase or restoration at a time. */
+export function usePurchaseFlow(): PurchaseFlow {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { store } = useServices().billing;
+  const isOnline = useAppSelector(selectIsOnline);
+  const [notice, setNotice] = useState<OutcomeNotice | null>(null);
+
+  const { run, isPending, errorMessage } = useAsyncAction(
+    async (thunk: AppThunk<Promise<PurchaseOutcome>>, successMessage?: string) => {
+      setNotice(null);
+      const outcome = await dispatch(thunk);
+      setNotice(describeOutcome(outcome, store));
+      if (outcome.status === "granted" && successMessage) showToast(successMessage);
+    },
+  );
+
+  return {
+    buy: (sku) => run(buyProduct(sku)),
+    restore: () => run(restorePurchases(), "Purchases restored"),
+    isPending,
+    isDisabled: isPending || !isOnline,
+    notice: errorMessage ? { tone: "danger", message: errorMessage } : notice,
+  };
+}

@@ -1,0 +1,22 @@
+import type { Receipt, Sku } from "@cloche/domain";
+import { redeemReceipt, type Services } from "@cloche/server";
+import { FakeStore } from "../fakes/fake-store";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Gives the demo venue a yearly subscription, a credit pack, and a second pack that was refunded. */
+export async function seedBilling(services: Services, venueId: string): Promise<void> {
+  const store = new FakeStore(services.database, services.clock);
+
+  async function buyProduct(sku: Sku, ageDays: number): Promise<Receipt> {
+    const purchasedAt = new Date(services.clock.now().getTime() - ageDays * DAY_MS);
+    const receipt = await store.createPurchase({ store: "google", sku, venueId }, purchasedAt);
+    await redeemReceipt(services, receipt);
+    return receipt;
+  }
+
+  await buyProduct("premium_yearly", 45);
+  await buyProduct("credits_5", 12);
+  const { token } = await buyProduct("credits_15", 2);
+  await redeemReceipt(services, await store.applyEvent(token, "refund"));
+}
