@@ -3,7 +3,6 @@ import { createDrawerNavigator } from "@react-navigation/drawer";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useCurrentVenue } from "@/application/session";
-import { SPACING } from "@/config/theme";
 import { IconButton } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
 import { DRAWER_ENTRIES } from "./drawer.entries";
