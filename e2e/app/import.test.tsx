@@ -129,7 +129,7 @@ test("an exported CSV file, once edited, updates its product", async () => {
   await waitFor(() => expect(app.documents.sharedFiles).toHaveLength(1));
   await app.fileStorage.writeText(
     "edited.csv",
-    app.documents.sharedFiles[0].text.replace("10.00", "12.50"),
+    app.documents.sharedFiles[0].content.replace("10.00", "12.50"),
   );
   app.documents.pickedDocuments.push({
     uri: app.fileStorage.getUri("edited.csv"),

@@ -25,8 +25,8 @@ async function openTables(labels, menuFields = { published: true }) {
 }
 
 async function findSharedFile(app) {
-  await waitFor(() => expect(app.documents.exportedFiles).toHaveLength(1));
-  return app.documents.exportedFiles[0];
+  await waitFor(() => expect(app.documents.sharedFiles).toHaveLength(1));
+  return app.documents.sharedFiles[0];
 }
 
 async function inspectPrintedPdf(app) {
@@ -108,7 +108,7 @@ describe("exporting", () => {
     await pressControls("Export all tables", "Export PDF");
 
     expect((await findAlert()).title).toBe("The menu isn't published");
-    expect(app.documents.exportedFiles).toEqual([]);
+    expect(app.documents.sharedFiles).toEqual([]);
   });
 });
 

@@ -7,8 +7,7 @@ import type {
 export class FakeDocumentService implements DocumentService {
   /** Each pick takes the first of these. With none left, the picker is cancelled. */
   readonly pickedDocuments: PickedDocument[] = [];
-  readonly sharedFiles: { baseName: string; text: string }[] = [];
-  readonly exportedFiles: {
+  readonly sharedFiles: {
     title: string;
     fileType: SharedFileType;
     content: Uint8Array | string;
@@ -16,7 +15,7 @@ export class FakeDocumentService implements DocumentService {
   readonly printedHtml: string[] = [];
 
   shareFile(title: string, fileType: SharedFileType, content: Uint8Array | string): Promise<void> {
-    this.exportedFiles.push({ title, fileType, content });
+    this.sharedFiles.push({ title, fileType, content });
     return Promise.resolve();
   }
 
@@ -31,10 +30,5 @@ export class FakeDocumentService implements DocumentService {
 
   pickMenuFile(): Promise<PickedDocument | null> {
     return Promise.resolve(this.pickedDocuments.shift() ?? null);
-  }
-
-  shareCsv(baseName: string, text: string): Promise<void> {
-    this.sharedFiles.push({ baseName, text });
-    return Promise.resolve();
   }
 }

@@ -44,6 +44,6 @@ export function shareMenuCsv({ id, name }: Pick<Menu, "id" | "name">): AppThunk<
     const { csv } = await dispatch(
       callApi(importApi.exportCsv, { params: { id } }, { timeoutMs: TIMEOUT_MS }),
     );
-    await documents.shareCsv(name, csv);
+    await documents.shareFile(name, "csv", csv);
   };
 }

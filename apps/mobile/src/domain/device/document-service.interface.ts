@@ -11,8 +11,6 @@ export interface PickedDocument {
 export interface DocumentService {
   /** Opens the system's file picker for PDF and CSV files. Resolves to `null` if it is cancelled. */
   pickMenuFile(): Promise<PickedDocument | null>;
-  /** Opens the share sheet with `text` as the file `<baseName>.csv`. */
-  shareCsv(baseName: string, text: string): Promise<void>;
   /** Opens the share sheet with `content` in a file that is named after `title`. */
   shareFile(title: string, fileType: SharedFileType, content: Uint8Array | string): Promise<void>;
   printPdf(html: string, paper: { widthMm: number; heightMm: number }): Promise<Uint8Array>;

@@ -35,9 +35,6 @@ export const deviceDocumentService: DocumentService = {
       ? { uri: asset.uri, mimeType: asset.mimeType ?? "application/octet-stream" }
       : null;
   },
-  shareCsv(baseName, text) {
-    return this.shareFile(baseName, "csv", text);
-  },
   async shareFile(title, fileType, content) {
     const file = new File(Paths.cache, createFileName(title, fileType));
     file.create({ overwrite: true });
