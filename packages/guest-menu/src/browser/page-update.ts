@@ -19,8 +19,12 @@ function findScrollAnchor(nextPage: Document): HTMLElement | undefined {
   const isCandidate = (element: HTMLElement): boolean =>
     element.getBoundingClientRect().bottom > toolbarBox.bottom &&
     nextPage.getElementById(element.id) !== null;
-  const category = findElements(".category").find(isCandidate);
-  return category && findElements(".product", category).find(isCandidate);
+  // Measuring a product above the viewport would force its layout, so those categories are skipped.
+  for (const category of findElements(".category").filter(isCandidate)) {
+    const product = findElements(".product", category).find(isCandidate);
+    if (product) return product;
+  }
+  return undefined;
 }
 
 /**
