@@ -1,0 +1,27 @@
+import { billingApi } from "@cloche/domain";
+import { expect } from "vitest";
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function redeemReceipt(venue, receipt) {
+  return venue.owner.call(billingApi.redeemReceipt, { body: receipt });
+}
+
+export function getOverview(venue) {
+  return venue.owner.call(billingApi.getOverview);
+}
+
+export function advanceClock(server, dayCount: number) {
+  server.clock.setTime(new Date(server.clock.now().getTime() + dayCount * DAY_MS).toISOString());
+}
+
+/** Waits until the worker has attempted every queued store check and mail. */
+export async function waitUntilIdle(server) {
+  const countJobs = async () => {
+    const { rowCount } = await server.services.database.execute(
+      "select from pgboss.job where name in ('purchase-check', 'refund-check', 'mail') and state in ('created', 'active')",
+    );
+    return rowCount;
+  };
+  await expect.poll(countJobs, { timeout: 30_000, interval: 20 }).toBe(0);
+}
