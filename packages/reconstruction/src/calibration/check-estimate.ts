@@ -6,6 +6,7 @@ import {
   TARGET_INDICES,
   type TargetIndex,
 } from "../cameras/scene";
+import { countStrongFeatures } from "../features/select-seeds";
 import { ReconstructionError } from "../reconstruction-error";
 import { countBorderPixels, countMaskPixels } from "../segmentation/measure-mask";
 import { FRONT, OBLIQUE, TOP, type PerPhoto, type SegmentedPhoto } from "./calibration";
@@ -16,7 +17,9 @@ import type { CaptureEstimate } from "./reconcile-masks";
 const MAX_BORDER_CONTACT = 0.2;
 const MIN_VIEW_SEPARATION_DEG = 5;
 /** The front photo of a deep bowl shows none of the food, so it may differ more. */
-const MIN_COLOR_SIMILARITY: Record<TargetIndex, number> = { [FRONT]: 0.5, [TOP]: 0.85 };
+const MIN_COLOR_SIMILARITY: Record<TargetIndex, number> = { [FRONT]: 0.3, [TOP]: 0.7 };
+/** A dish with more strong features than this always matches between the oblique and top photos. */
+const MAX_SMOOTH_DISH_FEATURE_COUNT = 60;
 /** In dish widths. */
 const MAX_SILHOUETTE_ERROR = 0.04;
 /** How much of each mask must remain after trimming. Clutter overlaps most in the front photo. */
@@ -60,6 +63,17 @@ export function checkSameDish({ photos, tracks }: CaptureEstimate): void {
         `Photo ${index} has a colour similarity of ${similarity.toFixed(2)} to the oblique photo`,
       );
     }
+  }
+  if (isTargetMatched(selectDishTracks(tracks), TOP)) return;
+  const featureCount = Math.max(
+    countStrongFeatures(photos[OBLIQUE]),
+    countStrongFeatures(photos[TOP]),
+  );
+  if (featureCount > MAX_SMOOTH_DISH_FEATURE_COUNT) {
+    throw new ReconstructionError(
+      "different_dishes",
+      `The oblique and top photos do not match, although one has ${featureCount} strong features`,
+    );
   }
 }
 

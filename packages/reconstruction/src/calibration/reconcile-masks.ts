@@ -24,8 +24,7 @@ import {
 
 /** In dish widths. */
 const OUTLINE_TOLERANCE = 0.025;
-/** The top photo shows a vessel best, and then reveals whether the others lack it. */
-const VESSEL_SEARCH_ORDER: PhotoIndex[] = [TOP, OBLIQUE, FRONT];
+const SIDE_INDICES: PhotoIndex[] = [OBLIQUE, FRONT];
 
 export type WorkingPhoto = SegmentedPhoto & FeatureImage;
 
@@ -35,22 +34,20 @@ export interface CaptureEstimate extends SceneEstimate {
   priors: PerPhoto<CameraPrior>;
 }
 
-/** Whether another photo's outline shows that the dish extends beyond this one's. */
-function isOutlineNarrow(
+/** Whether the outline of photo `otherIndex` shows that the dish extends beyond that of `index`. */
+function isOutlineNarrower(
   outlines: PerPhoto<Outline>,
   { cameras }: Scene,
-  photoIndex: PhotoIndex,
+  index: PhotoIndex,
+  otherIndex: PhotoIndex,
 ): boolean {
-  return outlines.some((outline, otherIndex) => {
-    if (otherIndex === photoIndex) return false;
-    const [minError, maxError] = getTangentErrors(
-      cameras[photoIndex],
-      outlines[photoIndex],
-      cameras[otherIndex]!,
-      outline,
-    );
-    return minError > OUTLINE_TOLERANCE || maxError < -OUTLINE_TOLERANCE;
-  });
+  const [minError, maxError] = getTangentErrors(
+    cameras[index],
+    outlines[index],
+    cameras[otherIndex],
+    outlines[otherIndex],
+  );
+  return minError > OUTLINE_TOLERANCE || maxError < -OUTLINE_TOLERANCE;
 }
 
 function replaceMasks(
@@ -69,16 +66,17 @@ export async function addMissingVessels(
 ): Promise<PerPhoto<WorkingPhoto> | null> {
   const outlines = mapPhotos(priors, ({ outline }) => outline);
   const masks: PerPhoto<Mask | null> = [null, null, null];
-  for (const index of VESSEL_SEARCH_ORDER) {
-    // Outlines also agree if all three lack the vessel, but then they have no rim.
-    const isSuspect =
-      isOutlineNarrow(outlines, scene, index) || (index === TOP && scene.rimHeight === null);
-    const mask = isSuspect
-      ? await recoverVessel(photos[index], index === TOP, segmenter, pool)
-      : null;
-    if (mask === null) continue;
-    masks[index] = mask;
-    outlines[index] = getMaskOutline(mask);
+  // Outlines also agree if all three lack the vessel, but then they have no rim.
+  if (
+    scene.rimHeight === null ||
+    SIDE_INDICES.some((index) => isOutlineNarrower(outlines, scene, TOP, index))
+  ) {
+    masks[TOP] = await recoverVessel(photos[TOP], true, segmenter, pool);
+    outlines[TOP] = getMaskOutline(masks[TOP] ?? photos[TOP].mask);
+  }
+  for (const index of SIDE_INDICES) {
+    if (!isOutlineNarrower(outlines, scene, index, TOP)) continue;
+    masks[index] = await recoverVessel(photos[index], false, segmenter, pool);
   }
   return replaceMasks(photos, masks);
 }

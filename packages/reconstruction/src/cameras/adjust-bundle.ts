@@ -11,7 +11,7 @@ import { getTrackResiduals } from "./triangulate-track";
 /** Accuracy of a segmented outline, in dish widths. */
 const TANGENT_SIGMA = 0.002;
 /** Relative change of the focal length between photos, from refocusing. */
-const FOCAL_DRIFT_SIGMA = 0.003;
+const FOCAL_DRIFT_SIGMA = 0.001;
 /** Focal length, two angles of gravity, rim height and table height. */
 const SHARED_PARAMETER_COUNT = 5;
 /** Rotation, translation and focal length. */

@@ -5,11 +5,13 @@ import { getDistance } from "../geometry/vector";
 import type { TaskPool } from "../workers/task-pool";
 import type { CameraPrior } from "./camera-prior";
 import { MIN_INLIER_COUNT } from "./estimate-pair";
-import { matchPair, SUFFICIENT_INLIER_COUNT } from "./match-pair";
+import { matchPair } from "./match-pair";
 import { selectDishTracks, subsampleTracks, type Scene, type SceneEstimate } from "./scene";
 
 const MAX_TRACKING_ROUND_COUNT = 3;
 const TRACKING_TASK_COUNT = 4;
+/** Photos that match this easily reach full accuracy with a subset of the seeds. */
+const WELL_MATCHED_INLIER_COUNT = 70;
 const WELL_MATCHED_SEED_COUNT = 700;
 /** A camera that moves less than this, in dish widths, would find the same tracks again. */
 const CONVERGED_MOVEMENT = 0.02;
@@ -45,7 +47,7 @@ export async function estimateCameras(
   const pairs = hasDishMoved ? { front: dropTable(front), top: dropTable(top) } : { front, top };
   const merged = await pool.run("mergePairs", { priors, ...pairs });
   const isWellMatched =
-    Math.min(pairs.front.tracks.length, pairs.top.tracks.length) >= SUFFICIENT_INLIER_COUNT;
+    Math.min(pairs.front.tracks.length, pairs.top.tracks.length) >= WELL_MATCHED_INLIER_COUNT;
   const seedCount = isWellMatched ? WELL_MATCHED_SEED_COUNT : newSeeds.length;
   const allSeeds = [
     ...merged.tracks,

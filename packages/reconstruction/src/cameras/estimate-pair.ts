@@ -35,7 +35,6 @@ export const MIN_INLIER_COUNT = 12;
 const MIN_INLIER_FRACTION = 0.2;
 /** A pattern around a plate also suggests a turn, but only to a minority of the dish's matches. */
 const MIN_MOVED_DISH_FRACTION = 0.5;
-const MIN_MOTION_TRACK_COUNT = 25;
 
 export interface PairTask {
   priors: PerPhoto<CameraPrior>;
@@ -139,8 +138,6 @@ export function estimatePair(task: PairTask): PairEstimate {
   const hasDishMoved =
     onDish !== null &&
     onDish.tracks.length > MIN_MOVED_DISH_FRACTION * dishMatches.length &&
-    parts.some(
-      (part) => part.tracks.length >= MIN_MOTION_TRACK_COUNT && !explainsTracks(overall, part),
-    );
+    !parts.every((part) => explainsTracks(overall, part));
   return { ...(hasDishMoved ? onDish : overall), hasDishMoved };
 }

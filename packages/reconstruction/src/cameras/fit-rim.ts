@@ -27,9 +27,15 @@ const RIM_WEIGHT = 0.3;
 const CONTACT_DISTANCE = 0.012;
 /** The fraction of a rim that lies on the oblique outline. Food without a vessel has less. */
 const MIN_RIM_SUPPORT = 0.5;
+/** Some tilted plane passes near the outline of any thick object, so a tilt needs more support. */
+const MIN_TILTED_RIM_SUPPORT = 0.62;
 const CANDIDATE_HEIGHTS = range(-0.5, 0.5, 0.008);
-/** Corrections of gravity, in standard deviations of the prior. */
-const CANDIDATE_TILTS = [0, -0.4, 0.4, -0.8, 0.8, -1.2, 1.2];
+/** Corrections of gravity, as rotation vectors in radians. */
+const CANDIDATE_TILTS = cross(range(-0.21, 0.22, 0.07), [-0.06, 0, 0.06], (x, z): Vector3 => [
+  x,
+  0,
+  z,
+]);
 
 /** Returns how far `point` projects outside the outline, in dish widths; negative inside. */
 export function getOutlineDistance(camera: Camera, outline: Outline, point: Vector3): number {
@@ -88,19 +94,28 @@ export function getRimSupport(
   return residuals.filter((residual) => Math.abs(residual) < 1).length / residuals.length;
 }
 
+/** Returns `scene` turned by `rotationVector`, if its outline is then a rim with `minSupport`. */
+function testRim(
+  priors: PerPhoto<CameraPrior>,
+  scene: Scene,
+  rotationVector: Vector3,
+  minSupport: number,
+): Scene | null {
+  const cameras = mapPhotos(scene.cameras, (camera) => orbitCamera(camera, rotationVector));
+  const rimHeight = findRimHeight(priors, cameras);
+  return getRimSupport(priors, cameras, rimHeight) >= minSupport
+    ? { ...scene, cameras, rimHeight }
+    : null;
+}
+
 /** Sets the scene's `rimHeight` if the dish has a rim, levelling by it if gravity is unknown. */
 export function fitRim(priors: PerPhoto<CameraPrior>, scene: Scene): Scene {
   const isLevel = scene.tableHeight !== null || priors[OBLIQUE].isTiltMeasured;
-  const tiltsRad = isLevel
-    ? [0]
-    : CANDIDATE_TILTS.map((tilt) => tilt * priors[OBLIQUE].elevationSigmaRad);
-  const candidates = cross(tiltsRad, tiltsRad.slice(0, 3), (tiltX, tiltZ) => {
-    const cameras = mapPhotos(scene.cameras, (camera) => orbitCamera(camera, [tiltX, 0, tiltZ]));
-    return { cameras, rimHeight: findRimHeight(priors, cameras) };
-  });
-  const best = least(candidates, ({ cameras, rimHeight }) =>
-    getRimCost(priors, cameras, rimHeight),
-  )!;
-  const hasRim = getRimSupport(priors, best.cameras, best.rimHeight) >= MIN_RIM_SUPPORT;
-  return hasRim ? { ...scene, ...best } : { ...scene, rimHeight: null };
+  const tiltedScenes = (isLevel ? [] : CANDIDATE_TILTS).flatMap(
+    (tilt) => testRim(priors, scene, tilt, MIN_TILTED_RIM_SUPPORT) ?? [],
+  );
+  return (
+    least(tiltedScenes, ({ cameras, rimHeight }) => getRimCost(priors, cameras, rimHeight!)) ??
+    testRim(priors, scene, [0, 0, 0], MIN_RIM_SUPPORT) ?? { ...scene, rimHeight: null }
+  );
 }

@@ -19,7 +19,8 @@ const MAX_DISH_PLANE_SIZE_PX = 560;
 /** The side of the table's plane as it appears in the oblique photo, and once rectified. */
 const TABLE_PLANE_SIDE_PX = 1800;
 const TABLE_PLANE_SIZE_PX = 800;
-export const SUFFICIENT_INLIER_COUNT = 70;
+/** More than a repeated pattern yields for a wrong pose. */
+const SUFFICIENT_INLIER_COUNT = 36;
 
 interface MatchingAttempt {
   resolution: number;

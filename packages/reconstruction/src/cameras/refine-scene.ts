@@ -1,14 +1,27 @@
-import { OBLIQUE, type PerPhoto } from "../calibration/calibration";
-import { adjustBundle, GRADUATED_LOSS_SCALES } from "./adjust-bundle";
+import type { PerPhoto } from "../calibration/calibration";
+import { adjustBundle, GRADUATED_LOSS_SCALES, type Bundle } from "./adjust-bundle";
 import { alignBaselines } from "./align-baselines";
 import type { CameraPrior } from "./camera-prior";
-import { findTable, labelTableTracks } from "./find-table";
+import { findTable, labelTableTracks, levelFlatTop } from "./find-table";
 import { fitRim } from "./fit-rim";
-import { isTargetMatched, TARGET_INDICES, type SceneEstimate } from "./scene";
+import { isTargetMatched, TARGET_INDICES, type Scene, type SceneEstimate } from "./scene";
 import { COARSE_INLIER_ERROR, INLIER_ERROR, selectInliers } from "./triangulate-track";
 
 export interface RefinementTask extends SceneEstimate {
   priors: PerPhoto<CameraPrior>;
+}
+
+function adjustWithRim(bundle: Bundle, scene: Scene): Scene {
+  const { priors, tracks } = bundle;
+  const withRim = fitRim(priors, scene);
+  const tableTracks = tracks.filter(({ surface }) => surface === "table");
+  // A rim may be slightly warped, so it does not move cameras that the table determines.
+  if (TARGET_INDICES.every((index) => isTargetMatched(tableTracks, index))) {
+    return { ...adjustBundle(bundle, scene), rimHeight: withRim.rimHeight };
+  }
+  const adjusted = adjustBundle(bundle, withRim);
+  const hasLevelPlane = adjusted.tableHeight !== null || adjusted.rimHeight !== null;
+  return hasLevelPlane ? adjusted : levelFlatTop(priors, adjusted, tracks);
 }
 
 /** Bundle-adjusts all cameras, adding the table plane and the rim where they exist. */
@@ -28,11 +41,5 @@ export function refineScene({ priors, scene, tracks }: RefinementTask): SceneEst
   );
 
   const inliers = selectInliers(onTable, labelTableTracks(onTable, tracks), INLIER_ERROR);
-  const withRim = fitRim(priors, onTable);
-  // A rim may be slightly warped, so it moves the cameras only if nothing better determines them.
-  const isGravityKnown = onTable.tableHeight !== null || priors[OBLIQUE].isTiltMeasured;
-  const isDetermined =
-    isGravityKnown && TARGET_INDICES.every((index) => isTargetMatched(inliers, index));
-  const final = adjustBundle({ ...bundle, tracks: inliers }, isDetermined ? onTable : withRim);
-  return { scene: { ...final, rimHeight: final.rimHeight ?? withRim.rimHeight }, tracks: inliers };
+  return { scene: adjustWithRim({ ...bundle, tracks: inliers }, onTable), tracks: inliers };
 }

@@ -2,7 +2,7 @@ import type { Vector2 } from "../geometry/vector";
 import type { FloatImage } from "../image/raster";
 
 /** In squared intensity levels. Sensor noise on a plain surface stays below it. */
-const MIN_RESPONSE = 0.01;
+const DEFAULT_MIN_RESPONSE = 0.01;
 
 /** The determinant of the Hessian, which peaks on bright and dark spots but not along edges. */
 function computeResponses({ width, data }: FloatImage): Float32Array {
@@ -33,7 +33,11 @@ function isLocalMaximum(
 }
 
 /** Returns the centres of the blobs of a blurred image that are strongest within `spacingPx`. */
-export function detectBlobs(image: FloatImage, spacingPx: number): Vector2[] {
+export function detectBlobs(
+  image: FloatImage,
+  spacingPx: number,
+  minResponse: number = DEFAULT_MIN_RESPONSE,
+): Vector2[] {
   const { width, height } = image;
   const responses = computeResponses(image);
   const centers: Vector2[] = [];
@@ -41,7 +45,7 @@ export function detectBlobs(image: FloatImage, spacingPx: number): Vector2[] {
     for (let x = spacingPx; x < width - spacingPx; x++) {
       const index = y * width + x;
       if (
-        responses[index]! > MIN_RESPONSE &&
+        responses[index]! > minResponse &&
         isLocalMaximum(responses, width, index, 1) &&
         isLocalMaximum(responses, width, index, spacingPx)
       ) {

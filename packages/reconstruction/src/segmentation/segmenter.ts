@@ -54,6 +54,8 @@ export async function createSegmenter(modelPath: string): Promise<Segmenter> {
   const session = await InferenceSession.create(modelPath, {
     // The default counts the host's cores, not the ones that this process may use.
     intraOpNumThreads: availableParallelism(),
+    // Memory patterns allocate a second 1.1 GB block from the second pass on, and save no time.
+    enableMemPattern: false,
     // Idle inference threads would otherwise spin and take CPU time from the worker pool.
     extra: { session: { intra_op: { allow_spinning: "0" } } },
   });
