@@ -67,6 +67,8 @@ describe("charging", () => {
     await pressControls("Add media", "Capture 3D");
     expect(await screen.findByText("Buy credits")).toBeOnTheScreen();
     expect(screen.queryByText("Continue")).toBeNull();
+    await pressControls("Buy credits");
+    expect(await screen.findByText("Buy 5 credits for €9.99")).toBeOnTheScreen();
   });
 
   it("Acceptance check 3: a failed job is refunded, and its slot offers Retry", async () => {

@@ -1,5 +1,4 @@
 import { categoryApi } from "@cloche/domain";
-import { CommonActions } from "@react-navigation/native";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import DraggableFlatList from "react-native-draggable-flatlist";
@@ -52,14 +51,13 @@ function dropRow(from, to) {
 }
 
 test("Acceptance check 1: adding a second product on the free plan opens the paywall", async () => {
-  const navigate = jest.spyOn(CommonActions, "navigate");
   venue = await createTestVenue({ plan: "free" });
   ({ menu } = await venue.createMenuTree());
   await openEditor();
 
   await pressControls("Add item");
 
-  expect(navigate).toHaveBeenLastCalledWith("Paywall", { feature: "products" });
+  expect(await screen.findByText("Add more items with Premium")).toBeOnTheScreen();
   expect(await readServerOutline()).toEqual(["Mains: Risotto"]);
 });
 

@@ -53,7 +53,7 @@ export function SetupChecklist(): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const venue = useCurrentVenue();
-  const { requireFeature } = usePaywall();
+  const { runWithFeature } = usePaywall();
   const { openNewMenu, openNewProduct } = useMenuNavigation();
   const publishSheet = useDisclosure();
   const menus = useAppSelector(selectMenus);
@@ -76,7 +76,7 @@ export function SetupChecklist(): ReactElement | null {
     {
       title: "Publish the menu",
       isDone: isPublished,
-      onPress: () => requireFeature("publishing") && publishSheet.open(),
+      onPress: () => runWithFeature("publishing", publishSheet.open),
     },
     {
       title: "Print a table's QR code",

@@ -35,7 +35,7 @@ export function Shortcuts(): ReactElement {
   const store = useAppStore();
   const showToast = useToast();
   const { defaultLang } = useCurrentVenue();
-  const { requireFeature } = usePaywall();
+  const { runWithFeature } = usePaywall();
   const { openNewMenu, openNewProduct } = useMenuNavigation();
   const menus = useAppSelector(selectMenus);
   const menuSheet = useDisclosure();
@@ -46,11 +46,10 @@ export function Shortcuts(): ReactElement {
     const [firstMenu] = menus;
     if (!firstMenu) openNewMenu();
     else if (menus.length === 1) openNewProduct(firstMenu.id);
-    else if (requireFeature("products")) menuSheet.open();
+    else runWithFeature("products", menuSheet.open);
   }
 
   function startCapture(): void {
-    if (!requireFeature("generation")) return;
     if (!selectIsOnline(store.getState())) {
       showToast("Capture needs a connection.");
       return;
@@ -64,7 +63,11 @@ export function Shortcuts(): ReactElement {
   return (
     <View style={styles.grid}>
       <ShortcutTile icon="add-circle-outline" label="New item" onPress={startNewProduct} />
-      <ShortcutTile icon="cube-outline" label="Capture 3D" onPress={startCapture} />
+      <ShortcutTile
+        icon="cube-outline"
+        label="Capture 3D"
+        onPress={() => runWithFeature("generation", startCapture)}
+      />
       <ShortcutTile
         icon="qr-code-outline"
         label="QR codes"

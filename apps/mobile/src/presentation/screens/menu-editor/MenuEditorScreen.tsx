@@ -66,11 +66,11 @@ function EditorHeader({ menu }: { menu: Menu }): ReactElement {
 }
 
 function PublishButton({ menu }: { menu: Menu }): ReactElement {
-  const { requireFeature } = usePaywall();
+  const { runWithFeature } = usePaywall();
   const sheet = useDisclosure();
   return (
     <>
-      <Button label="Publish" onPress={() => requireFeature("publishing") && sheet.open()} />
+      <Button label="Publish" onPress={() => runWithFeature("publishing", sheet.open)} />
       <PublishSheet menu={menu} isOpen={sheet.isOpen} onClose={sheet.close} />
     </>
   );

@@ -36,7 +36,7 @@ export function MenuActionSheet({
   const navigation = useAppNavigation();
   const dispatchWithToast = useDispatchWithToast();
   const { createId } = useServices();
-  const { requireFeature } = usePaywall();
+  const { runWithFeature } = usePaywall();
   const requireCapacity = useCapacityGuard();
   const { openImport } = useMenuNavigation();
   const publishSheet = useDisclosure();
@@ -88,7 +88,7 @@ export function MenuActionSheet({
       : {
           label: "Publish",
           icon: "cloud-upload-outline",
-          onPress: () => requireFeature("publishing") && publishSheet.open(),
+          onPress: () => runWithFeature("publishing", publishSheet.open),
         },
     { label: "Delete", icon: "trash-outline", isDestructive: true, onPress: deleteSheet.open },
   ];

@@ -19,7 +19,7 @@ export interface MenuNavigation {
 export function useMenuNavigation(): MenuNavigation {
   const navigation = useAppNavigation();
   const store = useAppStore();
-  const { requireFeature } = usePaywall();
+  const { runWithFeature } = usePaywall();
   const requireCapacity = useCapacityGuard();
 
   return useMemo<MenuNavigation>(
@@ -28,29 +28,32 @@ export function useMenuNavigation(): MenuNavigation {
         navigation.navigate("MenuStack", { screen: "MenuEditor", params: { menuId, filter } }),
       openUndeclaredAllergens: (menuId) =>
         navigation.navigate("MenuStack", { screen: "UndeclaredAllergens", params: { menuId } }),
-      openNewMenu: () => {
-        if (!requireCapacity("menus")) return;
-        navigation.navigate("MenuStack", { screen: "MenuForm", params: {} });
-      },
-      openNewCategory: (menuId) => {
-        if (!requireCapacity("categories", menuId)) return;
-        navigation.navigate("MenuStack", { screen: "CategoryForm", params: { menuId } });
-      },
-      openNewProduct: (menuId, categoryId = selectCategoryIds(store.getState(), menuId)[0]) => {
-        if (!requireCapacity("products", menuId)) return;
-        if (categoryId) {
-          const params = { menuId, categoryId };
-          navigation.navigate("MenuStack", { screen: "ProductForm", params });
-        } else if (requireCapacity("categories", menuId)) {
-          const params = { menuId, continuesToProduct: true };
-          navigation.navigate("MenuStack", { screen: "CategoryForm", params });
-        }
-      },
-      openImport: (menuId) => {
-        if (!requireFeature("import")) return;
-        navigation.navigate("ImportStack", { screen: "Import", params: { menuId } });
-      },
+      openNewMenu: () =>
+        runWithFeature("menus", () => {
+          if (!requireCapacity("menus")) return;
+          navigation.navigate("MenuStack", { screen: "MenuForm", params: {} });
+        }),
+      openNewCategory: (menuId) =>
+        runWithFeature("categories", () => {
+          if (!requireCapacity("categories", menuId)) return;
+          navigation.navigate("MenuStack", { screen: "CategoryForm", params: { menuId } });
+        }),
+      openNewProduct: (menuId, categoryId = selectCategoryIds(store.getState(), menuId)[0]) =>
+        runWithFeature("products", () => {
+          if (!requireCapacity("products", menuId)) return;
+          if (categoryId) {
+            const params = { menuId, categoryId };
+            navigation.navigate("MenuStack", { screen: "ProductForm", params });
+          } else if (requireCapacity("categories", menuId)) {
+            const params = { menuId, continuesToProduct: true };
+            navigation.navigate("MenuStack", { screen: "CategoryForm", params });
+          }
+        }),
+      openImport: (menuId) =>
+        runWithFeature("import", () =>
+          navigation.navigate("ImportStack", { screen: "Import", params: { menuId } }),
+        ),
     }),
-    [navigation, store, requireFeature, requireCapacity],
+    [navigation, store, runWithFeature, requireCapacity],
   );
 }
