@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import { z } from "zod";
+import { appLinksConfigSchema } from "./features/app-links/app-links.config";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
@@ -34,6 +35,7 @@ export const baseConfigSchema = z.object({
   STORAGE_DIRECTORY: z.string(),
   TERMS_URL: z.httpUrl().optional(),
   PRIVACY_URL: z.httpUrl().optional(),
+  ...appLinksConfigSchema.shape,
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 

@@ -22,6 +22,7 @@ export * from "./features/menus/snapshot.service";
 export * from "./features/products/products.repository";
 export * from "./features/products/products.service";
 export * from "./features/tables/tables.service";
+export * from "./features/team/invitations.service";
 export * from "./features/uploads/upload-urls";
 export * from "./features/uploads/uploads.service";
 export * from "./features/venues/members.table";

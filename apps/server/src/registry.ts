@@ -1,5 +1,10 @@
 import type { FastifyInstance } from "fastify";
+import { registerAccountRoutes } from "./features/accounts/accounts.routes";
+import { registerDeletionPageRoutes } from "./features/accounts/deletion-page.routes";
+import { registerAppLinkRoutes } from "./features/app-links/app-links.routes";
 import { registerAuthRoutes } from "./features/auth/auth.routes";
+import { registerVerificationJobs } from "./features/auth/verification.jobs";
+import { verificationQueue } from "./features/auth/verification.queue";
 import { registerBillingJobs } from "./features/billing/billing.jobs";
 import { BILLING_QUEUES } from "./features/billing/billing.queue";
 import { registerBillingRoutes } from "./features/billing/billing.routes";
@@ -22,6 +27,9 @@ import { registerMediaRoutes } from "./features/media/media.routes";
 import { registerMenuRoutes } from "./features/menus/menus.routes";
 import { registerProductRoutes } from "./features/products/products.routes";
 import { registerTableRoutes } from "./features/tables/tables.routes";
+import { registerTeamRoutes } from "./features/team/team.routes";
+import { registerFileDeletionJobs } from "./features/uploads/file-deletion.jobs";
+import { fileDeletionQueue } from "./features/uploads/file-deletion.queue";
 import { registerUploadFileRoutes } from "./features/uploads/upload-files.routes";
 import { registerUploadRoutes } from "./features/uploads/uploads.routes";
 import { registerVenueRoutes } from "./features/venues/venues.routes";
@@ -36,7 +44,11 @@ type RegisterJobs = (worker: QueueWorker, services: WorkerServices) => void;
 export const API_ROUTES: RegisterRoutes[] = [
   registerHealthRoutes,
   registerAuthRoutes,
+  registerAppLinkRoutes,
+  registerAccountRoutes,
+  registerDeletionPageRoutes,
   registerVenueRoutes,
+  registerTeamRoutes,
   registerMenuRoutes,
   registerCategoryRoutes,
   registerProductRoutes,
@@ -61,6 +73,8 @@ export const GUEST_ROUTES: RegisterRoutes[] = [
 export const QUEUES: QueueDefinition[] = [
   ...BILLING_QUEUES,
   mailQueue,
+  verificationQueue,
+  fileDeletionQueue,
   modelQueue,
   failedModelQueue,
   photoCopyQueue,
@@ -69,6 +83,8 @@ export const QUEUES: QueueDefinition[] = [
 export const JOBS: RegisterJobs[] = [
   registerBillingJobs,
   registerMailJobs,
+  registerVerificationJobs,
+  registerFileDeletionJobs,
   registerModelJobs,
   registerPhotoCopyJobs,
 ];

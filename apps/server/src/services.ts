@@ -1,5 +1,6 @@
 import type { LegalDocument } from "@cloche/domain";
 import type { BaseConfig } from "./config";
+import { type AppLinksConfig, appLinksConfigSchema } from "./features/app-links/app-links.config";
 import type { StoreVerifiers } from "./features/billing/store-verifier";
 import { createFetcher, type Fetcher } from "./features/import/fetcher";
 import type { ModelGenerator } from "./features/jobs/model-generator";
@@ -20,6 +21,7 @@ export interface Services {
   trustedProxies: string[];
   /** The operator's own pages, which replace the built-in ones. */
   legalUrls: Partial<Record<LegalDocument, string>>;
+  appLinks: AppLinksConfig;
   logger: Logger;
   clock: Clock;
   database: Database;
@@ -43,6 +45,7 @@ export function createServices(config: BaseConfig): Services {
     publicUrl: config.PUBLIC_URL,
     trustedProxies: config.TRUSTED_PROXIES,
     legalUrls: { terms: config.TERMS_URL, privacy: config.PRIVACY_URL },
+    appLinks: appLinksConfigSchema.parse(config),
     logger,
     clock: systemClock,
     database,

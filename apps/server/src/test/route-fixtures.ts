@@ -1,5 +1,6 @@
 // What route-table.test.ts cannot derive from a route's schemas.
 import { randomUUID } from "node:crypto";
+import { TEST_PASSWORD } from "../../../../dev/test-logins";
 import { saveCampaign } from "../features/campaigns/campaigns.service";
 import { saveCategory } from "../features/categories/categories.service";
 import { createJob } from "../features/jobs/jobs.service";
@@ -12,9 +13,15 @@ import { getUploadUrl } from "../features/uploads/upload-urls";
 import { uploads } from "../features/uploads/uploads.table";
 import type { VenueWrite } from "../features/venues/venue-scope";
 import { SMALL_PHOTO } from "./photos";
+import { createTeamRecords } from "./team-records";
 
 /** Every route that needs no token. */
 export const PUBLIC_ROUTES = [
+  "GET /.well-known/apple-app-site-association",
+  "GET /.well-known/assetlinks.json",
+  "GET /account/delete",
+  "GET /account/delete/confirm",
+  "GET /auth/link",
   "GET /guest-assets/:fileName",
   "GET /health",
   "GET /m/:slug",
@@ -23,7 +30,11 @@ export const PUBLIC_ROUTES = [
   "GET /privacy",
   "GET /t/:code",
   "GET /terms",
+  "POST /account/delete",
+  "POST /account/delete/confirm",
+  "POST /auth/magic",
   "POST /auth/password",
+  "POST /auth/verify",
   "POST /billing/notifications/apple",
   "POST /billing/notifications/google",
 ];
@@ -96,6 +107,7 @@ export async function createRecords(write: VenueWrite, text: string) {
     campaignId,
     tableId,
     jobId,
+    ...(await createTeamRecords(write, text)),
   };
 }
 
@@ -111,6 +123,7 @@ export const FIELD_VALUES = {
  * upload, and `expectedCode` where even a valid request cannot succeed without an outside service.
  */
 export const ROUTE_FIXTURES = {
+  "DELETE /venue/membership": () => ({ expectedCode: "last_owner" }),
   "POST /billing/receipts": () => ({ expectedCode: "invalid_receipt" }),
   "POST /import": () => ({ expectedCode: "no_menu_found" }),
   "POST /import/confirm": ({ productId }) => ({
@@ -118,7 +131,9 @@ export const ROUTE_FIXTURES = {
   }),
   "POST /import/file": () => ({ file: Buffer.from("name,price\nSoup,5.00\n") }),
   "POST /media": () => ({ file: SMALL_PHOTO }),
+  "POST /members/:id/invitation": ({ invitedMemberId }) => ({ params: { id: invitedMemberId } }),
   "PUT /categories/:id/product-order": ({ productId }) => ({ body: { ids: [productId] } }),
+  "PUT /me/password": () => ({ body: { currentPassword: TEST_PASSWORD } }),
   "PUT /menus/:id/category-order": ({ categoryId }) => ({ body: { ids: [categoryId] } }),
   "PUT /products/:id/media-order": ({ replacesMediaId }) => ({ body: { ids: [replacesMediaId] } }),
   "PUT /venue/menu-order": ({ replacementMenuId }) => ({ body: { ids: [replacementMenuId] } }),

@@ -12,6 +12,8 @@ export const LIMITS = {
   calories: 20_000,
   prepMinutes: 2880,
   discountPercent: 90,
+  venuesPerOwner: 100,
+  membersPerVenue: 200,
   menusPerVenue: 50,
   categoriesPerMenu: 500,
   productsPerMenu: 5000,

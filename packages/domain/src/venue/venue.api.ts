@@ -1,7 +1,15 @@
 import { defineEndpoint } from "../api/endpoint";
-import { venuePatchSchema, venueSchema } from "./venue.entity";
+import { venueCreationSchema, venuePatchSchema, venueSchema } from "./venue.entity";
 
 export const venueApi = {
+  createVenue: defineEndpoint({
+    method: "POST",
+    path: "/venues",
+    summary: "Create a venue on the free plan, under a client UUID, with the caller as its owner",
+    access: "user",
+    body: venueCreationSchema,
+    response: venueSchema,
+  }),
   updateVenue: defineEndpoint({
     method: "PUT",
     path: "/venue",
@@ -9,5 +17,11 @@ export const venueApi = {
     access: "venue:write",
     body: venuePatchSchema,
     response: venueSchema,
+  }),
+  deleteVenue: defineEndpoint({
+    method: "DELETE",
+    path: "/venue",
+    summary: "Delete the venue with all of its records and files",
+    access: "venue:delete",
   }),
 };

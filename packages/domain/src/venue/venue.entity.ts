@@ -47,11 +47,16 @@ export const userVenueSchema = venueSchema.extend({ role: z.enum(ROLES) });
 
 export const venuePatchSchema = venueSettingsSchema.partial();
 
+export const venueCreationSchema = venueSettingsSchema
+  .pick({ name: true, type: true, defaultLang: true, timeZone: true, currency: true })
+  .extend({ id: idSchema });
+
 export type VenueType = (typeof VENUE_TYPES)[number];
 export type VenueSettings = z.infer<typeof venueSettingsSchema>;
 export type Venue = z.infer<typeof venueSchema>;
 export type UserVenue = z.infer<typeof userVenueSchema>;
 export type VenuePatch = z.infer<typeof venuePatchSchema>;
+export type VenueCreation = z.infer<typeof venueCreationSchema>;
 
 /** The settings that the patch rules of menus, categories, products and campaigns read. */
 export type VenueLocale = Pick<Venue, "defaultLang" | "timeZone" | "currency">;

@@ -1,12 +1,14 @@
-import { sessionApi } from "@cloche/domain";
+import { sessionApi, verificationApi } from "@cloche/domain";
 import type { FastifyInstance } from "fastify";
 import { getClientAddress } from "../../http/client-address";
 import { registerEndpoint } from "../../http/register-endpoint";
 import type { Services } from "../../services";
 import { listUserVenues } from "../venues/venues.service";
+import { signInWithProof } from "./email-sign-in.service";
 import { verifyCredentials } from "./passwords.service";
 import { createSession, revokeSession, revokeUserSessions } from "./sessions.service";
 import { getUser, toUser } from "./users.service";
+import { requestVerification } from "./verifications.service";
 
 export function registerAuthRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;
@@ -15,6 +17,14 @@ export function registerAuthRoutes(app: FastifyInstance, services: Services): vo
     const user = await verifyCredentials(services, body, getClientAddress(request));
     return { token: await createSession(database, user.id) };
   });
+
+  registerEndpoint(app, verificationApi.requestVerification, ({ body, request }) =>
+    requestVerification(services, body, getClientAddress(request)),
+  );
+
+  registerEndpoint(app, verificationApi.verifyEmail, async ({ body, request }) => ({
+    token: await signInWithProof(services, body, getClientAddress(request)),
+  }));
 
   registerEndpoint(app, sessionApi.signOut, ({ body, userId, sessionId }) =>
     body.everywhere ? revokeUserSessions(database, userId) : revokeSession(database, sessionId),

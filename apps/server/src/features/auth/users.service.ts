@@ -1,6 +1,6 @@
 import { ApiError, type User } from "@cloche/domain";
 import { eq } from "drizzle-orm";
-import { getOnlyRow, type Queryable } from "../../infrastructure/database";
+import { getOnlyRow, type Queryable, type Transaction } from "../../infrastructure/database";
 import { type UserRow, users } from "./users.table";
 
 export async function createUser(
@@ -18,10 +18,27 @@ export async function findUserByEmail(
   return user;
 }
 
-export async function getUser(database: Queryable, userId: string): Promise<UserRow> {
-  const [user] = await database.select().from(users).where(eq(users.id, userId));
+function requireUser([user]: UserRow[], userId: string): UserRow {
   if (!user) throw new ApiError("unauthenticated", `User ${userId} was deleted`);
   return user;
+}
+
+export async function getUser(database: Queryable, userId: string): Promise<UserRow> {
+  return requireUser(await database.select().from(users).where(eq(users.id, userId)), userId);
+}
+
+/** Keeps the user from gaining a venue while their account is deleted. Take it before a venue's. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+  const query = transaction.select().from(users).where(eq(users.id, userId)).for("no key update");
+  return requireUser(await query, userId);
+}
+
+export async function updateUser(
+  database: Queryable,
+  userId: string,
+  fields: Partial<Pick<UserRow, "displayName" | "passwordHash">>,
+): Promise<void> {
+  await database.update(users).set(fields).where(eq(users.id, userId));
 }
 
 export function toUser({ id, email, displayName }: UserRow): User {

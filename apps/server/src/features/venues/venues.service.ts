@@ -11,6 +11,7 @@ import { getOnlyRow, type Queryable, type Transaction } from "../../infrastructu
 import type { Services } from "../../services";
 import { members } from "./members.table";
 import { generateRandomCode } from "./random-code";
+import { retiredSlugs } from "./retired-slugs.table";
 import type { VenueScope, VenueWrite } from "./venue-scope";
 import { type VenueRow, venues } from "./venues.table";
 
@@ -56,15 +57,20 @@ export async function addMember(
     .values({ venueId, userId: user.id, role, invitedEmail: user.email, status: "active" });
 }
 
-/** Creates a venue with its owner's membership. A taken or empty slug gets a random suffix. */
+function appendRandomSuffix(stem: string): string {
+  return [stem, generateRandomCode(SLUG_SUFFIX_LENGTH)].filter(Boolean).join("-");
+}
+
+/** Creates a venue with its owner's membership. A taken, retired or empty slug gets a suffix. */
 export async function createVenue(
   transaction: Transaction,
   owner: User,
   fields: NewVenue,
 ): Promise<VenueRow> {
   const stem = fields.slug ?? createSlugStem(fields.name);
-  let slug = stem || generateRandomCode(SLUG_SUFFIX_LENGTH);
-  for (;;) {
+  for (let slug = stem || appendRandomSuffix(stem); ; slug = appendRandomSuffix(stem)) {
+    const isRetired = (await transaction.$count(retiredSlugs, eq(retiredSlugs.slug, slug))) > 0;
+    if (isRetired) continue;
     const [venue] = await transaction
       .insert(venues)
       .values({ ...fields, ownerId: owner.id, slug })
@@ -74,7 +80,6 @@ export async function createVenue(
       await addMember(transaction, venue.id, owner, "owner");
       return venue;
     }
-    slug = [stem, generateRandomCode(SLUG_SUFFIX_LENGTH)].filter(Boolean).join("-");
   }
 }
 

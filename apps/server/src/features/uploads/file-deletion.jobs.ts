@@ -1,0 +1,9 @@
+import type { QueueWorker } from "../../infrastructure/queue-worker";
+import type { WorkerServices } from "../../services";
+import { fileDeletionQueue } from "./file-deletion.queue";
+
+export function registerFileDeletionJobs(worker: QueueWorker, { storage }: WorkerServices): void {
+  worker.register(fileDeletionQueue, async ({ uploadIds }) => {
+    for (const uploadId of uploadIds) await storage.deleteDirectory(uploadId);
+  });
+}

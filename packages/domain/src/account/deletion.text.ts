@@ -1,0 +1,12 @@
+// The app and the account deletion page give the same warnings.
+import { type Store, STORE_NAMES } from "../billing/billing.rules";
+
+export const ACCOUNT_DELETION_WARNING =
+  "Your name, e-mail address and password are deleted for good, and you leave every team.";
+
+export const VENUE_DELETION_WARNING =
+  "Its printed QR codes stop working. Its menus, photos, 3D dishes, reservations and credits are deleted for good.";
+
+export function getRenewalWarning(store: Store): string {
+  return `Deleting doesn't cancel Premium. The ${STORE_NAMES[store]} account that bought it is billed until you cancel the subscription there.`;
+}
