@@ -16,6 +16,16 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "verifications" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"requester_hash" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"code_attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "purchase_ledger" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"venue_id" uuid NOT NULL,
@@ -197,6 +207,10 @@ CREATE TABLE "members" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "retired_slugs" (
+	"slug" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tombstones" (
 	"venue_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -280,6 +294,8 @@ ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_venue_id_venues_id_fk" FOREI
 ALTER TABLE "venues" ADD CONSTRAINT "venues_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "verifications_requester_hash_index" ON "verifications" USING btree ("requester_hash");--> statement-breakpoint
+CREATE INDEX "verifications_email_index" ON "verifications" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchase_ledger_store_transaction_id_sequence_index" ON "purchase_ledger" USING btree ("store","transaction_id","sequence");--> statement-breakpoint
 CREATE INDEX "purchase_ledger_venue_id_created_at_index" ON "purchase_ledger" USING btree ("venue_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "subscriptions_store_external_id_venue_id_index" ON "subscriptions" USING btree ("store","external_id","venue_id");--> statement-breakpoint
