@@ -4,7 +4,7 @@ import { FakeStore } from "../fakes/fake-store";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Gives the demo venue a yearly subscription, a credit pack, and a second pack that was refunded. */
+/** Gives the demo venue a yearly subscription, a refunded credit pack, and one that it kept. */
 export async function seedBilling(services: Services, venueId: string): Promise<void> {
   const store = new FakeStore(services.database, services.clock);
 
@@ -16,7 +16,7 @@ export async function seedBilling(services: Services, venueId: string): Promise<
   }
 
   await buyProduct("premium_yearly", 45);
-  await buyProduct("credits_5", 12);
   const { token } = await buyProduct("credits_15", 2);
   await redeemReceipt(services, await store.applyEvent(token, "refund"));
+  await buyProduct("credits_5", 0);
 }

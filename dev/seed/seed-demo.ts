@@ -5,7 +5,7 @@ import { ensureDemoVenue } from "./demo-venue";
 import { seedFreeVenue } from "./free-venue.step";
 import type { SeedStep } from "./seed-step";
 
-const SEED_STEPS: SeedStep[] = [seedBilling, seedDemoMenus, seedFreeVenue];
+const SEED_STEPS: SeedStep[] = [seedDemoMenus, seedFreeVenue, seedBilling];
 
 /** Runs, in order, the steps that this database has not completed. */
 export async function seedDemo(services: Services): Promise<void> {

@@ -26,12 +26,16 @@ const RESULT_BY_ERROR_CODE: Partial<Record<iap.ErrorCode, PurchaseResult>> = {
   [iap.ErrorCode.UserError]: { status: "refused" },
 };
 
-/** Connects first, which does nothing if the connection is open. */
+let connection: Promise<boolean> | undefined;
+
+/** Connects at the first call, and again after a failed one. */
 async function callStore<Result>(operation: () => Promise<Result>): Promise<Result> {
   try {
-    if (!(await iap.initConnection())) throw new Error("initConnection returned false");
+    connection ??= iap.initConnection();
+    if (!(await connection)) throw new Error("initConnection returned false");
     return await operation();
   } catch (error) {
+    connection = undefined;
     throw createStoreError(`The store request failed: ${String(error)}`);
   }
 }

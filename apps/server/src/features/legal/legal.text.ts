@@ -12,7 +12,7 @@ export const LEGAL_TEXTS: Record<LegalDocument, LegalText> = {
     paragraphsByHeading: {
       "Your content":
         "Your menus and photos stay yours. Cloche stores them, makes 3D models from the photos that you submit, and shows guests what you publish. You are responsible for having the right to use them, and for correct prices and allergens. Check each 3D model and imported item before guests see it.",
-      Premium: `Premium is a monthly or yearly subscription for one venue. It includes publishing, import, and ${GENERATIONS_PER_PERIOD} 3D models every ${GENERATION_PERIOD_DAYS} days; unused ones don't carry over. It is charged to your App Store or Google Play account at the price shown before you buy.`,
+      Premium: `Premium is a monthly or yearly subscription for one venue. It includes publishing, import, and ${GENERATIONS_PER_PERIOD} new 3D models every ${GENERATION_PERIOD_DAYS} days; unused ones don't carry over. It is charged to your App Store or Google Play account at the price shown before you buy.`,
       "Renewal and cancellation":
         "The subscription renews automatically unless you cancel it in your store account at least 24 hours before the period ends. Deleting the app, your account or your venue doesn't cancel it. When Premium ends, your menus are unpublished and your data is kept.",
       Credits:
