@@ -3,6 +3,7 @@ import type { CalibratedView, Calibration } from "./calibration/calibration";
 import { scaleVector } from "./geometry/vector";
 import { scaleMesh } from "./mesh/scale-mesh";
 import { getBounds } from "./mesh/triangle-mesh";
+import { checkResult } from "./quality/check-result";
 import { measureDepth } from "./stereo/measure-depth";
 import { bakeTexture } from "./texture/bake-texture";
 import type { TaskPool } from "./workers/task-pool";
@@ -52,10 +53,12 @@ export async function buildModel(
   );
 
   onStage("texture");
-  const [unwrapped, plan] = await Promise.all([
+  const [agreement, unwrapped, plan] = await Promise.all([
+    pool.run("measureAgreement", { projectors, stereoPairs }),
     pool.run("unwrapMesh", surface),
     pool.run("planTexture", { mesh: surface, projectors }),
   ]);
+  checkResult(agreement);
   const texture = await bakeTexture(unwrapped, plan, pool);
 
   onStage("export");

@@ -14,8 +14,13 @@ export interface ShapeTask {
   vesselBody: Body | null;
 }
 
+// A heap of food is matched in small pieces. On a fruit or a bun, small pieces are its highlights.
+const MIN_PLATED_ISLAND_PX = 12;
+const MIN_LOOSE_ISLAND_PX = 200;
+
 export function buildShape({ views, stereoPairs, vesselBody }: ShapeTask): Volume {
-  const points = stereoPairs.flatMap(selectPoints);
+  const minIslandAreaPx = vesselBody ? MIN_PLATED_ISLAND_PX : MIN_LOOSE_ISLAND_PX;
+  const points = stereoPairs.flatMap((pair) => selectPoints(pair, minIslandAreaPx));
   if (!vesselBody) return fitLooseFood(views, points);
   const vessel = fitVessel(views, vesselBody, points);
   return fuseVolume(views, fitPlatedFood(views, vessel, points), vessel.field);

@@ -7,6 +7,7 @@ import { getWallInset, PROFILE_STEP_WIDTHS, type Body } from "./body";
  */
 export interface Undercut {
   height: number;
+  topHeight: number;
   /** Continues the wall below `height`. */
   getInset(height: number): number;
 }
@@ -22,11 +23,8 @@ export function findUndercut(body: Body, upperProfile: Float32Array): Undercut |
   const getSlope = (height: number): number =>
     (getWallInset(body, height) - getWallInset(body, height + SLOPE_SPAN_WIDTHS)) /
     SLOPE_SPAN_WIDTHS;
-  const heights = range(
-    body.footprint.height,
-    max(upperProfile)! - SLOPE_SPAN_WIDTHS,
-    PROFILE_STEP_WIDTHS,
-  );
+  const topHeight = max(upperProfile)!;
+  const heights = range(body.footprint.height, topHeight - SLOPE_SPAN_WIDTHS, PROFILE_STEP_WIDTHS);
   const neckHeight = greatest(heights, getSlope);
   if (neckHeight === undefined || getSlope(neckHeight) < MIN_SLOPE) return null;
   const slope = Math.min(MAX_SLOPE, getSlope(neckHeight));
@@ -34,6 +32,7 @@ export function findUndercut(body: Body, upperProfile: Float32Array): Undercut |
   const maxTaper = (1 - MIN_FOOT_FRACTION) * (body.footprint.maxInset - neckInset);
   return {
     height: neckHeight,
+    topHeight,
     getInset(height) {
       const drop = neckHeight - height;
       return neckInset + Math.min(maxTaper, slope * drop + CURVATURE_PER_WIDTH * drop * drop);

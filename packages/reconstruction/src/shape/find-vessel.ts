@@ -5,7 +5,7 @@ import { createOutlineProjector, findFreeRim, findRimCircle, scoreContact } from
 import { createRoundFootprint, getInset, type Footprint } from "./footprint";
 
 /** The share of a vessel's wall that must be inside the visual hull; masks have dents. */
-const WALL_INSIDE_FRACTION = 0.88;
+const WALL_INSIDE_FRACTION = 0.95;
 /** A small camera error shaves a thin rim off the hull, so the rim is put back at this thickness. */
 const MIN_RIM_THICKNESS_WIDTHS = 0.012;
 const ROUNDNESS_TOLERANCE_WIDTHS = 0.01;
@@ -67,8 +67,8 @@ function measureContact(views: FramedView[], { outline, height }: Footprint): nu
 export function findVessel(views: FramedView[]): Body | null {
   const freeRim = findFreeRim(views);
   const roundBody = fitVesselBody(views, createRoundFootprint(findRimCircle(views, freeRim)));
-  const isRound = measureOutlineFit(views, roundBody) >= MIN_ROUND_FRACTION;
-  if (!isRound && measureContact(views, freeRim) < MIN_RIM_CONTACT) return null;
-  const body = isRound ? roundBody : fitVesselBody(views, freeRim);
-  return measureNarrowing(body) >= MIN_RIM_NARROWING_WIDTHS ? body : null;
+  if (measureOutlineFit(views, roundBody) >= MIN_ROUND_FRACTION) {
+    return measureNarrowing(roundBody) >= MIN_RIM_NARROWING_WIDTHS ? roundBody : null;
+  }
+  return measureContact(views, freeRim) >= MIN_RIM_CONTACT ? fitVesselBody(views, freeRim) : null;
 }

@@ -1,58 +1,38 @@
-import { greatest, mean, range } from "d3-array";
-import { getRayDirection } from "../geometry/camera";
-import { addScaledVector, type Vector3 } from "../geometry/vector";
+import { greatest, mean } from "d3-array";
+import type { Vector3 } from "../geometry/vector";
 import { blurVolume } from "../grid/blur-grid";
-import { listOutline } from "../grid/list-outline";
 import { sampleVolume, updateVolume, type DistanceField, type Volume } from "../grid/volume";
 import type { FramedView } from "../stereo/frame-view";
 import type { SurfacePoint } from "../stereo/select-points";
 import { createDishVolume, getBoundsDistance } from "./ground-grid";
 import { guessLooseFood } from "./guess-loose-food";
-import { createHullTracer, getHullDistance, measureHullHeight } from "./visual-hull";
+import { listOutlineRays } from "./outline-rays";
+import { getHullDistance, measureHullHeight } from "./visual-hull";
 
-const COARSE_ITERATIONS = 6;
-const MEDIUM_ITERATIONS = 3;
 /** Coarse levels round off the hull's corners, and fine ones add the measured detail. */
 const LEVELS = [
-  { spacingWidths: 1 / 36, iterationCount: COARSE_ITERATIONS },
-  { spacingWidths: 1 / 72, iterationCount: MEDIUM_ITERATIONS },
+  { spacingWidths: 1 / 36, iterationCount: 6 },
+  { spacingWidths: 1 / 72, iterationCount: 3 },
   { spacingWidths: 1 / 144, iterationCount: 1 },
 ];
 const BLUR_CELLS = 1;
 /** Each blur is followed by a wide correction and a narrow one. */
 const CORRECTION_RADII_CELLS = [5, 2.5];
-const ANCHORS_PER_CELL = 1;
-/** The weight of the mean correction, which inflates the sides that have no anchors. */
-const PRESSURE_WEIGHT = 0.5;
-const PRESSURE = 1;
+/** Measured points are thinned to about one a cell, given that each covers this area. */
+const POINT_AREA_SQUARE_WIDTHS = 1e-5;
+/** The mean correction inflates the sides that have no anchors. Its weight, in anchors a cell. */
+const PRESSURE_DENSITY = 0.15;
 const OUTLIER_SCALE_CELLS = 1.5;
-const OUTLINE_RAY_COUNT = 300;
-const RAY_STEP_WIDTHS = 0.015;
-const HULL_MARGIN_WIDTHS = 0.002;
-const RAY_MARGIN_WIDTHS = 0.005;
 
-/** Returns points along each ray that grazes the dish. The surface touches each ray somewhere. */
-function listOutlineRays(views: FramedView[]): Vector3[][] {
-  return views.flatMap(({ camera, silhouette }, viewIndex) => {
-    const traceHull = createHullTracer(views, viewIndex, RAY_MARGIN_WIDTHS);
-    return listOutline(silhouette, OUTLINE_RAY_COUNT).map(({ position }) => {
-      const ray = getRayDirection(camera, ...position);
-      const [entry, exit] = traceHull(ray) ?? [0, 0];
-      return range(entry, exit, RAY_STEP_WIDTHS).map((depth) =>
-        addScaledVector(camera.position, ray, depth),
-      );
-    });
-  });
-}
+const HULL_MARGIN_WIDTHS = 0.002;
 
 /** Adds to `volume` a smooth offset that moves its surface towards `anchors`. */
 function pullSurface(volume: Volume, anchors: Vector3[], radiusCells: number): void {
   const { size, origin, spacing, data } = volume;
   const offsets = anchors.map((anchor) => -sampleVolume(volume, anchor));
-  const weights = new Float32Array(data.length).fill(PRESSURE_WEIGHT);
-  const sums = new Float32Array(data.length).fill(
-    PRESSURE * PRESSURE_WEIGHT * (mean(offsets) ?? 0),
-  );
+  const pressureWeight = PRESSURE_DENSITY * radiusCells ** 2;
+  const weights = new Float32Array(data.length).fill(pressureWeight);
+  const sums = new Float32Array(data.length).fill(pressureWeight * (mean(offsets) ?? 0));
   anchors.forEach((anchor, anchorIndex) => {
     const [x, y, z] = anchor.map((value, axis) => (value - origin[axis]!) / spacing) as Vector3;
     const trust = 1 / (1 + (offsets[anchorIndex]! / (OUTLIER_SCALE_CELLS * spacing)) ** 2) ** 2;
@@ -90,7 +70,7 @@ function pullSurface(volume: Volume, anchors: Vector3[], radiusCells: number): v
  */
 export function fitLooseFood(views: FramedView[], points: SurfacePoint[]): Volume {
   const height = measureHullHeight(views);
-  const rays = listOutlineRays(views);
+  const rays = views.flatMap((_, viewIndex) => listOutlineRays(views, viewIndex));
   const limit: DistanceField = (point) =>
     Math.min(getHullDistance(views, point) + HULL_MARGIN_WIDTHS, getBoundsDistance(point, height));
   const guess = guessLooseFood(views);
@@ -99,16 +79,14 @@ export function fitLooseFood(views: FramedView[], points: SurfacePoint[]): Volum
     const volume = createDishVolume(spacingWidths, height);
     updateVolume(volume, field);
     field = (point) => sampleVolume(volume, point);
-    const stride = Math.ceil((points.length * spacingWidths ** 2) / ANCHORS_PER_CELL);
+    const stride = Math.ceil(spacingWidths ** 2 / POINT_AREA_SQUARE_WIDTHS);
     const measured = points
       .filter((_, index) => index % stride === 0)
       .map(({ position }) => position);
     for (let iteration = 0; iteration < iterationCount; iteration++) {
       blurVolume(volume, BLUR_CELLS);
       for (const radiusCells of CORRECTION_RADII_CELLS) {
-        const contacts = rays
-          .map((ray) => greatest(ray, field))
-          .filter((point) => point !== undefined);
+        const contacts = rays.map((ray) => greatest(ray, field)!);
         pullSurface(volume, [...measured, ...contacts], radiusCells);
       }
       updateVolume(volume, (point, value) =>

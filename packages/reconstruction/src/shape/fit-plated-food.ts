@@ -9,8 +9,7 @@ import type { FoodColumns } from "./fuse-volume";
 import { createGroundGrid } from "./ground-grid";
 import { labelFood } from "./label-food";
 import { projectHeights } from "./project-heights";
-import { surveyView } from "./survey-view";
-import { getTopView } from "./visual-hull";
+import { surveyTopView } from "./survey-top-view";
 
 /** What stands out from a cup, such as its handle, ends this far below the cup's visible wall. */
 const HANDLE_DROP_WIDTHS = 0.06;
@@ -29,8 +28,8 @@ export function fitPlatedFood(
   points: SurfacePoint[],
 ): FoodColumns {
   const { footprint } = vessel.body;
-  const survey = surveyView(views, views.indexOf(getTopView(views)), points, vessel.field);
-  const heights = fitFoodHeights(survey, labelFood(survey, vessel), footprint.height);
+  const survey = surveyTopView(views, vessel, points);
+  const heights = fitFoodHeights(survey, labelFood(survey), footprint.height);
   const tops = projectHeights(survey.view.camera, heights);
   const bottoms = createGroundGrid((x, z, cell) => {
     const top = tops.data[cell]!;

@@ -19,11 +19,13 @@ const MIN_SECTOR_POINT_COUNT = 2;
 const SUPPORT_TOLERANCE_WIDTHS = 0.006;
 /** Food may cover the vessel, but nothing can be seen below it. */
 const PIERCING_PENALTY = 2.5;
-// Costs per dish width of height. A ring that is measured all round has a reward of 1.
+// Costs per dish width of height. The outer ring, if measured all round, has a reward of 1.
 const HOLLOW_COST = 0.3;
 const DESCENT_COST = 1;
 const OUT_OF_RANGE_COST = 1000;
 const RISE_COST = 30;
+/** The cost of climbing a wall of any height, such as that of a cup on its saucer. */
+const MAX_STEP_COST = 3;
 const RIM_RINGS = range(2, 9);
 const MIN_RIM_COLOR_DENSITY = 5e-4;
 const PROFILE_BLUR_RINGS = 0.8;
@@ -33,14 +35,10 @@ function collectRingHeights({ footprint }: Body, points: SurfacePoint[]): number
   const rings = Array.from({ length: Math.ceil(footprint.maxInset / RING_WIDTH_WIDTHS) }, () =>
     Array.from({ length: SECTOR_COUNT }, (): number[] => []),
   );
-  const [centerX, centerZ] = [0, 1].map(
-    (axis) =>
-      footprint.outline.reduce((sum, { position }) => sum + position[axis]!, 0) /
-      footprint.outline.length,
-  );
+  const [centerX, centerZ] = footprint.center;
   for (const { position } of points) {
     const ring = Math.floor(getInset(footprint, position[0], position[2]) / RING_WIDTH_WIDTHS);
-    const turn = Math.atan2(position[0] - centerX!, position[2] - centerZ!) / (2 * Math.PI) + 0.5;
+    const turn = Math.atan2(position[0] - centerX, position[2] - centerZ) / (2 * Math.PI) + 0.5;
     rings[ring]?.[Math.floor(turn * SECTOR_COUNT)]?.push(position[1]);
   }
   return rings.map((sectors) =>
@@ -86,6 +84,7 @@ function computeRingCosts(
   bareFraction: number,
 ): Float32Array {
   const [bottom, top] = getRingRange(body, ring);
+  const circumferenceFraction = 1 - (ring * RING_WIDTH_WIDTHS) / body.footprint.maxInset;
   return body.wallInsets.map((_, layer) => {
     const height = (layer + 1) * PROFILE_STEP_WIDTHS;
     let cost =
@@ -94,7 +93,8 @@ function computeRingCosts(
     for (const measured of measuredHeights) {
       const gap = (height - measured) / SUPPORT_TOLERANCE_WIDTHS;
       cost +=
-        (PIERCING_PENALTY * smoothStep(0.5, 3, gap) - smoothStep(1.7, 0, Math.abs(gap))) /
+        ((PIERCING_PENALTY * smoothStep(0.5, 3, gap) - smoothStep(1.7, 0, Math.abs(gap))) *
+          circumferenceFraction) /
         SECTOR_COUNT;
     }
     return cost;
@@ -122,11 +122,11 @@ export function fitUpperProfile(
     );
     return computeRingCosts(body, ring, heights, bareFraction ?? 0);
   });
-  const layers = findCheapestPath(
-    ringCosts,
-    RISE_COST * PROFILE_STEP_WIDTHS,
-    DESCENT_COST * PROFILE_STEP_WIDTHS,
-  );
+  const layers = findCheapestPath(ringCosts, {
+    rise: RISE_COST * PROFILE_STEP_WIDTHS,
+    descent: DESCENT_COST * PROFILE_STEP_WIDTHS,
+    limit: MAX_STEP_COST,
+  });
   const profile = Float32Array.from(layers, (layer) => (layer + 1) * PROFILE_STEP_WIDTHS);
   blurAxis(profile, profile.length, 1, PROFILE_BLUR_RINGS);
   return profile;

@@ -4,6 +4,7 @@ import type { FramedView } from "../stereo/frame-view";
 import type { SurfacePoint } from "../stereo/select-points";
 import { getWallInset, type Body } from "./body";
 import { findUndercut, type Undercut } from "./find-undercut";
+import { fitHandle } from "./fit-handle";
 import { fitUpperProfile, RING_WIDTH_WIDTHS } from "./fit-upper-profile";
 import { sweepSection } from "./sweep-section";
 import { getHullDistance } from "./visual-hull";
@@ -43,9 +44,16 @@ export function fitVessel(views: FramedView[], body: Body, points: SurfacePoint[
       ),
     );
   });
-  // Trimming would copy the masks' dents to a round rim. Other shapes fit less well and need it.
-  const field: DistanceField = body.footprint.isRound
-    ? swept
-    : (point) => Math.min(swept(point), getHullDistance(views, point) + FREE_FORM_MARGIN_WIDTHS);
-  return { body, undercut, field };
+  if (!body.footprint.isRound) {
+    // Trimming would copy the masks' dents to a round rim. Other shapes fit less well and need it.
+    const field: DistanceField = (point) =>
+      Math.min(swept(point), getHullDistance(views, point) + FREE_FORM_MARGIN_WIDTHS);
+    return { body, undercut, field };
+  }
+  const handle = undercut && fitHandle(views, body, undercut, swept);
+  return {
+    body,
+    undercut,
+    field: handle ? (point) => Math.max(swept(point), handle(point)) : swept,
+  };
 }

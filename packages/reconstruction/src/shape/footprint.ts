@@ -1,4 +1,4 @@
-import { max } from "d3-array";
+import { maxIndex } from "d3-array";
 import type { Vector2 } from "../geometry/vector";
 import { blurImage } from "../grid/blur-grid";
 import { listOutline, type OutlinePoint } from "../grid/list-outline";
@@ -16,6 +16,8 @@ export interface Footprint {
   /** In world X and Z. */
   outline: OutlinePoint[];
   maxInset: number;
+  /** The point with that inset, in world X and Z. */
+  center: Vector2;
 }
 
 export interface Circle {
@@ -34,12 +36,17 @@ function createFootprint(height: number, distance: FloatImage, isRound: boolean)
       inward,
     }),
   );
+  const centerCell = maxIndex(distance.data);
   return {
     height,
     isRound,
     distance,
     outline,
-    maxInset: Math.max(1, max(distance.data)!) * CELL_SIZE_WIDTHS,
+    maxInset: Math.max(1, distance.data[centerCell]!) * CELL_SIZE_WIDTHS,
+    center: [
+      getCellCenter(centerCell % distance.width),
+      getCellCenter(Math.floor(centerCell / distance.width)),
+    ],
   };
 }
 

@@ -11,7 +11,7 @@ import { getSilhouetteDistance, getTopView, listHeights } from "./visual-hull";
 
 const HEIGHT_STEP_WIDTHS = 0.01;
 /** Food is irregular, so part of the guess may lie outside the visual hull, which then trims it. */
-const LOOSE_INSIDE_FRACTION = 0.8;
+const LOOSE_INSIDE_FRACTION = 0.62;
 
 /** Returns the point on the top camera's axis that is closest to the other cameras' axes. */
 function findCenter(views: FramedView[]): Vector3 {

@@ -58,6 +58,8 @@ const LEVELS: Level[] = [
 ];
 /** The matcher reads the nearest pixel of an enlarged source, which is faster than interpolating. */
 const SOURCE_ENLARGEMENT = 2;
+/** Outlines match each other well, although they are different curves of the surface. */
+const OUTLINE_MARGIN_PX = 2.5;
 const HULL_MARGIN_WIDTHS = 0.012;
 /** Steps of a four-dimensional low-discrepancy sequence: even coverage, and repeatable results. */
 const SEQUENCE_STEPS = [0.8566748839, 0.7338918566, 0.628706721, 0.5385972572];
@@ -180,10 +182,8 @@ export async function estimateDepth({
     const { camera, silhouette } = reference;
     const level = LEVELS[index]!;
     ranges = Array.from(silhouette.data, (distance, pixel) => {
-      if (distance < -0.5) return null;
-      return level.isExploring
-        ? traceRange(getPixelRay(camera, pixel))
-        : ranges[getParentPixel(pixel, camera.width)]!;
+      if (level.isExploring) return distance > 0 ? traceRange(getPixelRay(camera, pixel)) : null;
+      return distance > OUTLINE_MARGIN_PX ? ranges[getParentPixel(pixel, camera.width)]! : null;
     });
     map = matchLevel(
       new PatchMatcher(reference, await enlargeView(source)),

@@ -1,6 +1,6 @@
 import { max } from "d3-array";
 import type { CalibratedView } from "../calibration/calibration";
-import { getRayDirection, resizeCamera, type Camera } from "../geometry/camera";
+import { getRayDirection, projectPoint, resizeCamera, type Camera } from "../geometry/camera";
 import { applyHomography, getTransferHomography } from "../geometry/homography";
 import {
   addVectors,
@@ -117,4 +117,11 @@ export function getPixelRay(camera: Camera, pixel: number): Vector3 {
     (pixel % camera.width) + 0.5,
     Math.floor(pixel / camera.width) + 0.5,
   );
+}
+
+/** Returns the row-major index of the pixel that shows `point`, or -1 if it is out of frame. */
+export function findPixel(camera: Camera, point: Vector3): number {
+  const [x, y] = projectPoint(camera, point);
+  const isInFrame = x >= 0 && y >= 0 && x < camera.width && y < camera.height;
+  return isInFrame ? Math.floor(y) * camera.width + Math.floor(x) : -1;
 }

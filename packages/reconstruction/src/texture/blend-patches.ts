@@ -1,4 +1,4 @@
-import { getDistance, type Vector3 } from "../geometry/vector";
+import { getDistance, getDotProduct, type Vector3 } from "../geometry/vector";
 import { smoothStep } from "../grid/sample-grid";
 import { getBlendWeight, type BlendMode, type Paint } from "./blend-photos";
 import { ColorSum } from "./color-sum";
@@ -27,10 +27,13 @@ export function createPatchBlender(patches: Patch[], mode: BlendMode): (surfel: 
     let bestWeight = 0;
     for (const { patch, center } of nearby) {
       const closeness = 1 - getDistance(center, lifted) / PATCH_RADIUS_WIDTHS;
-      if (closeness <= 0) continue;
+      const alignment = getDotProduct(surfel.normal, patch.target.normal);
+      if (closeness <= 0 || alignment <= 0) continue;
       const transferred = transferSurfel(patch, surfel);
       const weight =
-        closeness * Math.sqrt(getVisibility(patch.projector, transferred, DEPTH_TOLERANCE_WIDTHS));
+        closeness *
+        alignment *
+        Math.sqrt(getVisibility(patch.projector, transferred, DEPTH_TOLERANCE_WIDTHS));
       if (weight === 0) continue;
       sum.addColor(
         getProjectedColor(patch.projector, transferred.position),

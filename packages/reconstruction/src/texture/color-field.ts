@@ -16,7 +16,7 @@ export interface ColorField {
 const CELL_SIZE_WIDTHS = 0.03;
 const CHANNEL_COUNT = 4;
 /** Each wider blur shows only where the narrower ones have almost no paint. */
-const WIDER_BLUR_WEIGHT = 0.01;
+const WIDER_BLUR_WEIGHT = 0.002;
 
 function getCoordinate({ origin, size }: ColorField, point: Vector3, axis: 0 | 1 | 2): number {
   return clamp((point[axis] - origin[axis]) / CELL_SIZE_WIDTHS, 0, size[axis] - 2);

@@ -1,7 +1,7 @@
-import { greatest } from "d3-array";
+import { greatest, median } from "d3-array";
 import { getDistance, type Vector3 } from "../geometry/vector";
 
-import type { Paint } from "./blend-photos";
+import type { PhotoPaint } from "./blend-photos";
 import { getProjectedColor, getVisibility, type Projector } from "./projector";
 import { liftSurfel, type Surfel } from "./surfel";
 
@@ -17,18 +17,19 @@ export interface Patch {
 interface PaintedSurfel {
   surfel: Surfel;
   lifted: Vector3;
-  paint: Paint;
+  paint: PhotoPaint;
 }
 
 export const PATCH_RADIUS_WIDTHS = 0.13;
 const PATCH_SPACING_WIDTHS = 0.55 * PATCH_RADIUS_WIDTHS;
-const MAX_TARGET_OPACITY = 0.5;
+const MAX_TARGET_QUALITY = 0.5;
 const MIN_SOURCE_VISIBILITY = 0.2;
 const MAX_HEIGHT_DIFFERENCE_WIDTHS = 0.012;
 const MAX_NORMAL_Y_DIFFERENCE = 0.3;
 const CANDIDATE_COUNT = 60;
 const PROBE_COUNT = 48;
 const PROBE_DEPTH_TOLERANCE_WIDTHS = 0.04;
+const GLARE_MARGIN_LEVELS = 20;
 const COLOR_TOLERANCE_LEVELS = 60;
 
 /** Returns the place in the patch's source region that corresponds to `surfel`. */
@@ -64,25 +65,33 @@ function listMatrices(target: Surfel, source: Surfel): Patch["matrix"][] {
   ];
 }
 
-/** A good patch lands on well-photographed surface, and repeats the colours that are known. */
-function scorePatch(patch: Patch, probes: PaintedSurfel[]): number {
+/**
+ * A good patch lands on well-photographed surface, repeats the colours that are known, and has no
+ * highlight: its darkest channel stays near `typicalWhiteness`.
+ */
+function scorePatch(patch: Patch, probes: PaintedSurfel[], typicalWhiteness: number): number {
   let score = 0;
   for (const { surfel, paint } of probes) {
     const transferred = transferSurfel(patch, surfel);
     const visibility = getVisibility(patch.projector, transferred, PROBE_DEPTH_TOLERANCE_WIDTHS);
-    const difference = getDistance(
-      paint.color,
-      getProjectedColor(patch.projector, transferred.position),
+    const color = getProjectedColor(patch.projector, transferred.position);
+    const glare = Math.max(
+      0,
+      Math.min(color[0], color[1], color[2]) - typicalWhiteness - GLARE_MARGIN_LEVELS,
     );
     score +=
-      (1 - paint.opacity / 2) * Math.sqrt(visibility) -
-      paint.opacity * Math.min(1, difference / COLOR_TOLERANCE_LEVELS);
+      ((1 - paint.quality / 2) * Math.sqrt(visibility)) / (1 + glare / COLOR_TOLERANCE_LEVELS);
+    score -= paint.quality * Math.min(1, getDistance(paint.color, color) / COLOR_TOLERANCE_LEVELS);
   }
   return score;
 }
 
-/** Covers the surfels that `paints` leaves transparent with overlapping patches. */
-export function findPatches(projectors: Projector[], surfels: Surfel[], paints: Paint[]): Patch[] {
+/** Covers the surfels that `paints` shows poorly with overlapping patches. */
+export function findPatches(
+  projectors: Projector[],
+  surfels: Surfel[],
+  paints: PhotoPaint[],
+): Patch[] {
   const painted = surfels.map((surfel, index) => ({
     surfel,
     lifted: liftSurfel(surfel),
@@ -97,7 +106,7 @@ export function findPatches(projectors: Projector[], surfels: Surfel[], paints: 
   const centers: Vector3[] = [];
   const patches: Patch[] = [];
   for (const { surfel: target, lifted, paint } of painted) {
-    if (paint.opacity > MAX_TARGET_OPACITY) continue;
+    if (paint.quality > MAX_TARGET_QUALITY) continue;
     if (centers.some((center) => getDistance(center, lifted) < PATCH_SPACING_WIDTHS)) continue;
     centers.push(lifted);
     const candidates = sources
@@ -114,7 +123,10 @@ export function findPatches(projectors: Projector[], surfels: Surfel[], paints: 
     const probes = painted
       .filter((other) => getDistance(other.lifted, lifted) < PATCH_RADIUS_WIDTHS)
       .slice(0, PROBE_COUNT);
-    patches.push(greatest(candidates, (patch) => scorePatch(patch, probes))!);
+    const whiteness = median(candidates, ({ projector, source }) =>
+      Math.min(...getProjectedColor(projector, source.position)),
+    )!;
+    patches.push(greatest(candidates, (patch) => scorePatch(patch, probes, whiteness))!);
   }
   return patches;
 }

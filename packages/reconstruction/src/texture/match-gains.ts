@@ -1,4 +1,8 @@
-import type { Vector3 } from "../geometry/vector";
+import { max, mean, median, quantile } from "d3-array";
+import { OBLIQUE } from "../calibration/calibration";
+import { scaleVector, type Vector3 } from "../geometry/vector";
+import { clamp } from "../grid/sample-grid";
+import { blendPhotos } from "./blend-photos";
 import { getProjectedColor, getVisibility, type Projector } from "./projector";
 import type { Surfel } from "./surfel";
 
@@ -6,6 +10,12 @@ const MIN_VISIBILITY = 0.2;
 /** Darker values are mostly reflections and noise, and brighter ones are clipped. */
 const USABLE_LEVELS = [60, 245] as const;
 const MIN_SAMPLE_COUNT = 30;
+/** A larger difference between channels comes from reflections, not from white balance. */
+const MAX_TINT_FACTOR = 1.06;
+// A dish photographed in dim light is brightened until its brightest parts reach this level.
+const HIGHLIGHT_QUANTILE = 0.98;
+const HIGHLIGHT_LEVEL = 228;
+const MAX_BRIGHTENING = 1.3;
 
 function mapChannels(getValue: (channel: number) => number): Vector3 {
   return [getValue(0), getValue(1), getValue(2)];
@@ -22,26 +32,40 @@ function measureGain(source: Projector, target: Projector, surfels: Surfel[]): V
       getProjectedColor(source, position),
       getProjectedColor(target, position),
     ]);
-  return mapChannels((channel) => {
+  const gain = mapChannels((channel) => {
     const ratios = colorPairs
       .map((pair) => pair.map((color) => color[channel]!))
       .filter((levels) =>
         levels.every((level) => level > USABLE_LEVELS[0] && level < USABLE_LEVELS[1]),
       )
-      .map((levels) => levels[1]! / levels[0]!)
-      .sort((a, b) => a - b);
-    return ratios.length < MIN_SAMPLE_COUNT ? 1 : ratios[ratios.length >> 1]!;
+      .map((levels) => levels[1]! / levels[0]!);
+    return ratios.length < MIN_SAMPLE_COUNT ? 1 : median(ratios)!;
   });
+  const exposure = median(gain)!;
+  return mapChannels((channel) =>
+    clamp(gain[channel]!, exposure / MAX_TINT_FACTOR, exposure * MAX_TINT_FACTOR),
+  );
 }
 
-/** Brings the photos to their mean exposure and white balance. The second overlaps the others. */
-export function matchGains(projectors: Projector[], surfels: Surfel[]): Projector[] {
-  const gains = projectors.map((projector) => measureGain(projector, projectors[1]!, surfels));
-  const mean = mapChannels(
-    (channel) => gains.reduce((sum, gain) => sum + gain[channel]!, 0) / gains.length,
-  );
-  return projectors.map((projector, index) => ({
+function brightenPhotos(projectors: Projector[], surfels: Surfel[]): Projector[] {
+  const level = quantile(surfels, HIGHLIGHT_QUANTILE, (surfel) =>
+    max(blendPhotos(projectors, surfel, "soft").color),
+  )!;
+  const factor = clamp(HIGHLIGHT_LEVEL / level, 1, MAX_BRIGHTENING);
+  return projectors.map((projector) => ({
     ...projector,
-    gain: mapChannels((channel) => gains[index]![channel]! / mean[channel]!),
+    gain: scaleVector(projector.gain, factor),
   }));
+}
+
+/** Brings the photos to one exposure and to their mean white balance. */
+export function matchGains(projectors: Projector[], surfels: Surfel[]): Projector[] {
+  const gains = projectors.map((projector) =>
+    measureGain(projector, projectors[OBLIQUE]!, surfels),
+  );
+  const matched = projectors.map((projector, index) => ({
+    ...projector,
+    gain: mapChannels((channel) => gains[index]![channel]! / mean(gains, (gain) => gain[channel])!),
+  }));
+  return brightenPhotos(matched, surfels);
 }

@@ -1,4 +1,5 @@
-import { addScaledVector, subtractVectors, type Vector3 } from "../geometry/vector";
+import { addScaledVector, scaleVector, subtractVectors, type Vector3 } from "../geometry/vector";
+import { smoothStep } from "../grid/sample-grid";
 import type { ShadedMesh } from "../mesh/triangle-mesh";
 import { createPatchBlender } from "./blend-patches";
 import { blendPhotos, type BlendMode, type Paint } from "./blend-photos";
@@ -8,7 +9,7 @@ import { matchGains } from "./match-gains";
 import type { Projector } from "./projector";
 import { sampleSurfels, type Surfel } from "./surfel";
 
-/** The photos, over patches copied to the sides that they miss, over a blur of nearby colours. */
+/** The photos, patches copied to the sides that they miss, and a blur that fills the rest. */
 interface Layers {
   projectors: Projector[];
   patches: Patch[];
@@ -25,6 +26,9 @@ const SURFEL_COUNT = 16_000;
 const BACKGROUND_BLURS_CELLS = [0.7, 2.5, 10];
 const CORRECTION_BLURS_CELLS = [0.7];
 
+/** Blends that differ by more show different things, not the same thing in different light. */
+const MAX_LIGHTING_DIFFERENCE_LEVELS = [40, 80] as const;
+
 function applyPaint({ color, opacity }: Paint, background: Vector3): Vector3 {
   return addScaledVector(background, subtractVectors(color, background), opacity);
 }
@@ -36,10 +40,12 @@ export function createPainter(
   const blendPatches = createPatchBlender(patches, mode);
   return (surfel) => {
     const photoPaint = blendPhotos(projectors, surfel, mode);
-    if (photoPaint.opacity === 1) return photoPaint.color;
+    if (photoPaint.quality === 1) return photoPaint.color;
+    const patchPaint = blendPatches(surfel);
+    const base = applyPaint(photoPaint, sampleColorField(background, surfel));
     return applyPaint(
-      photoPaint,
-      applyPaint(blendPatches(surfel), sampleColorField(background, surfel)),
+      { color: patchPaint.color, opacity: patchPaint.opacity * (1 - photoPaint.quality) },
+      base,
     );
   };
 }
@@ -55,9 +61,10 @@ export function planTexture(task: { mesh: ShadedMesh; projectors: Projector[] })
   };
   const paintSharp = createPainter(layers, "sharp");
   const paintSoft = createPainter(layers, "soft");
-  const differences = surfels.map((surfel) => ({
-    color: subtractVectors(paintSoft(surfel), paintSharp(surfel)),
-    opacity: 1,
-  }));
+  const differences = surfels.map((surfel) => {
+    const difference = subtractVectors(paintSoft(surfel), paintSharp(surfel));
+    const excess = smoothStep(...MAX_LIGHTING_DIFFERENCE_LEVELS, Math.hypot(...difference));
+    return { color: scaleVector(difference, 1 - excess), opacity: 1 };
+  });
   return { ...layers, correction: createColorField(surfels, differences, CORRECTION_BLURS_CELLS) };
 }

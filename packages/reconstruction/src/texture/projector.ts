@@ -6,6 +6,7 @@ import { computeSignedDistance } from "../grid/signed-distance";
 import type { FloatImage } from "../image/raster";
 import type { TriangleMesh } from "../mesh/triangle-mesh";
 import { rasterizeMesh } from "../render/rasterize";
+import { getSilhouetteDistance } from "../shape/visual-hull";
 import type { FramedView } from "../stereo/frame-view";
 import type { Surfel } from "./surfel";
 
@@ -22,11 +23,27 @@ export interface Projector {
 }
 
 const OCCLUSION_STEP_WIDTHS = 0.05;
-const SILHOUETTE_FADE_PX = [1, 6] as const;
-const OCCLUSION_FADE_PX = [1, 8] as const;
-const MIN_OCCLUSION_TRUST = 0.1;
+const SILHOUETTE_FADE_PX = 6;
+const OCCLUSION_FADE_PX = 8;
+const MIN_OCCLUSION_TRUST = 0.02;
 const MIN_FACING_COSINE = 0.1;
+// Where a surface curves out of sight, it is stretched and mirrors the table and the room.
+const GRAZING_COSINES = [0.35, 0.62] as const;
+const GRAZING_BAND_WIDTHS = [0.1, 0.2] as const;
 const DEPTH_TOLERANCE_WIDTHS = 0.015;
+
+/** Returns 0 on occluding edges and outside the mesh, and 1 elsewhere. */
+function findContinuousPixels({ width, height, data }: FloatImage): FloatImage {
+  const flags = new Float32Array(data.length);
+  for (let pixel = 0; pixel < data.length - width; pixel++) {
+    const step = Math.max(
+      Math.abs(data[pixel + 1]! - data[pixel]!),
+      Math.abs(data[pixel + width]! - data[pixel]!),
+    );
+    if (step < OCCLUSION_STEP_WIDTHS) flags[pixel] = 1;
+  }
+  return { width, height, data: flags };
+}
 
 export function createProjector({
   mesh,
@@ -34,19 +51,33 @@ export function createProjector({
   view,
 }: { mesh: TriangleMesh } & Pick<Projector, "photo" | "view">): Projector {
   const { depth } = rasterizeMesh(mesh, view.camera);
-  const isContinuous = depth.data.map((value, pixel) =>
-    Number(
-      Math.abs(depth.data[pixel + 1]! - value) < OCCLUSION_STEP_WIDTHS &&
-        Math.abs(depth.data[pixel + depth.width]! - value) < OCCLUSION_STEP_WIDTHS,
-    ),
-  );
-  const trust = computeSignedDistance({ ...depth, data: isContinuous });
-  trust.data.forEach((distance, pixel) => {
+  const trust = computeSignedDistance(findContinuousPixels(depth));
+  for (let pixel = 0; pixel < trust.data.length; pixel++) {
     trust.data[pixel] =
-      Math.max(MIN_OCCLUSION_TRUST, smoothStep(...OCCLUSION_FADE_PX, distance)) *
-      smoothStep(...SILHOUETTE_FADE_PX, view.silhouette.data[pixel]!);
-  });
+      Math.max(MIN_OCCLUSION_TRUST, smoothStep(1, OCCLUSION_FADE_PX, trust.data[pixel]!)) *
+      smoothStep(1, SILHOUETTE_FADE_PX, view.silhouette.data[pixel]!);
+  }
   return { photo, view, depth, trust, gain: [1, 1, 1] };
+}
+
+function getFacingCosine({ camera }: FramedView, { position, normal }: Surfel): number {
+  const toCamera = subtractVectors(camera.position, position);
+  return getDotProduct(normal, toCamera) / Math.sqrt(getDotProduct(toCamera, toCamera));
+}
+
+/** Returns 0 for a surfel that is seen at a grazing angle near the dish's outline, and up to 1. */
+export function getDirectness({ view }: Projector, surfel: Surfel): number {
+  const directness = smoothStep(
+    GRAZING_COSINES[0],
+    GRAZING_COSINES[1],
+    getFacingCosine(view, surfel),
+  );
+  if (directness === 1) return 1;
+  const outlineDistance = getSilhouetteDistance(view, surfel.position);
+  return Math.max(
+    directness,
+    smoothStep(GRAZING_BAND_WIDTHS[0], GRAZING_BAND_WIDTHS[1], outlineDistance),
+  );
 }
 
 /** Returns how well the photo shows a surfel: 0 if it is hidden, and 1 if it faces the camera. */
@@ -55,8 +86,7 @@ export function getVisibility(
   { position, normal }: Surfel,
   depthTolerance: number = DEPTH_TOLERANCE_WIDTHS,
 ): number {
-  const toCamera = subtractVectors(view.camera.position, position);
-  const facing = getDotProduct(normal, toCamera) / Math.sqrt(getDotProduct(toCamera, toCamera));
+  const facing = getFacingCosine(view, { position, normal });
   if (facing <= MIN_FACING_COSINE) return 0;
   const projection = projectPoint(view.camera, position);
   const nearestDepth =

@@ -10,6 +10,7 @@ export { selectSeeds } from "../features/select-seeds";
 export { trackSeeds } from "../features/track-seeds";
 export { buildMesh } from "../mesh/build-mesh";
 export { unwrapMesh } from "../mesh/unwrap-mesh";
+export { measureAgreement } from "../quality/measure-agreement";
 export { renderPoster } from "../render/render-poster";
 export { extractDishMask } from "../segmentation/extract-dish-mask";
 export { inpaintMask } from "../segmentation/inpaint-mask";
