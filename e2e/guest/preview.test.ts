@@ -1,5 +1,6 @@
 import { renderGuestPage } from "@cloche/guest-menu";
 import {
+  createAddImageScript,
   createOpenProductScript,
   createPreviewUpdateScript,
   renderPreviewPage,
@@ -14,8 +15,16 @@ const MARKUP = `</script></title></style><!--"'><img src=x onerror="document.bod
 
 async function openPreview(options = createPreviewOptions()) {
   const page = await openPage();
+  await page.evaluate(() => {
+    window.messages = [];
+    window.ReactNativeWebView = { postMessage: (json) => window.messages.push(JSON.parse(json)) };
+  });
   await page.setContent(renderPreviewPage(options));
   return page;
+}
+
+function listMessages(page) {
+  return page.evaluate(() => window.messages);
 }
 
 test("an unpublished menu shows with its font, and makes no request", async () => {
@@ -42,13 +51,54 @@ test("an update shows an edit in the open product view", async () => {
 
 test("a language link posts its language to the app", async () => {
   const page = await openPreview();
-  await page.evaluate(() => {
-    window.ReactNativeWebView = {
-      postMessage: (message) => (window.lastMessage = JSON.parse(message)),
-    };
-  });
   await page.getByRole("link", { name: "Deutsch" }).click();
-  expect(await page.evaluate(() => window.lastMessage)).toMatchObject({ lang: "de" });
+  expect(await listMessages(page)).toEqual([
+    { type: "ready" },
+    { type: "languageSelected", lang: "de" },
+  ]);
+});
+
+test("the phone link does not navigate", async () => {
+  const page = await openPreview();
+  const isFollowed = await page
+    .locator("a[href^='tel:']")
+    .evaluate((link) => link.dispatchEvent(new Event("click", { cancelable: true })));
+  expect(isFollowed).toBe(false);
+});
+
+describe("an image that the page cannot load", () => {
+  const url = "file:///missing/photo.jpeg";
+  const dataUrl = createPreviewOptions().snapshot.design.coverUrl;
+
+  async function answerImageRequest(page) {
+    await expect
+      .poll(() => listMessages(page), { timeout: 20_000 })
+      .toContainEqual({ type: "imageRequested", url });
+    await page.evaluate(createAddImageScript(url, dataUrl));
+  }
+
+  test("is replaced by the app's copy, also after an update", async () => {
+    const options = createPreviewOptions();
+    options.snapshot.media = [{ ...options.snapshot.media[0], url, thumbUrl: url }];
+    const page = await openPreview(options);
+    await answerImageRequest(page);
+    await page.evaluate(
+      createPreviewUpdateScript(renderPreviewPage({ ...options, language: "de" })),
+    );
+    expect(await page.locator(".photo").getAttribute("src")).toBe(dataUrl);
+  });
+
+  test("is replaced as the dark-mode background", async () => {
+    const page = await openPreview({
+      ...createPreviewOptions({ darkBgUrl: url }),
+      colorScheme: "dark",
+    });
+    await answerImageRequest(page);
+    const background = await page.evaluate(
+      () => getComputedStyle(document.body, "::before").backgroundImage,
+    );
+    expect(background).toContain("data:image/svg+xml");
+  });
 });
 
 describe("markup in every field that a venue writes", () => {

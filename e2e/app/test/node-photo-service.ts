@@ -1,7 +1,12 @@
 import { SHARPNESS_CROP_FRACTION, SHARPNESS_SAMPLE_SIZE_PX } from "@cloche/domain";
 import path from "node:path";
 import sharp from "sharp";
-import type { LocalPhoto, PhotoService, RawPhoto } from "@/domain/device/photo-service.interface";
+import type {
+  LocalPhoto,
+  PhotoFile,
+  PhotoService,
+  RawPhoto,
+} from "@/domain/device/photo-service.interface";
 
 /** Returns the path of a sharp 1200 x 1600 photo of a sample dish. */
 export function getSamplePhotoPath(angle = "oblique", dish = "margherita") {
@@ -39,6 +44,11 @@ export class NodePhotoService implements PhotoService {
   /** The data URL holds `url` itself, so that a test can tell which image was embedded. */
   async readCachedImage(url: string) {
     return this.prefetchedUrls.includes(url) ? `data:image/webp,${url}` : null;
+  }
+
+  async readLocalImage({ uri, format }: PhotoFile) {
+    const bytes = await sharp(uri).resize(16).toFormat(format).toBuffer();
+    return `data:image/${format};base64,${bytes.toString("base64")}`;
   }
 
   prefetchImages(urls: string[]) {

@@ -1,9 +1,9 @@
-/** The app's live preview: the guest page's own renderer with embedded fonts and no requests. */
+/** The app's live preview: the guest page's own renderer with embedded fonts and no polling. */
 import type { Language, MenuSnapshot } from "@cloche/domain";
 import fonts from "../generated/fonts.json";
 import { VIEWER_URL } from "./asset-urls";
 import type { ColorScheme } from "./design/theme";
-import type { AssetUrls, GuestVenue } from "./page/page-context";
+import type { GuestVenue } from "./page/page-context";
 import { renderGuestPage } from "./render-guest-page";
 
 export interface PreviewOptions {
@@ -12,20 +12,15 @@ export interface PreviewOptions {
   language: Language;
   now: Date;
   colorScheme: ColorScheme;
-  /** Maps a media URL to a data URL, for offline use. By default the URL is loaded as it is. */
-  getMediaUrl?: AssetUrls["getMediaUrl"];
 }
 
-/** The JSON that the page passes to the WebView's `onMessage` when a language link is tapped. */
-export interface PreviewMessage {
-  lang: Language;
-}
+export type { PreviewMessage } from "./page/preview-contract";
 
 const FONT_FILES: Record<string, string> = fonts;
 
 /** Renders `snapshot` as guests would see it at `now` if it were published. */
 export function renderPreviewPage(options: PreviewOptions): string {
-  const { snapshot, colorScheme, getMediaUrl = (url: string): string => url } = options;
+  const { snapshot, colorScheme } = options;
   return renderGuestPage({
     ...options,
     snapshot: { ...snapshot, menu: { ...snapshot.menu, published: true } },
@@ -33,7 +28,7 @@ export function renderPreviewPage(options: PreviewOptions): string {
     assets: {
       viewerUrl: VIEWER_URL,
       getFontUrl: (fileName) => `data:font/woff2;base64,${FONT_FILES[fileName]}`,
-      getMediaUrl,
+      getMediaUrl: (url) => url,
     },
   });
 }
@@ -46,4 +41,9 @@ export function createPreviewUpdateScript(html: string): string {
 /** Returns a script for `injectJavaScript` that opens a product's view. */
 export function createOpenProductScript(productId: string): string {
   return `window.clochePreview.openProduct(${JSON.stringify(productId)}); true;`;
+}
+
+/** Returns a script for `injectJavaScript` that answers the page's `imageRequested` message. */
+export function createAddImageScript(url: string, dataUrl: string): string {
+  return `window.clochePreview.addImage(${JSON.stringify(url)}, ${JSON.stringify(dataUrl)}); true;`;
 }

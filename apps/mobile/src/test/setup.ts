@@ -23,7 +23,7 @@ jest.mock("react-native/Libraries/Modal/Modal", () => ({
 jest.mock("expo-camera", () => jest.requireActual("./fake-camera"));
 beforeEach(resetFakeCamera);
 
-jest.mock("react-native-webview", () => ({ WebView: jest.requireActual("react-native").View }));
+jest.mock("react-native-webview", () => jest.requireActual("./fake-web-view"));
 
 // Without measurements, FlashList renders every row.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

@@ -1,3 +1,3 @@
-export type { DesignImageField, QueuedUpload, UploadTarget } from "./upload.types";
+export type { DesignImageField, ImageChange, QueuedUpload, UploadTarget } from "./upload.types";
 export * from "./uploads.selectors";
-export { discardUpload, enqueuePhoto, retryUpload } from "./uploads.thunks";
+export { applyImageChange, discardUpload, enqueuePhoto, retryUpload } from "./uploads.thunks";

@@ -22,19 +22,25 @@ function createAttachment({ id, target }: QueuedUpload, { url, thumbUrl }: Uploa
 }
 
 function sendUpload(upload: QueuedUpload): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { photos, crashReporter }) => {
+  return async (dispatch, getState, { photos, crashReporter, createId }) => {
     const { id, userId, venueId } = upload;
     const result = await dispatch(
       uploadStoredPhoto(upload, venueId, (progress) =>
         dispatch(transferProgressed({ id, progress })),
       ),
     );
-    const isDiscarded = !getState().uploads.some((candidate) => candidate.id === id);
-    if (isDiscarded) return;
+    const queuedUpload = getState().uploads.find((candidate) => candidate.id === id);
+    if (!queuedUpload) return;
 
+    const { target, copyTargetIds = [] } = queuedUpload;
     const item = { id, userId, venueId, serverErrorCount: 0 };
     dispatch(entryQueued(dispatch(createEntry(item, createAttachment(upload, result)))));
-    photos.prefetchImages([result.thumbUrl]).catch((error: unknown) => {
+    for (const targetId of copyTargetIds) {
+      const mutation = createAttachment({ ...upload, target: { ...target, id: targetId } }, result);
+      dispatch(entryQueued(dispatch(createEntry({ ...item, id: createId() }, mutation))));
+    }
+    const displayedUrl = target.type === "product" ? result.thumbUrl : result.url;
+    photos.prefetchImages([displayedUrl]).catch((error: unknown) => {
       crashReporter.reportError(error);
     });
     await dispatch(discardUpload(id));

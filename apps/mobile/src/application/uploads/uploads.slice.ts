@@ -21,6 +21,12 @@ export const uploadsSlice = createSlice({
     uploadRetried(uploads, { payload: id }: PayloadAction<string>) {
       updateItem(uploads, { id, serverErrorCount: 0, failure: undefined });
     },
+    uploadTargetCopied(
+      uploads,
+      { payload }: PayloadAction<{ id: string; copyTargetIds: string[] }>,
+    ) {
+      updateItem(uploads, payload);
+    },
     uploadRemoved(uploads, { payload: id }: PayloadAction<string>) {
       return uploads.filter((upload) => upload.id !== id);
     },
@@ -30,5 +36,11 @@ export const uploadsSlice = createSlice({
   },
 });
 
-export const { uploadQueued, uploadDeferred, uploadFailed, uploadRetried, uploadRemoved } =
-  uploadsSlice.actions;
+export const {
+  uploadQueued,
+  uploadDeferred,
+  uploadFailed,
+  uploadRetried,
+  uploadTargetCopied,
+  uploadRemoved,
+} = uploadsSlice.actions;

@@ -4,7 +4,7 @@ import { createQueueItem, saveQueues } from "@/application/outbox/outbox.thunks"
 import type { AppThunk } from "@/application/store/store.types";
 import { retryRequested } from "@/application/sync/sync.slice";
 import type { LocalPhoto } from "@/domain/device/photo-service.interface";
-import type { StoredPhoto, UploadTarget } from "./upload.types";
+import type { ImageChange, StoredPhoto, UploadTarget } from "./upload.types";
 import { selectUploadByTarget } from "./uploads.selectors";
 import { uploadQueued, uploadRemoved, uploadRetried } from "./uploads.slice";
 
@@ -48,6 +48,18 @@ export function enqueuePhoto(photo: LocalPhoto, target: UploadTarget): AppThunk<
       throw error;
     }
     if (replaced) await dispatch(discardUpload(replaced.id));
+  };
+}
+
+/** Queues the photo of `change`. A removal discards a queued photo; the caller clears the URL. */
+export function applyImageChange(
+  target: UploadTarget,
+  change: ImageChange,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const queuedUpload = selectUploadByTarget(getState(), target);
+    if (change) await dispatch(enqueuePhoto(change, target));
+    else if (change === null && queuedUpload) await dispatch(discardUpload(queuedUpload.id));
   };
 }
 

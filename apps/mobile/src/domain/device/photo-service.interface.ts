@@ -3,10 +3,13 @@ export type PhotoSource = "library" | "camera";
 /** PNG is for logos, whose transparency JPEG would lose. */
 export type PhotoFormat = "jpeg" | "png";
 
-/** An upright image in a temporary file. */
-export interface LocalPhoto {
+export interface PhotoFile {
   uri: string;
   format: PhotoFormat;
+}
+
+/** An upright image in a temporary file. */
+export interface LocalPhoto extends PhotoFile {
   width: number;
   height: number;
   focalLength35mm: number | null;
@@ -40,4 +43,6 @@ export interface PhotoService {
   prefetchImages(urls: string[]): Promise<void>;
   /** Returns the cached upload `url` as a data URL, or `null` if it is not in the image cache. */
   readCachedImage(url: string): Promise<string | null>;
+  /** Returns `photo` as a data URL, at a width that suits a phone's screen. */
+  readLocalImage(photo: PhotoFile): Promise<string>;
 }

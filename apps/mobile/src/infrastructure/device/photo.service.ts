@@ -11,6 +11,7 @@ import jpeg from "jpeg-js";
 import {
   CameraPermissionError,
   type LocalPhoto,
+  type PhotoFile,
   type PhotoFormat,
   type PhotoService,
   type PhotoSource,
@@ -21,6 +22,7 @@ import {
 const MAX_SHORT_SIDE_PX = 1536;
 const JPEG_QUALITY = 0.9;
 const PREFETCH_BATCH_SIZE = 4;
+const DATA_URL_WIDTH_PX = 800;
 
 const SAVE_FORMATS: Record<PhotoFormat, SaveFormat> = {
   jpeg: SaveFormat.JPEG,
@@ -95,10 +97,22 @@ async function readCachedImage(url: string): Promise<string | null> {
   return path && `data:image/webp;base64,${await new File(`file://${path}`).base64()}`;
 }
 
+async function readLocalImage({ uri, format }: PhotoFile): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.resize({ width: DATA_URL_WIDTH_PX }).renderAsync();
+  const result = await image.saveAsync({ format: SAVE_FORMATS[format], compress: JPEG_QUALITY });
+  for (const nativeObject of [image, context]) nativeObject.release();
+  const file = new File(result.uri);
+  const dataUrl = `data:image/${format};base64,${await file.base64()}`;
+  file.delete();
+  return dataUrl;
+}
+
 export const devicePhotoService: PhotoService = {
   pickPhoto,
   convertPhoto,
   readSharpnessSample,
   prefetchImages,
   readCachedImage,
+  readLocalImage,
 };

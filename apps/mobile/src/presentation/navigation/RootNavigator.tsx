@@ -10,6 +10,7 @@ import { DrawerNavigator } from "./DrawerNavigator";
 import type { RootStackParams } from "./routes";
 import { getStackOptions } from "./screen.options";
 import { AuthStack } from "./stacks/AuthStack";
+import { DesignStack } from "./stacks/DesignStack";
 import { ImportStack } from "./stacks/ImportStack";
 import { MenuStack } from "./stacks/MenuStack";
 import { CaptureStack } from "./stacks/CaptureStack";
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="MenuStack" component={MenuStack} />
               <Stack.Screen name="CaptureStack" component={CaptureStack} />
               <Stack.Screen name="ImportStack" component={ImportStack} />
+              <Stack.Screen name="DesignStack" component={DesignStack} />
               <Stack.Screen name="TableStack" component={TableStack} />
             </Stack.Group>
           )}

@@ -1,7 +1,8 @@
-import type { ImportDraft, PremiumFeature, Product } from "@cloche/domain";
+import type { ImportDraft, Language, PremiumFeature, Product } from "@cloche/domain";
 import type { DrawerScreenProps as BaseDrawerScreenProps } from "@react-navigation/drawer";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
+import type { PhotoFile } from "@/domain/device/photo-service.interface";
 
 // React Navigation needs type aliases here: an interface has no implicit index signature.
 
@@ -42,8 +43,14 @@ export type ImportStackParams = {
 
 export type DesignStackParams = {
   Design: { menuId: string };
-  Preview: { menuId: string; draftProduct?: Product };
+  Preview: {
+    menuId: string;
+    language?: Language;
+    draftProduct?: Product;
+    draftPhotos?: PhotoFile[];
+  };
   Campaigns: { menuId: string };
+  CampaignForm: { menuId: string; campaignId?: string };
   Translations: { menuId: string };
 };
 

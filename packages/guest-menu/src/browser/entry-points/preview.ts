@@ -1,35 +1,41 @@
-/** The script of the app's live preview: it makes no request and leaves the history alone. */
+/** The script of the app's live preview: it neither polls, sends events nor navigates. */
+import type { Language } from "@cloche/domain";
 import { setCurrentTime } from "../clock";
 import { delegateEvent } from "../dom";
 import { getPageData } from "../page-data";
 import { addPageListener } from "../page-events";
 import { parsePage, updatePage } from "../page-update";
+import { addImage, resolveImages, startPreviewImages } from "../preview-images";
+import { postPreviewMessage } from "../preview-messages";
 import { openProductView } from "../product-view";
 import { startMenu } from "../start-menu";
 import { disableStorage } from "../storage";
 
-declare global {
-  interface Window {
-    /** Called by the scripts of preview.ts at the package root. */
-    clochePreview: { update(html: string): void; openProduct(productId: string): void };
-    ReactNativeWebView?: { postMessage(message: string): void };
-  }
+function updatePreview(html: string): void {
+  const nextPage = parsePage(html);
+  resolveImages(nextPage);
+  updatePage(nextPage);
 }
 
-window.clochePreview = {
-  update: (html) => {
-    updatePage(parsePage(html));
-  },
-  openProduct: openProductView,
-};
+function preventNavigation(_element: HTMLElement, event: Event): void {
+  event.preventDefault();
+}
+
+// Called by the scripts of preview.ts at the package root.
+Object.assign(window, {
+  clochePreview: { update: updatePreview, openProduct: openProductView, addImage },
+});
 
 disableStorage();
 addPageListener("pageRendered", () => {
   setCurrentTime(getPageData().previewTime ?? Date.now());
 });
-delegateEvent("click", "[data-switch]", (link, event) => {
-  event.preventDefault();
-  const parameters = new URLSearchParams(link.getAttribute("href") ?? "");
-  window.ReactNativeWebView?.postMessage(JSON.stringify(Object.fromEntries(parameters)));
+// Android's WebView allows a navigation that a busy app has not refused within 250 ms.
+delegateEvent("click", "a[href]", preventNavigation);
+delegateEvent("submit", "form:not([method=dialog])", preventNavigation);
+delegateEvent("click", "[data-switch][lang]", (link) => {
+  postPreviewMessage({ type: "languageSelected", lang: link.lang as Language });
 });
 startMenu();
+startPreviewImages();
+postPreviewMessage({ type: "ready" });

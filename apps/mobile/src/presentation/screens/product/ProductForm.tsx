@@ -64,9 +64,10 @@ export function ProductForm({ params, onAddAnother }: ProductFormProps): ReactEl
 
   function openPreview(values: ProductFormValues): void {
     const draftProduct = createDraftProduct(values);
+    const draftPhotos = media.slots.flatMap((slot) => (slot.kind === "draft" ? [slot.photo] : []));
     navigation.navigate("DesignStack", {
       screen: "Preview",
-      params: { menuId: params.menuId, draftProduct },
+      params: { menuId: params.menuId, draftProduct, draftPhotos },
     });
   }
 

@@ -1,20 +1,14 @@
 import { LIMITS } from "@cloche/domain";
 import type { ReactElement } from "react";
-import { Linking, StyleSheet, View } from "react-native";
-import { useServices } from "@/application/services/useServices";
+import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "@/application/store/hooks";
 import { selectIsOnline } from "@/application/sync";
 import { SPACING } from "@/config/theme";
-import { CameraPermissionError, type PhotoSource } from "@/domain/device/photo-service.interface";
-import {
-  ActionSheet,
-  Button,
-  FieldMessage,
-  SectionHeader,
-  useToast,
-} from "@/presentation/components";
+import type { PhotoSource } from "@/domain/device/photo-service.interface";
+import { ActionSheet, Button, FieldMessage, SectionHeader } from "@/presentation/components";
 import { useAsyncAction, useDisclosure } from "@/presentation/hooks";
 import { ModelSlotStatus } from "@/presentation/screens/capture";
+import { usePhotoPicker } from "@/presentation/screens/images/usePhotoPicker";
 import { EmptyMediaTile, MediaTile } from "./MediaTile";
 import { UploadStatus } from "./UploadStatus";
 import type { EditorSlot, ProductMedia } from "./useProductMedia";
@@ -26,7 +20,9 @@ interface MediaSectionProps {
 }
 
 function SlotStatus({ slot, index }: { slot: EditorSlot; index: number }): ReactElement | null {
-  if (slot.kind === "upload") return <UploadStatus upload={slot.upload} slotNumber={index + 1} />;
+  if (slot.kind === "upload") {
+    return <UploadStatus upload={slot.upload} label={`Photo ${index + 1}`} />;
+  }
   if (slot.kind === "model" || slot.kind === "capture") return <ModelSlotStatus slot={slot} />;
   return null;
 }
@@ -36,8 +32,7 @@ export function MediaSection({
   isProductSaved,
   onCapture,
 }: MediaSectionProps): ReactElement {
-  const { photos } = useServices();
-  const showToast = useToast();
+  const pickPhoto = usePhotoPicker();
   const sheet = useDisclosure();
   const isOnline = useAppSelector(selectIsOnline);
   const addition = useAsyncAction((addMedia: () => Promise<void>) => addMedia());
@@ -46,17 +41,9 @@ export function MediaSection({
     ? "Three photos become a model that guests can turn"
     : "Saves this item first, then takes three photos";
 
-  async function pickPhoto(source: PhotoSource): Promise<void> {
-    try {
-      const photo = await photos.pickPhoto(source);
-      if (photo) await media.addPhoto(photo);
-    } catch (error) {
-      if (!(error instanceof CameraPermissionError)) throw error;
-      showToast("Allow the camera in Settings, or choose a photo from your library.", {
-        label: "Settings",
-        onPress: () => Linking.openSettings(),
-      });
-    }
+  async function addPhoto(source: PhotoSource): Promise<void> {
+    const photo = await pickPhoto(source);
+    if (photo) await media.addPhoto(photo);
   }
 
   return (
@@ -99,12 +86,12 @@ export function MediaSection({
           {
             label: "Choose photo",
             icon: "images-outline",
-            onPress: () => addition.run(() => pickPhoto("library")),
+            onPress: () => addition.run(() => addPhoto("library")),
           },
           {
             label: "Take photo",
             icon: "camera-outline",
-            onPress: () => addition.run(() => pickPhoto("camera")),
+            onPress: () => addition.run(() => addPhoto("camera")),
           },
           {
             label: "Capture 3D",

@@ -9,22 +9,23 @@ import { getErrorMessage } from "@/presentation/text/error.text";
 
 interface UploadStatusProps {
   upload: QueuedUpload;
-  slotNumber: number;
+  /** Names the photo at the start of a sentence, such as "Photo 2" or "Logo". */
+  label: string;
 }
 
-export function UploadStatus({ upload, slotNumber }: UploadStatusProps): ReactElement {
+export function UploadStatus({ upload, label }: UploadStatusProps): ReactElement {
   const dispatchWithToast = useDispatchWithToast();
   const isOnline = useAppSelector(selectIsOnline);
   const progress = useAppSelector((state) => selectTransferProgress(state, upload.id));
   const retryAction = { label: "Retry", onPress: () => dispatchWithToast(retryUpload(upload.id)) };
 
   if (upload.failure) {
-    const message = `Photo ${slotNumber} wasn't uploaded. ${getErrorMessage(upload.failure)}`;
+    const message = `${label} wasn't uploaded. ${getErrorMessage(upload.failure)}`;
     return <Notice tone="danger" message={message} action={retryAction} />;
   }
   if (!isOnline) {
-    const message = `Photo ${slotNumber} is saved on this phone, and uploads when you're back online.`;
+    const message = `${label} is saved on this phone, and uploads when you're back online.`;
     return <Notice icon="cloud-offline-outline" message={message} action={retryAction} />;
   }
-  return <LabeledProgress label={`Uploading photo ${slotNumber}`} progress={progress} />;
+  return <LabeledProgress label={`Uploading ${label.toLowerCase()}`} progress={progress} />;
 }

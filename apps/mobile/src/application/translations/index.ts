@@ -1,0 +1,2 @@
+export * from "./translatable-text.rules";
+export * from "./translations.thunks";

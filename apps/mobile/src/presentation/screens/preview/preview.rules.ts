@@ -1,0 +1,102 @@
+import type { DesignPatch, Media, MenuSnapshot, Product } from "@cloche/domain";
+import { listCategories } from "@cloche/guest-menu";
+import type { UploadTarget } from "@/application/uploads";
+import type { PhotoFile } from "@/domain/device/photo-service.interface";
+
+/** Rendering blocks the JavaScript thread, so a longer menu is previewed a page at a time. */
+export const PREVIEW_PAGE_SIZE = 150;
+
+/** A photo that the server does not have yet: queued for upload, or in an unsaved form. */
+export interface PendingPhoto extends PhotoFile {
+  target: UploadTarget;
+}
+
+/** What a form shows in the preview before it is saved. */
+export interface PreviewDraft {
+  design?: DesignPatch;
+  product?: Product;
+  photos: PendingPhoto[];
+}
+
+export interface PreviewPage {
+  snapshot: MenuSnapshot;
+  pageIndex: number;
+  /** The listed products of all pages. */
+  productCount: number;
+}
+
+/** A new product, or one that moved to another category, goes to the end of its category. */
+function mergeProduct(products: Product[], draft: Product): Product[] {
+  const saved = products.find(({ id }) => id === draft.id);
+  return saved?.categoryId === draft.categoryId
+    ? products.map((product) => (product === saved ? draft : product))
+    : [...products.filter((product) => product !== saved), draft];
+}
+
+function createPendingMedia({ uri, target }: PendingPhoto): Media {
+  return {
+    id: uri,
+    productId: target.id,
+    kind: "photo",
+    url: uri,
+    thumbUrl: uri,
+    status: "ready",
+    position: 0,
+    usdzUrl: null,
+    isTrueSize: false,
+    jobId: null,
+    error: null,
+  };
+}
+
+function addPendingPhoto(snapshot: MenuSnapshot, photo: PendingPhoto): MenuSnapshot {
+  const { uri, target } = photo;
+  switch (target.type) {
+    case "product":
+      return { ...snapshot, media: [...snapshot.media, createPendingMedia(photo)] };
+    case "campaign":
+      return {
+        ...snapshot,
+        campaigns: snapshot.campaigns.map((campaign) =>
+          campaign.id === target.id ? { ...campaign, imageUrl: uri } : campaign,
+        ),
+      };
+    case "design":
+      if (target.id !== snapshot.design.id) return snapshot;
+      return { ...snapshot, design: { ...snapshot.design, [target.field]: uri } };
+  }
+}
+
+/** Returns `snapshot` as it will be once `draft` is saved and its photos are uploaded. */
+export function applyDraft(snapshot: MenuSnapshot, draft: PreviewDraft): MenuSnapshot {
+  return draft.photos.reduce(addPendingPhoto, {
+    ...snapshot,
+    design: { ...snapshot.design, ...draft.design },
+    products: draft.product ? mergeProduct(snapshot.products, draft.product) : snapshot.products,
+  });
+}
+
+interface PageRequest {
+  now: Date;
+  timeZone: string;
+  /** Defaults to the page that lists `productId`, or else the first. */
+  pageIndex?: number;
+  productId?: string;
+}
+
+export function getPreviewPage(snapshot: MenuSnapshot, request: PageRequest): PreviewPage {
+  const published = { ...snapshot, menu: { ...snapshot.menu, published: true } };
+  const products = listCategories(published, request.now, request.timeZone).flatMap(
+    (category) => category.products,
+  );
+  const productCount = products.length;
+  if (productCount <= PREVIEW_PAGE_SIZE) return { snapshot, pageIndex: 0, productCount };
+
+  const productIndex = products.findIndex(({ id }) => id === request.productId);
+  const defaultPageIndex = Math.floor(Math.max(productIndex, 0) / PREVIEW_PAGE_SIZE);
+  const lastPageIndex = Math.ceil(productCount / PREVIEW_PAGE_SIZE) - 1;
+  const pageIndex = Math.min(request.pageIndex ?? defaultPageIndex, lastPageIndex);
+  const startIndex = pageIndex * PREVIEW_PAGE_SIZE;
+  const pageProducts = products.slice(startIndex, startIndex + PREVIEW_PAGE_SIZE);
+  return { snapshot: { ...snapshot, products: pageProducts }, pageIndex, productCount };
+}
