@@ -1,3 +1,24 @@
+CREATE TABLE "events" (
+	"venue_id" uuid NOT NULL,
+	"menu_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"product_id" uuid,
+	"query" text,
+	"result_count" integer,
+	"lang" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_rollups" (
+	"venue_id" uuid NOT NULL,
+	"metric" text NOT NULL,
+	"period" text NOT NULL,
+	"key" text NOT NULL,
+	"menu_id" uuid NOT NULL,
+	"count" bigint NOT NULL,
+	CONSTRAINT "event_rollups_venue_id_metric_period_key_menu_id_pk" PRIMARY KEY("venue_id","metric","period","key","menu_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -173,6 +194,24 @@ CREATE TABLE "products" (
 	"position" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"table_id" uuid,
+	"token" text NOT NULL,
+	"name" text NOT NULL,
+	"contact" text NOT NULL,
+	"party_size" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"lang" text NOT NULL,
+	"status" text DEFAULT 'new' NOT NULL,
+	"message" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "reservations_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "table_codes" (
 	"code" text PRIMARY KEY NOT NULL,
 	"venue_id" uuid NOT NULL
@@ -250,12 +289,19 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_venue_id_key_operation_pk" PRIMARY KEY("venue_id","key","operation")
 );
 --> statement-breakpoint
+CREATE TABLE "queue_schedules" (
+	"queue_name" text PRIMARY KEY NOT NULL,
+	"last_due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
 );
 --> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_rollups" ADD CONSTRAINT "event_rollups_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_ledger" ADD CONSTRAINT "purchase_ledger_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -283,6 +329,8 @@ ALTER TABLE "menus" ADD CONSTRAINT "menus_venue_id_venues_id_fk" FOREIGN KEY ("v
 ALTER TABLE "products" ADD CONSTRAINT "products_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_menu_id_menus_id_fk" FOREIGN KEY ("menu_id") REFERENCES "public"."menus"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_table_id_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."tables"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_codes" ADD CONSTRAINT "table_codes_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tables" ADD CONSTRAINT "tables_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tables" ADD CONSTRAINT "tables_menu_id_menus_id_fk" FOREIGN KEY ("menu_id") REFERENCES "public"."menus"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +341,9 @@ ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venues" ADD CONSTRAINT "venues_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "events_venue_id_index" ON "events" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "events_at_index" ON "events" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "event_rollups_top_searches_index" ON "event_rollups" USING btree ("venue_id","period","count") WHERE metric = 'no_result';--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_requester_hash_index" ON "verifications" USING btree ("requester_hash");--> statement-breakpoint
 CREATE INDEX "verifications_email_index" ON "verifications" USING btree ("email");--> statement-breakpoint
@@ -326,6 +377,11 @@ CREATE INDEX "menus_venue_id_index" ON "menus" USING btree ("venue_id");--> stat
 CREATE INDEX "products_venue_id_index" ON "products" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "products_menu_id_index" ON "products" USING btree ("menu_id");--> statement-breakpoint
 CREATE INDEX "products_category_id_index" ON "products" USING btree ("category_id");--> statement-breakpoint
+CREATE INDEX "reservations_venue_id_at_id_index" ON "reservations" USING btree ("venue_id","at","id");--> statement-breakpoint
+CREATE INDEX "reservations_venue_id_status_at_id_index" ON "reservations" USING btree ("venue_id","status","at","id");--> statement-breakpoint
+CREATE INDEX "reservations_venue_id_updated_at_index" ON "reservations" USING btree ("venue_id","updated_at");--> statement-breakpoint
+CREATE INDEX "reservations_table_id_index" ON "reservations" USING btree ("table_id");--> statement-breakpoint
+CREATE INDEX "reservations_at_index" ON "reservations" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "table_codes_venue_id_index" ON "table_codes" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "tables_venue_id_index" ON "tables" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "tables_menu_id_index" ON "tables" USING btree ("menu_id");--> statement-breakpoint
