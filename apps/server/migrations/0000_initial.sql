@@ -233,7 +233,8 @@ CREATE TABLE "uploads" (
 	"width_px" integer NOT NULL,
 	"height_px" integer NOT NULL,
 	"sharpness" real NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"unreferenced_since" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -284,6 +285,7 @@ CREATE TABLE "idempotency_keys" (
 	"venue_id" uuid NOT NULL,
 	"key" uuid NOT NULL,
 	"operation" text NOT NULL,
+	"session_id" uuid NOT NULL,
 	"response" json,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "idempotency_keys_venue_id_key_operation_pk" PRIMARY KEY("venue_id","key","operation")
