@@ -2,6 +2,9 @@ import type { FastifyInstance } from "fastify";
 import { registerAccountRoutes } from "./features/accounts/accounts.routes";
 import { registerDeletionPageRoutes } from "./features/accounts/deletion-page.routes";
 import { registerAppLinkRoutes } from "./features/app-links/app-links.routes";
+import { registerEventJobs } from "./features/analytics/events.jobs";
+import { eventCleanupQueue } from "./features/analytics/events.queue";
+import { registerReportRoutes } from "./features/analytics/report.routes";
 import { registerAuthRoutes } from "./features/auth/auth.routes";
 import { registerVerificationJobs } from "./features/auth/verification.jobs";
 import { verificationQueue } from "./features/auth/verification.queue";
@@ -12,7 +15,7 @@ import { registerCampaignRoutes } from "./features/campaigns/campaigns.routes";
 import { registerCategoryRoutes } from "./features/categories/categories.routes";
 import { registerDesignRoutes } from "./features/designs/designs.routes";
 import { registerGuestAssetRoutes } from "./features/guest/guest-assets.routes";
-import { registerGuestPageRoutes } from "./features/guest/guest-page.routes";
+import { registerPublishedVenueRoutes } from "./features/guest/published-venue.routes";
 import { registerHealthRoutes } from "./features/health/health.routes";
 import { registerImportRoutes } from "./features/import/import.routes";
 import { registerPhotoCopyJobs } from "./features/import/photo-copy.jobs";
@@ -23,9 +26,15 @@ import { registerJobRoutes } from "./features/jobs/jobs.routes";
 import { registerLegalRoutes } from "./features/legal/legal.routes";
 import { registerMailJobs } from "./features/mail/mail.jobs";
 import { mailQueue } from "./features/mail/mail.queue";
+import { registerMaintenanceJobs } from "./features/maintenance/maintenance.jobs";
+import { MAINTENANCE_QUEUES } from "./features/maintenance/maintenance.queue";
 import { registerMediaRoutes } from "./features/media/media.routes";
 import { registerMenuRoutes } from "./features/menus/menus.routes";
 import { registerProductRoutes } from "./features/products/products.routes";
+import { registerReservationJobs } from "./features/reservations/reservations.jobs";
+import { reservationErasureQueue } from "./features/reservations/reservations.queue";
+import { registerReservationRoutes } from "./features/reservations/reservations.routes";
+import { registerStatusPageRoutes } from "./features/reservations/status-page.routes";
 import { registerTableRoutes } from "./features/tables/tables.routes";
 import { registerTeamRoutes } from "./features/team/team.routes";
 import { registerFileDeletionJobs } from "./features/uploads/file-deletion.jobs";
@@ -58,6 +67,8 @@ export const API_ROUTES: RegisterRoutes[] = [
   registerDesignRoutes,
   registerCampaignRoutes,
   registerTableRoutes,
+  registerReservationRoutes,
+  registerReportRoutes,
   registerImportRoutes,
   registerBillingRoutes,
   registerLegalRoutes,
@@ -65,26 +76,33 @@ export const API_ROUTES: RegisterRoutes[] = [
 
 /** Routes that every guest requests. They skip that middleware, and set their own headers. */
 export const GUEST_ROUTES: RegisterRoutes[] = [
-  registerGuestPageRoutes,
+  registerPublishedVenueRoutes,
+  registerStatusPageRoutes,
   registerGuestAssetRoutes,
   registerUploadFileRoutes,
 ];
 
 export const QUEUES: QueueDefinition[] = [
   ...BILLING_QUEUES,
+  ...MAINTENANCE_QUEUES,
   mailQueue,
   verificationQueue,
   fileDeletionQueue,
   modelQueue,
   failedModelQueue,
   photoCopyQueue,
+  reservationErasureQueue,
+  eventCleanupQueue,
 ];
 
 export const JOBS: RegisterJobs[] = [
   registerBillingJobs,
   registerMailJobs,
+  registerMaintenanceJobs,
   registerVerificationJobs,
   registerFileDeletionJobs,
   registerModelJobs,
   registerPhotoCopyJobs,
+  registerReservationJobs,
+  registerEventJobs,
 ];

@@ -67,6 +67,7 @@ export function createPreviewOptions(design = {}, mapText = (text) => text) {
       address: mapText("12 Market Street"),
       phone: mapText("+44 20 7946 0000"),
       openingHours: [{ days: [2, 3, 4], from: "12:00", to: "23:00" }],
+      acceptsReservations: true,
     },
     snapshot: {
       menu: { ...menu, name: mapText("Dinner"), ageGate: true },

@@ -17,3 +17,4 @@ export { QUERY_PARAMETERS } from "./page/page-contract";
 export { embedEtag } from "./page/render-document";
 export { type GuestPageOptions, renderGuestPage } from "./render-guest-page";
 export { type NoticePageOptions, renderNoticePage } from "./render-notice-page";
+export { renderReservationNotice, renderReservationPage } from "./render-reservation-page";

@@ -6,6 +6,7 @@ import { Masthead } from "./components/Masthead";
 import { MenuContent } from "./components/MenuContent";
 import { MenuSheets } from "./components/MenuSheets";
 import { type MenuTab, MenuTabs } from "./components/MenuTabs";
+import { ReservationButton } from "./components/ReservationButton";
 import { listCategories, type ListedCategory } from "./page/menu-content";
 import { createPageContext, type GuestVenue, type PageOptions } from "./page/page-context";
 import { createMenuMetadata, createProductMetadata } from "./page/page-metadata";
@@ -51,7 +52,11 @@ export function renderGuestPage(options: GuestPageOptions): string {
     { context, metadata, venue, menuId: menu.id, isExcerpt },
     <>
       <LanguageLinks context={context} menu={menu} />
-      <Masthead context={context} venue={venue} />
+      <Masthead
+        context={context}
+        venue={venue}
+        action={<ReservationButton context={context} venue={venue} />}
+      />
       <main id="main">
         <MenuTabs context={context} tabs={menuTabs} currentMenuId={menu.id} />
         <MenuContent
@@ -60,8 +65,9 @@ export function renderGuestPage(options: GuestPageOptions): string {
           categories={categories}
           isExcerpt={isExcerpt}
         />
+        <ReservationButton context={context} venue={venue} />
       </main>
-      <MenuSheets context={context} />
+      <MenuSheets context={context} venue={venue} />
     </>,
   );
 }

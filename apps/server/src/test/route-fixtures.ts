@@ -8,6 +8,7 @@ import { attachPhoto } from "../features/media/media.service";
 import { media } from "../features/media/media.table";
 import { saveMenu } from "../features/menus/menus.service";
 import { saveProduct } from "../features/products/products.service";
+import { reservations } from "../features/reservations/reservations.table";
 import { saveTable } from "../features/tables/tables.service";
 import { getUploadUrl } from "../features/uploads/upload-urls";
 import { uploads } from "../features/uploads/uploads.table";
@@ -28,6 +29,8 @@ export const PUBLIC_ROUTES = [
   "GET /media/:id/:fileName",
   "GET /openapi.json",
   "GET /privacy",
+  "GET /r/:token",
+  "GET /ready",
   "GET /t/:code",
   "GET /terms",
   "POST /account/delete",
@@ -37,6 +40,9 @@ export const PUBLIC_ROUTES = [
   "POST /auth/verify",
   "POST /billing/notifications/apple",
   "POST /billing/notifications/google",
+  "POST /events",
+  "POST /r/:token",
+  "POST /reservations",
 ];
 
 /**
@@ -91,6 +97,19 @@ export async function createRecords(write: VenueWrite, text: string) {
     status: "failed",
     position: 2,
   });
+  const reservationId = randomUUID();
+  await transaction
+    .insert(reservations)
+    .values({
+      id: reservationId,
+      venueId,
+      token: randomUUID(),
+      name: text,
+      contact: "guest@example.com",
+      partySize: 2,
+      at: now,
+      lang: "en",
+    });
 
   return {
     venueId,
@@ -107,6 +126,7 @@ export async function createRecords(write: VenueWrite, text: string) {
     campaignId,
     tableId,
     jobId,
+    reservationId,
     ...(await createTeamRecords(write, text)),
   };
 }
@@ -132,6 +152,7 @@ export const ROUTE_FIXTURES = {
   "POST /import/file": () => ({ file: Buffer.from("name,price\nSoup,5.00\n") }),
   "POST /media": () => ({ file: SMALL_PHOTO }),
   "POST /members/:id/invitation": ({ invitedMemberId }) => ({ params: { id: invitedMemberId } }),
+  "POST /reservations": () => ({ body: { contact: "guest@example.com", at: "2999-01-01T19:00" } }),
   "PUT /categories/:id/product-order": ({ productId }) => ({ body: { ids: [productId] } }),
   "PUT /me/password": () => ({ body: { currentPassword: TEST_PASSWORD } }),
   "PUT /menus/:id/category-order": ({ categoryId }) => ({ body: { ids: [categoryId] } }),

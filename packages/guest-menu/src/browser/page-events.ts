@@ -4,7 +4,7 @@ interface PageEvents {
   pageRendered: undefined;
   /** The search query, a filter or the age answer changed. */
   criteriaChanged: undefined;
-  productsFiltered: { query: string; resultCount: number };
+  productsFiltered: undefined;
   productOpened: { productId: string };
   productClosed: undefined;
   modelLoaded: { productId: string };

@@ -33,7 +33,7 @@ function filterProducts(): void {
   }
   const isNarrowed = query !== "" || countActiveFilters() > 0;
   setText("#search-status", isNarrowed ? describeResults(resultCount) : "");
-  emitPageEvent("productsFiltered", { query, resultCount });
+  emitPageEvent("productsFiltered");
 }
 
 export function startProductVisibility(): void {

@@ -3,8 +3,11 @@
 import type { VNode } from "preact";
 
 const ICON_PATHS = {
+  calendar: "M4 6h16v14H4zm0 4h16M8 3v4m8-4v4",
+  check: "m5 13 4 4L19 7",
   chevron: "m7 10 5 5 5-5",
   cloche: "M2 19h20M4 16a8 8 0 0 1 16 0zm8-8V6m-2 0h4",
+  clock: "M3 12a9 9 0 1 0 18 0 9 9 0 1 0-18 0m9-5v5l3 2",
   close: "m6 6 12 12M18 6 6 18",
   filter: "M4 7h16M7 12h10m-7 5h4",
   globe: "M3 12a9 9 0 1 0 18 0 9 9 0 1 0-18 0h18M12 3c-5 5-5 13 0 18 5-5 5-13 0-18",

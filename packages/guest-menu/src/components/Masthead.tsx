@@ -1,5 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
+import { toDialableNumber } from "@cloche/domain";
 import type { VNode } from "preact";
 import type { GuestVenue, PageContext } from "../page/page-context";
 import { createTimetable } from "../page/schedule-text";
@@ -8,11 +9,8 @@ import { Icon } from "./Icon";
 interface MastheadProps {
   context: PageContext;
   venue: GuestVenue;
-}
-
-/** Drops separators and the national "(0)" of numbers written as "+44 (0)20 …". */
-function toPhoneUrl(phone: string): string {
-  return `tel:${phone.replace(/\(0\)|[^\d+]/g, "")}`;
+  /** Displayed beside the opening hours. */
+  action?: VNode;
 }
 
 function OpeningHours({ context, venue }: MastheadProps): VNode {
@@ -35,7 +33,7 @@ function OpeningHours({ context, venue }: MastheadProps): VNode {
   );
 }
 
-export function Masthead({ context, venue }: MastheadProps): VNode {
+export function Masthead({ context, venue, action }: MastheadProps): VNode {
   const { design, assets } = context;
   return (
     <header class="masthead" id="masthead">
@@ -58,13 +56,16 @@ export function Masthead({ context, venue }: MastheadProps): VNode {
           <address class="contact" lang={venue.defaultLang}>
             {venue.address && <bdi>{venue.address}</bdi>}
             {venue.phone && (
-              <a href={toPhoneUrl(venue.phone)} dir="ltr">
+              <a href={`tel:${toDialableNumber(venue.phone)}`} dir="ltr">
                 {venue.phone}
               </a>
             )}
           </address>
         )}
-        {venue.openingHours.length > 0 && <OpeningHours context={context} venue={venue} />}
+        <div class="masthead-actions">
+          {venue.openingHours.length > 0 && <OpeningHours context={context} venue={venue} />}
+          {action}
+        </div>
       </div>
     </header>
   );

@@ -2,12 +2,18 @@
 /** @jsxImportSource preact */
 import { ALLERGENS } from "@cloche/domain";
 import type { VNode } from "preact";
-import type { PageContext } from "../page/page-context";
+import type { GuestVenue, PageContext } from "../page/page-context";
 import { Icon } from "./Icon";
+import { ReservationButton } from "./ReservationButton";
+import { ReservationSheet } from "./ReservationSheet";
 import { Sheet } from "./Sheet";
 
 interface MenuSheetProps {
   context: PageContext;
+}
+
+interface VenueSheetProps extends MenuSheetProps {
+  venue: GuestVenue;
 }
 
 function FilterOption({ name, label }: { name: string; label: string }): VNode {
@@ -50,11 +56,12 @@ function FilterSheet({ context }: MenuSheetProps): VNode {
   );
 }
 
-function ProductSheet({ context }: MenuSheetProps): VNode {
+function ProductSheet({ context, venue }: VenueSheetProps): VNode {
   return (
     <Sheet context={context} id="product-view">
       <div class="gallery" id="gallery" data-preserve="" />
       <div class="sheet-body" id="product-details" data-preserve="" />
+      <ReservationButton context={context} venue={venue} />
       <div class="sheet-actions">
         <button class="button is-primary" id="shortlist-toggle">
           {context.messages.shortlist.add}
@@ -82,12 +89,13 @@ function ShortlistSheet({ context }: MenuSheetProps): VNode {
 }
 
 /** The browser script fills the elements marked `data-preserve`. */
-export function MenuSheets({ context }: MenuSheetProps): VNode {
+export function MenuSheets({ context, venue }: VenueSheetProps): VNode {
   return (
     <>
-      <ProductSheet context={context} />
+      <ProductSheet context={context} venue={venue} />
       <FilterSheet context={context} />
       <ShortlistSheet context={context} />
+      <ReservationSheet context={context} venue={venue} />
     </>
   );
 }

@@ -6,3 +6,4 @@
 @import "./controls.css";
 @import "./sheets.css";
 @import "./gallery.css";
+@import "./reservations.css";

@@ -66,6 +66,14 @@
   }
 }
 
+.masthead-actions {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 1rem;
+  align-items: start;
+  justify-content: var(--identity-align, center);
+}
+
 .hours {
   summary {
     display: inline-flex;

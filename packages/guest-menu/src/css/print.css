@@ -31,6 +31,7 @@
   .overlay,
   .button,
   .hours summary,
+  .reservation-button,
   .masthead::before,
   .masthead::after {
     display: none !important;

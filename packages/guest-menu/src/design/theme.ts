@@ -3,7 +3,7 @@ import type { Palette } from "./styles";
 
 export type ColorScheme = "light" | "dark";
 
-/** Hex colours. `text`, `muted` and `accent` are readable on `background`, `surface` and `tint`. */
+/** Hex colours. Those from `text` to `error` are readable on `background`, `surface` and `tint`. */
 export interface Theme {
   background: string;
   surface: string;
@@ -11,6 +11,7 @@ export interface Theme {
   text: string;
   muted: string;
   accent: string;
+  error: string;
   /** The venue's colour as a fill, under `onBrand` text. */
   brand: string;
   onBrand: string;
@@ -38,6 +39,7 @@ export const BACKGROUND_IMAGE_OPACITY = 0.2;
 /** The OKLCH chroma below which a colour reads as white, grey or black. */
 const NEUTRAL_CHROMA = 0.01;
 const LIGHTNESS_STEP = 0.01;
+const RED = "#c62828";
 const BLACK = "#000000";
 const WHITE = "#ffffff";
 
@@ -104,6 +106,7 @@ export function createTheme(
   const backgrounds = [background, surface, tint];
   if (hasBackgroundImage) backgrounds.push(mixColors(background, WHITE, BACKGROUND_IMAGE_OPACITY));
   const text = ensureContrast(paletteText, backgrounds, MIN_BODY_TEXT_CONTRAST);
+  const minAccentContrast = isDark ? MIN_DARK_ACCENT_CONTRAST : MIN_TEXT_CONTRAST;
   const onBrand = isDarkColor(fill) ? WHITE : BLACK;
 
   return {
@@ -112,11 +115,8 @@ export function createTheme(
     tint,
     text,
     muted: ensureContrast(mixColors(text, background, 0.28), backgrounds, MIN_TEXT_CONTRAST),
-    accent: ensureContrast(
-      accent,
-      backgrounds,
-      isDark ? MIN_DARK_ACCENT_CONTRAST : MIN_TEXT_CONTRAST,
-    ),
+    accent: ensureContrast(accent, backgrounds, minAccentContrast),
+    error: ensureContrast(RED, backgrounds, minAccentContrast),
     brand: ensureContrast(fill, [onBrand], MIN_TEXT_CONTRAST),
     onBrand,
     brandTranslucent: chroma(fill).alpha(0.45).hex(),

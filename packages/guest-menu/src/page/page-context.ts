@@ -6,7 +6,16 @@ import type { GuestMessages } from "../locales/en";
 /** The fields of a venue that guests see. */
 export type GuestVenue = Pick<
   Venue,
-  "id" | "name" | "type" | "url" | "defaultLang" | "timeZone" | "address" | "phone" | "openingHours"
+  | "id"
+  | "name"
+  | "type"
+  | "url"
+  | "defaultLang"
+  | "timeZone"
+  | "address"
+  | "phone"
+  | "openingHours"
+  | "acceptsReservations"
 >;
 
 /** The width that a picture is shown at: up to half of a phone's screen, or all of it. */

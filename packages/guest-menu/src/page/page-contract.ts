@@ -1,4 +1,6 @@
 /** What the renderer, the browser script and the server routes agree on. Imports no code. */
+import type { WeeklyWindow } from "@cloche/domain";
+import type { GuestMessages } from "../locales/en";
 
 export const QUERY_PARAMETERS = { language: "lang", menuId: "menu", productId: "dish" } as const;
 
@@ -38,6 +40,16 @@ export type BrowserMessageKey =
   | "share"
   | "unavailable"
   | "viewOnTable";
+
+export type ReservationField = "name" | "contact" | "date" | "time" | "partySize" | "note";
+
+/** The JSON in `#reservation-data`. */
+export interface ReservationFormData {
+  timeZone: string;
+  openingHours: WeeklyWindow[];
+  messages: GuestMessages["reservationErrors"] &
+    Pick<GuestMessages["reservationForm"], "submit" | "sending" | "outsideOpeningHours">;
+}
 
 export interface GalleryPhoto {
   url: string;

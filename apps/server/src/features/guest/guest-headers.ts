@@ -34,3 +34,7 @@ export function createPageHeaders(publicUrl: string): Record<string, string> {
     "x-content-type-options": "nosniff",
   };
 }
+
+export function createEtag(html: string): string {
+  return `W/"${hash("sha1", html, "base64url")}"`;
+}

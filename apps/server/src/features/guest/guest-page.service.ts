@@ -1,4 +1,3 @@
-import { hash } from "node:crypto";
 import {
   embedEtag,
   type NoticePageOptions,
@@ -10,11 +9,13 @@ import { LRUCache } from "lru-cache";
 import type { Services } from "../../services";
 import { ASSET_URLS } from "./asset-urls";
 import { CompressedBody } from "./compressed-body";
+import { createEtag } from "./guest-headers";
 import type { GuestRequest } from "./guest-request";
 import { selectLanguage, selectPage } from "./page-selection.service";
-import { PublishedVenueCache } from "./published-venue.cache";
+import type { PublishedVenueCache } from "./published-venue.cache";
 
 const MAX_CACHE_BYTES = 128 * 1024 * 1024;
+const MAX_ETAG_COUNT = 100_000;
 
 /** A page's bytes with its Brotli and gzip copies, relative to the page alone. */
 const STORED_SIZE_FACTOR = 1.5;
@@ -23,21 +24,24 @@ export interface GuestPage {
   status: number;
   /** A hash of the content, so a write that does not change this page costs guests no download. */
   etag: string;
-  body: CompressedBody;
+  /** Absent if the request already has this `etag`. */
+  body?: CompressedBody;
 }
 
 /** Renders each guest page once, and keeps it in an LRU cache bounded in bytes. */
 export class GuestPageService {
   readonly #services: Services;
   readonly #venues: PublishedVenueCache;
-  readonly #pages = new LRUCache<string, GuestPage>({
+  readonly #pages = new LRUCache<string, Required<GuestPage>>({
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: ({ body }) => Math.ceil(body.bytes.length * STORED_SIZE_FACTOR),
   });
+  /** Outlives `#pages`, so that a poll never has to render an evicted page again. */
+  readonly #etags = new LRUCache<string, string>({ max: MAX_ETAG_COUNT });
 
-  constructor(services: Services) {
+  constructor(services: Services, venues: PublishedVenueCache) {
     this.#services = services;
-    this.#venues = new PublishedVenueCache(services);
+    this.#venues = venues;
   }
 
   /** Never rejects: a failure becomes a notice page with status 503. */
@@ -50,17 +54,13 @@ export class GuestPageService {
       const now = this.#services.clock.now();
       const selection = selectPage(published, request, now);
       if (!selection) return this.#getNoticePage(request, 200, "unavailable", venue);
-      return this.#getCachedPage(selection.cacheKey, 200, () =>
+      return this.#getCachedPage(request, selection.cacheKey, 200, () =>
         renderGuestPage({ ...selection, venue, now, assets: ASSET_URLS }),
       );
     } catch (error) {
       this.#services.logger.error({ err: error }, "Guest page failed");
       return this.#getNoticePage(request, 503, "unavailable");
     }
-  }
-
-  close(): Promise<void> {
-    return this.#venues.close();
   }
 
   #getNoticePage(
@@ -72,18 +72,27 @@ export class GuestPageService {
     const language = selectLanguage(request, venue ? [venue.defaultLang] : []);
     const cacheKey = [reason, venue?.id, venue?.revision, language].join();
     const now = this.#services.clock.now();
-    return this.#getCachedPage(cacheKey, status, () =>
+    return this.#getCachedPage(request, cacheKey, status, () =>
       renderNoticePage({ reason, venue, language, now, assets: ASSET_URLS }),
     );
   }
 
-  #getCachedPage(cacheKey: string, status: number, renderPage: () => string): GuestPage {
+  #getCachedPage(
+    { ifNoneMatch }: GuestRequest,
+    cacheKey: string,
+    status: number,
+    renderPage: () => string,
+  ): GuestPage {
+    const knownEtag = this.#etags.get(cacheKey);
+    if (knownEtag && ifNoneMatch?.includes(knownEtag)) return { status, etag: knownEtag };
+
     let page = this.#pages.get(cacheKey);
     if (!page) {
       const html = renderPage();
-      const etag = `W/"${hash("sha1", html, "base64url")}"`;
+      const etag = createEtag(html);
       page = { status, etag, body: new CompressedBody(embedEtag(html, etag)) };
       this.#pages.set(cacheKey, page);
+      this.#etags.set(cacheKey, etag);
     }
     return page;
   }

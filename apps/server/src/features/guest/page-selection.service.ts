@@ -43,7 +43,10 @@ function getServingPeriod(published: PublishedVenue, now: Date): ServingPeriod {
  * Prefers `?lang=`, then a browser language in `menuLanguages`, then any supported browser
  * language, in which the guest still gets the interface and the allergens.
  */
-export function selectLanguage(request: GuestRequest, menuLanguages: Language[]): Language {
+export function selectLanguage(
+  request: Pick<GuestRequest, "language" | "negotiator">,
+  menuLanguages: Language[],
+): Language {
   const requestedLanguage = request.language && matchLanguage(request.language);
   if (requestedLanguage) return requestedLanguage;
   const browserLanguages = request.negotiator

@@ -10,8 +10,8 @@ import {
 
 const REFRESH_INTERVAL_MS = 1_000;
 const WARNING_INTERVAL_MS = 60_000;
-const MAX_CACHE_BYTES = 128 * 1024 * 1024;
 const MAX_ADDRESS_COUNT = 100_000;
+const BYTES_PER_VALUE = 16;
 
 /** Slugs and codes have no other characters, so other values need no query. */
 const ADDRESS_PATTERN = /^[a-z0-9-]+$/;
@@ -37,8 +37,8 @@ export class PublishedVenueCache {
       fetchMethod: (_key, _stale, { context }) => findVenueId(services.database, context),
     });
     this.#venues = new LRUCache<string, PublishedVenue>({
-      maxSize: MAX_CACHE_BYTES,
-      sizeCalculation: (published) => Buffer.byteLength(JSON.stringify(published)),
+      maxSize: services.menuCacheBytes,
+      sizeCalculation: estimateByteCount,
       ignoreFetchAbort: true,
       fetchMethod: (venueId) => this.#readVenueIfExists(venueId),
     });
@@ -59,6 +59,10 @@ export class PublishedVenueCache {
     // A deleted venue frees its slug.
     if (!published) this.#venueIds.delete(key);
     return published;
+  }
+
+  findVenueById(venueId: string): Promise<PublishedVenue | undefined> {
+    return this.#venues.fetch(venueId);
   }
 
   async close(): Promise<void> {
@@ -108,4 +112,15 @@ export class PublishedVenueCache {
 
 function getAddressKey({ kind, value }: VenueAddress): string {
   return `${kind}:${value}`;
+}
+
+/** Approximates the heap that `value` occupies, without the cost of serialising it. */
+function estimateByteCount(value: unknown): number {
+  if (typeof value === "string") return BYTES_PER_VALUE + Buffer.byteLength(value);
+  if (typeof value !== "object" || value === null) return BYTES_PER_VALUE;
+  let byteCount = BYTES_PER_VALUE;
+  for (const child of value instanceof Map ? value.values() : Object.values(value)) {
+    byteCount += estimateByteCount(child);
+  }
+  return byteCount;
 }

@@ -27,16 +27,35 @@ function createScope(
   return { transaction, venue, now: services.clock.now(), publicUrl: services.publicUrl };
 }
 
+async function loadScope(
+  services: Services,
+  transaction: Transaction,
+  venueId: string,
+): Promise<VenueScope> {
+  const [venue] = await transaction.select().from(venues).where(eq(venues.id, venueId));
+  return createScope(services, transaction, venue);
+}
+
 /** Runs `operation` against one consistent state of the venue's data. */
 export function readVenue<Result>(
   services: Services,
   venueId: string,
   operation: (scope: VenueScope) => Promise<Result>,
 ): Promise<Result> {
-  return readConsistently(services.database, async (transaction) => {
-    const [venue] = await transaction.select().from(venues).where(eq(venues.id, venueId));
-    return operation(createScope(services, transaction, venue));
-  });
+  return readConsistently(services.database, async (transaction) =>
+    operation(await loadScope(services, transaction, venueId)),
+  );
+}
+
+/** For writes that no menu shows: it neither locks the venue nor raises its revision. */
+export function runVenueTransaction<Result>(
+  services: Services,
+  venueId: string,
+  operation: (scope: VenueScope) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(services.database, async (transaction) =>
+    operation(await loadScope(services, transaction, venueId)),
+  );
 }
 
 /**

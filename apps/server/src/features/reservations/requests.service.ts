@@ -1,0 +1,84 @@
+import { ApiError, parseLocalDateTime, type ReservationRequest } from "@cloche/domain";
+import type { RateLimit } from "../../infrastructure/rate-limiter";
+import type { Services } from "../../services";
+import { listMenus } from "../menus/menus.service";
+import { findTableCodeTarget } from "../tables/tables.service";
+import { readVenue, runVenueTransaction, type VenueScope } from "../venues/venue-scope";
+import { sendRequestMail } from "./reservations.mail";
+import { findReservationByToken, readReservation } from "./reservations.repository";
+import { type NewReservationRow, reservations } from "./reservations.table";
+
+const HOUR_SECONDS = 3600;
+
+export const BROWSER_LIMIT: RateLimit = {
+  name: "reservations-by-browser",
+  maxCount: 3,
+  windowSeconds: HOUR_SECONDS,
+};
+
+/** All guests on a venue's Wi-Fi share one address. */
+export const ADDRESS_LIMIT: RateLimit = {
+  name: "reservations-by-address",
+  maxCount: 60,
+  windowSeconds: HOUR_SECONDS,
+};
+
+async function validateRequest(
+  scope: VenueScope,
+  request: ReservationRequest,
+): Promise<NewReservationRow> {
+  const { venue, transaction, now } = scope;
+  const hasPublishedMenu = (await listMenus(scope)).some(({ published }) => published);
+  if (!venue.acceptsReservations || !hasPublishedMenu) {
+    throw new ApiError("reservations_disabled", `Venue ${venue.id} accepts no reservations`);
+  }
+  const at = parseLocalDateTime(request.at, venue.timeZone);
+  if (at <= now) {
+    throw new ApiError("time_in_past", `at ${request.at} has passed in ${venue.timeZone}`);
+  }
+  const { tableCode } = request;
+  const target = tableCode ? await findTableCodeTarget(transaction, tableCode) : undefined;
+  return { ...request, at, tableId: target?.venueId === venue.id ? target.tableId : null };
+}
+
+/** Resolves to false if a concurrent request has inserted the same token. */
+function insertReservation(services: Services, row: NewReservationRow): Promise<boolean> {
+  return runVenueTransaction(services, row.venueId, async (scope) => {
+    const [inserted] = await scope.transaction
+      .insert(reservations)
+      .values(row)
+      .onConflictDoNothing({ target: reservations.token })
+      .returning({ id: reservations.id });
+    if (!inserted) return false;
+    await sendRequestMail(services.queue, scope, await readReservation(scope, inserted.id));
+    return true;
+  });
+}
+
+/** Only a request that creates a reservation counts against the rate limits. */
+export async function requestReservation(
+  services: Services,
+  request: ReservationRequest,
+  clientAddress: string,
+): Promise<void> {
+  const { database, rateLimiter } = services;
+  if (await findReservationByToken(database, request.token)) return;
+  const row = await readVenue(services, request.venueId, (scope) =>
+    validateRequest(scope, request),
+  );
+
+  const quotas = [
+    { limit: ADDRESS_LIMIT, key: clientAddress },
+    { limit: BROWSER_LIMIT, key: request.browserKey },
+  ];
+  let quotasToRefund: typeof quotas = [];
+  try {
+    for (const quota of quotas) {
+      await rateLimiter.consume(quota.limit, quota.key);
+      quotasToRefund.push(quota);
+    }
+    if (await insertReservation(services, row)) quotasToRefund = [];
+  } finally {
+    for (const { limit, key } of quotasToRefund) await rateLimiter.refund(limit, key);
+  }
+}
