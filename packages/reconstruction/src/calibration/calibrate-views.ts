@@ -7,7 +7,6 @@ import {
   type CapturePhoto,
   type JobStage,
 } from "@cloche/domain";
-import { locateTopOutline } from "../cameras/measure-dish";
 import { normalizeScene } from "../cameras/normalize-scene";
 import type { RgbImage } from "../image/raster";
 import type { Segmenter } from "../segmentation/segmenter";
@@ -79,7 +78,7 @@ export async function calibrateViews(
   );
 
   context.onStage?.("cameras");
-  const { photos, priors, scene } = await solveCapture(
+  const { photos, priors, scene, tracks } = await solveCapture(
     segmentedPhotos,
     readings,
     context.segmenter,
@@ -87,14 +86,9 @@ export async function calibrateViews(
   );
   const tableHeight =
     scene.tableHeight ??
-    (await context.pool.run("sweepTableHeight", {
-      images: photos,
-      priors,
-      cameras: scene.cameras,
-    }));
+    (await context.pool.run("sweepTableHeight", { images: photos, priors, scene, tracks }));
   const dishWidthM = (capture?.dishWidthCm ?? DEFAULT_DISH_WIDTH_CM) / CENTIMETRES_PER_METRE;
-  const outlinePoints = locateTopOutline(priors, scene.cameras);
-  const cameras = normalizeScene(scene.cameras, tableHeight, outlinePoints, dishWidthM);
+  const cameras = normalizeScene(priors, scene.cameras, tableHeight, dishWidthM);
   return {
     views: mapPhotos(photos, ({ image, mask }, index) => ({ image, mask, camera: cameras[index] })),
     dishWidthM,

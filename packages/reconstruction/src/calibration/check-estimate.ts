@@ -20,10 +20,12 @@ const MIN_VIEW_SEPARATION_DEG = 5;
 const MIN_COLOR_SIMILARITY: Record<TargetIndex, number> = { [FRONT]: 0.3, [TOP]: 0.7 };
 /** A dish with more strong features than this always matches between the oblique and top photos. */
 const MAX_SMOOTH_DISH_FEATURE_COUNT = 60;
+/** A table with more tracks than this matches in every photo that was taken of it. */
+const MAX_PLAIN_TABLE_TRACK_COUNT = 150;
 /** In dish widths. */
 const MAX_SILHOUETTE_ERROR = 0.04;
 /** How much of each mask must remain after trimming. Clutter overlaps most in the front photo. */
-const MIN_SUPPORTED_FRACTIONS: PerPhoto<number> = [0.4, 0.6, 0.75];
+const MIN_SUPPORTED_FRACTIONS: PerPhoto<number> = [0.4, 0.8, 0.85];
 
 function checkDishInFrame({ photos, priors }: CaptureEstimate): void {
   for (const [index, { mask }] of photos.entries()) {
@@ -78,14 +80,15 @@ export function checkSameDish({ photos, tracks }: CaptureEstimate): void {
 }
 
 function checkCamerasDetermined({ priors, scene, tracks }: CaptureEstimate): void {
+  const isTableTextured =
+    tracks.filter(({ surface }) => surface === "table").length > MAX_PLAIN_TABLE_TRACK_COUNT;
   for (const index of TARGET_INDICES) {
-    // Outlines alone place a camera if they include a rim, or if the other two cameras and its own tilt are known.
-    const isPlacedByOutline =
+    const canOutlinePlaceCamera =
       scene.rimHeight !== null || (index === FRONT && priors[FRONT].isTiltMeasured);
-    if (!isTargetMatched(tracks, index) && !isPlacedByOutline) {
+    if (!isTargetMatched(tracks, index) && (isTableTextured || !canOutlinePlaceCamera)) {
       throw new ReconstructionError(
         "cameras_not_recovered",
-        `Photo ${index} has too few matches, and the dish has no rim`,
+        `Photo ${index} has too few matches with the oblique photo`,
       );
     }
   }

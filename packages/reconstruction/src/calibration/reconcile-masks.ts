@@ -24,6 +24,7 @@ import {
 
 /** In dish widths. */
 const OUTLINE_TOLERANCE = 0.025;
+const DISH_POINT_TOLERANCE = 0.01;
 const SIDE_INDICES: PhotoIndex[] = [OBLIQUE, FRONT];
 
 export type WorkingPhoto = SegmentedPhoto & FeatureImage;
@@ -94,14 +95,16 @@ export async function removeOverlappingClutter(
     .filter((point) =>
       priors.every(
         ({ outline }, index) =>
-          getOutlineDistance(cameras[index]!, outline, point) < OUTLINE_TOLERANCE,
+          getOutlineDistance(cameras[index]!, outline, point) < DISH_POINT_TOLERANCE,
       ),
     );
-  const masks = await Promise.all(
-    mapPhotos(views, (view) => {
-      const otherViews = views.filter((other) => other !== view);
-      return pool.run("trimMask", { view, otherViews, dishPoints, tableHeight });
-    }),
-  );
+  const masks: PerPhoto<Mask | null> = [null, null, null];
+  // The same clutter may overlap the dish in two photos, so each trimmed mask informs the next.
+  for (const index of [TOP, ...SIDE_INDICES] as const) {
+    const view = views[index];
+    const otherViews = views.filter((other) => other !== view);
+    masks[index] = await pool.run("trimMask", { view, otherViews, dishPoints, tableHeight });
+    view.mask = masks[index] ?? view.mask;
+  }
   return replaceMasks(photos, masks);
 }

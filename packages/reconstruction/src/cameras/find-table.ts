@@ -6,6 +6,8 @@ import { selectDishTracks, type Scene, type Track } from "./scene";
 import { triangulateTrack } from "./triangulate-track";
 
 const MIN_POINT_COUNT = 12;
+/** Fewer points are enough to keep a table that was found before. */
+const MIN_CONFIRMING_POINT_COUNT = 7;
 /** In standard deviations of the prior. */
 const MAX_TABLE_TILT = 4;
 const MAX_FLAT_TOP_TILT = 1;
@@ -25,10 +27,11 @@ export function findTable(priors: PerPhoto<CameraPrior>, scene: Scene, tracks: T
   const points = tracks
     .filter(({ surface }) => surface !== "dish")
     .map((track) => triangulateFreely(scene, track));
+  const minPointCount = scene.tableHeight === null ? MIN_POINT_COUNT : MIN_CONFIRMING_POINT_COUNT;
   const table = findPlane(
     points,
     MAX_TABLE_TILT * priors[OBLIQUE].elevationSigmaRad,
-    MIN_POINT_COUNT,
+    minPointCount,
   );
   if (table === null || table.offset > MAX_TABLE_HEIGHT) return { ...scene, tableHeight: null };
   return { ...scene, cameras: levelCameras(scene.cameras, table), tableHeight: table.offset };

@@ -15,30 +15,35 @@ import { orbitCamera } from "./transform-camera";
 const DISH_PLANE_TILTS_DEG: Record<TargetIndex, number[]> = { [FRONT]: [6, 40], [TOP]: [0, 28] };
 /** In dish widths. */
 const DISH_PLANE_SIDE = 1.4;
-const MAX_DISH_PLANE_SIZE_PX = 560;
-/** The side of the table's plane as it appears in the oblique photo, and once rectified. */
+/** The side of the table's plane as it appears in the oblique photo. */
 const TABLE_PLANE_SIDE_PX = 1800;
-const TABLE_PLANE_SIZE_PX = 800;
 /** More than a repeated pattern yields for a wrong pose. */
 const SUFFICIENT_INLIER_COUNT = 36;
 
 interface MatchingAttempt {
-  resolution: number;
-  /** Added to the prior elevations, in standard deviations. */
-  elevationOffsets: PerPhoto<number>;
+  /** The sides of the rectified images. */
+  dishSizePx: number;
+  tableSizePx: number;
+  /** Added to the prior elevations. */
+  elevationOffsetsDeg: PerPhoto<number>;
 }
 
-/** Most captures need only the first. Unguided photos tend to be closer together than asked. */
-const ATTEMPTS: MatchingAttempt[] = [
-  { resolution: 0.7, elevationOffsets: [0, 0, 0] },
-  { resolution: 1, elevationOffsets: [1.3, 0, -1.7] },
+/** Most captures need only the first attempt. */
+const GUIDED_ATTEMPTS: MatchingAttempt[] = [
+  { dishSizePx: 400, tableSizePx: 560, elevationOffsetsDeg: [0, 0, 0] },
+  { dishSizePx: 760, tableSizePx: 720, elevationOffsetsDeg: [0, 0, 0] },
+];
+const UNGUIDED_ATTEMPTS: MatchingAttempt[] = [
+  { dishSizePx: 400, tableSizePx: 560, elevationOffsetsDeg: [0, 0, 0] },
+  { dishSizePx: 760, tableSizePx: 720, elevationOffsetsDeg: [13, 0, -17] },
+  { dishSizePx: 760, tableSizePx: 720, elevationOffsetsDeg: [-7, -3, 0] },
 ];
 
 function listPlanes(
   priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
   targetIndex: TargetIndex,
-  resolution: number,
+  { dishSizePx, tableSizePx }: MatchingAttempt,
 ): MatchingPlane[] {
   const { diameterPx } = priors[OBLIQUE].outline;
   const tablePlane: MatchingPlane = {
@@ -46,14 +51,14 @@ function listPlanes(
     height: mean(getTableHeightRange(priors, cameras))!,
     tiltRad: 0,
     sideLength: TABLE_PLANE_SIDE_PX / diameterPx,
-    sizePx: Math.round(resolution * TABLE_PLANE_SIZE_PX),
+    sizePx: tableSizePx,
   };
   const dishPlanes = DISH_PLANE_TILTS_DEG[targetIndex].map((tiltDeg): MatchingPlane => ({
     region: "dish",
     height: 0,
     tiltRad: glMatrix.toRadian(tiltDeg),
     sideLength: DISH_PLANE_SIDE,
-    sizePx: Math.round(resolution * Math.min(diameterPx, MAX_DISH_PLANE_SIZE_PX)),
+    sizePx: Math.min(dishSizePx, Math.round(diameterPx)),
   }));
   return [tablePlane, ...dishPlanes];
 }
@@ -67,12 +72,13 @@ export async function matchPair(
 ): Promise<PairEstimate> {
   const matches: FeatureMatch[] = [];
   let estimate: PairEstimate | undefined;
-  for (const { resolution, elevationOffsets } of ATTEMPTS) {
-    const cameras = mapPhotos(priors, ({ camera, elevationSigmaRad }, index) =>
-      orbitCamera(camera, [-elevationOffsets[index] * elevationSigmaRad, 0, 0]),
+  const attempts = priors[targetIndex].isTiltMeasured ? GUIDED_ATTEMPTS : UNGUIDED_ATTEMPTS;
+  for (const attempt of attempts) {
+    const cameras = mapPhotos(priors, ({ camera }, index) =>
+      orbitCamera(camera, [-glMatrix.toRadian(attempt.elevationOffsetsDeg[index]), 0, 0]),
     );
     const planeMatches = await Promise.all(
-      listPlanes(priors, cameras, targetIndex, resolution).map((plane) =>
+      listPlanes(priors, cameras, targetIndex, attempt).map((plane) =>
         pool.run("matchOnPlane", { images, cameras, targetIndex, plane }),
       ),
     );

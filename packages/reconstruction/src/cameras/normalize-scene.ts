@@ -2,19 +2,22 @@ import { extent, mean } from "d3-array";
 import { FRONT, mapPhotos, type PerPhoto } from "../calibration/calibration";
 import type { Camera } from "../geometry/camera";
 import { getDiameter } from "../geometry/convex-polygon";
-import { scaleVector, type Vector3 } from "../geometry/vector";
+import { scaleVector } from "../geometry/vector";
+import type { CameraPrior } from "./camera-prior";
+import { locateTopOutline } from "./measure-dish";
 import { orbitCamera, translateCamera } from "./transform-camera";
 
 /**
- * Moves `cameras` into the world frame: the table at y = 0, `outlinePoints` centred on the Y axis
+ * Moves `cameras` into the world frame: the table at y = 0, the dish centred on the Y axis
  * and `dishWidthM` across, and the front camera on +Z.
  */
 export function normalizeScene(
+  priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
   tableHeight: number,
-  outlinePoints: Vector3[],
   dishWidthM: number,
 ): PerPhoto<Camera> {
+  const outlinePoints = locateTopOutline(priors, cameras);
   const centerX = mean(extent(outlinePoints, ([x]) => x))!;
   const centerZ = mean(extent(outlinePoints, ([, , z]) => z))!;
   const scale = dishWidthM / getDiameter(outlinePoints.map(([x, , z]) => [x, z]));

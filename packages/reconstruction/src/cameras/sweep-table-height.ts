@@ -1,12 +1,11 @@
 import { greatest, range, sum } from "d3-array";
-import { mapPhotos, OBLIQUE, type PerPhoto } from "../calibration/calibration";
+import { OBLIQUE, TOP, type PerPhoto } from "../calibration/calibration";
 import { isPixelInRegion, type FeatureImage } from "../features/feature-image";
-import type { Camera } from "../geometry/camera";
-import { projectPoint } from "../geometry/camera";
+import { projectPoint, type Camera } from "../geometry/camera";
 import { sampleFloat } from "../grid/sample-grid";
 import type { CameraPrior } from "./camera-prior";
 import { getTableHeightRange } from "./measure-dish";
-import { TARGET_INDICES } from "./scene";
+import { isTargetMatched, TARGET_INDICES, type SceneEstimate } from "./scene";
 
 // Lengths are in dish widths.
 const GRID_SIZE = 120;
@@ -18,10 +17,9 @@ const FOOT_HEIGHT_SIGMA = 0.05;
 /** In squared intensity levels per cell. Weaker gradients are noise. */
 const NOISE_ENERGY = 16;
 
-export interface TableSweepTask {
+export interface TableSweepTask extends SceneEstimate {
   images: PerPhoto<FeatureImage>;
   priors: PerPhoto<CameraPrior>;
-  cameras: PerPhoto<Camera>;
 }
 
 /** Samples a grid on the plane y = `height`. Cells that the photo does not show are NaN. */
@@ -55,13 +53,21 @@ function getGradientAgreement(a: Float32Array, b: Float32Array): number {
 }
 
 /** Estimates the height of a table without features as the one that aligns the dish's shadow. */
-export function sweepTableHeight({ images, priors, cameras }: TableSweepTask): number {
+export function sweepTableHeight({
+  images,
+  priors,
+  scene: { cameras },
+  tracks,
+}: TableSweepTask): number {
+  // Without matches, the front camera's azimuth around a round dish is a guess.
+  const targetIndices = TARGET_INDICES.filter(
+    (index) => index === TOP || isTargetMatched(tracks, index),
+  );
   const [minHeight, maxHeight] = getTableHeightRange(priors, cameras);
-  const heights = range(minHeight, maxHeight, HEIGHT_STEP);
-  return greatest(heights, (height) => {
-    const grids = mapPhotos(images, (image, index) => sampleTable(image, cameras[index], height));
-    const agreement = sum(TARGET_INDICES, (index) =>
-      getGradientAgreement(grids[OBLIQUE], grids[index]),
+  return greatest(range(minHeight, maxHeight, HEIGHT_STEP), (height) => {
+    const oblique = sampleTable(images[OBLIQUE], cameras[OBLIQUE], height);
+    const agreement = sum(targetIndices, (index) =>
+      getGradientAgreement(oblique, sampleTable(images[index], cameras[index], height)),
     );
     return agreement - ((maxHeight - FOOT_HEIGHT - height) / FOOT_HEIGHT_SIGMA) ** 2;
   })!;

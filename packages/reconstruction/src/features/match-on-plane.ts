@@ -1,12 +1,16 @@
+import { mat2 } from "gl-matrix";
 import { OBLIQUE, type PerPhoto } from "../calibration/calibration";
 import type { TargetIndex, Track } from "../cameras/scene";
 import type { Camera } from "../geometry/camera";
 import { applyHomography, getPlaneHomography, type PlaneFrame } from "../geometry/homography";
 import { addScaledVector, addVectors, type Vector3 } from "../geometry/vector";
-import { alignPatch } from "./align-patch";
+import { alignPatch, type PatchMatch } from "./align-patch";
 import { extractFeatures } from "./extract-features";
 import type { FeatureImage, Region } from "./feature-image";
 import { matchDescriptors } from "./match-descriptors";
+
+/** A vaguer match, on a shadow or a reflection, agrees with almost any pose. */
+const MAX_UNCERTAINTY_AREA_PX = 3;
 
 /** A square, centred on the Y axis, onto which both photos are rectified. */
 export interface MatchingPlane {
@@ -29,6 +33,11 @@ export interface PlaneMatchingTask {
 export interface FeatureMatch extends Track {
   /** The target camera's azimuth, as the rotation between the two features suggests it. */
   azimuthRad: number;
+}
+
+/** Returns the product of the standard deviations of a match's position. */
+function getUncertaintyArea({ whitening }: PatchMatch): number {
+  return 1 / Math.abs(mat2.determinant([...whitening[0], ...whitening[1]]));
 }
 
 function getPlaneFrame({ height, tiltRad, sideLength, sizePx }: MatchingPlane): PlaneFrame {
@@ -65,7 +74,7 @@ export function matchOnPlane({
       images[targetIndex].intensity,
       target.toPhoto,
     );
-    if (match === null) return [];
+    if (match === null || getUncertaintyArea(match) > MAX_UNCERTAINTY_AREA_PX) return [];
     return {
       pixel: applyHomography(source.toPhoto, 0, 0),
       surface: plane.region === "dish" ? "dish" : "table",

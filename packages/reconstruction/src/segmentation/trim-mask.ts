@@ -9,7 +9,13 @@ import type { FloatImage, Mask } from "../image/raster";
 import { extractDishMask } from "./extract-dish-mask";
 import { findComponents } from "./find-components";
 import { growLabels, UNKNOWN_LABEL } from "./grow-labels";
-import { CELL_SIZE_PX, computeCellDistances, filterMask } from "./measure-mask";
+import {
+  CELL_SIZE_PX,
+  computeCellDistances,
+  countMaskPixels,
+  filterMask,
+  sampleCells,
+} from "./measure-mask";
 
 // Lengths are in dish widths unless their name says otherwise.
 const RAY_SPACING = 0.015;
@@ -17,7 +23,9 @@ const RAY_SPACING = 0.015;
 const SUPPORT_TOLERANCE = 0.02;
 const BLOCK_SIZE_PX = 12;
 const CORE_MARGIN_PX = 2;
-const MIN_UNSUPPORTED_AREA_PX = 800;
+const MIN_UNSUPPORTED_AREA_PX = 200;
+/** Clutter extends at most this many times its own size into the supported part of the mask. */
+const CLUTTER_REACH = 3;
 
 export interface MaskTrimmingTask {
   view: CalibratedView;
@@ -95,8 +103,11 @@ export function trimMask(task: MaskTrimmingTask): Mask | null {
   if (suspects.length === 0) return null;
 
   const labels = mask.data.slice();
-  for (const { pixels } of suspects) {
-    for (const pixel of pixels) labels[pixel] = unsupported.data[pixel] === 1 ? 0 : UNKNOWN_LABEL;
+  const distances = computeCellDistances(unsupported);
+  const reachPx = CLUTTER_REACH * Math.sqrt(countMaskPixels(unsupported));
+  for (const pixel of suspects.flatMap(({ pixels }) => [...pixels])) {
+    const isInReach = -CELL_SIZE_PX * sampleCells(distances, mask, pixel) < reachPx;
+    if (isInReach) labels[pixel] = unsupported.data[pixel] === 1 ? 0 : UNKNOWN_LABEL;
   }
   growLabels(image, labels);
   return extractDishMask({
