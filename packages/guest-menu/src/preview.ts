@@ -15,6 +15,7 @@ export interface PreviewOptions {
 }
 
 export type { PreviewMessage } from "./page/preview-contract";
+export { getPreviewPage, PREVIEW_PAGE_SIZE, type PreviewPage } from "./page/preview-pages";
 
 const FONT_FILES: Record<string, string> = fonts;
 

@@ -1,11 +1,11 @@
 import type { MenuSnapshot } from "@cloche/domain";
-import { renderPreviewPage } from "@cloche/guest-menu/preview";
+import { getPreviewPage, renderPreviewPage } from "@cloche/guest-menu/preview";
 import { useMemo, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useCurrentVenue } from "@/application/session";
 import { EmptyState } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
-import { getPreviewPage, type PreviewDraft } from "./preview.rules";
+import type { PreviewDraft } from "./preview.rules";
 import { PreviewPager } from "./PreviewPager";
 import { PreviewToolbar } from "./PreviewToolbar";
 import { PreviewWebView } from "./PreviewWebView";

@@ -1,9 +1,9 @@
+import { PREVIEW_PAGE_SIZE, type PreviewPage } from "@cloche/guest-menu/preview";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/config/theme";
 import { IconButton, Text } from "@/presentation/components";
 import { formatProductCount } from "@/presentation/text/count.text";
-import { PREVIEW_PAGE_SIZE, type PreviewPage } from "./preview.rules";
 
 interface PreviewPagerProps {
   page: PreviewPage;

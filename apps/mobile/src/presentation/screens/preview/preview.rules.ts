@@ -1,10 +1,6 @@
 import type { DesignPatch, Media, MenuSnapshot, Product } from "@cloche/domain";
-import { listCategories } from "@cloche/guest-menu";
 import type { UploadTarget } from "@/application/uploads";
 import type { PhotoFile } from "@/domain/device/photo-service.interface";
-
-/** Rendering blocks the JavaScript thread, so a longer menu is previewed a page at a time. */
-export const PREVIEW_PAGE_SIZE = 150;
 
 /** A photo that the server does not have yet: queued for upload, or in an unsaved form. */
 export interface PendingPhoto extends PhotoFile {
@@ -16,13 +12,6 @@ export interface PreviewDraft {
   design?: DesignPatch;
   product?: Product;
   photos: PendingPhoto[];
-}
-
-export interface PreviewPage {
-  snapshot: MenuSnapshot;
-  pageIndex: number;
-  /** The listed products of all pages. */
-  productCount: number;
 }
 
 /** A new product, or one that moved to another category, goes to the end of its category. */
@@ -74,29 +63,4 @@ export function applyDraft(snapshot: MenuSnapshot, draft: PreviewDraft): MenuSna
     design: { ...snapshot.design, ...draft.design },
     products: draft.product ? mergeProduct(snapshot.products, draft.product) : snapshot.products,
   });
-}
-
-interface PageRequest {
-  now: Date;
-  timeZone: string;
-  /** Defaults to the page that lists `productId`, or else the first. */
-  pageIndex?: number;
-  productId?: string;
-}
-
-export function getPreviewPage(snapshot: MenuSnapshot, request: PageRequest): PreviewPage {
-  const published = { ...snapshot, menu: { ...snapshot.menu, published: true } };
-  const products = listCategories(published, request.now, request.timeZone).flatMap(
-    (category) => category.products,
-  );
-  const productCount = products.length;
-  if (productCount <= PREVIEW_PAGE_SIZE) return { snapshot, pageIndex: 0, productCount };
-
-  const productIndex = products.findIndex(({ id }) => id === request.productId);
-  const defaultPageIndex = Math.floor(Math.max(productIndex, 0) / PREVIEW_PAGE_SIZE);
-  const lastPageIndex = Math.ceil(productCount / PREVIEW_PAGE_SIZE) - 1;
-  const pageIndex = Math.min(request.pageIndex ?? defaultPageIndex, lastPageIndex);
-  const startIndex = pageIndex * PREVIEW_PAGE_SIZE;
-  const pageProducts = products.slice(startIndex, startIndex + PREVIEW_PAGE_SIZE);
-  return { snapshot: { ...snapshot, products: pageProducts }, pageIndex, productCount };
 }

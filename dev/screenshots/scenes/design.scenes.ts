@@ -1,0 +1,98 @@
+import { productApi } from "@cloche/domain";
+import type { Page } from "playwright-core";
+import { createTestVenue } from "../../testing/start-test-server";
+import type { Scene, SceneContext } from "../scene";
+import { fillField, pressButtons, pressControl } from "../scene-steps";
+
+/** A browser has no WebView, so a picture of the served guest page takes its place. */
+async function showGuestPage({ page, serverUrl }: SceneContext): Promise<void> {
+  const placeholder = page.getByText("WebView does not support").locator("..");
+  const browser = page.context().browser();
+  if (!browser) throw new Error("The scene's page has no browser");
+  const guestPage = await browser.newPage({ viewport: page.viewportSize(), deviceScaleFactor: 2 });
+  await guestPage.goto(`${serverUrl}/m/demo`);
+  const image = (await guestPage.screenshot()).toString("base64");
+  await guestPage.close();
+  await placeholder.evaluate((element, base64) => {
+    element.replaceChildren();
+    element.style.cssText = `position:absolute;inset:0;background:url(data:image/png;base64,${base64}) top/100%`;
+  }, image);
+}
+
+function createDesignScene(name: string, steps: (page: Page) => Promise<void>): Scene {
+  return {
+    name,
+    async prepare(context): Promise<void> {
+      await pressButtons(context.page, "Actions for All day", "Design");
+      await showGuestPage(context);
+      await steps(context.page);
+    },
+  };
+}
+
+async function openPreview(context: SceneContext): Promise<void> {
+  await pressButtons(context.page, "All day", "Preview");
+  await showGuestPage(context);
+}
+
+async function signInToPartlyTranslatedVenue(serverUrl: string): Promise<string> {
+  const venue = await createTestVenue(serverUrl);
+  const { product } = await venue.createMenuTree(
+    {
+      names: { en: "Mushroom risotto", de: "Pilzrisotto" },
+      descriptions: { en: "Porcini and chanterelles, finished with aged Parmesan and thyme." },
+      portion: "Serves two",
+    },
+    { languages: ["en", "de", "fr", "ar"], nameTranslations: { de: "Abendkarte" } },
+  );
+  const body = { names: { en: "Wild mushroom risotto" } };
+  await venue.owner.call(productApi.putProduct, { params: { id: product.id }, body });
+  return venue.logins.owner.token;
+}
+
+export const scenes: Scene[] = [
+  ...["Style", "Colours", "Font", "Layout", "Images"].map((tab) =>
+    createDesignScene(`design-${tab.toLowerCase()}`, (page) => pressControl(page, tab, "tab")),
+  ),
+  createDesignScene("design-custom-colour", async (page) => {
+    await pressControl(page, "Colours", "tab");
+    await pressControl(page, "Your colour", "radio");
+    await pressControl(page, "Light teal", "radio");
+  }),
+  { name: "preview-menu", prepare: openPreview },
+  {
+    name: "preview-time",
+    async prepare(context): Promise<void> {
+      await openPreview(context);
+      await pressControl(context.page, "Now");
+      await pressControl(context.page, "Lunch", "radio");
+    },
+  },
+  {
+    name: "campaigns-list",
+    prepare: ({ page }) => pressButtons(page, "Actions for All day", "Campaigns"),
+  },
+  {
+    name: "campaigns-empty",
+    prepare: ({ page }) => pressButtons(page, "Actions for Kids", "Campaigns"),
+  },
+  {
+    name: "campaigns-form",
+    async prepare({ page }): Promise<void> {
+      await pressButtons(page, "Actions for All day", "Campaigns");
+      await page.getByText("Leads to").click();
+    },
+  },
+  {
+    name: "translations-pending",
+    login: signInToPartlyTranslatedVenue,
+    async prepare({ page }): Promise<void> {
+      await pressButtons(page, "Actions for Dinner", "Translations");
+      await fillField(page, "Mains in German", "Hauptgerichte");
+    },
+  },
+  {
+    name: "translations-complete",
+    prepare: ({ page }) => pressButtons(page, "Actions for All day", "Translations"),
+  },
+];
