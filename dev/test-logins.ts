@@ -9,3 +9,6 @@ export const TEST_EMAILS = {
   staff: "staff@example.com",
   free: "free@example.com",
 } as const;
+
+/** Has no account yet. Signing up with it offers to join the demo venue. */
+export const INVITED_EMAIL = "invited@example.com";

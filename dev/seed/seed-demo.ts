@@ -4,8 +4,9 @@ import { seedDemoMenus } from "./demo-menus.step";
 import { ensureDemoVenue } from "./demo-venue";
 import { seedFreeVenue } from "./free-venue.step";
 import type { SeedStep } from "./seed-step";
+import { seedTeam } from "./team.step";
 
-const SEED_STEPS: SeedStep[] = [seedDemoMenus, seedFreeVenue, seedBilling];
+const SEED_STEPS: SeedStep[] = [seedDemoMenus, seedFreeVenue, seedBilling, seedTeam];
 
 /** Runs, in order, the steps that this database has not completed. */
 export async function seedDemo(services: Services): Promise<void> {

@@ -1,2 +1,2 @@
 export { callApi } from "./api.thunks";
-export { createQueryFn, serverApi } from "./server.api";
+export { createQueryFn, serverApi, toQueryResult } from "./server.api";

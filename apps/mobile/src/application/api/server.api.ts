@@ -1,5 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from "@cloche/domain";
 import { createApi, fakeBaseQuery, type BaseQueryApi } from "@reduxjs/toolkit/query/react";
+import { refreshRequested } from "@/application/sync/sync.slice";
 import type { RequestOptions } from "@/domain/api/api-client.interface";
 import { RequestError, type RequestFailure } from "@/domain/api/request.error";
 import { callApi } from "./api.thunks";
@@ -21,10 +22,21 @@ export const serverApi = createApi({
 type QueryData<E extends Endpoint> =
   EndpointResponse<E> extends undefined ? null : EndpointResponse<E>;
 
+type QueryResult<Data> = { data: Data } | { error: RequestFailure };
+
 type QueryFn<E extends Endpoint> = (
   input: EndpointInput<E>,
   api: BaseQueryApi,
-) => Promise<{ data: QueryData<E> } | { error: RequestFailure }>;
+) => Promise<QueryResult<QueryData<E>>>;
+
+export async function toQueryResult<Data>(request: Promise<Data>): Promise<QueryResult<Data>> {
+  try {
+    return { data: await request };
+  } catch (error) {
+    if (error instanceof RequestError) return { error: error.toFailure() };
+    throw error;
+  }
+}
 
 /** Returns the `queryFn` of a query or mutation that calls `endpoint`, typed by the contract. */
 export function createQueryFn<E extends Endpoint>(
@@ -32,12 +44,13 @@ export function createQueryFn<E extends Endpoint>(
   options?: RequestOptions,
 ): QueryFn<E> {
   return async (input, { dispatch }) => {
-    try {
+    async function fetchData(): Promise<QueryData<E>> {
       const data = await dispatch(callApi(endpoint, input, options));
-      return { data: (data ?? null) as QueryData<E> };
-    } catch (error) {
-      if (error instanceof RequestError) return { error: error.toFailure() };
-      throw error;
+      return (data ?? null) as QueryData<E>;
     }
+    const result = await toQueryResult(fetchData());
+    // The user's role has changed, or their membership has ended.
+    if ("error" in result && result.error.status === 403) dispatch(refreshRequested());
+    return result;
   };
 }

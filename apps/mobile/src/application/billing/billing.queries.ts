@@ -1,7 +1,6 @@
 import { billingApi } from "@cloche/domain";
-import { createQueryFn, serverApi } from "@/application/api";
+import { createQueryFn, serverApi, toQueryResult } from "@/application/api";
 import type { ThunkContext } from "@/application/store/store.types";
-import { RequestError } from "@/domain/api/request.error";
 import type { StoreProduct } from "@/domain/billing/billing.interface";
 
 export const billingQueries = serverApi
@@ -13,14 +12,8 @@ export const billingQueries = serverApi
         providesTags: ["Billing"],
       }),
       getStoreProducts: build.query<StoreProduct[], void>({
-        async queryFn(_input, { extra }) {
-          try {
-            return { data: await (extra as ThunkContext).billing.getProducts() };
-          } catch (error) {
-            if (error instanceof RequestError) return { error: error.toFailure() };
-            throw error;
-          }
-        },
+        queryFn: (_input, { extra }) =>
+          toQueryResult((extra as ThunkContext).billing.getProducts()),
       }),
     }),
   });

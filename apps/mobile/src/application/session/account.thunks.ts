@@ -28,8 +28,9 @@ export function refreshAccount(): AppThunk<Promise<void>> {
 
 /** Needs a connection, because the device caches the current venue only. */
 export function switchVenue(venueId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(refreshAccount());
+  return async (dispatch, _getState, { refreshQueue }) => {
+    // Queued, so that the late reply to an earlier poll cannot drop a venue that is new.
+    await refreshQueue(() => dispatch(refreshAccount()));
     dispatch(updateSession(venueSelected(venueId)));
   };
 }

@@ -2,6 +2,7 @@ export { refreshAccount, switchVenue } from "./account.thunks";
 export {
   selectCurrentVenue,
   selectIsSessionExpired,
+  selectSessionId,
   selectSessionStatus,
   selectUser,
   selectVenues,

@@ -5,6 +5,10 @@ import type { RootState } from "@/application/store/store.types";
 
 export type SessionStatus = "signedOut" | "signedIn";
 
+export function selectSessionId(state: RootState): string | null {
+  return state.session.sessionId;
+}
+
 export function selectSessionStatus(state: RootState): SessionStatus {
   return state.session.sessionId === null ? "signedOut" : "signedIn";
 }

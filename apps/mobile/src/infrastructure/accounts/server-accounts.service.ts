@@ -1,4 +1,4 @@
-import { sessionApi } from "@cloche/domain";
+import { invitationApi, sessionApi, verificationApi } from "@cloche/domain";
 import type { Accounts } from "@/domain/accounts/accounts.interface";
 import type { ApiClient } from "@/domain/api/api-client.interface";
 
@@ -8,9 +8,20 @@ export function createServerAccounts(api: ApiClient): Accounts {
       const { data } = await api.send(sessionApi.signInWithPassword, { body: credentials });
       return data.token;
     },
+    async requestVerification(request) {
+      await api.send(verificationApi.requestVerification, { body: request });
+    },
+    async signInWithProof(proof) {
+      const { data } = await api.send(verificationApi.verifyEmail, { body: proof });
+      return data.token;
+    },
     async getAccount(token) {
       const { data } = await api.send(sessionApi.getCurrentUser, {}, { token });
       return data;
+    },
+    async listInvitations() {
+      const { data } = await api.send(invitationApi.listInvitations, {});
+      return data.invitations;
     },
     async revokeToken(token, body) {
       await api.send(sessionApi.signOut, { body }, { token });

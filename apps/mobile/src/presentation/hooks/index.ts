@@ -3,6 +3,7 @@ export { useColors } from "./useColors";
 export { useDisclosure } from "./useDisclosure";
 export { useDispatchWithToast } from "./useDispatchWithToast";
 export { useErrorToast } from "./useErrorToast";
+export { useOpenLegalDocument } from "./useOpenLegalDocument";
 export { usePaywall } from "./usePaywall";
 export { usePermission } from "./usePermission";
 export { useRefreshControl } from "./useRefreshControl";

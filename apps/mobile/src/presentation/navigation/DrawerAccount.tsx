@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { selectFailedMutations, selectUnsentCount } from "@/application/outbox";
-import { selectUser, useCurrentVenue } from "@/application/session";
+import { selectUser, selectVenues, useCurrentVenue } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { selectSyncStatus } from "@/application/sync";
-import { RADIUS, SPACING } from "@/config/theme";
-import { Badge, Icon, PlanBadge, Text, Touchable } from "@/presentation/components";
+import { SPACING } from "@/config/theme";
+import { Avatar, Badge, Button, Icon, PlanBadge, Text, Touchable } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
 import { formatCount } from "@/presentation/text/count.text";
+import { useAppNavigation } from "./useAppNavigation";
 
 function SyncBadge(): ReactElement {
   const status = useAppSelector(selectSyncStatus);
@@ -28,14 +29,12 @@ export function DrawerAccount({ onPress }: { onPress: () => void }): ReactElemen
   const colors = useColors();
   const user = useAppSelector(selectUser);
   const venue = useCurrentVenue();
+  const venueCount = useAppSelector((state) => selectVenues(state).length);
+  const navigation = useAppNavigation();
   return (
     <View style={[styles.container, { borderBottomColor: colors.border }]}>
       <Touchable accessibilityHint="Opens your profile" onPress={onPress} style={styles.account}>
-        <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primaryFill }]}>
-          <Text variant="heading" color="onFill" allowFontScaling={false}>
-            {Array.from(venue.name.toUpperCase())[0]}
-          </Text>
-        </View>
+        <Avatar name={venue.name} />
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2}>
             {venue.name}
@@ -50,6 +49,15 @@ export function DrawerAccount({ onPress }: { onPress: () => void }): ReactElemen
         <PlanBadge plan={venue.plan} />
         <SyncBadge />
       </View>
+      {venueCount > 1 && (
+        <Button
+          variant="secondary"
+          size="compact"
+          icon="swap-horizontal-outline"
+          label="Switch venue"
+          onPress={() => navigation.navigate("SettingsStack", { screen: "Venues" })}
+        />
+      )}
     </View>
   );
 }
@@ -61,13 +69,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   account: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  avatar: {
-    width: 44,
-    height: 44,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.pill,
-  },
   texts: { flex: 1 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });

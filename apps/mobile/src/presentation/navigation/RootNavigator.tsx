@@ -1,9 +1,10 @@
 import { hasPermission } from "@cloche/domain";
 import { createStackNavigator } from "@react-navigation/stack";
 import type { ReactElement } from "react";
-import { selectCurrentVenue, selectSessionStatus } from "@/application/session";
+import { selectCurrentVenue, selectSessionId } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { NoVenueScreen } from "@/presentation/screens/auth/NoVenueScreen";
+import { VerificationScreen } from "@/presentation/screens/auth/VerificationScreen";
 import { PaywallScreen } from "@/presentation/screens/paywall/PaywallScreen";
 import { FailedMutationsScreen } from "@/presentation/screens/sync/FailedMutationsScreen";
 import { DrawerNavigator } from "./DrawerNavigator";
@@ -14,7 +15,10 @@ import { DesignStack } from "./stacks/DesignStack";
 import { ImportStack } from "./stacks/ImportStack";
 import { MenuStack } from "./stacks/MenuStack";
 import { CaptureStack } from "./stacks/CaptureStack";
+import { SettingsStack } from "./stacks/SettingsStack";
 import { TableStack } from "./stacks/TableStack";
+import { useMembershipToasts } from "./useMembershipToasts";
+import { useVerificationLinks } from "./useVerificationLinks";
 
 const Stack = createStackNavigator<RootStackParams>();
 
@@ -22,8 +26,11 @@ const Stack = createStackNavigator<RootStackParams>();
 const NESTED = { headerShown: false };
 
 export function RootNavigator(): ReactElement {
-  const isSignedIn = useAppSelector(selectSessionStatus) === "signedIn";
+  const sessionId = useAppSelector(selectSessionId);
+  const isSignedIn = sessionId !== null;
   const venue = useAppSelector(selectCurrentVenue);
+  useVerificationLinks();
+  useMembershipToasts();
   return (
     <Stack.Navigator screenOptions={getStackOptions}>
       {!isSignedIn && <Stack.Screen name="AuthStack" component={AuthStack} options={NESTED} />}
@@ -45,6 +52,13 @@ export function RootNavigator(): ReactElement {
           )}
         </Stack.Group>
       )}
+      {/* These need no venue. They close when the session, the venue or the role changes. */}
+      <Stack.Group navigationKey={[sessionId, venue?.id, venue?.role].join()}>
+        {isSignedIn && (
+          <Stack.Screen name="SettingsStack" component={SettingsStack} options={NESTED} />
+        )}
+        <Stack.Screen name="Verification" component={VerificationScreen} options={{ title: "" }} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

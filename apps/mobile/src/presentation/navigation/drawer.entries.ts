@@ -5,7 +5,9 @@ import type { IconName } from "@/presentation/components";
 import { AvailabilityScreen } from "@/presentation/screens/availability/AvailabilityScreen";
 import { HomeScreen } from "@/presentation/screens/home/HomeScreen";
 import { ProfileScreen } from "@/presentation/screens/profile/ProfileScreen";
+import { SettingsScreen } from "@/presentation/screens/settings/SettingsScreen";
 import { TablesScreen } from "@/presentation/screens/tables/TablesScreen";
+import { TeamScreen } from "@/presentation/screens/team/TeamScreen";
 import type { DrawerParams } from "./routes";
 
 export interface DrawerEntry {
@@ -36,5 +38,13 @@ export const DRAWER_ENTRIES: DrawerEntry[] = [
     component: TablesScreen,
     permission: "tables:manage",
   },
+  {
+    name: "Team",
+    title: "Team",
+    icon: "people-outline",
+    component: TeamScreen,
+    permission: "team:manage",
+  },
   { name: "Profile", title: "Profile", icon: "person-circle-outline", component: ProfileScreen },
+  { name: "Settings", title: "Settings", icon: "settings-outline", component: SettingsScreen },
 ];

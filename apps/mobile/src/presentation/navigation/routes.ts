@@ -1,4 +1,12 @@
-import type { ImportDraft, Language, PremiumFeature, Product } from "@cloche/domain";
+import type {
+  AuthPurpose,
+  ImportDraft,
+  Language,
+  PremiumFeature,
+  Product,
+  VerificationLink,
+  VerificationRequest,
+} from "@cloche/domain";
 import type { DrawerScreenProps as BaseDrawerScreenProps } from "@react-navigation/drawer";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
@@ -8,6 +16,7 @@ import type { PhotoFile } from "@/domain/device/photo-service.interface";
 
 export type AuthStackParams = {
   SignIn: undefined;
+  VerificationRequest: { purpose: AuthPurpose; email: string };
 };
 
 export type DrawerParams = {
@@ -61,8 +70,21 @@ export type TableStackParams = {
   VenueCode: undefined;
 };
 
+export type SettingsStackParams = {
+  Account: undefined;
+  DisplayName: undefined;
+  Password: undefined;
+  DeleteAccount: undefined;
+  Venues: undefined;
+  CreateVenue: undefined;
+  VenueSettings: undefined;
+  DeleteVenue: undefined;
+  InviteMember: undefined;
+};
+
 export type RootStackParams = {
   AuthStack: NavigatorScreenParams<AuthStackParams> | undefined;
+  Verification: VerificationLink | VerificationRequest;
   NoVenue: undefined;
   Drawer: NavigatorScreenParams<DrawerParams> | undefined;
   MenuStack: NavigatorScreenParams<MenuStackParams>;
@@ -70,6 +92,7 @@ export type RootStackParams = {
   ImportStack: NavigatorScreenParams<ImportStackParams>;
   DesignStack: NavigatorScreenParams<DesignStackParams>;
   TableStack: NavigatorScreenParams<TableStackParams>;
+  SettingsStack: NavigatorScreenParams<SettingsStackParams>;
   FailedMutations: undefined;
   /** `feature` is what the plan blocked; it is absent when the user chose to upgrade. */
   Paywall: { feature?: PremiumFeature };

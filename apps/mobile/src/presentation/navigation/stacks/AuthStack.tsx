@@ -1,6 +1,7 @@
 import { createStackNavigator } from "@react-navigation/stack";
 import type { ReactElement } from "react";
 import { SignInScreen } from "@/presentation/screens/auth/SignInScreen";
+import { VerificationRequestScreen } from "@/presentation/screens/auth/VerificationRequestScreen";
 import type { AuthStackParams } from "../routes";
 import { getStackOptions } from "../screen.options";
 
@@ -10,6 +11,11 @@ export function AuthStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={getStackOptions}>
       <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: "" }} />
+      <Stack.Screen
+        name="VerificationRequest"
+        component={VerificationRequestScreen}
+        options={{ title: "" }}
+      />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { credentialsSchema } from "@cloche/domain";
+import { credentialsSchema, type AuthPurpose } from "@cloche/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -8,20 +8,24 @@ import { useAppDispatch, useAppSelector } from "@/application/store/hooks";
 import { SPACING } from "@/config/theme";
 import {
   Button,
+  EmailField,
   Logo,
   Notice,
   PasswordField,
   ScreenContainer,
+  ScreenHeader,
   Text,
-  TextField,
 } from "@/presentation/components";
 import { useAsyncAction } from "@/presentation/hooks";
+import type { AuthStackParams, FeatureScreenProps } from "@/presentation/navigation/routes";
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({
+  navigation,
+}: FeatureScreenProps<AuthStackParams, "SignIn">): ReactElement {
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const previousUser = useAppSelector(selectUser);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: previousUser?.email ?? "", password: "" },
   });
@@ -29,8 +33,18 @@ export function SignInScreen(): ReactElement {
     handleSubmit((credentials) => dispatch(signInWithPassword(credentials))),
   );
 
+  function openVerificationRequest(purpose: AuthPurpose): void {
+    navigation.navigate("VerificationRequest", { purpose, email: getValues("email") });
+  }
+
   return (
     <ScreenContainer>
+      <ScreenHeader
+        title=""
+        actions={[
+          { label: "Create an account", onPress: () => openVerificationRequest("sign_up") },
+        ]}
+      />
       <View style={styles.introduction}>
         <Logo size={64} />
         <Text variant="display" role="heading" style={styles.title}>
@@ -44,15 +58,11 @@ export function SignInScreen(): ReactElement {
           message="Sign in again to continue. Changes that weren't sent are kept."
         />
       )}
-      <TextField
+      <EmailField
         control={control}
         name="email"
         label="E-mail"
-        inputMode="email"
-        autoComplete="email"
         textContentType="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("password")}
@@ -67,6 +77,18 @@ export function SignInScreen(): ReactElement {
       />
       {signIn.errorMessage !== null && <Notice tone="danger" message={signIn.errorMessage} />}
       <Button label="Sign in" isLoading={signIn.isPending} onPress={signIn.run} />
+      <Button
+        variant="secondary"
+        icon="mail-outline"
+        label="E-mail me a sign-in link"
+        onPress={() => openVerificationRequest("sign_in")}
+      />
+      <Button
+        variant="plain"
+        size="compact"
+        label="Forgot your password?"
+        onPress={() => openVerificationRequest("reset_password")}
+      />
     </ScreenContainer>
   );
 }

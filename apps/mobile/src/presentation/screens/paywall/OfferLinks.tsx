@@ -1,20 +1,16 @@
-import { LEGAL_PATHS, type LegalDocument } from "@cloche/domain";
 import type { ReactElement } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useServices } from "@/application/services/useServices";
 import { Button } from "@/presentation/components";
-import { useErrorToast } from "@/presentation/hooks";
+import { useErrorToast, useOpenLegalDocument } from "@/presentation/hooks";
 import type { PurchaseFlow } from "./usePurchaseFlow";
 
 /** The links that both stores require beside a price. */
 export function OfferLinks({ flow }: { flow: PurchaseFlow }): ReactElement {
-  const { api, billing } = useServices();
+  const { billing } = useServices();
+  const openDocument = useOpenLegalDocument();
   const showError = useErrorToast();
   const linkProps = { variant: "plain", size: "compact", style: styles.link } as const;
-
-  function openDocument(document: LegalDocument): Promise<unknown> {
-    return Linking.openURL(api.baseUrl + LEGAL_PATHS[document]).catch(showError);
-  }
 
   return (
     <View style={styles.links}>

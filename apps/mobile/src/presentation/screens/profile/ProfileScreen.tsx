@@ -1,4 +1,4 @@
-import type { Role } from "@cloche/domain";
+import { ROLE_NAMES } from "@cloche/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { refreshBilling } from "@/application/billing";
@@ -17,8 +17,6 @@ import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
 import { OwnerSections } from "./OwnerSections";
 import { PlanSection } from "./PlanSection";
 import { useSignOut } from "./useSignOut";
-
-const ROLE_NAMES: Record<Role, string> = { owner: "Owner", manager: "Manager", staff: "Staff" };
 
 export function ProfileScreen(): ReactElement {
   const dispatch = useAppDispatch();
