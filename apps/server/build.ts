@@ -1,5 +1,6 @@
 import { readdirSync, rmSync } from "node:fs";
-import { basename, join } from "node:path";
+import { isBuiltin } from "node:module";
+import { basename, join, relative } from "node:path";
 import { build, type Plugin } from "esbuild";
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, "dist");
@@ -18,13 +19,30 @@ function findThreadEntryPoints(): string[] {
   );
 }
 
-/** Bundles the workspaces, which ship as TypeScript, and leaves other packages in node_modules. */
+/**
+ * Bundles the workspaces, which ship as TypeScript, and leaves other packages in node_modules. A
+ * package keeps its name if Node finds the same copy from dist/; otherwise it is imported by path.
+ */
 const externalPackagesPlugin: Plugin = {
   name: "external-packages",
   setup(builder) {
-    builder.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
-      kind === "entry-point" || path.startsWith("@cloche/") ? undefined : { external: true },
-    );
+    builder.onResolve({ filter: /^[^./]/ }, async ({ path, kind, resolveDir, pluginData }) => {
+      if (pluginData || kind === "entry-point" || path.startsWith("@cloche/") || isBuiltin(path)) {
+        return undefined;
+      }
+      const options = { kind, pluginData: "skip this plugin" };
+      const fromSource = await builder.resolve(path, { ...options, resolveDir });
+      if (fromSource.errors.length > 0) return { errors: fromSource.errors };
+      const fromOutput = await builder.resolve(path, {
+        ...options,
+        resolveDir: import.meta.dirname,
+      });
+      const isSameCopy = fromOutput.path === fromSource.path;
+      return {
+        path: isSameCopy ? path : relative(OUTPUT_DIRECTORY, fromSource.path),
+        external: true,
+      };
+    });
   },
 };
 
@@ -40,6 +58,8 @@ await build({
   format: "esm",
   platform: "node",
   target: "node20",
+  // Resolves as Node does, which lacks the "module" condition.
+  conditions: [],
   sourcemap: true,
   plugins: [externalPackagesPlugin],
   logLevel: "warning",

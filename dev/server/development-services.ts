@@ -1,5 +1,6 @@
 import {
   type BaseConfig,
+  createDirectoryStorage,
   createFetcher,
   createServices,
   type WorkerServices,
@@ -14,7 +15,7 @@ export function createDevelopmentServices(
   config: BaseConfig,
 ): Omit<WorkerServices, "modelGenerator"> {
   const allowedAddresses = process.env.IMPORT_ALLOW_LOOPBACK === "1" ? LOOPBACK_RANGES : [];
-  const services = createServices(config);
+  const services = createServices(config, createDirectoryStorage(config.STORAGE_DIRECTORY));
   const store = new FakeStore(services.database, services.clock);
   return {
     ...services,

@@ -1,4 +1,9 @@
-import { type BaseConfig, createServices, type WorkerServices } from "@cloche/server";
+import {
+  type BaseConfig,
+  createDirectoryStorage,
+  createServices,
+  type WorkerServices,
+} from "@cloche/server";
 import { FakeClock } from "../fakes/fake-clock";
 import { FakeMailer } from "../fakes/fake-mailer";
 import { FakeModelGenerator } from "../fakes/fake-model-generator";
@@ -23,7 +28,7 @@ export function createTestServices(
     mailer: new FakeMailer(),
     modelGenerator: new FakeModelGenerator(),
   };
-  const services = createServices(config);
+  const services = createServices(config, createDirectoryStorage(config.STORAGE_DIRECTORY));
   const store = new FakeStore(services.database, fakes.clock);
   return {
     ...fakes,

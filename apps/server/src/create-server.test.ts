@@ -27,6 +27,11 @@ const server = await setUpServer({
 });
 const venue = await server.createVenue();
 
+function sendJson(data) {
+  const headers = { "content-type": "application/json" };
+  return venue.owner.request({ method: "PUT", url: "/venue", data, headers });
+}
+
 describe("errors", () => {
   test.each([
     ["malformed JSON", 400, "bad_request", { data: "{" }],
@@ -73,6 +78,21 @@ describe("errors", () => {
     expect(response.json()).toMatchObject({ code, message: expect.any(String) });
   });
 
+  test.each([
+    ["depth", "[".repeat(33) + "]".repeat(33)],
+    ["arrayItemCount", `[${"{},".repeat(60_000)}{}]`],
+    ["containerCount", `[${"[[[[[]]]]],".repeat(45_000)}0]`],
+  ])("JSON past the %s limit is refused before validation", async (measure, data) => {
+    const { body } = await sendJson(data);
+    expect(body.message).toContain(`${measure} limit`);
+  });
+
+  test("brackets and escaped quotes inside text count towards no JSON limit", async () => {
+    const address = `\\"${"[".repeat(100)}\\`;
+    const { body } = await sendJson(JSON.stringify({ address, name: "[".repeat(50) }));
+    expect(body.address).toBe(address);
+  });
+
   test("an unexpected failure tells the client nothing of its cause", async () => {
     const { status, body } = await server.anonymous.request({ url: "/failing/1" });
     expect(status).toBe(500);
@@ -100,6 +120,7 @@ describe("the database", () => {
     const sendRequests = async () =>
       (
         await Promise.all([
+          server.anonymous.request({ url: "/ready" }),
           venue.owner.send(menuApi.listMenus),
           venue.staff.send(productApi.setAvailability, {
             params: product,
@@ -120,9 +141,9 @@ describe("the database", () => {
       );
       const statuses = await sendRequests();
       await client.query(`alter database ${name} allow_connections true`);
-      expect(statuses).toEqual([503, 503, 503]);
+      expect(statuses).toEqual([503, 503, 503, 503]);
     });
-    expect(await sendRequests()).toEqual([200, 200, 200]);
+    expect(await sendRequests()).toEqual([200, 200, 200, 200]);
   });
 
   test("a connection lost inside a write gets 503 and stores nothing", async () => {

@@ -6,6 +6,7 @@ import multipart from "@fastify/multipart";
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 import { registerAccessControl } from "./http/access-control";
 import { registerErrorHandlers, sendError } from "./http/error-handler";
+import { registerJsonParser } from "./http/json-parser";
 import { registerOpenApi } from "./http/openapi";
 import { registerSchemaCompilers } from "./http/schema-compilers";
 import { API_ROUTES, GUEST_ROUTES } from "./registry";
@@ -39,6 +40,11 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
   });
+  app.addHook("onRequest", (request, reply, done) => {
+    reply.header("x-request-id", request.id);
+    done();
+  });
+  registerJsonParser(app);
   registerSchemaCompilers(app);
   registerErrorHandlers(app);
   registerAccessControl(app, services.database);

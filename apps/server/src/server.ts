@@ -1,19 +1,9 @@
-import { readConfig, runEntryPoint, serverConfigSchema } from "./config";
-import { createServer } from "./create-server";
-import { closeOnSignal } from "./infrastructure/shutdown";
-import { createStoreVerifiers } from "./infrastructure/stores/store-verifiers";
-import { migrateDatabase } from "./migrate-database";
-import { closeServices, createServices } from "./services";
-import { startServer } from "./start-server";
+import { loadVariables, readConfig, runEntryPoint, serverConfigSchema } from "./config";
+import { createProductionServices } from "./production-services";
+import { runServer } from "./run-server";
 
 await runEntryPoint(async () => {
-  const config = readConfig(serverConfigSchema, process.env);
-  const storeVerifiers = createStoreVerifiers(process.env);
-  await migrateDatabase(config.DATABASE_URL);
-  const services = { ...createServices(config), storeVerifiers };
-  const app = await startServer(await createServer(services), config);
-  closeOnSignal(services.logger, async () => {
-    await app.close();
-    await closeServices(services);
-  });
+  const variables = loadVariables();
+  const config = readConfig(serverConfigSchema, variables);
+  await runServer(await createProductionServices(config, variables), config);
 });

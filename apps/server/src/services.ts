@@ -6,7 +6,6 @@ import { createFetcher, type Fetcher } from "./features/import/fetcher";
 import type { ModelGenerator } from "./features/jobs/model-generator";
 import { type Clock, systemClock } from "./infrastructure/clock";
 import { connectDatabase, type Database } from "./infrastructure/database";
-import { createDirectoryStorage } from "./infrastructure/directory-storage";
 import type { FileStorage } from "./infrastructure/file-storage";
 import { createLogger, type Logger } from "./infrastructure/logger";
 import type { Mailer } from "./infrastructure/mailer";
@@ -19,6 +18,8 @@ export interface Services {
   publicUrl: string;
   /** IP addresses and ranges whose forwarded headers are believed. */
   trustedProxies: string[];
+  /** The memory for the published menus that guests have opened. */
+  menuCacheBytes: number;
   /** The operator's own pages, which replace the built-in ones. */
   legalUrls: Partial<Record<LegalDocument, string>>;
   appLinks: AppLinksConfig;
@@ -38,12 +39,16 @@ export interface WorkerServices extends Services {
 }
 
 /** Constructs the real services. Other entry points replace some of them in the result. */
-export function createServices(config: BaseConfig): Services {
+export function createServices(
+  config: Omit<BaseConfig, "STORAGE_DIRECTORY">,
+  storage: FileStorage,
+): Services {
   const logger = createLogger(config.LOG_LEVEL);
   const database = connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   return {
     publicUrl: config.PUBLIC_URL,
     trustedProxies: config.TRUSTED_PROXIES,
+    menuCacheBytes: config.MENU_CACHE_MB * 1024 * 1024,
     legalUrls: { terms: config.TERMS_URL, privacy: config.PRIVACY_URL },
     appLinks: appLinksConfigSchema.parse(config),
     logger,
@@ -53,7 +58,7 @@ export function createServices(config: BaseConfig): Services {
     rateLimiter: createRateLimiter(database),
     fetcher: createFetcher(),
     storeVerifiers: {},
-    storage: createDirectoryStorage(config.STORAGE_DIRECTORY),
+    storage,
   };
 }
 

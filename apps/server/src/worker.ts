@@ -1,26 +1,16 @@
-import { readConfig, runEntryPoint, workerConfigSchema } from "./config";
-import { createWorker } from "./create-worker";
+import { loadVariables, readConfig, runEntryPoint, workerConfigSchema } from "./config";
 import { createSmtpMailer } from "./infrastructure/mailer";
 import { createReconstructionGenerator } from "./infrastructure/reconstruction-generator";
-import { closeOnSignal } from "./infrastructure/shutdown";
-import { createStoreVerifiers } from "./infrastructure/stores/store-verifiers";
-import { migrateDatabase } from "./migrate-database";
-import { closeServices, createServices } from "./services";
+import { createProductionServices } from "./production-services";
+import { runWorker } from "./run-worker";
 
 await runEntryPoint(async () => {
-  const config = readConfig(workerConfigSchema, process.env);
-  const storeVerifiers = createStoreVerifiers(process.env);
-  await migrateDatabase(config.DATABASE_URL);
-  const services = { ...createServices(config), storeVerifiers };
-  const worker = createWorker({
-    ...services,
+  const variables = loadVariables();
+  const config = readConfig(workerConfigSchema, variables);
+  const services = {
+    ...(await createProductionServices(config, variables)),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     modelGenerator: await createReconstructionGenerator(config.SEGMENTATION_MODEL_PATH),
-  });
-  await worker.start();
-  services.logger.info("Worker started");
-  closeOnSignal(services.logger, async () => {
-    await worker.stop();
-    await closeServices(services);
-  });
+  };
+  await runWorker(services, config);
 });

@@ -8,6 +8,8 @@ export const idempotencyKeys = pgTable(
     ...venueColumns,
     key: uuid().notNull(),
     operation: text().notNull(),
+    /** Identifies the outbox that sent the key. No foreign key: the outbox outlives the session. */
+    sessionId: uuid(),
     response: json(),
     createdAt: timestamptz().notNull(),
   },

@@ -7,6 +7,7 @@ import {
 import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { MemberCaller, UserCaller } from "./access-control";
+import { streamLargeResponse } from "./stream-response";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -74,7 +75,9 @@ export function registerEndpoint<E extends Endpoint>(
         reply,
       } as EndpointCall<E>);
       if (result === NOT_MODIFIED) return reply.status(304).send();
-      return response ? reply.send(result) : reply.status(204).send();
+      if (!response) return reply.status(204).send();
+      const stream = streamLargeResponse(response, result);
+      return reply.type("application/json; charset=utf-8").send(stream ?? result);
     },
   });
 }

@@ -55,7 +55,7 @@ export function registerVenueWrite<E extends Endpoint & { access: Permission }>(
   options?: EndpointOptions,
 ): void {
   async function handleCall(call: EndpointCall<E>): Promise<EndpointResult<E>> {
-    const { venueId } = call.request.caller as MemberCaller;
+    const { venueId, sessionId } = call.request.caller as MemberCaller;
     const idempotencyKey = readIdempotencyKey(call.request, venueId);
 
     const { response, revision } = await runTransaction(services.database, async (transaction) => {
@@ -67,7 +67,7 @@ export function registerVenueWrite<E extends Endpoint & { access: Permission }>(
       if (idempotencyKey) {
         await transaction
           .insert(idempotencyKeys)
-          .values({ ...idempotencyKey, response, createdAt: write.now });
+          .values({ ...idempotencyKey, sessionId, response, createdAt: write.now });
       }
       return { response, revision: write.venue.revision };
     });

@@ -37,6 +37,13 @@ export function connectDatabase(databaseUrl: string, poolSize: number, logger: L
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+/** Closing the connection rolls back too, and does not wait for a server that has gone silent. */
+async function abandonTransaction(client: pg.PoolClient, error: unknown): Promise<void> {
+  if (isDatabaseUnavailable(error)) return client.release(true);
+  const [rollback] = await Promise.allSettled([client.query("rollback")]);
+  client.release(rollback.status === "rejected");
+}
+
 /** Unlike Drizzle's `transaction`, this exposes the client, which the queue needs to enqueue on. */
 export async function runTransaction<Result>(
   database: Database,
@@ -54,8 +61,7 @@ export async function runTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    const [rollback] = await Promise.allSettled([client.query("rollback")]);
-    client.release(rollback.status === "rejected");
+    await abandonTransaction(client, error);
     throw error;
   }
 }

@@ -13,11 +13,16 @@ interface SerializedError {
   cause?: SerializedError;
 }
 
+/** An SMTP refusal quotes its recipient, and an HTTP client's error its URL with any token. */
+function redactAddresses(text: string): string {
+  return text.replace(/\S+/g, (word) => (/@|:\/\//.test(word) ? "[redacted]" : word));
+}
+
 /** Drizzle's messages list the query's parameters, and PostgreSQL's class 22 quotes the input. */
 function getSafeMessage(error: Error): string {
   if (error instanceof DrizzleQueryError) return `Failed query: ${error.query}`;
   if (error instanceof pg.DatabaseError && error.code?.startsWith("22")) return "Data exception";
-  return error.message;
+  return redactAddresses(error.message);
 }
 
 /** Copies listed properties only: libraries attach requests, rows and credentials to errors. */

@@ -3,17 +3,25 @@ import { setTimeout as sleep } from "node:timers/promises";
 import PgBoss from "pg-boss";
 import type { Database } from "./database";
 import type { Logger } from "./logger";
-import { type QueueDefinition, toBossDatabase } from "./queue";
+import { createQueue, type QueueDefinition, toBossDatabase } from "./queue";
+import { enqueueDueJobs } from "./queue-schedule";
+
+export type AttemptListener = (
+  queueName: string,
+  outcome: "completed" | "failed",
+  durationMs: number,
+) => void;
 
 export interface QueueWorkerOptions {
   /** The pause after finding a queue empty. */
   pollingIntervalMs?: number;
-  /** How often timed-out attempts are returned to their queues. */
+  /** How often schedules are checked, and timed-out attempts returned to their queues. */
   maintenanceIntervalSeconds?: number;
   /** How long `stop` waits for running jobs before it returns them to their queues. */
   stopTimeoutMs?: number;
   /** Raises every queue's `concurrency` to at least this. */
   minConcurrency?: number;
+  onAttemptEnd?: AttemptListener;
 }
 
 interface Consumer {
@@ -36,19 +44,22 @@ const FINISHED_JOB_RETENTION_SECONDS = 3600;
  */
 export class QueueWorker {
   readonly #boss: PgBoss;
+  readonly #database: Database;
   readonly #logger: Logger;
-  readonly #options: Required<QueueWorkerOptions>;
+  readonly #options: QueueWorkerOptions & typeof DEFAULT_OPTIONS;
   readonly #consumers: Consumer[] = [];
   readonly #loops: Promise<void>[] = [];
   readonly #pollingController = new AbortController();
   readonly #attemptAborters = new Set<() => void>();
 
   constructor(database: Database, logger: Logger, options: QueueWorkerOptions = {}) {
+    this.#database = database;
     this.#logger = logger;
     this.#options = { ...DEFAULT_OPTIONS, ...options };
     this.#boss = new PgBoss({
       db: toBossDatabase(database.$client),
       migrate: false,
+      schedule: false,
       maintenanceIntervalSeconds: this.#options.maintenanceIntervalSeconds,
       archiveCompletedAfterSeconds: FINISHED_JOB_RETENTION_SECONDS,
       deleteAfterSeconds: FINISHED_JOB_RETENTION_SECONDS,
@@ -70,11 +81,8 @@ export class QueueWorker {
 
   async start(): Promise<void> {
     await this.#boss.start();
-    for (const consumer of this.#consumers) {
-      const { name, cron, timeoutSeconds } = consumer.definition;
-      if (cron) await this.#boss.schedule(name, cron, {}, { expireInSeconds: timeoutSeconds });
-      this.#loops.push(this.#pollQueue(consumer));
-    }
+    this.#loops.push(this.#pollSchedules());
+    for (const consumer of this.#consumers) this.#loops.push(this.#pollQueue(consumer));
   }
 
   async stop(): Promise<void> {
@@ -85,6 +93,19 @@ export class QueueWorker {
     await Promise.all(this.#loops);
     clearInterval(timer);
     await this.#boss.stop({ graceful: false });
+  }
+
+  async #pollSchedules(): Promise<void> {
+    const { signal } = this.#pollingController;
+    const queue = createQueue(this.#database);
+    const definitions = this.#consumers.map(({ definition }) => definition);
+    const intervalMs = this.#options.maintenanceIntervalSeconds * 1000;
+    while (!signal.aborted) {
+      await enqueueDueJobs(this.#database, queue, definitions, new Date()).catch((error: unknown) =>
+        this.#logger.error({ err: error }, "Scheduled jobs were not enqueued"),
+      );
+      await Promise.allSettled([sleep(intervalMs, undefined, { signal })]);
+    }
   }
 
   async #pollQueue(consumer: Consumer): Promise<void> {
@@ -109,13 +130,16 @@ export class QueueWorker {
   }
 
   async #runJob({ definition, handleJob }: Consumer, job: PgBoss.Job<unknown>): Promise<void> {
+    const startMs = performance.now();
     try {
       await this.#runAttempt(handleJob(job.data), definition.timeoutSeconds);
     } catch (error) {
       this.#logger.error({ err: error, queue: job.name, queueJobId: job.id }, "Job attempt failed");
+      this.#options.onAttemptEnd?.(job.name, "failed", performance.now() - startMs);
       await this.#boss.fail(job.name, job.id);
       return;
     }
+    this.#options.onAttemptEnd?.(job.name, "completed", performance.now() - startMs);
     await this.#boss.complete(job.name, job.id);
   }
 

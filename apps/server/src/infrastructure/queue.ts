@@ -17,7 +17,7 @@ export interface QueueDefinition<Payload extends object = object> {
   concurrency?: number;
   /** Receives the payload once every attempt has failed or timed out. */
   deadLetter?: QueueDefinition<Payload>;
-  /** Enqueues `{}` on this schedule, in UTC, once across all worker processes. */
+  /** Enqueues `{}` on this schedule, in UTC, once across all workers. A missed run is made up. */
   cron?: string;
 }
 

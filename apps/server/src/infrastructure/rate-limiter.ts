@@ -45,6 +45,8 @@ export function createRateLimiter(database: Database): RateLimiter {
         storeType: "pool",
         tableName: getTableName(rateLimits),
         tableCreated: true,
+        // The hourly maintenance job deletes expired rows, once for all processes.
+        clearExpiredByTimeout: false,
         keyPrefix: limit.name,
         points: limit.maxCount,
         duration: limit.windowSeconds,

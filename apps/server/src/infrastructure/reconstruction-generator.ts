@@ -21,6 +21,10 @@ async function startProcess(segmentationModelPath: string): Promise<ChildProcess
   });
   for await (const [message] of readMessages(child)) {
     if (message.type === "started") return child;
+    if (message.type === "load_failed") {
+      child.kill("SIGKILL");
+      throw new StartupError(`Cannot load SEGMENTATION_MODEL_PATH: ${message.reason}`);
+    }
   }
   throw new StartupError("The reconstruction process exited while loading SEGMENTATION_MODEL_PATH");
 }

@@ -1,10 +1,15 @@
 // The entry point of the child process that `createReconstructionGenerator` starts.
 import type { JobStage } from "@cloche/domain";
-import { createReconstructor, ReconstructionError } from "@cloche/reconstruction";
+import {
+  createReconstructor,
+  ReconstructionError,
+  type Reconstructor,
+} from "@cloche/reconstruction";
 import type { GenerationRequest, GenerationResult } from "../features/jobs/model-generator";
 
 export type GeneratorMessage =
   | { type: "started" }
+  | { type: "load_failed"; reason: string }
   | { type: "progress"; stage: JobStage; progress: number }
   | { type: "result"; result: GenerationResult };
 
@@ -12,11 +17,11 @@ function sendMessage(message: GeneratorMessage): void {
   process.send?.(message);
 }
 
-process.once("disconnect", () => process.kill(process.pid, "SIGKILL"));
-const reconstructor = await createReconstructor({ segmentationModelPath: process.argv[2] ?? "" });
-
 /** An unexpected error ends the process, which the parent reports as a crash. */
-async function handleRequest(request: GenerationRequest): Promise<void> {
+async function handleRequest(
+  reconstructor: Reconstructor,
+  request: GenerationRequest,
+): Promise<void> {
   try {
     const model = await reconstructor.reconstructDish(request, (stage, progress) =>
       sendMessage({ type: "progress", stage, progress }),
@@ -28,5 +33,11 @@ async function handleRequest(request: GenerationRequest): Promise<void> {
   }
 }
 
-process.on("message", (request: GenerationRequest) => void handleRequest(request));
-sendMessage({ type: "started" });
+process.once("disconnect", () => process.kill(process.pid, "SIGKILL"));
+try {
+  const reconstructor = await createReconstructor({ segmentationModelPath: process.argv[2] ?? "" });
+  process.on("message", (request: GenerationRequest) => void handleRequest(reconstructor, request));
+  sendMessage({ type: "started" });
+} catch (error) {
+  sendMessage({ type: "load_failed", reason: (error as Error).message.replace(/\s+/g, " ") });
+}

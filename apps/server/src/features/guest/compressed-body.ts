@@ -2,6 +2,7 @@ import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import type { FastifyReply } from "fastify";
 import type Negotiator from "negotiator";
+import { RateLimiterMemory } from "rate-limiter-flexible";
 
 type Encoding = "br" | "gzip";
 
@@ -9,13 +10,23 @@ type Encoding = "br" | "gzip";
 const ENCODINGS: Encoding[] = ["br", "gzip"];
 
 /** Quality 10 is a tenth smaller than 9 and several times slower, which the first guest waits for. */
-const BROTLI_QUALITY = { smallBody: 10, largeBody: 9 };
+const BROTLI_QUALITY = { smallBody: 10, largeBody: 9, busyProcess: 5 };
 const MAX_SMALL_BODY_BYTES = 512 * 1024;
 
-function compressBytes(bytes: Buffer, encoding: Encoding): Promise<Buffer> {
-  if (encoding === "gzip") return promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION });
+/** A high quality takes about 0.2 s of CPU time for a page, so a busy process would fall behind. */
+const highQualityBudget = new RateLimiterMemory({ points: 10, duration: 10 });
+
+function selectBrotliQuality(bytes: Buffer): Promise<number> {
   const isLarge = bytes.length > MAX_SMALL_BODY_BYTES;
-  const quality = isLarge ? BROTLI_QUALITY.largeBody : BROTLI_QUALITY.smallBody;
+  return highQualityBudget.consume("process").then(
+    () => (isLarge ? BROTLI_QUALITY.largeBody : BROTLI_QUALITY.smallBody),
+    () => BROTLI_QUALITY.busyProcess,
+  );
+}
+
+async function compressBytes(bytes: Buffer, encoding: Encoding): Promise<Buffer> {
+  if (encoding === "gzip") return promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION });
+  const quality = await selectBrotliQuality(bytes);
   return promisify(brotliCompress)(bytes, {
     params: { [constants.BROTLI_PARAM_QUALITY]: quality },
   });

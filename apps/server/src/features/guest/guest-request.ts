@@ -13,6 +13,7 @@ export interface GuestRequest {
   language: string | undefined;
   menuId: string | undefined;
   productId: string | undefined;
+  ifNoneMatch: string | undefined;
   negotiator: Negotiator;
 }
 
@@ -30,6 +31,7 @@ export function parseGuestRequest(
     language: getParameter(QUERY_PARAMETERS.language),
     menuId: getParameter(QUERY_PARAMETERS.menuId),
     productId: getParameter(QUERY_PARAMETERS.productId),
+    ifNoneMatch: request.headers["if-none-match"],
     negotiator: new Negotiator(request),
   };
 }

@@ -40,12 +40,12 @@ export async function getJob(scope: VenueScope, id: string): Promise<ModelJob> {
 
 /** Repeats the app's size and blur checks on what the upload measured. */
 async function getCapturePhotoId(
-  scope: VenueScope,
+  write: VenueWrite,
   { photoUrls }: JobRequest,
   angle: CaptureAngle,
 ): Promise<string> {
   const url = photoUrls[CAPTURE_ANGLES.indexOf(angle)] ?? "";
-  const { id, widthPx, heightPx, sharpness } = await getImageByUrl(scope, url);
+  const { id, widthPx, heightPx, sharpness } = await getImageByUrl(write, url);
   if (Math.min(widthPx, heightPx) < MIN_CAPTURE_SHORT_SIDE_PX) {
     const message = `The ${angle} photo is ${widthPx} x ${heightPx} px; the minimum side is ${MIN_CAPTURE_SHORT_SIDE_PX} px`;
     throw new ApiError("photo_too_small", message, { angle });
@@ -88,17 +88,15 @@ export async function createJob(write: VenueWrite, request: JobRequest): Promise
 
   const { transaction, queue, now } = write;
   const mediaId = randomUUID();
-  await transaction
-    .insert(media)
-    .values({
-      id: mediaId,
-      venueId,
-      productId,
-      kind: "model",
-      status: "pending",
-      position,
-      jobId: id,
-    });
+  await transaction.insert(media).values({
+    id: mediaId,
+    venueId,
+    productId,
+    kind: "model",
+    status: "pending",
+    position,
+    jobId: id,
+  });
   await transaction
     .insert(modelJobs)
     .values({ id, venueId, mediaId, ...photoIds, capture, source, createdAt: now });

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import { getOnlyRow } from "../../infrastructure/database";
 import type { Services } from "../../services";
 import { findRecord } from "../venues/records.repository";
-import type { VenueScope } from "../venues/venue-scope";
+import type { VenueWrite } from "../venues/venue-scope";
 import { type ProcessedImage, processImage } from "./process-image";
 import { getUploadPath, parseUploadId } from "./upload-urls";
 import { type UploadRow, uploads } from "./uploads.table";
@@ -64,21 +64,29 @@ export async function storeModel(
 }
 
 /** Resolves a URL from a request body to one of the venue's images. It is never fetched. */
-export async function getImageByUrl(scope: VenueScope, url: string): Promise<UploadRow> {
+export async function getImageByUrl(write: VenueWrite, url: string): Promise<UploadRow> {
   const uploadId = parseUploadId(url);
-  const upload = uploadId ? await findRecord(scope, uploads, uploadId) : undefined;
+  const upload = uploadId ? await findRecord(write, uploads, uploadId) : undefined;
   if (upload?.kind !== "image") {
     throw new ApiError("unknown_upload", "The URL is not one of this venue's uploaded images");
+  }
+  // The caller is about to refer to the upload, which restarts its time until deletion.
+  if (upload.unreferencedSince) {
+    const { rowCount } = await write.transaction
+      .update(uploads)
+      .set({ unreferencedSince: null })
+      .where(eq(uploads.id, upload.id));
+    if (rowCount === 0) throw new ApiError("unknown_upload", "The upload has just been deleted");
   }
   return upload;
 }
 
 /** Applies an optional image field of a patch: `undefined` keeps the image and `null` removes it. */
 export async function patchUploadId(
-  scope: VenueScope,
+  write: VenueWrite,
   currentUploadId: string | null,
   url: string | null | undefined,
 ): Promise<string | null> {
   if (url === undefined) return currentUploadId;
-  return url === null ? null : (await getImageByUrl(scope, url)).id;
+  return url === null ? null : (await getImageByUrl(write, url)).id;
 }

@@ -16,6 +16,8 @@ export const uploads = pgTable(
     /** The result of `measureSharpness`. */
     sharpness: real().notNull(),
     createdAt: timestamptz().notNull(),
+    /** When the daily maintenance job first found no record that refers to it. */
+    unreferencedSince: timestamptz(),
   },
   (table) => [index().on(table.venueId)],
 );

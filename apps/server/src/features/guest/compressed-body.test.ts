@@ -1,0 +1,16 @@
+import { readFileSync } from "node:fs";
+import { brotliDecompressSync } from "node:zlib";
+import Negotiator from "negotiator";
+import { expect, test } from "vitest";
+import { CompressedBody } from "./compressed-body";
+
+test("a burst of new pages gets a cheaper Brotli quality after the first ten", async () => {
+  const text = readFileSync(new URL("guest-page.routes.test.ts", import.meta.url), "utf8");
+  const negotiator = new Negotiator({ headers: { "accept-encoding": "br" } });
+  const reply = { header: () => reply, send: (bytes) => bytes };
+  const bodies = await Promise.all(
+    Array.from({ length: 11 }, () => new CompressedBody(text).sendReply(reply, negotiator)),
+  );
+  expect(bodies[10].length).toBeGreaterThan(bodies[9].length);
+  expect(brotliDecompressSync(bodies[10]).toString()).toBe(text);
+});
