@@ -285,7 +285,7 @@ CREATE TABLE "idempotency_keys" (
 	"venue_id" uuid NOT NULL,
 	"key" uuid NOT NULL,
 	"operation" text NOT NULL,
-	"session_id" uuid NOT NULL,
+	"session_id" uuid,
 	"response" json,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "idempotency_keys_venue_id_key_operation_pk" PRIMARY KEY("venue_id","key","operation")
