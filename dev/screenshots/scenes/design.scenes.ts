@@ -15,7 +15,7 @@ async function showGuestPage({ page, serverUrl }: SceneContext): Promise<void> {
   await guestPage.close();
   await placeholder.evaluate((element, base64) => {
     element.replaceChildren();
-    element.style.cssText = `position:absolute;inset:0;background:url(data:image/png;base64,${base64}) top/100%`;
+    element.style.cssText = `width:100%;height:100%;background:url(data:image/png;base64,${base64}) top/100%`;
   }, image);
 }
 
@@ -28,6 +28,14 @@ function createDesignScene(name: string, steps: (page: Page) => Promise<void>): 
       await steps(context.page);
     },
   };
+}
+
+/** A browser ignores the strip's `contentOffset`, which scrolls to the selected option. */
+async function openTab(page: Page, tab: string): Promise<void> {
+  await pressControl(page, tab, "tab");
+  await page
+    .getByRole("radio", { checked: true })
+    .evaluateAll((options) => options[0]?.scrollIntoView({ block: "nearest", inline: "center" }));
 }
 
 async function openPreview(context: SceneContext): Promise<void> {
@@ -52,7 +60,7 @@ async function signInToPartlyTranslatedVenue(serverUrl: string): Promise<string>
 
 export const scenes: Scene[] = [
   ...["Style", "Colours", "Font", "Layout", "Images"].map((tab) =>
-    createDesignScene(`design-${tab.toLowerCase()}`, (page) => pressControl(page, tab, "tab")),
+    createDesignScene(`design-${tab.toLowerCase()}`, (page) => openTab(page, tab)),
   ),
   createDesignScene("design-custom-colour", async (page) => {
     await pressControl(page, "Colours", "tab");

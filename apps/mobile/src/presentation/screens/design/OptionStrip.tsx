@@ -1,14 +1,22 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Children, useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, SPACING } from "@/config/theme";
 import { Icon, Text, Touchable } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
 
-export const TILE_WIDTH = 80;
-export const TILE_HEIGHT = 64;
+export const TILE_WIDTH = 70;
+export const TILE_HEIGHT = 56;
 
 const RING_WIDTH = 2;
-const OPTION_WIDTH = TILE_WIDTH + 4 * RING_WIDTH;
+const OPTION_WIDTH = 82;
+const STRIP_PADDING = SPACING.screen - (OPTION_WIDTH - TILE_WIDTH) / 2;
+
+/** Returns the gap at which the screen's edge halves an option, which shows that there are more. */
+function getOptionGap(screenWidth: number): number {
+  const stripWidth = screenWidth - STRIP_PADDING;
+  const visibleCount = Math.floor(stripWidth / OPTION_WIDTH - 0.5) + 0.5;
+  return stripWidth / visibleCount - OPTION_WIDTH;
+}
 
 interface OptionStripProps {
   label: string;
@@ -18,8 +26,13 @@ interface OptionStripProps {
 }
 
 export function OptionStrip({ label, selectedIndex, children }: OptionStripProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const gap = getOptionGap(width);
+  const stride = OPTION_WIDTH + gap;
+  // iOS does not limit `contentOffset` to the content.
+  const maxOffset = Children.count(children) * stride - gap + 2 * STRIP_PADDING - width;
   const [initialOffset] = useState({
-    x: Math.max(0, selectedIndex - 2) * (OPTION_WIDTH + SPACING.xs),
+    x: Math.max(0, Math.min((selectedIndex - 1) * stride, maxOffset)),
     y: 0,
   });
   return (
@@ -29,7 +42,7 @@ export function OptionStrip({ label, selectedIndex, children }: OptionStripProps
       aria-label={label}
       contentOffset={initialOffset}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.strip}
+      contentContainerStyle={[styles.strip, { gap }]}
     >
       {children}
     </ScrollView>
@@ -82,8 +95,8 @@ export function OptionTile({
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: SPACING.xs, paddingHorizontal: SPACING.screen - 2 * RING_WIDTH },
-  option: { width: OPTION_WIDTH, gap: 2 },
+  strip: { paddingHorizontal: STRIP_PADDING },
+  option: { width: OPTION_WIDTH, alignItems: "center", gap: 2 },
   ring: {
     padding: RING_WIDTH,
     borderWidth: RING_WIDTH,

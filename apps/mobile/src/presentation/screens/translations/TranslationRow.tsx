@@ -37,14 +37,11 @@ export const TranslationRow = memo(function TranslationRow({
   const badge = BADGES[status];
   const value = draftValue ?? text.translations[language] ?? "";
   const languageName = LANGUAGE_NAMES[language].english;
+  const isDescription = text.kind === "description";
   return (
     <View style={[styles.row, { borderTopColor: colors.border }]}>
       <View style={styles.source}>
-        <Text
-          variant={text.kind === "description" ? "body" : "bodyStrong"}
-          selectable
-          style={styles.sourceText}
-        >
+        <Text variant={isDescription ? "body" : "bodyStrong"} selectable style={styles.sourceText}>
           {text.sourceText}
         </Text>
         {badge && <Badge {...badge} />}
@@ -58,10 +55,11 @@ export const TranslationRow = memo(function TranslationRow({
         value={value}
         onChangeText={(typedValue) => onChange({ text, language, value: typedValue })}
         error={findTextError(text.kind, value)}
-        multiline={text.kind === "description"}
+        multiline={isDescription}
         textAlign={isRightToLeft(language) ? "right" : "left"}
         trailing={
-          status === "missing" && (
+          status === "missing" &&
+          !isDescription && (
             <Button
               variant="plain"
               size="compact"
