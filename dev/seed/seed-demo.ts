@@ -1,12 +1,21 @@
 import type { Services } from "@cloche/server";
+import { seedAnalytics } from "./analytics.step";
 import { seedBilling } from "./billing.step";
 import { seedDemoMenus } from "./demo-menus.step";
 import { ensureDemoVenue } from "./demo-venue";
 import { seedFreeVenue } from "./free-venue.step";
+import { seedReservations } from "./reservations.step";
 import type { SeedStep } from "./seed-step";
 import { seedTeam } from "./team.step";
 
-const SEED_STEPS: SeedStep[] = [seedDemoMenus, seedFreeVenue, seedBilling, seedTeam];
+const SEED_STEPS: SeedStep[] = [
+  seedDemoMenus,
+  seedReservations,
+  seedAnalytics,
+  seedFreeVenue,
+  seedBilling,
+  seedTeam,
+];
 
 /** Runs, in order, the steps that this database has not completed. */
 export async function seedDemo(services: Services): Promise<void> {

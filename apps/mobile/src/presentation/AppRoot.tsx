@@ -9,6 +9,7 @@ import { useAppSelector } from "@/application/store/hooks";
 import { createTheme } from "@/config/theme";
 import { ToastProvider } from "./components/feedback/ToastProvider";
 import { RootNavigator } from "./navigation/RootNavigator";
+import { ReservationWatcher } from "./screens/reservations/ReservationWatcher";
 
 export function AppRoot(): ReactElement {
   const themeMode = useAppSelector(selectThemeMode);
@@ -24,6 +25,7 @@ export function AppRoot(): ReactElement {
           <StatusBar style={theme.dark ? "light" : "dark"} />
           <ToastProvider>
             <RootNavigator />
+            <ReservationWatcher />
           </ToastProvider>
         </NavigationContainer>
       </SafeAreaProvider>

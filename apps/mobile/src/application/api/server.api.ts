@@ -15,6 +15,8 @@ export const serverApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // A feature that selects its results from `RootState` declares its tags here, for that type.
+  tagTypes: ["ReservationList", "ReservationSummary"],
   endpoints: () => ({}),
 });
 

@@ -1,10 +1,13 @@
 import type { Permission } from "@cloche/domain";
 import type { ComponentType } from "react";
+import { selectPendingReservationCount } from "@/application/reservations";
 import type { RootState } from "@/application/store/store.types";
 import type { IconName } from "@/presentation/components";
+import { AnalyticsScreen } from "@/presentation/screens/analytics/AnalyticsScreen";
 import { AvailabilityScreen } from "@/presentation/screens/availability/AvailabilityScreen";
 import { HomeScreen } from "@/presentation/screens/home/HomeScreen";
 import { ProfileScreen } from "@/presentation/screens/profile/ProfileScreen";
+import { ReservationsScreen } from "@/presentation/screens/reservations/ReservationsScreen";
 import { SettingsScreen } from "@/presentation/screens/settings/SettingsScreen";
 import { TablesScreen } from "@/presentation/screens/tables/TablesScreen";
 import { TeamScreen } from "@/presentation/screens/team/TeamScreen";
@@ -32,11 +35,26 @@ export const DRAWER_ENTRIES: DrawerEntry[] = [
     permission: "availability:write",
   },
   {
+    name: "Reservations",
+    title: "Reservations",
+    icon: "calendar-outline",
+    component: ReservationsScreen,
+    permission: "reservations:manage",
+    selectCount: selectPendingReservationCount,
+  },
+  {
     name: "Tables",
     title: "Tables and QR",
     icon: "qr-code-outline",
     component: TablesScreen,
     permission: "tables:manage",
+  },
+  {
+    name: "Analytics",
+    title: "Analytics",
+    icon: "stats-chart-outline",
+    component: AnalyticsScreen,
+    permission: "analytics:read",
   },
   {
     name: "Team",

@@ -3,6 +3,7 @@ import type {
   ImportDraft,
   Language,
   PremiumFeature,
+  ReservationListName,
   Product,
   VerificationLink,
   VerificationRequest,
@@ -22,7 +23,7 @@ export type AuthStackParams = {
 export type DrawerParams = {
   Home: undefined;
   Availability: undefined;
-  Reservations: undefined;
+  Reservations: { list: ReservationListName } | undefined;
   Tables: undefined;
   Analytics: undefined;
   Team: undefined;

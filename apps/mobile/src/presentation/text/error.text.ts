@@ -22,6 +22,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   conflict: "Someone else changed this first. Refresh and try again.",
   limit_exceeded: "The limit for these is reached. Delete some to add more.",
   media_limit_exceeded: `An item holds ${LIMITS.mediaPerProduct} photos or models at most. Delete one first.`,
+  already_answered: "This request was already answered or cancelled.",
   deleted: "Someone deleted this in the meantime.",
   payload_too_large: "This is too large to send. Choose a smaller one.",
   unsupported_media_type: "This kind of file can't be used. Choose another one.",

@@ -1,0 +1,1 @@
+export { useGetAnalyticsReportQuery } from "./analytics.queries";

@@ -1,0 +1,7 @@
+export {
+  invalidateReservationLists,
+  selectPendingReservationCount,
+  useAnswerReservationMutation,
+  useGetReservationSummaryQuery,
+  useListReservationsInfiniteQuery,
+} from "./reservations.queries";

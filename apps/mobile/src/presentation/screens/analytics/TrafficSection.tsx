@@ -1,0 +1,70 @@
+import type { AnalyticsReport, ReportTotals } from "@cloche/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/config/theme";
+import { Badge, ListRow, Text } from "@/presentation/components";
+import { useVenueDate } from "@/presentation/screens/schedules/useVenueDate";
+import { formatChange } from "./analytics.text";
+import { ViewsChart } from "./ViewsChart";
+
+const METRIC_ROWS = [
+  { metric: "itemViews", title: "Dishes opened", icon: "restaurant-outline" },
+  { metric: "modelViews", title: "Viewed in 3D", icon: "cube-outline" },
+  { metric: "arViews", title: "Opened in AR", icon: "scan-outline" },
+  { metric: "searches", title: "Searches", icon: "search-outline" },
+] as const;
+
+interface TrafficSectionProps {
+  report: AnalyticsReport;
+}
+
+function ChangeBadge({
+  report,
+  metric,
+}: TrafficSectionProps & { metric: keyof ReportTotals }): ReactElement | null {
+  const today = useVenueDate();
+  const [count, previousCount] = [report.totals[metric], report.previous.totals[metric]];
+  const label = formatChange(count, previousCount);
+  // Today is not over, so it would always look like a fall.
+  if (!label || report.from === today) return null;
+  return <Badge label={label} tone={count > previousCount ? "success" : "neutral"} />;
+}
+
+export function TrafficSection({ report }: TrafficSectionProps): ReactElement {
+  return (
+    <>
+      <View>
+        <Text variant="label" color="textMuted" role="heading">
+          Menu views
+        </Text>
+        <View style={styles.total}>
+          <Text variant="display">{report.totals.views.toLocaleString("en")}</Text>
+          <ChangeBadge report={report} metric="views" />
+        </View>
+        <ViewsChart report={report} />
+      </View>
+      <View>
+        {METRIC_ROWS.map(({ metric, title, icon }) => (
+          <ListRow
+            key={metric}
+            icon={icon}
+            title={title}
+            trailing={
+              <>
+                <ChangeBadge report={report} metric={metric} />
+                <Text variant="bodyStrong" align="right" style={styles.count}>
+                  {report.totals[metric].toLocaleString("en")}
+                </Text>
+              </>
+            }
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  count: { minWidth: 48 },
+});

@@ -1,0 +1,84 @@
+import type { AnalyticsReport, ReportTraffic } from "@cloche/domain";
+import moment from "moment";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+import { Line, Svg } from "react-native-svg";
+import { SPACING } from "@/config/theme";
+import { Text } from "@/presentation/components";
+import { useColors } from "@/presentation/hooks";
+import { formatCount } from "@/presentation/text/count.text";
+import { formatHour, formatRange, formatShortDate } from "./analytics.text";
+import { ChartFrame } from "./ChartFrame";
+
+const DASH_PATTERN = [4, 4];
+const DAYS_PER_WEEK = 7;
+
+interface LegendEntryProps {
+  traffic: ReportTraffic;
+  color: string;
+  dashPattern?: number[];
+}
+
+/** A single day is drawn hour by hour. */
+function listPoints({ views, peakHours }: ReportTraffic): { value: number }[] {
+  return (views.length === 1 ? peakHours : views).map(({ count }) => ({ value: count }));
+}
+
+function listLabels({ views, from, to }: ReportTraffic): string[] {
+  if (views.length === 1) return [0, 23].map(formatHour);
+  if (views.length <= DAYS_PER_WEEK) return views.map(({ date }) => moment(date).format("ddd"));
+  return [from, to].map(formatShortDate);
+}
+
+function LegendEntry({ traffic, color, dashPattern }: LegendEntryProps): ReactElement {
+  return (
+    <View style={styles.legendEntry}>
+      <Svg width={20} height={2}>
+        <Line x2={20} y1={1} y2={1} stroke={color} strokeWidth={2} strokeDasharray={dashPattern} />
+      </Svg>
+      <Text variant="caption" color="textMuted" style={styles.fill}>
+        {formatRange(traffic)}
+      </Text>
+      <Text variant="caption">{formatCount(traffic.totals.views, "view")}</Text>
+    </View>
+  );
+}
+
+export function ViewsChart({ report }: { report: AnalyticsReport }): ReactElement {
+  const colors = useColors();
+  const points = listPoints(report);
+  const previousPoints = listPoints(report.previous);
+  return (
+    <View style={styles.chart}>
+      <ChartFrame
+        description="Line chart of views, beside the previous period"
+        maxCount={Math.max(...[...points, ...previousPoints].map(({ value }) => value))}
+        labels={listLabels(report)}
+        renderChart={(axisProps) => (
+          <LineChart
+            {...axisProps}
+            data={previousPoints}
+            color1={colors.textMuted}
+            thickness1={1.5}
+            strokeDashArray1={DASH_PATTERN}
+            data2={points}
+            color2={colors.primary}
+            thickness2={2.5}
+            initialSpacing={0}
+            spacing={axisProps.width / (points.length - 1)}
+            hideDataPoints
+          />
+        )}
+      />
+      <LegendEntry traffic={report} color={colors.primary} />
+      <LegendEntry traffic={report.previous} color={colors.textMuted} dashPattern={DASH_PATTERN} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.sm },
+  legendEntry: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  fill: { flex: 1 },
+});
