@@ -66,7 +66,7 @@ export const reservationAnswerSchema = z.object({
   status: z.enum(["accepted", "declined"]),
   message: createTextSchema(RESERVATION_LIMITS.messageLength).default(""),
   /** The status that the caller saw. The answer is refused with 409 if it has changed since. */
-  expectedStatus: z.enum(["new", "accepted", "declined"]).default("new"),
+  expectedStatus: z.enum(RESERVATION_STATUSES).default("new"),
 });
 
 export const reservationPageSchema = z.object({

@@ -1,5 +1,5 @@
 import { ApiError, type Reservation, type ReservationAnswer } from "@cloche/domain";
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, eq, notInArray, sql } from "drizzle-orm";
 import type { Queue } from "../../infrastructure/queue";
 import { getRecord, inVenue } from "../venues/records.repository";
 import type { VenueScope } from "../venues/venue-scope";
@@ -17,7 +17,7 @@ export async function answerReservation(
   const isAnswerable = and(
     eq(reservations.id, id),
     eq(reservations.status, expectedStatus),
-    ne(reservations.status, status),
+    notInArray(reservations.status, [status, "cancelled"]),
   );
   const { rowCount } = await scope.transaction
     .update(reservations)
