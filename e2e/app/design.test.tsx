@@ -328,6 +328,13 @@ describe("Translations", () => {
     await screen.findByText("Everything is translated");
   });
 
+  test("does not count a metric quantity as missing", async () => {
+    await seedMenu({ portion: "180 g" }, { languages });
+    await openScreen("Translations");
+    await screen.findByLabelText("All · 4");
+    expect(screen.getByLabelText("To do · 3")).toBeChecked();
+  });
+
   test("confirms a translation that is older than its default text", async () => {
     await seedMenu({ names: { en: "Rice", de: "Reis" } }, { languages });
     const body = { names: { en: "Steamed rice" } };

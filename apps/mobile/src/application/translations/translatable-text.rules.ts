@@ -30,6 +30,9 @@ export interface TranslatableText {
   outdatedLanguages: Language[];
 }
 
+/** A text such as "180 g" or "0,5 l", which guests understand untranslated. */
+const METRIC_QUANTITY = /^[\d.,\s]+(k?g|[mcd]?l|cm)?$/i;
+
 type TextFields = Omit<TranslatableText, "recordId" | "outdatedLanguages">;
 
 function createText(
@@ -124,7 +127,9 @@ export function getTranslationStatus(
   text: TranslatableText,
   language: Language,
 ): TranslationStatus {
-  if (!text.translations[language]) return "missing";
+  if (!text.translations[language]) {
+    return METRIC_QUANTITY.test(text.sourceText) ? "current" : "missing";
+  }
   return text.outdatedLanguages.includes(language) ? "outdated" : "current";
 }
 
