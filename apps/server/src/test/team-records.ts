@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { teamApi } from "@cloche/domain";
 import { getUser } from "../features/auth/users.service";
 import { addInvitedMember } from "../features/team/invitations.service";
 import { listMembers } from "../features/team/members.service";
@@ -22,4 +23,15 @@ export async function createTeamRecords(write: VenueWrite, text: string) {
     { email: owner.invitedEmail, role: "staff" },
   );
   return { memberId: manager.id, invitedMemberId: invitedMember.id, invitationId: invitation.id };
+}
+
+/** `loginName` is a key of `venue.logins`. */
+export async function getMemberId(venue, loginName) {
+  const { members } = await venue.owner.call(teamApi.listMembers);
+  return members.find(({ userId }) => userId === venue.logins[loginName].userId).id;
+}
+
+export async function setRole(venue, loginName, role) {
+  const params = { id: await getMemberId(venue, loginName) };
+  await venue.owner.call(teamApi.changeRole, { params, body: { role } });
 }
