@@ -1,0 +1,226 @@
+import { sessionApi, teamApi, verificationApi } from "@cloche/domain";
+import { screen, waitFor } from "@testing-library/react-native";
+import { selectCurrentVenue, selectUser } from "@/application/session";
+import { createTheme } from "@/config/theme";
+import { pressAlertButton } from "@/presentation/test/alert.support";
+import { parseMail } from "../../dev/testing/parse-mail";
+import { launchApp } from "./test/launch-app";
+import { openLink, setLaunchLink } from "./test/open-link";
+import { openDrawerEntry, pressControls, typeText, waitUntilGone } from "./test/screen-steps";
+import { controlApi, createTestVenue } from "./test/test-venue";
+
+const NEW_PASSWORD = "a new password";
+
+let venue, app;
+
+beforeEach(async () => {
+  venue = await createTestVenue();
+});
+
+async function openScreen(title, role = "owner") {
+  app = await launchApp(venue.logins[role]);
+  await openDrawerEntry(title);
+}
+
+function waitForOwnerMail() {
+  return waitFor(async () => {
+    const query = { to: venue.logins.owner.email };
+    const { messages } = await venue.owner.call(controlApi.listMail, { query });
+    return parseMail(messages[0].text);
+  });
+}
+
+async function getSignInStatus(password) {
+  const body = { email: venue.logins.owner.email, password };
+  return (await venue.staff.send(sessionApi.signInWithPassword, { body })).status;
+}
+
+async function getMemberParams(role) {
+  const { members } = await venue.owner.call(teamApi.listMembers);
+  return { id: members.find((member) => member.role === role).id };
+}
+
+describe("Sign-in by mail", () => {
+  test("resets a forgotten password with the code, after a mistyped one", async () => {
+    await launchApp();
+    await typeText("E-mail", venue.logins.owner.email);
+    await pressControls("Forgot your password?", "Send e-mail");
+    await typeText("Code", "00000000");
+    await typeText("New password", NEW_PASSWORD);
+    await pressControls("Set password");
+    await screen.findByText(/^This code is wrong/);
+    await typeText("Code", (await waitForOwnerMail()).code);
+    await pressControls("Set password");
+
+    await screen.findByLabelText("Create menu");
+    expect(await getSignInStatus(NEW_PASSWORD)).toBe(200);
+  });
+
+  test("signs in with the link that started the app", async () => {
+    const { email } = venue.logins.owner;
+    await venue.owner.call(verificationApi.requestVerification, { body: { email } });
+    setLaunchLink((await waitForOwnerMail()).link);
+    app = await launchApp();
+    await screen.findByText("Sign in by e-mail");
+    await pressControls("Sign in");
+
+    await screen.findByLabelText("Create menu");
+    expect(selectUser(app.state).email).toBe(email);
+  });
+
+  test("explains an expired link, and keeps the current user signed in", async () => {
+    app = await launchApp(venue.logins.owner);
+    openLink("cloche:///auth/link?purpose=sign_in&token=expired");
+    await pressControls("Sign in");
+
+    await screen.findByText(/^This link has expired/);
+    await pressControls("Back");
+    expect(await screen.findByLabelText("Create menu")).toBeOnTheScreen();
+  });
+});
+
+describe("Settings", () => {
+  test("saves a time zone, split service and the reservations switch", async () => {
+    await openScreen("Settings", "manager");
+    await pressControls("Venue settings", "Time zone");
+    await typeText("Search", "new york");
+    await pressControls("New York", "Add hours", "Set hours", "Add hours", "Set hours");
+    await pressControls("Take reservations", "Save");
+
+    await screen.findByText("Appearance");
+    await app.waitUntilSynced();
+    expect(await venue.getVenue()).toMatchObject({
+      timeZone: "America/New_York",
+      openingHours: [
+        { from: "11:00", to: "15:00" },
+        { from: "18:00", to: "23:00" },
+      ],
+      acceptsReservations: false,
+    });
+  });
+
+  test("applies the chosen mode and accent", async () => {
+    await openScreen("Settings", "staff");
+    await pressControls("Dark", "Teal accent");
+
+    expect(screen.getByText("Terms of use")).toHaveStyle({
+      color: createTheme("dark", "teal").colors.primary,
+    });
+  });
+
+  test("joins a second venue and switches back", async () => {
+    await venue.createMenu({ name: "Lunch" });
+    const otherVenue = await createTestVenue({ name: "Harbour Bar" });
+    await otherVenue.createMenu({ name: "Drinks" });
+    const body = { email: venue.logins.owner.email, role: "manager" };
+    await otherVenue.owner.call(teamApi.inviteMember, { body });
+    await openScreen("Settings");
+    await pressControls("Your venues", "Join Harbour Bar");
+    await screen.findByText("Drinks");
+    await openDrawerEntry("Settings");
+    await pressControls("Your venues", "Test Kitchen");
+
+    expect(await screen.findByText("Lunch")).toBeOnTheScreen();
+  });
+
+  test("changes the password, after a wrong current one", async () => {
+    await openScreen("Settings");
+    await pressControls("Account", "Change password");
+    await typeText("Current password", "wrong");
+    await typeText("New password", NEW_PASSWORD);
+    await pressControls("Save");
+    await screen.findByText("This isn't your current password");
+    await typeText("Current password", venue.password);
+    await pressControls("Save");
+
+    await screen.findByText("Your new password is set");
+    expect(await getSignInStatus(NEW_PASSWORD)).toBe(200);
+  });
+
+  test("signs out everywhere", async () => {
+    const body = { email: venue.logins.owner.email, password: venue.password };
+    await launchApp(await venue.owner.call(sessionApi.signInWithPassword, { body }));
+    await openDrawerEntry("Settings");
+    await pressControls("Account", "Sign out everywhere");
+    await pressAlertButton("Sign out");
+
+    await screen.findByText("Welcome to Cloche");
+    expect((await venue.owner.send(sessionApi.getCurrentUser)).status).toBe(401);
+  });
+
+  test("deletes the venue only after the word is typed", async () => {
+    await openScreen("Settings");
+    await pressControls("Delete venue");
+    expect(await screen.findByLabelText("Delete this venue")).toBeDisabled();
+    await typeText("Type DELETE to confirm", "delete ");
+    await pressControls("Delete this venue");
+
+    await screen.findByText("Create your venue");
+    expect(await venue.getVenue()).toBeUndefined();
+  });
+
+  test("deletes a sole owner's account once another owner is named", async () => {
+    await openScreen("Settings");
+    await pressControls("Account", "Delete account");
+    await typeText("Type DELETE to confirm", "DELETE");
+    expect(screen.getByLabelText("Delete my account")).toBeDisabled();
+    await pressControls("Make Manager the owner", "Delete my account");
+
+    await screen.findByText("Welcome to Cloche");
+    expect((await venue.manager.call(sessionApi.getCurrentUser)).venues[0].role).toBe("owner");
+  });
+});
+
+describe("Team", () => {
+  test("resends and revokes an invitation", async () => {
+    const email = "new@example.com";
+    await venue.owner.call(teamApi.inviteMember, { body: { email, role: "staff" } });
+    await openScreen("Team");
+    await pressControls(email, "Resend invitation");
+    await screen.findByText("Invitation sent again");
+    await pressControls(email, "Revoke invitation");
+    await pressAlertButton("Revoke");
+
+    await waitUntilGone(email);
+    expect((await venue.owner.call(teamApi.listMembers)).members).toHaveLength(3);
+  });
+
+  test("changes a member's role", async () => {
+    await openScreen("Team");
+    await pressControls("Staff", "Change role", "Owner");
+    await pressAlertButton("Make owner");
+
+    expect(await screen.findByText(`Owner · ${venue.logins.staff.email}`)).toBeOnTheScreen();
+  });
+
+  test("explains why the last owner cannot be removed", async () => {
+    await openScreen("Team");
+    await pressControls("Owner (you)", "Remove from team");
+    await pressAlertButton("Remove");
+
+    expect(await screen.findByText(/^A venue needs an owner/)).toBeOnTheScreen();
+  });
+
+  test("moves a demoted manager from the editor to the staff's Home", async () => {
+    await venue.createMenuTree();
+    app = await launchApp(venue.logins.manager);
+    await pressControls("Dinner");
+    const params = await getMemberParams("manager");
+    await venue.owner.call(teamApi.changeRole, { params, body: { role: "staff" } });
+
+    await screen.findByText("Your role at Test Kitchen is now Staff.");
+    expect(await screen.findByLabelText("Open navigation")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Add item")).toBeNull();
+  });
+
+  test("drops a removed member's cache, and offers Create venue", async () => {
+    await venue.createMenuTree();
+    app = await launchApp(venue.logins.staff);
+    await venue.owner.call(teamApi.removeMember, { params: await getMemberParams("staff") });
+
+    await screen.findByText("You no longer have access to Test Kitchen.");
+    await screen.findByText("Create your venue");
+    expect(selectCurrentVenue(app.state)).toBeUndefined();
+    expect(JSON.stringify(app.state)).not.toContain("Risotto");
+  });
+});
