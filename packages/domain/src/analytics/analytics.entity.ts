@@ -25,6 +25,8 @@ const trafficSchema = z.object({
   from: dateSchema,
   to: dateSchema,
   totals: totalsSchema,
+  /** Without the days that are not over yet, or their counterparts in the previous range. */
+  comparableTotals: totalsSchema,
   /** One entry for every day. */
   views: z.array(z.object({ date: z.string(), count: z.int() })),
   /** Views in each of the 24 hours. */

@@ -119,6 +119,18 @@ describe("GET /analytics", () => {
     expect((await getReport()).noResultSearches).toEqual([{ query: "oat milk", count: 2 }]);
   });
 
+  test("compares with the previous range over completed days only", async () => {
+    const batch = [-3, -2, -2, -1, 0].map((dayOffset) =>
+      createEvent({ at: new Date(addDays(TODAY, dayOffset)) }),
+    );
+    await recordEvents(database, await venue.getVenue(), batch);
+    expect(await getReport({ from: addDays(TODAY, -1) })).toMatchObject({
+      totals: { views: 2 },
+      comparableTotals: { views: 1 },
+      previous: { totals: { views: 3 }, comparableTotals: { views: 1 } },
+    });
+  });
+
   test("finds a frequent search among many rare ones", async () => {
     const queries = ["rare 5", ...Array.from({ length: 500 }, (_, index) => `rare ${index}`)];
     const batch = queries.map((query) =>

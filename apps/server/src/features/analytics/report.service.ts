@@ -1,10 +1,14 @@
 import {
+  addDays,
   type AnalyticsReport,
+  countDays,
+  getLocalDate,
   getLocalizedText,
   getPreviousRange,
   languageSchema,
   type ReportProduct,
   type ReportQuery,
+  type ReportTotals,
   type ReportTraffic,
 } from "@cloche/domain";
 import { eq, sql } from "drizzle-orm";
@@ -25,19 +29,30 @@ type ProductReport = Pick<
   "topProducts" | "unopenedProducts" | "unopenedProductCount"
 >;
 
-async function readTraffic(scope: VenueScope, query: ReportQuery): Promise<ReportTraffic> {
+async function readTotals(scope: VenueScope, query: ReportQuery): Promise<ReportTotals> {
   const totals = await countByKey(scope, query, "total");
+  return {
+    views: totals.get("view") ?? 0,
+    itemViews: totals.get("item_view") ?? 0,
+    modelViews: totals.get("model_view") ?? 0,
+    arViews: totals.get("ar_view") ?? 0,
+    searches: totals.get("search") ?? 0,
+  };
+}
+
+/** `comparableTotals` leaves out the range's last `incompleteDayCount` days. */
+async function readTraffic(
+  scope: VenueScope,
+  query: ReportQuery,
+  incompleteDayCount: number,
+): Promise<ReportTraffic> {
+  const { from, to } = query;
   const hours = await countByKey(scope, query, "hour");
   return {
-    from: query.from,
-    to: query.to,
-    totals: {
-      views: totals.get("view") ?? 0,
-      itemViews: totals.get("item_view") ?? 0,
-      modelViews: totals.get("model_view") ?? 0,
-      arViews: totals.get("ar_view") ?? 0,
-      searches: totals.get("search") ?? 0,
-    },
+    from,
+    to,
+    totals: await readTotals(scope, query),
+    comparableTotals: await readTotals(scope, { ...query, to: addDays(to, -incompleteDayCount) }),
     views: await countViewsByDay(scope, query),
     peakHours: Array.from({ length: 24 }, (_, hour) => ({
       hour,
@@ -106,13 +121,19 @@ async function readProductReport(scope: VenueScope, query: ReportQuery): Promise
 
 /** Reads rollups and no events, so its time does not grow with the number of events. */
 export async function readReport(scope: VenueScope, query: ReportQuery): Promise<AnalyticsReport> {
+  const today = getLocalDate(scope.now, scope.venue.timeZone);
+  const incompleteDayCount = Math.max(0, countDays({ from: today, to: query.to }));
   const frequentQueries = await findFrequentNoResultQueries(scope, query, MAX_SEARCHES);
   const searches = await countByKey(scope, query, "no_result", frequentQueries);
   const languages = await countByKey(scope, query, "language");
   return {
-    ...(await readTraffic(scope, query)),
+    ...(await readTraffic(scope, query, incompleteDayCount)),
     ...(await readProductReport(scope, query)),
-    previous: await readTraffic(scope, { ...query, ...getPreviousRange(query) }),
+    previous: await readTraffic(
+      scope,
+      { ...query, ...getPreviousRange(query) },
+      incompleteDayCount,
+    ),
     noResultSearches: Array.from(searches, ([key, count]) => ({ query: key, count })),
     languages: Array.from(languages, ([key, count]) => ({
       lang: languageSchema.parse(key),

@@ -31,7 +31,7 @@ export const LEGAL_TEXTS: Record<LegalDocument, LegalText> = {
       "Crash reports":
         "If the app fails, it may send the error, the phone's model and a device identifier to Bugsnag, so that the fault can be fixed.",
       "If you are a guest":
-        "Menu views and searches are counted without identifying you. If you request a table, the venue receives the name, contact and note that you enter.",
+        "Menu views and searches are counted without identifying you. If you request a table, the venue receives the name, contact and note that you enter. They are erased 90 days after the visit.",
       "Deleting your data":
         "You can delete your account, and a venue that you own, in the app's settings. Cloche shows no advertising and sells no data.",
     },

@@ -79,7 +79,18 @@ export function ChartFrame({
       {/* The charts cut their own labels to the width of one data point. */}
       <View style={[styles.labels, { marginStart: yAxisLabelWidth }]}>
         {labels.map((label, index) => (
-          <Text key={index} variant="small" color="textMuted">
+          <Text
+            key={index}
+            variant="small"
+            color="textMuted"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[
+              styles.label,
+              index === 0 && styles.firstLabel,
+              index === labels.length - 1 && styles.lastLabel,
+            ]}
+          >
             {label}
           </Text>
         ))}
@@ -89,6 +100,9 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: "hidden", pointerEvents: "box-only" },
-  labels: { flexDirection: "row", justifyContent: "space-between" },
+  frame: { paddingTop: SPACING.md, overflow: "hidden", pointerEvents: "box-only" },
+  labels: { flexDirection: "row" },
+  label: { flex: 2, textAlign: "center" },
+  firstLabel: { flex: 1, minWidth: SPACING.xl, textAlign: "left" },
+  lastLabel: { flex: 1, minWidth: SPACING.xl, textAlign: "right" },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/config/theme";
 import { Button, SectionHeader, Text } from "@/presentation/components";
 
 const COLLAPSED_ROW_COUNT = 5;
@@ -23,7 +24,7 @@ export function ListSection({
   return (
     <View role="group" aria-label={title}>
       <SectionHeader title={title} />
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.advice}>
         {rows.length > 0 ? advice : emptyMessage}
       </Text>
       {isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)}
@@ -38,3 +39,7 @@ export function ListSection({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  advice: { marginBottom: SPACING.xs },
+});

@@ -22,15 +22,15 @@ function ChangeBadge({
   report,
   metric,
 }: TrafficSectionProps & { metric: keyof ReportTotals }): ReactElement | null {
-  const today = useVenueDate();
-  const [count, previousCount] = [report.totals[metric], report.previous.totals[metric]];
+  const count = report.comparableTotals[metric];
+  const previousCount = report.previous.comparableTotals[metric];
   const label = formatChange(count, previousCount);
-  // Today is not over, so it would always look like a fall.
-  if (!label || report.from === today) return null;
+  if (!label) return null;
   return <Badge label={label} tone={count > previousCount ? "success" : "neutral"} />;
 }
 
 export function TrafficSection({ report }: TrafficSectionProps): ReactElement {
+  const today = useVenueDate();
   return (
     <>
       <View>
@@ -40,6 +40,11 @@ export function TrafficSection({ report }: TrafficSectionProps): ReactElement {
         <View style={styles.total}>
           <Text variant="display">{report.totals.views.toLocaleString("en")}</Text>
           <ChangeBadge report={report} metric="views" />
+          {report.to === today && report.previous.comparableTotals.views > 0 && (
+            <Text variant="caption" color="textMuted" style={styles.fill}>
+              change up to yesterday
+            </Text>
+          )}
         </View>
         <ViewsChart report={report} />
       </View>
@@ -66,5 +71,6 @@ export function TrafficSection({ report }: TrafficSectionProps): ReactElement {
 
 const styles = StyleSheet.create({
   total: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  fill: { flex: 1 },
   count: { minWidth: 48 },
 });

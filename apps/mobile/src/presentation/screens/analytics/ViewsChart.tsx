@@ -7,6 +7,7 @@ import { Line, Svg } from "react-native-svg";
 import { SPACING } from "@/config/theme";
 import { Text } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
+import { useVenueDate } from "@/presentation/screens/schedules/useVenueDate";
 import { formatCount } from "@/presentation/text/count.text";
 import { formatHour, formatRange, formatShortDate } from "./analytics.text";
 import { ChartFrame } from "./ChartFrame";
@@ -25,10 +26,10 @@ function listPoints({ views, peakHours }: ReportTraffic): { value: number }[] {
   return (views.length === 1 ? peakHours : views).map(({ count }) => ({ value: count }));
 }
 
-function listLabels({ views, from, to }: ReportTraffic): string[] {
+function listLabels({ views, from, to }: ReportTraffic, today: string): string[] {
   if (views.length === 1) return [0, 23].map(formatHour);
   if (views.length <= DAYS_PER_WEEK) return views.map(({ date }) => moment(date).format("ddd"));
-  return [from, to].map(formatShortDate);
+  return [formatShortDate(from), to === today ? "Today so far" : formatShortDate(to)];
 }
 
 function LegendEntry({ traffic, color, dashPattern }: LegendEntryProps): ReactElement {
@@ -47,6 +48,7 @@ function LegendEntry({ traffic, color, dashPattern }: LegendEntryProps): ReactEl
 
 export function ViewsChart({ report }: { report: AnalyticsReport }): ReactElement {
   const colors = useColors();
+  const today = useVenueDate();
   const points = listPoints(report);
   const previousPoints = listPoints(report.previous);
   return (
@@ -54,7 +56,7 @@ export function ViewsChart({ report }: { report: AnalyticsReport }): ReactElemen
       <ChartFrame
         description="Line chart of views, beside the previous period"
         maxCount={Math.max(...[...points, ...previousPoints].map(({ value }) => value))}
-        labels={listLabels(report)}
+        labels={listLabels(report, today)}
         renderChart={(axisProps) => (
           <LineChart
             {...axisProps}
