@@ -1,4 +1,5 @@
 import { productApi } from "@cloche/domain";
+import { randomUUID } from "node:crypto";
 import { readdirSync, writeFileSync } from "node:fs";
 import { saveCategory } from "@/application/categories";
 import { selectMediaSlots } from "@/application/media";
@@ -90,6 +91,31 @@ describe("a mutation made offline", () => {
     expect(device.state.outbox).toMatchObject([{ status: "pending" }]);
   });
 
+  it("never gets another user's token while its own session is still on disk", async () => {
+    const { device, venue } = await setUpOfflineMutation();
+    jest.spyOn(device.fileStorage, "writeText").mockRejectedValue(new Error("ENOSPC"));
+    await device.dispatch(signOut());
+    device.goOnline();
+    await expect(device.signIn(venue.logins.manager)).rejects.toThrow("ENOSPC");
+    await device.kill();
+    device.reportedErrors.splice(0);
+    expect(await device.tokenStore.getToken()).toBeNull();
+  });
+
+  it("lets another user sign in once storage is available again", async () => {
+    const { device, venue } = await setUpOfflineMutation();
+    const writeText = jest
+      .spyOn(device.fileStorage, "writeText")
+      .mockRejectedValue(new Error("ENOSPC"));
+    await device.dispatch(signOut());
+    await expect(device.flushCache()).rejects.toThrow("ENOSPC");
+    writeText.mockRestore();
+    device.reportedErrors.splice(0);
+    device.goOnline();
+    await device.signIn(venue.logins.manager);
+    expect(device.state.session.user.id).toBe(venue.logins.manager.userId);
+  });
+
   it("fails with its reason and values when the product was deleted", async () => {
     const { device, venue, product } = await setUpOfflineMutation();
     await venue.manager.call(productApi.deleteProduct, { params: { id: product.id } });
@@ -176,7 +202,69 @@ describe("sending a mutation", () => {
   });
 });
 
+describe("retrying a failed mutation", () => {
+  async function retryFirstFailure(device) {
+    await device.waitUntilSynced();
+    await device.dispatch(retryMutation(selectFailedMutations(device.state)[0].id));
+    await device.waitUntilSynced();
+  }
+
+  it("keeps allergens that were corrected after it failed", async () => {
+    const { device, product, getServerProduct } = await setUpSyncedDevice();
+    answerWith(device, "PUT", 403, 1);
+    await device.dispatch(saveProduct(product.id, { price: "12.50", allergens: ["milk"] }));
+    await device.dispatch(saveProduct(product.id, { allergens: ["milk", "nuts"] }));
+    await retryFirstFailure(device);
+    expect(await getServerProduct()).toMatchObject({ price: "12.50", allergens: ["milk", "nuts"] });
+  });
+
+  it("creates a category with everything that was done inside it", async () => {
+    const { device, venue, menu } = await setUpSyncedDevice();
+    const [categoryId, id] = [randomUUID(), randomUUID()];
+    answerWith(device, "PUT", 402, 1);
+    device.goOffline();
+    await device.dispatch(saveCategory(categoryId, { menuId: menu.id, names: { en: "Wine" } }));
+    await device.dispatch(saveProduct(id, { categoryId, names: { en: "Rioja" }, price: "5.00" }));
+    await device.dispatch(saveProduct(id, { allergens: ["sulphites"] }));
+    await device.dispatch(
+      applyBulkAction([id], { type: "update", patch: { containsAlcohol: true } }),
+    );
+    await device.dispatch(applyBulkAction([id], RAISE_PRICES));
+    device.goOnline();
+    await retryFirstFailure(device);
+    expect((await venue.getSnapshot(menu.id)).products[1]).toMatchObject({
+      price: "5.50",
+      allergens: ["sulphites"],
+      containsAlcohol: true,
+    });
+  });
+
+  it("is not offered once a later mutation has replaced it", async () => {
+    const { device, product } = await setUpSyncedDevice();
+    answerWith(device, "POST", 403, 1);
+    await device.dispatch(
+      applyBulkAction([product.id], { type: "update", patch: { soldOut: false } }),
+    );
+    await device.dispatch(setProductAvailability(product.id, { soldOut: true }));
+    await device.waitUntilSynced();
+    expect(selectFailedMutations(device.state)).toEqual([]);
+  });
+});
+
 describe("the outbox file", () => {
+  it("applies a percentage once when the user repeats it after a failed write", async () => {
+    const { device, product, getServerProduct } = await setUpSyncedDevice();
+    jest.spyOn(device.fileStorage, "writeText").mockImplementationOnce(async () => {
+      await getServerProduct();
+      throw new Error("ENOSPC");
+    });
+    const raisePrices = () => device.dispatch(applyBulkAction([product.id], RAISE_PRICES));
+    await expect(raisePrices()).rejects.toThrow("ENOSPC");
+    await raisePrices();
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("11.00");
+  });
+
   it("withdraws a mutation that it could not store", async () => {
     const { device, product } = await setUpSyncedDevice();
     device.goOffline();

@@ -2,6 +2,7 @@ import { z } from "zod";
 import type { CaptureSubmission } from "@/application/jobs/capture.types";
 import { createTaskQueue } from "@/application/store/task-queue";
 import type { QueuedUpload } from "@/application/uploads/upload.types";
+import { StorageError } from "@/domain/device/storage.error";
 import type { AppServices } from "@/domain/services.interface";
 import type { OutboxEntry } from "./mutation.types";
 
@@ -54,7 +55,9 @@ export function createOutboxFile({
     },
     write({ outbox, uploads, captures }) {
       const text = JSON.stringify({ version: FILE_VERSION, outbox, uploads, captures });
-      return runInOrder(() => fileStorage.writeText(FILE_NAME, text));
+      return runInOrder(() => fileStorage.writeText(FILE_NAME, text)).catch((error: unknown) => {
+        throw new StorageError(FILE_NAME, error);
+      });
     },
   };
 }

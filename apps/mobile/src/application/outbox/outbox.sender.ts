@@ -1,6 +1,6 @@
 import type { Endpoint } from "@cloche/domain";
 import { sendRequest } from "@/application/api/api.thunks";
-import type { AppThunk } from "@/application/store/store.types";
+import type { AppThunk, RootState } from "@/application/store/store.types";
 import type { QueueWorker } from "@/application/sync/queue.worker";
 import { refreshRequested } from "@/application/sync/sync.slice";
 import { MUTATION_ENDPOINTS, type MutationType, type OutboxEntry } from "./mutation.types";
@@ -32,8 +32,13 @@ function sendEntry({ id, venueId, mutation }: OutboxEntry): AppThunk<Promise<voi
   };
 }
 
+function selectNextEntry(state: RootState): OutboxEntry | undefined {
+  const [entry] = selectPendingEntries(state);
+  return entry && state.sync.unstoredEntryIds.includes(entry.id) ? undefined : entry;
+}
+
 export const outboxSender: QueueWorker<OutboxEntry> = {
-  selectNext: (state) => selectPendingEntries(state)[0],
+  selectNext: selectNextEntry,
   send: sendEntry,
   itemDeferred: entryDeferred,
   itemFailed: entryFailed,

@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import { queuesRestored } from "@/application/store/actions";
+import { rebaseFailedMutation } from "./failed-mutation.rules";
 import type { ItemDeferral, ItemFailure, OutboxEntry } from "./mutation.types";
 import { updateItem } from "./queue-item.reducers";
 
@@ -12,7 +13,16 @@ export const outboxSlice = createSlice({
       entries.push(entry);
     },
     entryAcknowledged(entries, { payload }: PayloadAction<{ id: string; venueRevision?: number }>) {
-      updateItem(entries, { ...payload, status: "acknowledged" });
+      const currentEntries = original(entries);
+      const acknowledgedIndex = currentEntries.findIndex(({ id }) => id === payload.id);
+      const acknowledged = currentEntries[acknowledgedIndex];
+      if (!acknowledged) return currentEntries;
+      return currentEntries.flatMap((entry, index): OutboxEntry[] => {
+        if (entry === acknowledged) return [{ ...entry, ...payload, status: "acknowledged" }];
+        if (entry.status !== "failed" || index > acknowledgedIndex) return [entry];
+        const mutation = rebaseFailedMutation(entry.mutation, acknowledged.mutation);
+        return mutation ? [{ ...entry, mutation }] : [];
+      });
     },
     entryDeferred(entries, { payload }: PayloadAction<ItemDeferral>) {
       updateItem(entries, { id: payload.id, serverErrorCount: payload.serverErrorCount });
@@ -24,14 +34,12 @@ export const outboxSlice = createSlice({
     entriesRetried(entries, { payload: ids }: PayloadAction<string[]>) {
       const isRetried = ({ id, status }: OutboxEntry): boolean =>
         status === "failed" && ids.includes(id);
-      const retriedEntries = entries
-        .filter(isRetried)
-        .map((entry): OutboxEntry => ({
-          ...entry,
-          status: "pending",
-          serverErrorCount: 0,
-          failure: undefined,
-        }));
+      const retriedEntries = entries.filter(isRetried).map((entry): OutboxEntry => ({
+        ...entry,
+        status: "pending",
+        serverErrorCount: 0,
+        failure: undefined,
+      }));
       return [...entries.filter((entry) => !isRetried(entry)), ...retriedEntries];
     },
     entriesRemoved(entries, { payload: ids }: PayloadAction<string[]>) {

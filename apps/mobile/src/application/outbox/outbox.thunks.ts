@@ -3,8 +3,13 @@ import { selectCurrentVenue, selectSessionStatus } from "@/application/session/s
 import type { AppThunk } from "@/application/store/store.types";
 import { waitForAction } from "@/application/store/wait-for-action";
 import { selectCanSend } from "@/application/sync/sync.selectors";
-import { retryRequested } from "@/application/sync/sync.slice";
+import {
+  entryWriteSettled,
+  entryWriteStarted,
+  retryRequested,
+} from "@/application/sync/sync.slice";
 import { createNetworkError, RequestError } from "@/domain/api/request.error";
+import { listRetriedEntryIds } from "./failed-mutation.rules";
 import {
   MUTATION_ENDPOINTS,
   type Mutation,
@@ -46,26 +51,34 @@ export function createEntry(item: QueueItem, mutation: Mutation): AppThunk<Outbo
 
 /**
  * Shows `mutations` at once and resolves when they are on disk. If the write fails, they are
- * withdrawn and the promise rejects, so that the form can stay open.
+ * withdrawn and the promise rejects, so that the form can stay open. They are not sent before
+ * that: the user repeats a withdrawn mutation, and the server would apply both.
  */
 export function enqueueMutation(...mutations: Mutation[]): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const entries = mutations.map((mutation) =>
       dispatch(createEntry(dispatch(createQueueItem()), mutation)),
     );
-    for (const entry of entries) dispatch(entryQueued(entry));
+    const entryIds = entries.map(({ id }) => id);
+    dispatch(entryWriteStarted(entryIds));
     try {
+      for (const entry of entries) dispatch(entryQueued(entry));
       await dispatch(saveQueues());
     } catch (error) {
-      dispatch(entriesRemoved(entries.map(({ id }) => id)));
+      dispatch(entriesRemoved(entryIds));
+      // An overlapping write may have stored the entries. The caller reports the first failure.
+      await dispatch(saveQueues()).catch(() => undefined);
       throw error;
+    } finally {
+      dispatch(entryWriteSettled(entryIds));
     }
   };
 }
 
+/** Also retries the later failed entries that correct or depend on the same records. */
 export function retryMutation(...entryIds: string[]): AppThunk<Promise<void>> {
-  return (dispatch) => {
-    dispatch(entriesRetried(entryIds));
+  return (dispatch, getState) => {
+    dispatch(entriesRetried(listRetriedEntryIds(selectFailedMutations(getState()), entryIds)));
     dispatch(retryRequested());
     return dispatch(saveQueues());
   };

@@ -16,9 +16,13 @@ function resetState(): AppThunk {
 
 /** Signs in with a `token` from any sign-in method. Another user's cache is dropped first. */
 export function startSession(token: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { accounts, tokenStore, createId }) => {
+  return async (dispatch, getState, { accounts, tokenStore, createId, flushCache }) => {
     const account = await dispatch(trackRequest(() => accounts.getAccount(token)));
-    if (selectUserId(getState()) !== account.user.id) dispatch(resetState());
+    if (selectUserId(getState()) !== account.user.id) {
+      dispatch(resetState());
+      // A stored session of the previous user would send their outbox with `token` after a restart.
+      await flushCache();
+    }
     await tokenStore.setToken(token);
     dispatch(updateSession(accountLoaded(account)));
     dispatch(sessionStarted(createId()));

@@ -12,6 +12,8 @@ interface SyncState {
   /** Makes the poller refresh now, instead of after its interval. */
   isRefreshRequested: boolean;
   refreshFailure: RequestFailure | null;
+  /** Outbox entries whose first write to disk has not finished. */
+  unstoredEntryIds: string[];
   /** The fraction sent of each upload or capture in transit, by ID. */
   progressById: Record<string, number>;
 }
@@ -23,6 +25,7 @@ const initialState: SyncState = {
   isServerReachable: true,
   isRefreshRequested: true,
   refreshFailure: null,
+  unstoredEntryIds: [],
   progressById: {},
 };
 
@@ -49,6 +52,12 @@ export const syncSlice = createSlice({
     },
     refreshFailed(state, { payload: failure }: PayloadAction<RequestFailure>) {
       state.refreshFailure = failure;
+    },
+    entryWriteStarted(state, { payload: ids }: PayloadAction<string[]>) {
+      state.unstoredEntryIds.push(...ids);
+    },
+    entryWriteSettled(state, { payload: ids }: PayloadAction<string[]>) {
+      state.unstoredEntryIds = state.unstoredEntryIds.filter((id) => !ids.includes(id));
     },
     transferProgressed(state, { payload }: PayloadAction<{ id: string; progress: number }>) {
       state.progressById[payload.id] = Math.round(payload.progress * 100) / 100;
@@ -78,5 +87,7 @@ export const {
   refreshRequested,
   refreshStarted,
   refreshFailed,
+  entryWriteStarted,
+  entryWriteSettled,
   transferProgressed,
 } = syncSlice.actions;

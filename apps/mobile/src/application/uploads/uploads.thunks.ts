@@ -4,6 +4,7 @@ import { createQueueItem, saveQueues } from "@/application/outbox/outbox.thunks"
 import type { AppThunk } from "@/application/store/store.types";
 import { retryRequested } from "@/application/sync/sync.slice";
 import type { LocalPhoto } from "@/domain/device/photo-service.interface";
+import { StorageError } from "@/domain/device/storage.error";
 import type { ImageChange, StoredPhoto, UploadTarget } from "./upload.types";
 import { selectUploadByTarget } from "./uploads.selectors";
 import { uploadQueued, uploadRemoved, uploadRetried } from "./uploads.slice";
@@ -12,7 +13,9 @@ import { uploadQueued, uploadRemoved, uploadRetried } from "./uploads.slice";
 export function storePhoto({ uri, format }: LocalPhoto): AppThunk<Promise<StoredPhoto>> {
   return async (_dispatch, _getState, { fileStorage, createId }) => {
     const fileName = `photo-${createId()}.${format}`;
-    await fileStorage.copyFile(uri, fileName);
+    await fileStorage.copyFile(uri, fileName).catch((error: unknown) => {
+      throw new StorageError(fileName, error);
+    });
     return { fileName, format };
   };
 }
@@ -33,7 +36,7 @@ export function uploadStoredPhoto(
  * campaign, it replaces a photo that is still queued.
  */
 export function enqueuePhoto(photo: LocalPhoto, target: UploadTarget): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { fileStorage }) => {
     const upload = {
       ...dispatch(createQueueItem()),
       ...(await dispatch(storePhoto(photo))),
@@ -45,6 +48,7 @@ export function enqueuePhoto(photo: LocalPhoto, target: UploadTarget): AppThunk<
       await dispatch(saveQueues());
     } catch (error) {
       dispatch(uploadRemoved(upload.id));
+      await fileStorage.deleteFile(upload.fileName);
       throw error;
     }
     if (replaced) await dispatch(discardUpload(replaced.id));

@@ -1,8 +1,10 @@
 import { LIMITS, type ErrorCode } from "@cloche/domain";
 import { isRequestFailure, NETWORK_ERROR_CODE } from "@/domain/api/request.error";
 import { STORE_ERROR_CODE } from "@/domain/billing/store.error";
+import { StorageError } from "@/domain/device/storage.error";
 
 const DEFAULT_MESSAGE = "Something went wrong. Try again.";
+const STORAGE_MESSAGE = "This couldn't be saved on your phone. Free up some space and try again.";
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   [NETWORK_ERROR_CODE]: "This needs a connection. Check your signal and try again.",
@@ -42,5 +44,6 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
 /** Returns the user's words for `error`. An error's own `message` is technical and never shown. */
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof StorageError) return STORAGE_MESSAGE;
   return (isRequestFailure(error) ? MESSAGES_BY_CODE[error.code] : undefined) ?? DEFAULT_MESSAGE;
 }
