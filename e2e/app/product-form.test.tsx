@@ -2,7 +2,7 @@ import { getLocalTime, mediaApi, productApi } from "@cloche/domain";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
-import { selectProductById } from "@/application/products";
+import { refreshSnapshot } from "@/application/sync";
 import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
 import { createErrorResponse } from "./test/fake-network";
 import { launchApp } from "./test/launch-app";
@@ -177,7 +177,7 @@ describe("an existing product", () => {
     await openRisotto();
     typeValues({ Price: "12" });
     await venue.manager.call(productApi.deleteProduct, { params: { id: product.id } });
-    await app.waitUntil((state) => !selectProductById(state, product.id));
+    await app.dispatch(refreshSnapshot());
     await screen.findByText(/Someone has deleted this item/);
 
     expect((await saveAndReadMenu()).products).toMatchObject([
@@ -193,6 +193,46 @@ describe("an existing product", () => {
     expect(
       screen.getByText(/^Not on the guest menu right now. The menu is shown \w+ 11:00–15:00/),
     ).toBeOnTheScreen();
+  });
+
+  test("keeps what another device changed in its lists during the edit", async () => {
+    const [glass, bottle] = ["Glass", "Bottle"].map((en) => ({
+      id: randomUUID(),
+      names: { en },
+      price: "7.00",
+    }));
+    await seedRisotto({ variants: [glass, bottle] });
+    await openRisotto();
+    typeValues({ "Price 1": "8" });
+    await pressControls("Allergens", "Milk", "Done");
+    await venue.manager.call(productApi.putProduct, {
+      params: { id: product.id },
+      body: { allergens: ["nuts"], variantPrices: { [bottle.id]: "29.00" } },
+    });
+    await app.dispatch(refreshSnapshot());
+
+    expect((await saveAndReadMenu()).products).toMatchObject([
+      { allergens: ["milk", "nuts"], variants: [{ price: "8.00" }, { price: "29.00" }] },
+    ]);
+  });
+
+  test("leaves review when it gets a price", async () => {
+    await seedRisotto({ price: "0", flagged: true });
+    await openRisotto();
+    typeValues({ Price: "14" });
+
+    expect((await saveAndReadMenu()).products).toMatchObject([{ flagged: false, price: "14.00" }]);
+  });
+
+  test("offers an allergen change to the same name in another menu", async () => {
+    await seedRisotto();
+    const lunch = await venue.createMenuTree({}, { name: "Lunch" });
+    await openRisotto();
+    await pressControls("Allergens", "Milk", "Done", "Save");
+    await pressAlertButton("Apply there too");
+    await waitUntilGone("Save");
+
+    expect((await readServerMenu(lunch.menu.id)).products[0].allergens).toEqual(["milk"]);
   });
 
   test("offers a sold-out change to the same name in another menu", async () => {

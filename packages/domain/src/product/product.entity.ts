@@ -83,6 +83,8 @@ export const productPatchSchema = z
       ),
     /** Translates variants by ID without replacing the list. */
     variantNames: z.record(z.uuid(), namesPatchSchema),
+    /** Reprices variants by ID without replacing the list. */
+    variantPrices: z.record(z.uuid(), priceInputSchema),
     schedule: weeklyWindowSchema.nullable(),
     ...plainFields,
   })

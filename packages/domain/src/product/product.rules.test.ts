@@ -46,6 +46,15 @@ describe("merging", () => {
     expect(product.variants).toEqual([{ ...glass, price: "6.00" }]);
   });
 
+  test("variantPrices changes one variant and keeps the others", () => {
+    const bottle = { id: "bottle", names: { en: "Bottle" }, price: "29.00" };
+    const product = applyPatches(
+      { variants: [glass, bottle] },
+      { variantPrices: { glass: "6.00" } },
+    );
+    expect(product.variants).toEqual([{ ...glass, price: "6.00" }, bottle]);
+  });
+
   test("variantNames does not restore a deleted variant", () => {
     const product = applyPatches(
       { variants: [glass] },

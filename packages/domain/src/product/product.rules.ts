@@ -68,7 +68,8 @@ function getVariantNameChange(
 function mergeVariants(product: Product, patch: ProductPatch): Variant[] {
   return (patch.variants ?? product.variants).map(({ id, price }) => {
     const change = getVariantNameChange(product, patch, id);
-    return { id, names: mergeTranslations(change.current, change.patch), price };
+    const names = mergeTranslations(change.current, change.patch);
+    return { id, names, price: patch.variantPrices?.[id] ?? price };
   });
 }
 
@@ -97,7 +98,10 @@ function listTranslationChanges(
  */
 function resolveFlag(product: Product, patch: ProductPatch): Partial<Product> {
   const setsPricing =
-    patch.price !== undefined || patch.marketPrice === true || Boolean(patch.variants?.length);
+    patch.price !== undefined ||
+    patch.marketPrice === true ||
+    patch.variantPrices !== undefined ||
+    Boolean(patch.variants?.length);
   const remainsFlagged = patch.flagged ?? !setsPricing;
   if (!product.flagged || remainsFlagged) return {};
   const hasPlaceholderPrice = patch.price === undefined && Number(product.price) === 0;
@@ -110,8 +114,16 @@ export function applyProductPatch(
   patch: ProductPatch,
   venue: VenueLocale,
 ): Product {
-  const { names, descriptions, portionTranslations, variants, variantNames, schedule, ...fields } =
-    patch;
+  const {
+    names,
+    descriptions,
+    portionTranslations,
+    variants,
+    variantNames,
+    variantPrices,
+    schedule,
+    ...fields
+  } = patch;
   const merged = mergeFields(product, fields);
   const soldOutUntil =
     patch.soldOut === undefined ? merged.soldOutUntil : (patch.soldOutUntil ?? null);
@@ -121,7 +133,8 @@ export function applyProductPatch(
     names: mergeTranslations(product.names, names),
     descriptions: mergeTranslations(product.descriptions, descriptions),
     portionTranslations: mergeTranslations(product.portionTranslations, portionTranslations),
-    variants: variants || variantNames ? mergeVariants(product, patch) : product.variants,
+    variants:
+      variants || variantNames || variantPrices ? mergeVariants(product, patch) : product.variants,
     outdatedTranslations: updateOutdatedTranslations(
       product.outdatedTranslations,
       listTranslationChanges(product, patch, venue),

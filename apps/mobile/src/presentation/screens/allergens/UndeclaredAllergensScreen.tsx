@@ -4,9 +4,9 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { selectCategoryById } from "@/application/categories";
-import { saveProduct, selectMenuProducts } from "@/application/products";
+import { saveProduct, selectMenuProducts, selectProductById } from "@/application/products";
 import { useCurrentVenue } from "@/application/session";
-import { useAppDispatch, useAppSelector } from "@/application/store/hooks";
+import { useAppSelector, useAppStore } from "@/application/store/hooks";
 import { SPACING } from "@/config/theme";
 import {
   ChevronRow,
@@ -16,6 +16,7 @@ import {
   ScreenHeader,
 } from "@/presentation/components";
 import type { FeatureScreenProps, MenuStackParams } from "@/presentation/navigation/routes";
+import { rebaseAllergens } from "@/presentation/screens/product/product-form.rebase";
 import { useSameNameOffer } from "@/presentation/screens/product/useSameNameOffer";
 import { formatProductCount } from "@/presentation/text/count.text";
 import { DeclarationSheet } from "./DeclarationSheet";
@@ -49,13 +50,15 @@ export function UndeclaredAllergensScreen({
   navigation,
   route,
 }: UndeclaredAllergensScreenProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const offerChange = useSameNameOffer();
   const products = useAppSelector((state) => selectUndeclaredProducts(state, route.params.menuId));
   const [selectedProduct, setSelectedProduct] = useState<Product>();
 
-  async function declareAllergens(product: Product, allergens: Allergen[]): Promise<void> {
-    await dispatch(saveProduct(product.id, { allergens }));
+  async function declareAllergens(product: Product, selectedAllergens: Allergen[]): Promise<void> {
+    const latest = selectProductById(store.getState(), product.id) ?? product;
+    const allergens = rebaseAllergens(selectedAllergens, product.allergens, latest.allergens);
+    await store.dispatch(saveProduct(product.id, { allergens }));
     await offerChange(product, { allergens });
     setSelectedProduct(undefined);
   }

@@ -11,7 +11,7 @@ import {
 } from "@cloche/domain";
 import type { ProductFormValues } from "./product-form.values";
 
-type ProductFields = Required<Omit<ProductPatch, "variantNames">>;
+type ProductFields = Required<Omit<ProductPatch, "variantNames" | "variantPrices">>;
 
 export function parseTypedPrice(text: string, currency: string): PriceParseResult {
   return parsePrice(text, { fractionDigits: getCurrencyDecimalCount(currency) });
@@ -74,7 +74,7 @@ function diffTranslations(
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
-/** A rename alone uses `variantNames`, so that it cannot restore prices that changed meanwhile. */
+/** Sends the whole list only if variants were added or removed, and otherwise each changed value. */
 function diffVariants(saved: Variant[], current: Variant[]): ProductPatch {
   const variants = current.map(({ id, names, price }) => ({
     id,
@@ -82,13 +82,19 @@ function diffVariants(saved: Variant[], current: Variant[]): ProductPatch {
     price,
   }));
   const isListChanged =
-    saved.length !== current.length ||
-    current.some(({ id, price }, index) => id !== saved[index]?.id || price !== saved[index].price);
+    saved.length !== current.length || current.some(({ id }, index) => id !== saved[index]?.id);
   if (isListChanged) return { variants };
 
   const renamed = variants.filter(({ names }) => Object.keys(names).length > 0);
-  if (renamed.length === 0) return {};
-  return { variantNames: Object.fromEntries(renamed.map(({ id, names }) => [id, names])) };
+  const repriced = variants.filter(({ price }, index) => price !== saved[index]?.price);
+  return {
+    ...(renamed.length > 0 && {
+      variantNames: Object.fromEntries(renamed.map(({ id, names }) => [id, names])),
+    }),
+    ...(repriced.length > 0 && {
+      variantPrices: Object.fromEntries(repriced.map(({ id, price }) => [id, price])),
+    }),
+  };
 }
 
 /** Returns only the fields, and the languages of each text, that differ from `savedValues`. */

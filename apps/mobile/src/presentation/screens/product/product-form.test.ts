@@ -1,5 +1,6 @@
 import { createEmptyProduct } from "@cloche/domain";
 import { createProductPatch } from "./product-form.patch";
+import { rebaseProductPatch } from "./product-form.rebase";
 import { createProductFormSchema } from "./product-form.schema";
 import { createFormValues } from "./product-form.values";
 
@@ -8,6 +9,11 @@ const GLASS = {
   id: "00000000-0000-4000-8000-000000000002",
   names: { en: "Glass", de: "Glas" },
   price: "7.00",
+};
+const BOTTLE = {
+  id: "00000000-0000-4000-8000-000000000003",
+  names: { en: "Bottle" },
+  price: "29.00",
 };
 const VENUE = { defaultLang: "en", currency: "EUR", timeZone: "Europe/Berlin" };
 const NOW = new Date("2030-05-10T12:00:00Z");
@@ -105,11 +111,37 @@ describe("createProductPatch", () => {
     });
   });
 
-  test("reprices a variant without sending its names", () => {
-    const variants = [{ ...GLASS, price: "7,5" }];
-    expect(createPatch({ variants }, { variants: [GLASS] })).toEqual({
-      variants: [{ id: GLASS.id, names: {}, price: "7.50" }],
+  test("reprices a variant without sending the other variants", () => {
+    const variants = [{ ...GLASS, price: "7,5" }, BOTTLE];
+    expect(createPatch({ variants }, { variants: [GLASS, BOTTLE] })).toEqual({
+      variantPrices: { [GLASS.id]: "7.50" },
     });
+  });
+});
+
+describe("rebaseProductPatch", () => {
+  const base = { allergens: ["milk"], variants: [GLASS] };
+  const bottlePatch = { variants: [{ ...GLASS, names: {} }, BOTTLE] };
+
+  test("keeps an allergen that someone else added", () => {
+    const latest = { ...base, allergens: ["milk", "nuts"] };
+    expect(rebaseProductPatch({ allergens: ["eggs"] }, base, latest)).toEqual({
+      allergens: ["eggs", "nuts"],
+    });
+  });
+
+  test("keeps a variant's price that someone else changed", () => {
+    const latest = { ...base, variants: [{ ...GLASS, price: "8.00" }] };
+    expect(rebaseProductPatch(bottlePatch, base, latest).variants).toMatchObject([
+      { price: "8.00" },
+      BOTTLE,
+    ]);
+  });
+
+  test("does not restore a variant that someone else deleted", () => {
+    expect(rebaseProductPatch(bottlePatch, base, { ...base, variants: [] }).variants).toEqual([
+      BOTTLE,
+    ]);
   });
 });
 

@@ -15,6 +15,7 @@ import { useCurrentVenue } from "@/application/session";
 import { useAppSelector, useAppStore } from "@/application/store/hooks";
 import type { MenuStackParams } from "@/presentation/navigation/routes";
 import { convertFormValues, createProductPatch } from "./product-form.patch";
+import { rebaseProductPatch } from "./product-form.rebase";
 import { createProductFormSchema } from "./product-form.schema";
 import { createFormValues, type ProductFormValues } from "./product-form.values";
 import { useSameNameOffer } from "./useSameNameOffer";
@@ -73,7 +74,10 @@ export function useProductForm(params: MenuStackParams["ProductForm"]): ProductF
   );
 
   function createPatch(values: ProductFormValues): ProductPatch {
-    if (product) return createProductPatch(savedValues, values, venue.currency);
+    if (product) {
+      const patch = createProductPatch(savedValues, values, venue.currency);
+      return rebaseProductPatch(patch, convertFormValues(savedValues, venue.currency), product);
+    }
     const emptyValues = createFormValues(emptyProduct, venue, new Date());
     const { categoryId, price } = convertFormValues(values, venue.currency);
     return { ...createProductPatch(emptyValues, values, venue.currency), categoryId, price };

@@ -7,6 +7,7 @@ import {
   type Product,
 } from "@cloche/domain";
 import { useCallback } from "react";
+import { selectCategoryById } from "@/application/categories";
 import { selectMenus } from "@/application/menus";
 import {
   applyBulkAction,
@@ -38,16 +39,17 @@ function findMatchesInOtherMenus(
   sources: Product[],
   language: Language,
 ): SameNameMatch[] {
-  const sourceIds = new Set(sources.map(({ id }) => id));
+  const sourceMenuIds = new Set(
+    sources.map(({ categoryId }) => selectCategoryById(state, categoryId)?.menuId),
+  );
   const sourceNames = new Map(
     sources
       .map(({ names }) => getLocalizedText(names, language))
       .map((name) => [normalizeName(name), name]),
   );
   return selectMenus(state).flatMap((menu) => {
-    const products = selectMenuProducts(state, menu.id);
-    if (products.some(({ id }) => sourceIds.has(id))) return [];
-    return products.flatMap((product) => {
+    if (sourceMenuIds.has(menu.id)) return [];
+    return selectMenuProducts(state, menu.id).flatMap((product) => {
       const sourceName = sourceNames.get(normalizeName(getLocalizedText(product.names, language)));
       return sourceName ? { menuName: menu.name, sourceName, product } : [];
     });

@@ -22,6 +22,7 @@ const LABELS_BY_FIELD = {
   marketPrice: "Market price",
   variants: "Sizes",
   variantNames: "Translated sizes",
+  variantPrices: "Prices of sizes",
   discountPct: "Discount (%)",
   percent: "Price change (%)",
   portion: "Portion",
