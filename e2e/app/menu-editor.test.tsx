@@ -2,7 +2,7 @@ import { categoryApi } from "@cloche/domain";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import DraggableFlatList from "react-native-draggable-flatlist";
-import { saveProduct } from "@/application/products";
+import { saveProduct, selectProductById } from "@/application/products";
 import { refreshSnapshot } from "@/application/sync";
 import * as productBadges from "@/presentation/screens/menu-editor/product-badges";
 import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
@@ -96,6 +96,19 @@ test("flagged products are confirmed together, without their placeholder price",
   expect((await readServerProducts()).Tart).toMatchObject({ flagged: false, price: null });
 });
 
+test("a selection marked sold out is offered to the same names in another menu", async () => {
+  await seedMenu();
+  const lunch = await venue.createMenuTree({ names: { en: "Steak" } }, { name: "Lunch" });
+  await openEditor();
+
+  await pressControls("Select", "Select all", "Edit selected", "Mark sold out");
+  await pressAlertButton("Apply there too");
+
+  await app.waitUntil((state) => selectProductById(state, lunch.product.id).soldOut);
+  await app.waitUntilSynced();
+  expect((await venue.getSnapshot(lunch.menu.id)).products[0].soldOut).toBe(true);
+});
+
 describe("the Menu editor", () => {
   beforeEach(async () => {
     await seedMenu();
@@ -110,6 +123,16 @@ describe("the Menu editor", () => {
 
     await screen.findByText("Steak");
     expect(screen.queryAllByText("Risotto").length).toBe(0);
+  });
+
+  test("searches unsent names", async () => {
+    app.goOffline();
+    await typeText("Search this menu", "ste");
+    await waitUntilGone("Risotto");
+
+    await act(() => app.dispatch(saveProduct(risotto.id, { names: { en: "Stew" } })));
+
+    expect(screen.getByText("Stew")).toBeOnTheScreen();
   });
 
   test("opens a product's form again after it was closed", async () => {

@@ -2,12 +2,9 @@ import type { Product } from "@cloche/domain";
 import { createSelector } from "@reduxjs/toolkit";
 import { selectCategoryIds } from "@/application/categories/categories.selectors";
 import type { RootState } from "@/application/store/store.types";
+import { selectSnapshotProducts } from "./product-filter.selectors";
 
 const selectCategoryIdSet = createSelector([selectCategoryIds], (ids) => new Set(ids));
-
-function selectSnapshotProducts(state: RootState): Record<string, Product> {
-  return state.snapshot.products.byId;
-}
 
 /**
  * Creates a selector that counts a menu's products that satisfy `predicate`. After an edit it reads

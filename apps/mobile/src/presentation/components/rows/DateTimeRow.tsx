@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useTheme } from "@react-navigation/native";
 import moment from "moment";
 import type { ReactElement } from "react";
@@ -32,29 +32,31 @@ export function DateTimeRow({
   // The picker runs in UTC, where a clock change on the phone cannot skip the chosen time.
   const selected = moment.utc(value, format.value);
 
-  function changeValue(date: Date): void {
-    if (Platform.OS === "android") picker.close();
-    onChange(moment.utc(date).format(format.value));
+  const pickerProps = {
+    mode,
+    value: selected.toDate(),
+    timeZoneName: "UTC",
+    onValueChange: (_event: unknown, date: Date): void =>
+      onChange(moment.utc(date).format(format.value)),
+  };
+
+  // As a component, Android's dialog resets the user's choice whenever this row renders again.
+  function togglePicker(): void {
+    if (Platform.OS === "android") DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true });
+    else if (picker.isOpen) picker.close();
+    else picker.open();
   }
 
   return (
     <>
-      <ChevronRow
-        value={selected.format(format.display)}
-        onPress={picker.isOpen ? picker.close : picker.open}
-        {...rowProps}
-      />
+      <ChevronRow value={selected.format(format.display)} onPress={togglePicker} {...rowProps} />
       {picker.isOpen && (
         <DateTimePicker
           accessibilityLabel={`${rowProps.title} picker`}
-          mode={mode}
-          value={selected.toDate()}
-          timeZoneName="UTC"
-          display={Platform.OS === "ios" ? format.iosPicker : "default"}
+          display={format.iosPicker}
           themeVariant={dark ? "dark" : "light"}
           accentColor={colors.primary}
-          onValueChange={(_event, date) => changeValue(date)}
-          onDismiss={picker.close}
+          {...pickerProps}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -87,6 +88,12 @@ function SheetPanel({
 /** `children` are mounted only while the sheet is open, so their state starts fresh each time. */
 export function BottomSheet({ isOpen, onDismiss, ...panelProps }: BottomSheetProps): ReactElement {
   const colors = useColors();
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useEffect(() => {
+    if (isOpen && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isOpen]);
+
   return (
     <Modal
       visible={isOpen}

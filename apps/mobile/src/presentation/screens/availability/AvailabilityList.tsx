@@ -66,10 +66,8 @@ export function AvailabilityList(): ReactElement {
     [deferredQuery, defaultLang],
   );
   const matchingTree = useFilteredTree(tree, deferredQuery ? search : null);
-  const visibleTree = useFilteredTree(
-    matchingTree,
-    isSoldOutOnly ? (product) => isSoldOut(product, now) : null,
-  );
+  const isSoldOutNow = useCallback((product: Product) => isSoldOut(product, now), [now]);
+  const visibleTree = useFilteredTree(matchingTree, isSoldOutOnly ? isSoldOutNow : null);
   const rows = useMemo(
     () => flattenTree(visibleTree.filter(({ productIds }) => productIds.length > 0)),
     [visibleTree],

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
+import { RefreshControl } from "react-native-gesture-handler";
 import type { MenuTree } from "@/application/products";
 import type { CheckedState } from "@/presentation/components";
 import { useSnapshotRefreshControl } from "@/presentation/hooks";
@@ -57,7 +58,7 @@ export function MenuTreeList({
   const { ids: collapsedIds, toggleIds: toggleCollapsed } = collapsed ?? {};
   const toggleSelected = selection?.toggleIds;
   const rows = useMemo(() => flattenTree(tree, collapsedIds), [tree, collapsedIds]);
-  const listProps = useReorderableRows(rows, saveDrop);
+  const { listProps, isDragging } = useReorderableRows(rows, saveDrop);
   const canReorder = collapsed !== undefined && selection === undefined;
 
   const pressProduct = useCallback(
@@ -113,7 +114,9 @@ export function MenuTreeList({
       renderItem={renderRow}
       initialNumToRender={14}
       windowSize={WINDOW_SIZE}
-      refreshControl={refreshControl}
+      // On Android, this list's scroll handler cancels React Native's own RefreshControl, and an
+      // enabled one takes over a downward drag at the top of the list.
+      refreshControl={<RefreshControl {...refreshControl.props} enabled={!isDragging} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       containerStyle={styles.list}

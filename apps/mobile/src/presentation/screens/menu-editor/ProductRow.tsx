@@ -6,6 +6,7 @@ import { selectIsAvailabilityUnsent } from "@/application/outbox";
 import { selectProductById } from "@/application/products";
 import { useCurrentVenue } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
+import { selectFailedUploads } from "@/application/uploads";
 import { SPACING } from "@/config/theme";
 import {
   Badge,
@@ -37,6 +38,9 @@ export const ProductRow = memo(function ProductRow({
   const isUnsent = useAppSelector((state) => selectIsAvailabilityUnsent(state, id));
   const modelStatus = useAppSelector(
     (state) => selectProductMedia(state, id).find(({ kind }) => kind === "model")?.status,
+  );
+  const hasFailedUpload = useAppSelector((state) =>
+    selectFailedUploads(state).some(({ target }) => target.id === id),
   );
   const thumbnailUri = useProductThumbnail(id);
   if (!product) return null;
@@ -73,6 +77,9 @@ export const ProductRow = memo(function ProductRow({
                 <Badge key={badge.label} {...badge} />
               ))}
               {isUnsent && <Badge label="Not sent" tone="warning" icon="cloud-offline-outline" />}
+              {hasFailedUpload && (
+                <Badge label="Photo not uploaded" tone="danger" icon="image-outline" />
+              )}
             </View>
           </View>
           <ProductPrice product={product} />

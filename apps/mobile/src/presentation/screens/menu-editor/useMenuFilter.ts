@@ -1,3 +1,4 @@
+import type { Product } from "@cloche/domain";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useDeferredValue, useMemo, useState } from "react";
 import { selectMenuTree, type MenuTree } from "@/application/products";
@@ -24,6 +25,10 @@ export interface MenuFilter {
   isPartial: boolean;
 }
 
+function isFlagged({ flagged }: Product): boolean {
+  return flagged;
+}
+
 /** The scope is the route's `filter` parameter, so that other screens and sheets can set it. */
 export function useMenuFilter(): MenuFilter {
   const navigation = useNavigation<EditorProps["navigation"]>();
@@ -38,7 +43,7 @@ export function useMenuFilter(): MenuFilter {
   const isFlaggedScope = filter === FLAGGED_SCOPE && flaggedCount > 0;
   const scopeNode = tree.find(({ categoryId }) => categoryId === filter);
   const categoryTree = useMemo(() => (scopeNode ? [scopeNode] : tree), [scopeNode, tree]);
-  const scopeTree = useFilteredTree(categoryTree, isFlaggedScope ? ({ flagged }) => flagged : null);
+  const scopeTree = useFilteredTree(categoryTree, isFlaggedScope ? isFlagged : null);
   const search = useMemo(
     () => createProductSearch(deferredQuery, defaultLang),
     [deferredQuery, defaultLang],

@@ -20,7 +20,7 @@ export function MenuOrderScreen(): ReactElement {
   const dispatchWithToast = useDispatchWithToast();
   const menus = useAppSelector(selectMenus);
   const menuIds = useAppSelector(selectMenuIds);
-  const listProps = useReorderableRows(menus, ({ data }) =>
+  const { listProps } = useReorderableRows(menus, ({ data }) =>
     dispatchWithToast(reorderMenus(data.map(({ id }) => id))),
   );
 

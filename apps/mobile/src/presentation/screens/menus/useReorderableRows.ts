@@ -2,8 +2,9 @@ import * as Haptics from "expo-haptics";
 import { useState } from "react";
 import type { DragEndParams } from "react-native-draggable-flatlist";
 
-/** Leaves short movements to scrolling, the back gesture and pull to refresh. */
-const ACTIVATION_DISTANCE = 20;
+/** Until a row is held, the list's pan gesture must not take a swipe from scrolling or refreshing. */
+const IDLE_ACTIVATION_DISTANCE = 10_000;
+const DRAG_ACTIVATION_DISTANCE = 1;
 
 interface ReorderableListProps<Row> {
   data: Row[];
@@ -19,16 +20,25 @@ interface ReorderableListProps<Row> {
 export function useReorderableRows<Row>(
   rows: Row[],
   saveDrop: (drop: DragEndParams<Row>) => Promise<unknown>,
-): ReorderableListProps<Row> {
+): { listProps: ReorderableListProps<Row>; isDragging: boolean } {
   const [droppedRows, setDroppedRows] = useState<Row[] | null>(null);
-  return {
+  const [draggedRows, setDraggedRows] = useState<Row[] | null>(null);
+  // A change of the rows cancels the drag without a call to `onDragEnd`.
+  const isDragging = draggedRows === rows;
+
+  const listProps: ReorderableListProps<Row> = {
     data: droppedRows ?? rows,
-    activationDistance: ACTIVATION_DISTANCE,
-    onDragBegin: () => void Haptics.selectionAsync(),
+    activationDistance: isDragging ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE,
+    onDragBegin: () => {
+      setDraggedRows(rows);
+      void Haptics.selectionAsync();
+    },
     onDragEnd: (drop) => {
+      setDraggedRows(null);
       if (drop.from === drop.to) return;
       setDroppedRows(drop.data);
       void saveDrop(drop).finally(() => requestAnimationFrame(() => setDroppedRows(null)));
     },
   };
+  return { listProps, isDragging };
 }
