@@ -58,6 +58,7 @@ CREATE TABLE "purchase_ledger" (
 	"credit_change" integer NOT NULL,
 	"price" numeric,
 	"currency" text,
+	"is_test" boolean DEFAULT false NOT NULL,
 	"checked_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
