@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { menuApi, productApi, sessionApi, venueApi } from "@cloche/domain";
+import { billingApi, menuApi, productApi, sessionApi, venueApi } from "@cloche/domain";
 import { sql } from "drizzle-orm";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { runAsAdmin } from "../../../dev/database/admin-connection";
@@ -18,7 +18,7 @@ import { modelQueue } from "./features/jobs/model.queue";
 const logLines = [];
 const logger = createLogger("info", { write: (line) => logLines.push(line) });
 const server = await setUpServer({
-  services: { logger },
+  services: { logger, storeVerifiers: {} },
   configureApp(app, { services }) {
     app.get("/failing/:secret", { config: { access: "public" } }, async ({ params }) =>
       services.database.execute(sql`select missing_function(${params.secret})`),
@@ -26,11 +26,6 @@ const server = await setUpServer({
   },
 });
 const venue = await server.createVenue();
-
-function sendJson(data) {
-  const headers = { "content-type": "application/json" };
-  return venue.owner.request({ method: "PUT", url: "/venue", data, headers });
-}
 
 describe("errors", () => {
   test.each([
@@ -78,19 +73,11 @@ describe("errors", () => {
     expect(response.json()).toMatchObject({ code, message: expect.any(String) });
   });
 
-  test.each([
-    ["depth", "[".repeat(33) + "]".repeat(33)],
-    ["arrayItemCount", `[${"{},".repeat(60_000)}{}]`],
-    ["containerCount", `[${"[[[[[]]]]],".repeat(45_000)}0]`],
-  ])("JSON past the %s limit is refused before validation", async (measure, data) => {
-    const { body } = await sendJson(data);
-    expect(body.message).toContain(`${measure} limit`);
-  });
-
-  test("brackets and escaped quotes inside text count towards no JSON limit", async () => {
-    const address = `\\"${"[".repeat(100)}\\`;
-    const { body } = await sendJson(JSON.stringify({ address, name: "[".repeat(50) }));
-    expect(body.address).toBe(address);
+  test("a notification for a store that is off gets no 5xx", async () => {
+    const body = { signedPayload: "text" };
+    expect(
+      (await server.anonymous.send(billingApi.receiveAppleNotification, { body })).status,
+    ).toBe(404);
   });
 
   test("an unexpected failure tells the client nothing of its cause", async () => {

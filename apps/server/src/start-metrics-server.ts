@@ -19,10 +19,11 @@ export async function startMetricsServer(
   app.get("/metrics", async (_request, reply) =>
     reply.type(registry.contentType).send(await registry.metrics()),
   );
-  await app.listen({ host, port }).catch((error: Error) => {
+  const url = await app.listen({ host, port }).catch((error: Error) => {
     throw new StartupError(
       `Cannot listen (${error.message}): set another ${portVariable} or METRICS_HOST.`,
     );
   });
+  services.logger.info(`Metrics listening at ${url}`);
   return app;
 }

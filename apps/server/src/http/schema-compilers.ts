@@ -5,9 +5,13 @@ import type { z } from "zod";
 const MAX_REPORTED_ISSUE_COUNT = 20;
 const MAX_ISSUE_TEXT_LENGTH = 300;
 
-function createValidationError(error: z.ZodError, requestPart = "request"): ApiError {
+export function createValidationError(
+  error: z.ZodError,
+  requestPart = "request",
+  parentPath: PropertyKey[] = [],
+): ApiError {
   const issues = error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT).map((issue) => ({
-    path: issue.path.join(".").slice(0, MAX_ISSUE_TEXT_LENGTH),
+    path: [...parentPath, ...issue.path].join(".").slice(0, MAX_ISSUE_TEXT_LENGTH),
     message: issue.message.slice(0, MAX_ISSUE_TEXT_LENGTH),
   }));
   const summary = issues.map(({ path, message }) => (path ? `${path}: ${message}` : message));

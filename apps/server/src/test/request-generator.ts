@@ -64,11 +64,11 @@ export function generateRequest(endpoint: Endpoint, records, fixture = {}) {
   return request;
 }
 
-/** Returns a copy of `value` for each replacement of each leaf, with that one leaf replaced. */
-function replaceEachLeaf(value, listReplacements) {
-  if (typeof value !== "object" || value === null) return listReplacements(value);
+/** Returns a copy of `value` for each replacement of each field, at any depth, with that one replaced. */
+function replaceEachField(value, listReplacements) {
+  if (typeof value !== "object" || value === null) return [];
   return Object.entries(value).flatMap(([key, child]) =>
-    replaceEachLeaf(child, listReplacements).map((replacement) =>
+    [...listReplacements(child), ...replaceEachField(child, listReplacements)].map((replacement) =>
       Object.assign(structuredClone(value), { [key]: replacement }),
     ),
   );
@@ -76,7 +76,7 @@ function replaceEachLeaf(value, listReplacements) {
 
 /** Returns a copy of `request` for each ID or URL in it, with that one taken from `foreignRecords`. */
 export function listCrossVenueRequests(endpoint: Endpoint, request, records, foreignRecords) {
-  return replaceEachLeaf(request, (value) => {
+  return replaceEachField(request, (value) => {
     const key = Object.keys(records).find((key) => records[key] === value);
     if (key) return [foreignRecords[key]];
     // The ID of a record to create: try the one that the other venue already uses.
@@ -88,14 +88,15 @@ export function listCrossVenueRequests(endpoint: Endpoint, request, records, for
 
 /** Returns a copy of `request` for each of `values` in each of its fields, optional ones included. */
 export function listCorruptedRequests(endpoint: Endpoint, request, values) {
-  const requestWithAllFields = Object.fromEntries(
-    Object.entries(request).map(([part, value]) => {
-      const fieldNames = Object.keys(toJsonSchema(endpoint[part]).properties ?? {});
-      return [
-        part,
-        { ...Object.fromEntries(fieldNames.map((name) => [name, undefined])), ...value },
-      ];
-    }),
-  );
-  return replaceEachLeaf(requestWithAllFields, () => values);
+  return Object.entries(request).flatMap(([part, value]) => {
+    const fieldNames = Object.keys(toJsonSchema(endpoint[part]).properties ?? {});
+    const allFields = {
+      ...Object.fromEntries(fieldNames.map((name) => [name, undefined])),
+      ...value,
+    };
+    return replaceEachField(allFields, () => values).map((fields) => ({
+      ...request,
+      [part]: fields,
+    }));
+  });
 }

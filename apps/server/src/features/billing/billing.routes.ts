@@ -1,4 +1,4 @@
-import { billingApi, type Store, STORES } from "@cloche/domain";
+import { ApiError, billingApi, type Store, STORES } from "@cloche/domain";
 import type { FastifyInstance } from "fastify";
 import { registerEndpoint } from "../../http/register-endpoint";
 import { runTransaction } from "../../infrastructure/database";
@@ -8,7 +8,6 @@ import { readVenue } from "../venues/venue-scope";
 import { purchaseCheckQueue, refundCheckQueue } from "./billing.queue";
 import { listBillingHistory } from "./history.service";
 import { redeemReceipt } from "./purchases.service";
-import { getVerifier } from "./store-verifier";
 import { findCurrentSubscription } from "./subscriptions.service";
 
 /** Each receipt spends a request of the store's quota. */
@@ -20,7 +19,9 @@ async function enqueueNotification(
   payload: string,
   secret?: string,
 ): Promise<void> {
-  const notification = await getVerifier(storeVerifiers, store).readNotification(payload, secret);
+  const verifier = storeVerifiers[store];
+  if (!verifier) throw new ApiError("not_found", `Store "${store}" is not configured`);
+  const notification = await verifier.readNotification(payload, secret);
   if (notification.type === "ignored") return;
   await runTransaction(database, (transaction) =>
     notification.type === "refunds"
@@ -36,9 +37,12 @@ export function registerBillingRoutes(app: FastifyInstance, services: Services):
       return {
         stores: STORES.filter((store) => services.storeVerifiers[store]),
         subscription: row ? { ...row, expiresAt: row.expiresAt.toISOString() } : null,
-        history: await listBillingHistory(scope),
       };
     }),
+  );
+
+  registerEndpoint(app, billingApi.listHistory, ({ venueId, query }) =>
+    readVenue(services, venueId, (scope) => listBillingHistory(scope, query.offset)),
   );
 
   registerEndpoint(app, billingApi.redeemReceipt, async ({ userId, body }) => {

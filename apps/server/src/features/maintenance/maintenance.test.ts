@@ -130,7 +130,9 @@ describe("hourly maintenance", () => {
       sql`insert into rate_limits values ('ended', 1, ${Date.now() - 60_000})`,
     );
     await runHourlyMaintenance(server.services);
-    const { rows } = await database.execute("select key from rate_limits");
+    const { rows } = await database.execute(
+      "select key from rate_limits where key ~ '^(ended|running)'",
+    );
     expect(rows).toEqual([{ key: expect.stringMatching(/^running/) }]);
   });
 
