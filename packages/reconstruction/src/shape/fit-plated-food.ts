@@ -1,6 +1,7 @@
 import type { FramedView } from "../stereo/frame-view";
 import type { SurfacePoint } from "../stereo/select-points";
 import { getHeightRange } from "./body";
+import { discountReflections } from "./discount-reflections";
 import { fitFoodHeights } from "./fit-food-heights";
 import { WALL_THICKNESS_WIDTHS } from "./fit-upper-profile";
 import type { Vessel } from "./fit-vessel";
@@ -29,7 +30,8 @@ export function fitPlatedFood(
 ): FoodColumns {
   const { footprint } = vessel.body;
   const survey = surveyTopView(views, vessel, points);
-  const heights = fitFoodHeights(survey, labelFood(survey), footprint.height);
+  const labels = labelFood(footprint.isRound ? discountReflections(survey) : survey);
+  const heights = fitFoodHeights(survey, labels, footprint.height);
   const tops = projectHeights(survey.view.camera, heights);
   const bottoms = createGroundGrid((x, z, cell) => {
     const top = tops.data[cell]!;

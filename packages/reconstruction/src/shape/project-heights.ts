@@ -1,4 +1,5 @@
 import { intersectLevelPlane, type Camera } from "../geometry/camera";
+import { clamp } from "../grid/sample-grid";
 import type { FloatImage } from "../image/raster";
 import { rasterizeTriangles } from "../render/rasterize";
 import { createGroundGrid, getGridCoordinate, GRID_SIZE_CELLS } from "./ground-grid";
@@ -7,6 +8,8 @@ import { createGroundGrid, getGridCoordinate, GRID_SIZE_CELLS } from "./ground-g
 const MAX_STEP_WIDTHS = 0.04;
 /** The rasteriser keeps the smallest depth, so heights are measured down from above the dish. */
 const CEILING_WIDTHS = 10;
+const FILTER_RADIUS_CELLS = 2;
+const MAX_SPIKE_WIDTHS = 0.015;
 
 /**
  * Turns heights in a photo into heights on the ground grid, -Infinity where there is no food. What
@@ -35,30 +38,41 @@ export function projectHeights(camera: Camera, { width, data }: FloatImage): Flo
   });
   const mesh = { positions, indices: new Uint32Array(indices) };
   const { depth } = rasterizeTriangles(mesh, GRID_SIZE_CELLS, GRID_SIZE_CELLS);
-  return closeCracks(createGroundGrid((_x, _z, cell) => CEILING_WIDTHS - depth.data[cell]!));
+  return trimSpikes(
+    closeCracks(createGroundGrid((_x, _z, cell) => CEILING_WIDTHS - depth.data[cell]!)),
+  );
 }
 
-const CRACK_RADIUS_CELLS = 2;
-
-function filterNeighborhood(
-  { data }: FloatImage,
-  select: (a: number, b: number) => number,
-): FloatImage {
-  return createGroundGrid((_x, _z, cell) => {
-    let value = data[cell]!;
-    for (let row = -CRACK_RADIUS_CELLS; row <= CRACK_RADIUS_CELLS; row++) {
-      for (let column = -CRACK_RADIUS_CELLS; column <= CRACK_RADIUS_CELLS; column++) {
-        value = select(value, data[cell + row * GRID_SIZE_CELLS + column] ?? value);
-      }
-    }
-    return value;
-  });
+/** Replaces each cell with the largest (`sign` 1) or smallest (`sign` -1) value around it. */
+function filterExtremes(heights: FloatImage, sign: 1 | -1): FloatImage {
+  return [1, GRID_SIZE_CELLS].reduce(
+    ({ data }, stride) =>
+      createGroundGrid((_x, _z, cell) => {
+        let extreme = -Infinity;
+        for (let step = -FILTER_RADIUS_CELLS; step <= FILTER_RADIUS_CELLS; step++) {
+          extreme = Math.max(
+            extreme,
+            sign * data[clamp(cell + step * stride, 0, data.length - 1)]!,
+          );
+        }
+        return sign * extreme;
+      }),
+    heights,
+  );
 }
 
 /** Fills the narrow gaps behind occluding edges from their lower side, by morphological closing. */
 function closeCracks(heights: FloatImage): FloatImage {
-  const closed = filterNeighborhood(filterNeighborhood(heights, Math.max), Math.min);
+  const closed = filterExtremes(filterExtremes(heights, 1), -1);
   return createGroundGrid(
     (_x, _z, cell) => (Number.isFinite(heights.data[cell]) ? heights : closed).data[cell]!,
+  );
+}
+
+/** Cuts down needles and fins, which stray pixels on occluding edges leave, by morphological opening. */
+function trimSpikes(heights: FloatImage): FloatImage {
+  const opened = filterExtremes(filterExtremes(heights, -1), 1);
+  return createGroundGrid((_x, _z, cell) =>
+    Math.min(heights.data[cell]!, opened.data[cell]! + MAX_SPIKE_WIDTHS),
   );
 }

@@ -27,7 +27,7 @@ function isVesselExample({ clearance, isOnRim }: RaySample): boolean {
   return clearance === null ? isOnRim : clearance < VESSEL_CLEARANCE_WIDTHS;
 }
 
-function learnColors(
+export function learnColors(
   { view, samples }: Survey,
   isExample: (sample: RaySample) => boolean,
 ): Float32Array {

@@ -1,5 +1,7 @@
 import { greatest, median } from "d3-array";
-import { getDistance, type Vector3 } from "../geometry/vector";
+import { polygonHull } from "d3-polygon";
+import { getHalfPlanes, getPolygonDistance } from "../geometry/convex-polygon";
+import { getDistance, type Vector2, type Vector3 } from "../geometry/vector";
 
 import type { PhotoPaint } from "./blend-photos";
 import { getProjectedColor, getVisibility, type Projector } from "./projector";
@@ -26,6 +28,8 @@ const MAX_TARGET_QUALITY = 0.5;
 const MIN_SOURCE_VISIBILITY = 0.2;
 const MAX_HEIGHT_DIFFERENCE_WIDTHS = 0.012;
 const MAX_NORMAL_Y_DIFFERENCE = 0.3;
+/** A rim is copied from a rim, not from food at the same height. Further in, the limit widens. */
+const MAX_RIM_INSET_DIFFERENCE_WIDTHS = 0.025;
 const CANDIDATE_COUNT = 60;
 const PROBE_COUNT = 48;
 const PROBE_DEPTH_TOLERANCE_WIDTHS = 0.04;
@@ -97,9 +101,15 @@ export function findPatches(
     lifted: liftSurfel(surfel),
     paint: paints[index]!,
   }));
+  const edges = getHalfPlanes(
+    polygonHull(surfels.map(({ position }): Vector2 => [position[0], position[2]]))!,
+  );
+  const getInset = ({ position }: Surfel): number =>
+    -getPolygonDistance(edges, position[0], position[2]);
   const sources = surfels
     .map((source) => ({
       source,
+      inset: getInset(source),
       projector: greatest(projectors, (projector) => getVisibility(projector, source))!,
     }))
     .filter(({ source, projector }) => getVisibility(projector, source) > MIN_SOURCE_VISIBILITY);
@@ -109,9 +119,12 @@ export function findPatches(
     if (paint.quality > MAX_TARGET_QUALITY) continue;
     if (centers.some((center) => getDistance(center, lifted) < PATCH_SPACING_WIDTHS)) continue;
     centers.push(lifted);
+    const targetInset = getInset(target);
     const candidates = sources
       .filter(
-        ({ source }) =>
+        ({ source, inset }) =>
+          Math.abs(inset - targetInset) <
+            MAX_RIM_INSET_DIFFERENCE_WIDTHS + Math.min(inset, targetInset) &&
           Math.abs(source.position[1] - target.position[1]) < MAX_HEIGHT_DIFFERENCE_WIDTHS &&
           Math.abs(source.normal[1] - target.normal[1]) < MAX_NORMAL_Y_DIFFERENCE,
       )

@@ -1,4 +1,10 @@
-import { addScaledVector, scaleVector, subtractVectors, type Vector3 } from "../geometry/vector";
+import {
+  addScaledVector,
+  getDistance,
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from "../geometry/vector";
 import { smoothStep } from "../grid/sample-grid";
 import type { ShadedMesh } from "../mesh/triangle-mesh";
 import { createPatchBlender } from "./blend-patches";
@@ -26,11 +32,18 @@ const SURFEL_COUNT = 16_000;
 const BACKGROUND_BLURS_CELLS = [0.7, 2.5, 10];
 const CORRECTION_BLURS_CELLS = [0.7];
 
-/** Blends that differ by more show different things, not the same thing in different light. */
-const MAX_LIGHTING_DIFFERENCE_LEVELS = [40, 80] as const;
+/** Colours that differ by more show different things, not the same thing in different light. */
+const MISMATCH_LEVELS = [40, 80] as const;
+
+/** Hidden level surfaces are strips of plate beside food, so a patch must not put food on them. */
+const LEVEL_NORMAL_Y = [0.8, 0.92] as const;
 
 function applyPaint({ color, opacity }: Paint, background: Vector3): Vector3 {
   return addScaledVector(background, subtractVectors(color, background), opacity);
+}
+
+function getMismatch(a: Vector3, b: Vector3): number {
+  return smoothStep(MISMATCH_LEVELS[0], MISMATCH_LEVELS[1], getDistance(a, b));
 }
 
 export function createPainter(
@@ -43,10 +56,12 @@ export function createPainter(
     if (photoPaint.quality === 1) return photoPaint.color;
     const patchPaint = blendPatches(surfel);
     const base = applyPaint(photoPaint, sampleColorField(background, surfel));
-    return applyPaint(
-      { color: patchPaint.color, opacity: patchPaint.opacity * (1 - photoPaint.quality) },
-      base,
-    );
+    const intrusion =
+      (1 - photoPaint.opacity) *
+      smoothStep(LEVEL_NORMAL_Y[0], LEVEL_NORMAL_Y[1], surfel.normal[1]) *
+      getMismatch(patchPaint.color, base);
+    const opacity = patchPaint.opacity * (1 - photoPaint.quality) * (1 - intrusion);
+    return applyPaint({ color: patchPaint.color, opacity }, base);
   };
 }
 
@@ -62,9 +77,12 @@ export function planTexture(task: { mesh: ShadedMesh; projectors: Projector[] })
   const paintSharp = createPainter(layers, "sharp");
   const paintSoft = createPainter(layers, "soft");
   const differences = surfels.map((surfel) => {
-    const difference = subtractVectors(paintSoft(surfel), paintSharp(surfel));
-    const excess = smoothStep(...MAX_LIGHTING_DIFFERENCE_LEVELS, Math.hypot(...difference));
-    return { color: scaleVector(difference, 1 - excess), opacity: 1 };
+    const soft = paintSoft(surfel);
+    const sharp = paintSharp(surfel);
+    return {
+      color: scaleVector(subtractVectors(soft, sharp), 1 - getMismatch(soft, sharp)),
+      opacity: 1,
+    };
   });
   return { ...layers, correction: createColorField(surfels, differences, CORRECTION_BLURS_CELLS) };
 }

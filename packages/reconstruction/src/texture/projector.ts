@@ -24,23 +24,36 @@ export interface Projector {
 
 const OCCLUSION_STEP_WIDTHS = 0.05;
 const SILHOUETTE_FADE_PX = 6;
-const OCCLUSION_FADE_PX = 8;
-const MIN_OCCLUSION_TRUST = 0.02;
+const OCCLUSION_MARGIN_PX = 2.5;
+const OCCLUSION_FADE_PX = 10;
+const MIN_OCCLUSION_TRUST = 0.01;
+// From the side, leaves that stick out of tall food are not in the mesh, and would be painted on
+// the plate far behind them.
+const FRINGE_OFFSETS_PX = [-32, -16, 16, 32];
+const FRINGE_DEPTH_WIDTHS = 0.2;
+const MAX_SIDE_VIEW_SINE = 0.82;
 const MIN_FACING_COSINE = 0.1;
 // Where a surface curves out of sight, it is stretched and mirrors the table and the room.
-const GRAZING_COSINES = [0.35, 0.62] as const;
+const GRAZING_COSINES = [0.4, 0.7] as const;
 const GRAZING_BAND_WIDTHS = [0.1, 0.2] as const;
 const DEPTH_TOLERANCE_WIDTHS = 0.015;
 
-/** Returns 0 on occluding edges and outside the mesh, and 1 elsewhere. */
-function findContinuousPixels({ width, height, data }: FloatImage): FloatImage {
+/** Returns 0 on and beside occluding edges and outside the mesh, and 1 elsewhere. */
+function findContinuousPixels(
+  { width, height, data }: FloatImage,
+  fringeOffsets: number[],
+): FloatImage {
   const flags = new Float32Array(data.length);
   for (let pixel = 0; pixel < data.length - width; pixel++) {
     const step = Math.max(
       Math.abs(data[pixel + 1]! - data[pixel]!),
       Math.abs(data[pixel + width]! - data[pixel]!),
     );
-    if (step < OCCLUSION_STEP_WIDTHS) flags[pixel] = 1;
+    if (!(step < OCCLUSION_STEP_WIDTHS)) continue;
+    flags[pixel] = 1;
+    for (const offset of fringeOffsets) {
+      if (data[pixel]! - data[pixel + offset]! > FRINGE_DEPTH_WIDTHS) flags[pixel] = 0;
+    }
   }
   return { width, height, data: flags };
 }
@@ -51,11 +64,14 @@ export function createProjector({
   view,
 }: { mesh: TriangleMesh } & Pick<Projector, "photo" | "view">): Projector {
   const { depth } = rasterizeMesh(mesh, view.camera);
-  const trust = computeSignedDistance(findContinuousPixels(depth));
+  const fringeOffsets = -view.camera.forward[1] < MAX_SIDE_VIEW_SINE ? FRINGE_OFFSETS_PX : [];
+  const trust = computeSignedDistance(findContinuousPixels(depth, fringeOffsets));
   for (let pixel = 0; pixel < trust.data.length; pixel++) {
     trust.data[pixel] =
-      Math.max(MIN_OCCLUSION_TRUST, smoothStep(1, OCCLUSION_FADE_PX, trust.data[pixel]!)) *
-      smoothStep(1, SILHOUETTE_FADE_PX, view.silhouette.data[pixel]!);
+      Math.max(
+        MIN_OCCLUSION_TRUST,
+        smoothStep(OCCLUSION_MARGIN_PX, OCCLUSION_FADE_PX, trust.data[pixel]!),
+      ) * smoothStep(1, SILHOUETTE_FADE_PX, view.silhouette.data[pixel]!);
   }
   return { photo, view, depth, trust, gain: [1, 1, 1] };
 }

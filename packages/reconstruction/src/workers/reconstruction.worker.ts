@@ -1,25 +1,22 @@
-// The tasks of the worker pool. Each takes one structured-cloneable argument.
-export { estimatePair } from "../cameras/estimate-pair";
-export { mergePairs } from "../cameras/merge-pairs";
-export { refineScene } from "../cameras/refine-scene";
-export { sweepTableHeight } from "../cameras/sweep-table-height";
-export { exportModel } from "../export/export-model";
-export { computeIntensity } from "../features/feature-image";
-export { matchOnPlane } from "../features/match-on-plane";
-export { selectSeeds } from "../features/select-seeds";
-export { trackSeeds } from "../features/track-seeds";
-export { buildMesh } from "../mesh/build-mesh";
-export { unwrapMesh } from "../mesh/unwrap-mesh";
-export { measureAgreement } from "../quality/measure-agreement";
-export { renderPoster } from "../render/render-poster";
-export { extractDishMask } from "../segmentation/extract-dish-mask";
-export { inpaintMask } from "../segmentation/inpaint-mask";
-export { trimMask } from "../segmentation/trim-mask";
-export { buildShape } from "../shape/build-shape";
-export { findVessel } from "../shape/find-vessel";
-export { estimateDepth } from "../stereo/estimate-depth";
-export { frameView } from "../stereo/frame-view";
-export { bakeRows } from "../texture/bake-rows";
-export { padCharts } from "../texture/pad-charts";
-export { planTexture } from "../texture/plan-texture";
-export { createProjector } from "../texture/projector";
+import * as tasks from "./tasks";
+
+/**
+ * Rebuilds the arrays in `value`. Structured cloning leaves their numbers boxed, and V8 then runs
+ * vector arithmetic at about half the speed.
+ */
+function repackArrays(value: unknown): unknown {
+  if (Array.isArray(value)) return Array.from(value, repackArrays);
+  if (typeof value !== "object" || value?.constructor !== Object) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, repackArrays(item)]));
+}
+
+export default function runTask({
+  name,
+  input,
+}: {
+  name: keyof typeof tasks;
+  input: unknown;
+}): unknown {
+  const task = tasks[name] as (input: unknown) => unknown;
+  return task(repackArrays(input));
+}

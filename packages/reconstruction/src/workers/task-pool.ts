@@ -1,11 +1,11 @@
 import { availableParallelism } from "node:os";
 import path from "node:path";
 import { Piscina } from "piscina";
-import type * as tasks from "./reconstruction.worker";
+import type * as tasks from "./tasks";
 
 type Tasks = typeof tasks;
 
-/** Runs the functions that `reconstruction.worker.ts` exports. Inputs and outputs are cloned. */
+/** Runs the functions that `tasks.ts` exports. Inputs and outputs are cloned. */
 export interface TaskPool {
   run<Name extends keyof Tasks>(
     name: Name,
@@ -23,14 +23,13 @@ export function createTaskPool(): TaskPool {
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
   const piscina = new Piscina({
     filename: new URL(`reconstruction.worker${extension}`, import.meta.url).href,
-    execArgv: extension === ".ts" ? ["--import", "tsx"] : [],
-    // Each thread loads this task as it starts; the worker file has no default export.
-    name: "frameView" satisfies keyof Tasks,
+    execArgv:
+      extension === ".ts" ? ["--import", new URL("register-tsx.js", import.meta.url).href] : [],
     minThreads: threadCount,
     maxThreads: threadCount,
   });
   return {
-    run: (name, input) => piscina.run(input, { name }),
+    run: (name, input) => piscina.run({ name, input }),
     close: () => piscina.destroy(),
   };
 }
