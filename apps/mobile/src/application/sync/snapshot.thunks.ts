@@ -1,4 +1,4 @@
-import type { Campaign, Design, Media, UserVenue } from "@cloche/domain";
+import type { UserVenue } from "@cloche/domain";
 import type { OutboxEntry } from "@/application/outbox/mutation.types";
 import { entriesRemoved } from "@/application/outbox/outbox.slice";
 import { saveQueues } from "@/application/outbox/outbox.thunks";
@@ -29,32 +29,23 @@ function isSnapshotStale(state: RootState, venue: UserVenue): boolean {
   return venue.revision - version.revision !== ownWriteCount;
 }
 
-/** Returns the images of `snapshot` that the app displays and the stored snapshot lacks. */
-function listNewImageUrls({ snapshot: cache }: RootState, { menus }: VenueSnapshot): string[] {
-  const listUrls = (designs: Design[], campaigns: Campaign[], media: Media[]): string[] =>
-    [
-      ...designs.flatMap(({ logoUrl, coverUrl, darkBgUrl }) => [logoUrl, coverUrl, darkBgUrl]),
+function listDisplayedImageUrls({ menus }: VenueSnapshot): string[] {
+  return menus
+    .flatMap(({ design, campaigns, media }) => [
+      design.logoUrl,
+      design.coverUrl,
+      design.darkBgUrl,
       ...campaigns.map(({ imageUrl }) => imageUrl),
       ...media.map(({ thumbUrl }) => thumbUrl),
-    ].filter((url) => url !== null);
-  const cachedUrls = new Set(
-    listUrls(
-      Object.values(cache.designs.byId),
-      Object.values(cache.campaigns.byId),
-      Object.values(cache.media.byId),
-    ),
-  );
-  const urls = menus.flatMap(({ design, campaigns, media }) =>
-    listUrls([design], campaigns, media),
-  );
-  return urls.filter((url) => !cachedUrls.has(url));
+    ])
+    .filter((url) => url !== null);
 }
 
 function storeSnapshot(snapshot: VenueSnapshot): AppThunk<Promise<void>> {
   return async (dispatch, getState, { flushCache, photos, crashReporter }) => {
-    const newImageUrls = listNewImageUrls(getState(), snapshot);
     dispatch(snapshotLoaded(snapshot));
-    photos.prefetchImages(newImageUrls).catch((error: unknown) => {
+    // Every image, because an earlier prefetch may have been interrupted.
+    photos.prefetchImages(listDisplayedImageUrls(snapshot)).catch((error: unknown) => {
       crashReporter.reportError(error);
     });
 

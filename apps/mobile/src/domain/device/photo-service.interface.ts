@@ -39,7 +39,7 @@ export interface PhotoService {
   convertPhoto(photo: RawPhoto, format?: PhotoFormat): Promise<LocalPhoto>;
   /** Returns the RGBA pixels of the region of `photo` that `measureSharpness` expects. */
   readSharpnessSample(photo: LocalPhoto): Promise<Uint8Array>;
-  /** Downloads `urls` into the image cache, so that they show offline. */
+  /** Downloads those of `urls` that the image cache lacks, so that they show offline. */
   prefetchImages(urls: string[]): Promise<void>;
   /** Returns the cached upload `url` as a data URL, or `null` if it is not in the image cache. */
   readCachedImage(url: string): Promise<string | null>;

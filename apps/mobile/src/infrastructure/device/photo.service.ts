@@ -84,10 +84,18 @@ async function readSharpnessSample({ uri, width, height }: LocalPhoto): Promise<
   return data;
 }
 
+const cachedUrls = new Set<string>();
+
+async function prefetchImage(url: string): Promise<void> {
+  const isCached = (await Image.getCachePathAsync(url)) !== null;
+  if (isCached || (await Image.prefetch(url, "disk"))) cachedUrls.add(url);
+}
+
 /** Small batches leave the connection free for the outbox and for visible images. */
 async function prefetchImages(urls: string[]): Promise<void> {
-  for (let index = 0; index < urls.length; index += PREFETCH_BATCH_SIZE) {
-    await Image.prefetch(urls.slice(index, index + PREFETCH_BATCH_SIZE), "disk");
+  const missingUrls = urls.filter((url) => !cachedUrls.has(url));
+  for (let index = 0; index < missingUrls.length; index += PREFETCH_BATCH_SIZE) {
+    await Promise.all(missingUrls.slice(index, index + PREFETCH_BATCH_SIZE).map(prefetchImage));
   }
 }
 
