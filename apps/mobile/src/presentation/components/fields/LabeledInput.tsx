@@ -47,7 +47,12 @@ export function LabeledInput({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            suffix !== undefined && styles.inputBeforeSuffix,
+            { color: colors.text },
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -81,5 +86,6 @@ const styles = StyleSheet.create({
     fontSize: TYPOGRAPHY.body.fontSize,
   },
   multiline: { minHeight: 92, textAlignVertical: "top" },
+  inputBeforeSuffix: { paddingEnd: SPACING.xs },
   suffix: { paddingEnd: SPACING.md },
 });

@@ -1,4 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/config/theme";
 import { useAsyncAction } from "@/presentation/hooks/useAsyncAction";
 import { Button } from "../buttons/Button";
 import { Notice } from "../feedback/Notice";
@@ -30,21 +32,25 @@ export function FormContainer({
           {submission.errorMessage !== null && (
             <Notice tone="danger" message={submission.errorMessage} />
           )}
-          <Button
-            label={submitLabel}
-            isLoading={submission.isPending}
-            disabled={isSubmitDisabled}
-            onPress={() => submission.run(onSubmit)}
-          />
-          {secondarySubmit && (
+          <View style={styles.buttons}>
+            {secondarySubmit && (
+              <Button
+                variant="secondary"
+                size="compact"
+                label={secondarySubmit.label}
+                disabled={isSubmitDisabled || submission.isPending}
+                style={styles.secondaryButton}
+                onPress={() => submission.run(secondarySubmit.onSubmit)}
+              />
+            )}
             <Button
-              variant="plain"
-              size="compact"
-              label={secondarySubmit.label}
-              disabled={isSubmitDisabled || submission.isPending}
-              onPress={() => submission.run(secondarySubmit.onSubmit)}
+              label={submitLabel}
+              isLoading={submission.isPending}
+              disabled={isSubmitDisabled}
+              style={styles.primaryButton}
+              onPress={() => submission.run(onSubmit)}
             />
-          )}
+          </View>
         </>
       }
     >
@@ -52,3 +58,10 @@ export function FormContainer({
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two lines of buttons above the keyboard would leave a small phone one visible field.
+  buttons: { flexDirection: "row", gap: SPACING.sm },
+  primaryButton: { flex: 1 },
+  secondaryButton: { maxWidth: "55%" },
+});

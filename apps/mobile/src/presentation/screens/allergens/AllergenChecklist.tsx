@@ -1,8 +1,11 @@
 import { ALLERGENS, type Allergen } from "@cloche/domain";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CheckboxRow, Text } from "@/presentation/components";
 import { ALLERGEN_LABELS, NO_ALLERGENS_LABEL } from "./allergen.text";
+
+/** At the default text size. Below it, the longest label breaks inside the word. */
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 export interface AllergenChecklistProps {
   /** `null` is undeclared. `[]` results only from ticking "None of the 14". */
@@ -11,6 +14,9 @@ export interface AllergenChecklistProps {
 }
 
 export function AllergenChecklist({ value, onChange }: AllergenChecklistProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH ? "100%" : "50%";
+
   function setAllergen(changed: Allergen, isChecked: boolean): void {
     const allergens = ALLERGENS.filter((allergen) =>
       allergen === changed ? isChecked : value?.includes(allergen),
@@ -25,7 +31,7 @@ export function AllergenChecklist({ value, onChange }: AllergenChecklistProps): 
       </Text>
       <View style={styles.grid}>
         {ALLERGENS.map((allergen) => (
-          <View key={allergen} style={styles.cell}>
+          <View key={allergen} style={{ width: cellWidth }}>
             <CheckboxRow
               title={ALLERGEN_LABELS[allergen]}
               value={value?.includes(allergen) ?? false}
@@ -45,5 +51,4 @@ export function AllergenChecklist({ value, onChange }: AllergenChecklistProps): 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap" },
-  cell: { width: "50%" },
 });

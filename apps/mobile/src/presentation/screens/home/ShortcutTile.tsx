@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingEnd: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  count: { position: "absolute", top: -11, end: -10 },
+  count: { position: "absolute", bottom: 14, end: -10 },
 });

@@ -1,7 +1,7 @@
 import type { Menu } from "@cloche/domain";
 import { usePreventRemove } from "@react-navigation/native";
 import { useCallback, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { selectMenuById } from "@/application/menus";
 import { selectMenuTree } from "@/application/products";
 import { useAppSelector } from "@/application/store/hooks";
@@ -81,13 +81,15 @@ function EmptyMenu({ menu }: { menu: Menu }): ReactElement {
   return (
     <ScreenContainer layout="fill">
       <EditorHeader menu={menu} />
-      <EmptyState
-        icon="list-outline"
-        title="This menu is empty"
-        message="Start with a category, such as Starters or Cocktails, then add its items."
-        action={{ label: "Add category", onPress: () => openNewCategory(menu.id) }}
-        secondaryAction={{ label: "Import from link", onPress: () => openImport(menu.id) }}
-      />
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          icon="list-outline"
+          title="This menu is empty"
+          message="Start with a category, such as Starters or Cocktails, then add its items."
+          action={{ label: "Add category", onPress: () => openNewCategory(menu.id) }}
+          secondaryAction={{ label: "Import from link", onPress: () => openImport(menu.id) }}
+        />
+      </ScrollView>
     </ScreenContainer>
   );
 }
@@ -213,6 +215,7 @@ export function MenuEditorScreen({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: SPACING.screen, marginTop: SPACING.sm, marginBottom: SPACING.xs },
+  emptyContent: { flexGrow: 1 },
   selectionFooter: { flexDirection: "row", gap: SPACING.sm },
   footerButton: { flex: 1 },
 });

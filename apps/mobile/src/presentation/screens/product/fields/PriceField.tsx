@@ -33,7 +33,8 @@ export function PriceField({ name, label }: PriceFieldProps): ReactElement {
             <LabeledInput
               ref={field.ref}
               label={label}
-              suffix={currency}
+              // A variant's row has no room for the currency on a small phone.
+              suffix={name === "price" ? currency : undefined}
               inputMode="decimal"
               value={field.value}
               onChangeText={field.onChange}
