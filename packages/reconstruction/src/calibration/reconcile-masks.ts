@@ -92,6 +92,7 @@ export async function removeOverlappingClutter(
   const dishPoints = selectDishTracks(tracks)
     .map((track) => triangulateTrack(scene, track))
     .concat(locateTopOutline(priors, cameras))
+    .filter(([, height]) => tableHeight === null || height > tableHeight)
     .filter((point) =>
       priors.every(
         ({ outline }, index) =>
