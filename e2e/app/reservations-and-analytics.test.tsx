@@ -6,6 +6,7 @@ import { Linking } from "react-native";
 import { Calendar } from "react-native-calendars";
 import { requestReservation } from "../../dev/testing/request-reservation";
 import { launchApp } from "./test/launch-app";
+import { clearTimeoutsAfterAll } from "./test/pending-timeouts";
 import {
   openDrawerEntry,
   pressControls,
@@ -119,13 +120,7 @@ describe("Analytics", () => {
     await screen.findByText("Menu views");
   }
 
-  // The line chart leaves timeouts running, which crash Jest if they fire after the last test.
-  beforeAll(() => {
-    jest.spyOn(globalThis, "setTimeout");
-  });
-  afterAll(() => {
-    for (const { value } of setTimeout.mock.results) clearTimeout(value);
-  });
+  clearTimeoutsAfterAll();
 
   test('Acceptance check 11: a guest\'s search for "xyz" is listed as having no result', async () => {
     const { url } = await venue.getVenue();
