@@ -5,18 +5,17 @@ import { registerEndpoint } from "../../http/register-endpoint";
 import type { Services } from "../../services";
 import { listUserVenues } from "../venues/venues.service";
 import { signInWithProof } from "./email-sign-in.service";
-import { verifyCredentials } from "./passwords.service";
-import { createSession, revokeSession, revokeUserSessions } from "./sessions.service";
+import { signInWithPassword } from "./passwords.service";
+import { revokeSession, revokeUserSessions } from "./sessions.service";
 import { getUser, toUser } from "./users.service";
 import { requestVerification } from "./verifications.service";
 
 export function registerAuthRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;
 
-  registerEndpoint(app, sessionApi.signInWithPassword, async ({ body, request }) => {
-    const user = await verifyCredentials(services, body, getClientAddress(request));
-    return { token: await createSession(database, user.id) };
-  });
+  registerEndpoint(app, sessionApi.signInWithPassword, async ({ body, request }) => ({
+    token: await signInWithPassword(services, body, getClientAddress(request)),
+  }));
 
   registerEndpoint(app, verificationApi.requestVerification, ({ body, request }) =>
     requestVerification(services, body, getClientAddress(request)),

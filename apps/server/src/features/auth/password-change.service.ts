@@ -4,7 +4,7 @@ import type { UserCaller } from "../../http/access-control";
 import { runTransaction, type Transaction } from "../../infrastructure/database";
 import type { Services } from "../../services";
 import { enqueueMail } from "../mail/mail.queue";
-import { hashPassword, verifyCredentials } from "./passwords.service";
+import { hashPassword, lockVerifiedUser, verifyCredentials } from "./passwords.service";
 import { sessions } from "./sessions.table";
 import { getUser, updateUser } from "./users.service";
 import { revokeVerifications } from "./verifications.service";
@@ -45,7 +45,8 @@ export async function changePassword(
   const credentials = { email, password: currentPassword };
   const user = await verifyCredentials(services, credentials, clientAddress);
   const passwordHash = await hashPassword(newPassword);
-  await runTransaction(services.database, (transaction) =>
-    replacePassword(services, transaction, { user, passwordHash, keptSessionId: sessionId }),
-  );
+  await runTransaction(services.database, async (transaction) => {
+    await lockVerifiedUser(transaction, user);
+    await replacePassword(services, transaction, { user, passwordHash, keptSessionId: sessionId });
+  });
 }

@@ -1,8 +1,10 @@
 import { ApiError, type Credentials } from "@cloche/domain";
 import argon2 from "argon2";
+import { runTransaction, type Transaction } from "../../infrastructure/database";
 import type { RateLimit } from "../../infrastructure/rate-limiter";
 import type { Services } from "../../services";
-import { findUserByEmail } from "./users.service";
+import { createSession } from "./sessions.service";
+import { findUserByEmail, lockUser } from "./users.service";
 import type { UserRow } from "./users.table";
 
 /** OWASP's recommended minimum for Argon2id: 19 MiB, 2 passes, 1 lane. */
@@ -50,4 +52,27 @@ export async function verifyCredentials(
   await rateLimiter.refund(ADDRESS_FAILURE_LIMIT, clientAddress);
   await rateLimiter.refund(ACCOUNT_FAILURE_LIMIT, accountKey);
   return user;
+}
+
+/**
+ * Rejects if the password was replaced after `verifyCredentials` returned `user`. The lock makes a
+ * later replacement wait for `transaction`, and so revoke the session that it creates.
+ */
+export async function lockVerifiedUser(transaction: Transaction, user: UserRow): Promise<void> {
+  const { passwordHash } = await lockUser(transaction, user.id);
+  if (passwordHash === user.passwordHash) return;
+  throw new ApiError("invalid_credentials", "The password was replaced during this request");
+}
+
+/** Returns the bearer token of a new session. */
+export async function signInWithPassword(
+  services: Services,
+  credentials: Credentials,
+  clientAddress: string,
+): Promise<string> {
+  const user = await verifyCredentials(services, credentials, clientAddress);
+  return runTransaction(services.database, async (transaction) => {
+    await lockVerifiedUser(transaction, user);
+    return createSession(transaction, user.id);
+  });
 }

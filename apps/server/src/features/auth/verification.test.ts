@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { accountApi, sessionApi, VERIFICATION } from "@cloche/domain";
-import { beforeEach, describe, expect, test } from "vitest";
+import argon2 from "argon2";
+import { beforeEach, describe, expect, test, vi } from "vitest";
 import { ApiClient } from "../../../../../dev/testing/api-client";
 import { waitForMail } from "../../test/mail";
 import { setUpServer } from "../../test/set-up-server";
@@ -197,6 +198,13 @@ describe("a password reset", () => {
     await verifyEmail({ token, password: PASSWORD });
   }
 
+  function resetDuringNextPasswordCheck() {
+    vi.spyOn(argon2, "verify").mockImplementationOnce(async (hash, password) => {
+      await resetPassword();
+      return argon2.verify(hash, password);
+    });
+  }
+
   test("replaces the password", async () => {
     const venue = await createOwnVenue();
     await resetPassword();
@@ -210,6 +218,20 @@ describe("a password reset", () => {
     await resetPassword();
     expect((await venue.owner.send(sessionApi.getCurrentUser)).status).toBe(401);
     expect(await verifyEmail({ token })).toMatchObject({ code: "invalid_link" });
+  });
+
+  test("refuses a sign-in with the old password that is already in progress", async () => {
+    const venue = await createOwnVenue();
+    resetDuringNextPasswordCheck();
+    expect(await getSignInStatus(venue.password)).toBe(401);
+  });
+
+  test("is not undone by a password change that is already in progress", async () => {
+    const venue = await createOwnVenue();
+    resetDuringNextPasswordCheck();
+    const body = { currentPassword: venue.password, newPassword: "another password" };
+    await venue.owner.send(accountApi.changePassword, { body });
+    expect(await getSignInStatus(PASSWORD)).toBe(200);
   });
 
   test("keeps its link after a password that is too short", async () => {
