@@ -16,12 +16,14 @@ const OFFLINE_ARGUMENTS = [
 const DISABLED_FEATURES = [
   // These make network requests of their own.
   "AimEnabled",
+  "AutofillServerCommunication",
   "HttpsFirstBalancedModeAutoEnable",
   "HttpsUpgrades",
   "MediaRouter",
   "NetworkTimeServiceQuerying",
   "OptimizationHints",
   "PreconnectToSearch",
+  "Translate",
   // These interfere with automation.
   "DestroyProfileOnBrowserClose",
   "PaintHolding",
@@ -29,6 +31,9 @@ const DISABLED_FEATURES = [
   "SpareRendererForSitePerProcess",
   "WebUIOmniboxAimPopup",
   "WebUIOmniboxPopup",
+  // These replace the frame at each navigation, which costs CPU time.
+  "ProactivelySwapBrowsingInstance",
+  "RenderDocument",
 ];
 
 /** Renders WebGL on the CPU, so no GPU is needed. */

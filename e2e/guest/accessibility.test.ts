@@ -3,7 +3,7 @@ import { GUEST_STYLES } from "@cloche/guest-menu";
 import { createPreviewUpdateScript, renderPreviewPage } from "@cloche/guest-menu/preview";
 import { expect, test } from "vitest";
 import { findAxeViolations } from "./test/axe";
-import { openProduct, setUpBrowser } from "./test/guest-browser";
+import { getProduct, openProduct, setUpBrowser } from "./test/guest-browser";
 import { createPreviewOptions } from "./test/sample-snapshot";
 
 const openPage = await setUpBrowser();
@@ -16,12 +16,12 @@ const DESIGNS = DESIGN_STYLES.flatMap((style) =>
 );
 
 /** The viewport holds the whole menu, because products outside it are not laid out. */
-async function openSampleMenu(contextOptions = {}) {
-  const page = await openPage(null, {
+async function openSampleMenu() {
+  const page = await openPage("about:blank", {
     viewport: { width: 320, height: 2400 },
     isMobile: false,
-    ...contextOptions,
   });
+  await page.emulateMedia({ media: "screen" });
   await page.setContent(renderPreviewPage(createPreviewOptions()));
   return page;
 }
@@ -78,4 +78,10 @@ test("the printed menu has the products and no controls", async () => {
   await page.emulateMedia({ media: "print" });
   expect(await page.getByText("€14.80").isVisible()).toBe(true);
   expect(await page.locator("button, input, nav").filter({ visible: true }).count()).toBe(0);
+});
+
+test("the printed menu says which products have no allergen declaration", async () => {
+  const page = await openSampleMenu();
+  await page.emulateMedia({ media: "print" });
+  expect(await getProduct(page, "Lemonade").innerText()).toContain("Allergens not declared");
 });

@@ -107,6 +107,18 @@ describe("product view", () => {
     expect(await (await openProduct(page, name)).innerText()).toContain(expected);
   });
 
+  test("it reuses the card's cached photo, so it has a picture without a connection", async () => {
+    const { venue, menu, products, url } = await publishMenu({ Mains: ["Risotto"] });
+    await addPhoto(venue, products[0], SMALL_PHOTO);
+    const body = { layout: "cards" };
+    await venue.owner.call(designApi.updateDesign, { params: { id: menu.id }, body });
+    const page = await openPage(url);
+    const dialog = await openProduct(page, "Risotto");
+    expect(await dialog.locator("figure").getAttribute("style")).toContain(
+      await page.locator(".photo").getAttribute("src"),
+    );
+  });
+
   test("Back closes it and keeps the scroll position", async () => {
     const page = await openPage(longMenu.url);
     const dialog = await openProduct(page, "Mains 3");
@@ -136,6 +148,27 @@ describe("product view", () => {
     expect(await page.locator(":focus").textContent()).toBe("Risotto");
   });
 
+  test("Share passes the venue's link, not the table's, to the share sheet", async () => {
+    const page = await openPage((await dinner.venue.createTable(dinner.menu.id)).url);
+    await page.evaluate(() => {
+      Navigator.prototype.share = async (data) => (window.sharedData = data);
+    });
+    await (await openProduct(page, "Risotto")).getByRole("button", { name: "Share" }).click();
+    expect(await page.evaluate(() => window.sharedData)).toEqual({
+      title: "Risotto",
+      url: `${dinner.url}?dish=${dinner.products[0].id}`,
+    });
+  });
+
+  test("Share shows the link where there is no share sheet or clipboard", async () => {
+    const page = await openPage(dinner.url);
+    await page.evaluate(() => {
+      window.prompt = (_label, value) => (window.promptValue = value);
+    });
+    await (await openProduct(page, "Risotto")).getByRole("button", { name: "Share" }).click();
+    expect(await page.evaluate(() => window.promptValue)).toBe(page.url());
+  });
+
   test("without JavaScript, a product's link shows its allergen statement", async () => {
     const page = await openPage(dinner.url, { javaScriptEnabled: false });
     await page.getByRole("link", { name: "Rice crêpe" }).click();
@@ -152,6 +185,15 @@ describe("search and filters", () => {
     await page.context().setOffline(true);
     await page.getByRole("searchbox").fill("CREPE");
     expect(await listProductNames(page)).toEqual(["Rice crêpe"]);
+  });
+
+  test("typing a search far down the menu shows the first result", async () => {
+    const page = await openPage(longMenu.url);
+    await page.getByRole("link", { name: "Desserts", exact: true }).click();
+    await page.getByRole("searchbox").pressSequentially("herbs");
+    const { y } = await getProduct(page, "Starters 1").boundingBox();
+    expect(y).toBeGreaterThan(44);
+    expect(y).toBeLessThan(200);
   });
 
   test("a search without results says so", async () => {
@@ -248,6 +290,27 @@ describe("age gate", async () => {
     expect(await listProductNames(page)).toEqual([]);
   });
 
+  test("after No, a menu with only alcohol has no banner and refers to the staff", async () => {
+    const { venue, menu, url } = await publishMenu({ Cocktails: [negroni] }, { ageGate: true });
+    await addCampaign(venue, { menuId: menu.id, title: "Happy hour" });
+    const page = await openPage(url);
+    await answerPrompt(page, "No");
+    const text = await page.getByRole("main").innerText();
+    expect(text).not.toMatch(ALCOHOL);
+    expect(text).toContain("Please ask a member of staff");
+  });
+
+  test("a new session's shortlist has no alcohol from another menu", async () => {
+    const { venue, url } = await publishMenu({ Cocktails: [negroni] }, { ageGate: true });
+    const { menu } = await addMenu(venue, { Soft: ["Lemonade"] });
+    const page = await openPage(url);
+    await answerPrompt(page, "Yes");
+    await (await openProduct(page, "Negroni")).getByText("Add to my list").click();
+    await page.evaluate(() => sessionStorage.clear());
+    await page.goto(`${url}?menu=${menu.id}`);
+    expect(await page.getByRole("button", { name: "My list" }).count()).toBe(0);
+  });
+
   test("a direct link opens only after Yes", async () => {
     const page = await openPage(productUrl);
     expect(await page.getByRole("dialog").count()).toBe(0);
@@ -259,6 +322,6 @@ describe("age gate", async () => {
     const page = await openPage(productUrl, { javaScriptEnabled: false });
     expect(await page.locator("body").innerText()).not.toMatch(ALCOHOL);
     expect(await page.title()).not.toMatch(ALCOHOL);
-    expect(await page.locator("#structured-data").textContent()).not.toMatch(ALCOHOL);
+    expect(await page.locator("[type$='ld+json']").textContent()).not.toMatch(ALCOHOL);
   });
 });

@@ -83,6 +83,18 @@ test("an open product view closes when its product leaves the menu", async () =>
   await expectAfterPolling(page, () => page.getByRole("dialog").count()).toBe(0);
 });
 
+test("the shortlist marks a product that has left the menu", async () => {
+  const { venue, products, url } = await publishMenu(SHORT_MENU);
+  const page = await openPage(url);
+  await (await openProduct(page, "Risotto")).getByText("Add to my list").click();
+  await page.keyboard.press("Escape");
+  await page.getByRole("button", { name: "My list 1" }).click();
+  await updateProduct(venue, products[0], { hidden: true });
+  await expectAfterPolling(page, () => page.getByRole("dialog").innerText()).toContain(
+    "isn’t on the menu right now",
+  );
+});
+
 test("an update keeps the typed search and its focus", async () => {
   const { venue, products, url } = await publishMenu(SHORT_MENU);
   const page = await openPage(url);
@@ -111,9 +123,13 @@ test("a banner counts down and vanishes at endsAt without a connection", async (
   expect(await page.locator(".banner").isVisible()).toBe(false);
 });
 
-test("the out-of-date warning shows only while there is no connection", async () => {
+test.each([
+  ["the menu", (page) => page.getByRole("complementary")],
+  ["the product view", (page) => openProduct(page, "Risotto")],
+])("%s has an out-of-date warning only while there is no connection", async (_title, openView) => {
   const page = await openPage((await publishMenu(SHORT_MENU)).url);
-  const isWarningVisible = () => page.getByText("This menu may be out of date").isVisible();
+  const view = await openView(page);
+  const isWarningVisible = () => view.getByText("This menu may be out of date").isVisible();
   await page.context().setOffline(true);
   await expectAfterPolling(page, isWarningVisible).toBe(true);
   await page.context().setOffline(false);
@@ -129,7 +145,8 @@ test.each([
   await page.route(url, (route) =>
     route.fulfill({ status, contentType: "text/html", body: "<h1>Other</h1>" }),
   );
-  await expectAfterPolling(page, () => page.getByText("may be out of date").isVisible()).toBe(true);
+  const warning = page.getByRole("status").getByText("may be out of date");
+  await expectAfterPolling(page, () => warning.isVisible()).toBe(true);
   expect(await listProductNames(page)).toEqual(["Risotto", "Lasagne"]);
 });
 

@@ -14,7 +14,7 @@ const openPage = await setUpBrowser();
 const MARKUP = `</script></title></style><!--"'><img src=x onerror="document.body.remove()">&amp; $& <body`;
 
 async function openPreview(options = createPreviewOptions()) {
-  const page = await openPage();
+  const page = await openPage("about:blank");
   await page.evaluate(() => {
     window.messages = [];
     window.ReactNativeWebView = { postMessage: (json) => window.messages.push(JSON.parse(json)) };
@@ -112,7 +112,7 @@ describe("markup in every field that a venue writes", () => {
     ["the guest page", guestHtml],
     ["the preview", renderPreviewPage(options)],
   ])("stays text in %s", async (_title, html) => {
-    const page = await openPage();
+    const page = await openPage("about:blank");
     await page.setContent(html);
     const selectors = [
       "h1",
@@ -134,9 +134,9 @@ describe("markup in every field that a venue writes", () => {
   });
 
   test("stays text in the structured data", async () => {
-    const page = await openPage();
+    const page = await openPage("about:blank");
     await page.setContent(guestHtml);
-    expect(JSON.parse(await page.locator("#structured-data").textContent())).toMatchObject({
+    expect(JSON.parse(await page.locator("[type$='ld+json']").textContent())).toMatchObject({
       "@type": "Menu",
       name: MARKUP,
       provider: { name: MARKUP, address: MARKUP },

@@ -14,7 +14,11 @@ const { server, publishMenu } = await setUpGuestServer({
       reply.type("text/html").send(renderModelPage({ modelUrl, label: "Risotto" })),
     ),
 });
-const openBrowserPage = await setUpBrowser(SOFTWARE_WEBGL_ARGUMENTS);
+// Compositing the page through the emulated GPU would cost more CPU time than the model.
+const openBrowserPage = await setUpBrowser([
+  ...SOFTWARE_WEBGL_ARGUMENTS,
+  "--disable-gpu-compositing",
+]);
 
 const ANDROID = devices["Pixel 7"].userAgent;
 const IPHONE = devices["iPhone 15"].userAgent;
@@ -28,14 +32,15 @@ const { modelUrl } = await generateModel(venue, products[0], {
 });
 await generateModel(venue, products[1], { photos, capture: { dishWidthCm: null } });
 
-/** Skips WebGL's draw calls, which take seconds on the CPU. photos-to-table.test.ts checks pixels. */
+/** Draw calls take seconds on the CPU. photos-to-table.test.ts checks pixels. */
+function disableDrawCalls() {
+  WebGL2RenderingContext.prototype.drawArrays = () => {};
+  WebGL2RenderingContext.prototype.drawElements = () => {};
+}
+
 async function openPage(pageUrl, contextOptions) {
-  const page = await openBrowserPage(null, contextOptions);
-  await page.addInitScript(() => {
-    WebGL2RenderingContext.prototype.drawArrays = () => {};
-    WebGL2RenderingContext.prototype.drawElements = () => {};
-  });
-  if (pageUrl) await page.goto(pageUrl);
+  const page = await openBrowserPage(pageUrl, contextOptions);
+  await (pageUrl ? page.evaluate(disableDrawCalls) : page.addInitScript(disableDrawCalls));
   return page;
 }
 

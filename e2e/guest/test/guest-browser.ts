@@ -14,26 +14,50 @@ const PHONE = {
   reducedMotion: "reduce",
 };
 
+async function resetPage(page) {
+  for (const type of ["console", "dialog", "pageerror", "request"]) page.removeAllListeners(type);
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  if (page.url().startsWith("http")) {
+    await page.evaluate(() => [localStorage.clear(), sessionStorage.clear()]);
+  }
+  await page.goto("about:blank");
+  await page.context().setOffline(false);
+}
+
 /** Call once at the top of a test file. Returns a function that opens a page for one test. */
-export async function setUpBrowser(extraArguments = []) {
+export async function setUpBrowser(graphicsArguments = ["--disable-gpu"]) {
   const browser = await launchChromium([
     `--host-resolver-rules=MAP ${GUEST_HOSTNAME} 127.0.0.1, MAP * ~NOTFOUND`,
     "--no-proxy-server",
-    ...extraArguments,
+    ...graphicsArguments,
   ]);
   afterAll(() => browser.close());
+  const idlePagesByOptions = new Map();
 
-  /** Any uncaught error or Content-Security-Policy violation on the page fails the test. */
+  /**
+   * Any uncaught error or Content-Security-Policy violation on the page fails the test.
+   *
+   * Starting a renderer process costs more than most tests, so a page opened with a `url` is reset
+   * and reused. Omit `url` for a new page, which a clock or an init script needs.
+   */
   return async function openPage(url, contextOptions = {}) {
-    const context = await browser.newContext({ ...PHONE, ...contextOptions });
-    const page = await context.newPage();
+    const optionsKey = JSON.stringify(contextOptions);
+    const idlePages = idlePagesByOptions.get(optionsKey) ?? [];
+    idlePagesByOptions.set(optionsKey, idlePages);
+    const page =
+      (url && idlePages.pop()) || (await browser.newPage({ ...PHONE, ...contextOptions }));
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.message));
     page.on("console", (message) => {
       if (/Content.Security.Policy/.test(message.text())) errors.push(message.text());
     });
     onTestFinished(async () => {
-      await context.close();
+      if (url) {
+        await resetPage(page);
+        idlePages.push(page);
+      } else {
+        await page.close();
+      }
       expect(errors).toEqual([]);
     });
     if (url) await page.goto(url);

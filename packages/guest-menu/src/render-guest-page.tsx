@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import type { MenuSnapshot } from "@cloche/domain";
+import type { Language, MenuSnapshot } from "@cloche/domain";
 import { LanguageLinks } from "./components/LanguageLinks";
 import { Masthead } from "./components/Masthead";
 import { MenuContent } from "./components/MenuContent";
@@ -11,12 +11,15 @@ import { listCategories, type ListedCategory } from "./page/menu-content";
 import { createPageContext, type GuestVenue, type PageOptions } from "./page/page-context";
 import { createMenuMetadata, createProductMetadata } from "./page/page-metadata";
 import { renderDocument } from "./page/render-document";
+import { describeMenu } from "./page/structured-data";
 
 export interface GuestPageOptions extends PageOptions {
   venue: GuestVenue;
   snapshot: MenuSnapshot;
   /** The menus that the guest can switch between, this one included. */
   menuTabs?: MenuTab[];
+  /** The guest's language, if the menu lacks it. Its link stays after a switch to another. */
+  extraLanguage?: Language;
   /**
    * The target of a direct link. The page is then an excerpt with that product only, unless the
    * product is off the menu or behind the age gate.
@@ -51,7 +54,7 @@ export function renderGuestPage(options: GuestPageOptions): string {
   return renderDocument(
     { context, metadata, venue, menuId: menu.id, isExcerpt },
     <>
-      <LanguageLinks context={context} menu={menu} />
+      <LanguageLinks context={context} menu={menu} extraLanguage={options.extraLanguage} />
       <Masthead
         context={context}
         venue={venue}
@@ -63,6 +66,7 @@ export function renderGuestPage(options: GuestPageOptions): string {
           context={context}
           snapshot={snapshot}
           categories={categories}
+          menuData={describeMenu(venue, menu, context)}
           isExcerpt={isExcerpt}
         />
         <ReservationButton context={context} venue={venue} />

@@ -10,9 +10,13 @@ export function isAgeAnswered(): boolean {
   return isOfAge !== null;
 }
 
+export function isAgeConfirmed(): boolean {
+  return isOfAge === true;
+}
+
 /** Returns whether a product or banner must stay hidden from this guest. */
 export function isAgeRestricted(element: HTMLElement): boolean {
-  return element.hasAttribute("data-age-gated") && isOfAge !== true;
+  return element.hasAttribute("data-age-gated") && !isAgeConfirmed();
 }
 
 function updatePrompt(): void {

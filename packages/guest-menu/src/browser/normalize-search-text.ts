@@ -13,6 +13,7 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
   ی: "ي",
   ک: "ك",
 };
+const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join("")}]`, "g");
 
 /**
  * Accents, Hebrew points, Arabic vowel marks and hamza, the Devanagari nukta and Thai tone marks.
@@ -33,7 +34,7 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(OPTIONAL_MARKS, "")
     .replace(OPTIONAL_CHARACTERS, "")
-    .replace(/[^ -~]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter)
+    .replace(REPLACED_LETTERS, (letter) => LETTER_EQUIVALENTS[letter] ?? letter)
     .replace(KATAKANA, (letter) =>
       String.fromCharCode(letter.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
     );

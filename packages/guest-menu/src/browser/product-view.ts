@@ -44,7 +44,10 @@ function renderGallery(product: HTMLElement | undefined): void {
   gallery.dataset.media = media;
   gallery.replaceChildren();
   if (!product || !media) return;
-  const items = JSON.parse(media) as GalleryItem[];
+  const thumbUrl = findElement(".photo", product)?.getAttribute("src");
+  const items = (JSON.parse(media) as Partial<GalleryItem>[]).map(
+    (item) => ({ thumbUrl, ...item }) as GalleryItem,
+  );
   gallery.append(...createGallery(items, { id: product.id, name: getProductName(product) }));
 }
 

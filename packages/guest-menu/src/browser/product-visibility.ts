@@ -1,5 +1,5 @@
 import { formatMessage } from "../locales/format-message";
-import { isAgeRestricted } from "./age-gate";
+import { isAgeAnswered, isAgeRestricted } from "./age-gate";
 import { findCategoryLink } from "./category-navigation";
 import { findElements, setText } from "./dom";
 import { countActiveFilters, matchesFilters } from "./filters";
@@ -10,6 +10,8 @@ import { createQueryMatcher, getQuery } from "./search";
 
 function describeResults(resultCount: number): string {
   const { messages } = getPageData();
+  const isNarrowed = getQuery() !== "" || countActiveFilters() > 0;
+  if (!isNarrowed) return resultCount === 0 && isAgeAnswered() ? messages.ageRestricted : "";
   if (resultCount === 0) return messages.noResults;
   return formatMessage(messages.resultCount, { count: formatCount(resultCount) });
 }
@@ -31,8 +33,7 @@ function filterProducts(): void {
     findCategoryLink(category)?.toggleAttribute("hidden", productCount === 0);
     resultCount += productCount;
   }
-  const isNarrowed = query !== "" || countActiveFilters() > 0;
-  setText("#search-status", isNarrowed ? describeResults(resultCount) : "");
+  setText("#search-status", describeResults(resultCount));
   emitPageEvent("productsFiltered");
 }
 

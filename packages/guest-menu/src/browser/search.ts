@@ -35,14 +35,10 @@ export function startSearch(): void {
   delegateEvent("input", "#query", () => {
     emitPageEvent("criteriaChanged");
     // Leaves the space above the on-screen keyboard to the results.
-    findElement("#search")?.scrollIntoView();
+    findElement("#search-status")?.scrollIntoView();
   });
   delegateEvent("submit", "#search", (_form, event) => {
     event.preventDefault();
     findElement("#menu")?.focus({ preventScroll: true });
-  });
-  delegateEvent("click", "#search-shortcut", () => {
-    findElement("#search")?.scrollIntoView();
-    findElement("#query")?.focus({ preventScroll: true });
   });
 }

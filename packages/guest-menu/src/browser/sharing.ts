@@ -9,14 +9,16 @@ import { findOpenProduct, getProductName } from "./product-view";
 async function shareProduct(product: HTMLElement): Promise<void> {
   const { venueUrl, messages } = getPageData();
   const url = addQueryParameter(venueUrl, QUERY_PARAMETERS.productId, product.id).href;
-  if (!isSecureContext) {
-    // Plain HTTP has neither the share sheet nor the clipboard API.
-    prompt(messages.share, url);
-  } else if ("share" in Navigator.prototype) {
+  if ("share" in Navigator.prototype) {
     await navigator.share({ title: getProductName(product), url });
-  } else {
+    return;
+  }
+  try {
     await navigator.clipboard.writeText(url);
     setText("#share span", messages.linkCopied);
+  } catch {
+    // Plain HTTP has no clipboard API, and some web views deny it.
+    prompt(messages.share, url);
   }
 }
 

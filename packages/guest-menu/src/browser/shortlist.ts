@@ -1,4 +1,4 @@
-import { isAgeRestricted } from "./age-gate";
+import { isAgeConfirmed, isAgeRestricted } from "./age-gate";
 import { createElement, delegateEvent, findElement, findElements, setText } from "./dom";
 import { formatCount } from "./format-count";
 import { getPageData } from "./page-data";
@@ -10,9 +10,11 @@ import { readStoredValue, writeStoredValue } from "./storage";
 /** A list belongs to one visit. */
 const MAX_AGE_MS = 12 * 3_600_000;
 
-/** Entries carry their names, because a list can span several menus. */
+/** Entries copy their product's fields, because a list can span several menus. */
 interface ShortlistEntry {
   id: string;
+  menuId: string | null;
+  isAgeGated: boolean;
   name: string;
   venueName: string;
   quantity: number;
@@ -31,9 +33,9 @@ function getNames(product: HTMLElement): Pick<ShortlistEntry, "name" | "venueNam
 }
 
 function getShownEntries(): ShortlistEntry[] {
-  return entries.filter(({ id }) => {
+  return entries.filter(({ id, isAgeGated }) => {
     const product = findProduct(id);
-    return !product || !isAgeRestricted(product);
+    return product ? !isAgeRestricted(product) : !isAgeGated || isAgeConfirmed();
   });
 }
 
@@ -43,12 +45,20 @@ function saveEntries(nextEntries: ShortlistEntry[]): void {
   renderIndicators();
 }
 
+/** Returns why `entry` cannot be ordered. The page knows this for its own menu only. */
+function describeUnavailability(entry: ShortlistEntry): string | undefined {
+  const product = findProduct(entry.id);
+  if (product) return findElement(".badges strong", product)?.textContent;
+  const { menuId, isExcerpt, messages } = getPageData();
+  return entry.menuId === menuId && !isExcerpt ? messages.unavailable : undefined;
+}
+
 function createRow(entry: ShortlistEntry): HTMLElement {
   const { messages, venueLanguage } = getPageData();
   const product = findProduct(entry.id);
   const { name, venueName } = product ? getNames(product) : entry;
-  const soldOutLabel = product && findElement(".badges strong", product)?.textContent;
-  const note = [name !== venueName && name, soldOutLabel].filter(Boolean).join(" · ");
+  const unavailability = describeUnavailability(entry);
+  const note = [name !== venueName && name, unavailability].filter(Boolean).join(" · ");
   const names = createElement(
     "p",
     {},
@@ -63,14 +73,24 @@ function createRow(entry: ShortlistEntry): HTMLElement {
     button.onclick = () => {
       entry.quantity += step;
       quantity.textContent = formatCount(entry.quantity);
-      if (entry.quantity === 0) button.parentElement?.remove();
+      if (entry.quantity === 0) {
+        button.parentElement?.remove();
+        findElement("#shortlist button")?.focus();
+      }
       saveEntries(entries);
     };
     return button;
   };
   const decrease = createStepButton(-1, "−", messages.decrease);
   const increase = createStepButton(1, "+", messages.increase);
-  return createElement("li", {}, names, decrease, quantity, increase);
+  return createElement(
+    "li",
+    unavailability ? { class: "is-unavailable" } : {},
+    names,
+    decrease,
+    quantity,
+    increase,
+  );
 }
 
 /** Updates the floating button, the marks in the menu and the product view's toggle. */
@@ -100,7 +120,14 @@ function toggleOpenProduct(): void {
   const product = findOpenProduct();
   if (!product) return;
   const otherEntries = entries.filter(({ id }) => id !== product.id);
-  const newEntry = { id: product.id, ...getNames(product), quantity: 1, addedAt: Date.now() };
+  const newEntry = {
+    id: product.id,
+    menuId: getPageData().menuId,
+    isAgeGated: product.hasAttribute("data-age-gated"),
+    ...getNames(product),
+    quantity: 1,
+    addedAt: Date.now(),
+  };
   saveEntries(otherEntries.length < entries.length ? otherEntries : [...entries, newEntry]);
 }
 

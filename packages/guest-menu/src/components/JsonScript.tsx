@@ -3,7 +3,7 @@
 import type { VNode } from "preact";
 
 interface JsonScriptProps {
-  id: string;
+  id?: string;
   type: "application/json" | "application/ld+json";
   value: object | undefined;
 }

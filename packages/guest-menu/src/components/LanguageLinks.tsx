@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { getMenuLanguages, LANGUAGE_NAMES, type Menu } from "@cloche/domain";
+import { getMenuLanguages, type Language, LANGUAGE_NAMES, type Menu } from "@cloche/domain";
 import type { VNode } from "preact";
 import type { PageContext } from "../page/page-context";
 import { createPageLink } from "../page/page-links";
@@ -9,12 +9,21 @@ import { Icon } from "./Icon";
 interface LanguageLinksProps {
   context: PageContext;
   menu: Menu;
+  extraLanguage?: Language;
 }
 
-export function LanguageLinks({ context, menu }: LanguageLinksProps): VNode | null {
+export function LanguageLinks({
+  context,
+  menu,
+  extraLanguage = context.language,
+}: LanguageLinksProps): VNode | null {
   // The interface and the allergens can be in a language that the menu is not translated into.
   const languages = [
-    ...new Set([...getMenuLanguages(menu, context.defaultLanguage), context.language]),
+    ...new Set([
+      ...getMenuLanguages(menu, context.defaultLanguage),
+      extraLanguage,
+      context.language,
+    ]),
   ];
   if (languages.length === 1) return null;
   return (

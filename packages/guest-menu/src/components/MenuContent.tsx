@@ -16,10 +16,18 @@ interface MenuContentProps {
   context: PageContext;
   snapshot: MenuSnapshot;
   categories: ListedCategory[];
+  /** From `describeMenu`. */
+  menuData: object;
   isExcerpt: boolean;
 }
 
-export function MenuContent({ context, snapshot, categories, isExcerpt }: MenuContentProps): VNode {
+export function MenuContent({
+  context,
+  snapshot,
+  categories,
+  menuData,
+  isExcerpt,
+}: MenuContentProps): VNode {
   const { notice, page } = context.messages;
   if (categories.length === 0) {
     const paragraphs = [describeServingTimes(snapshot, context), notice.askStaff];
@@ -28,7 +36,7 @@ export function MenuContent({ context, snapshot, categories, isExcerpt }: MenuCo
   if (isExcerpt) {
     return (
       <>
-        <CategoryList context={context} categories={categories} isExcerpt />
+        <CategoryList context={context} categories={categories} menuData={menuData} isExcerpt />
         <a
           class="button"
           href={createPageLink({ menuId: snapshot.menu.id, language: context.language })}
@@ -45,9 +53,9 @@ export function MenuContent({ context, snapshot, categories, isExcerpt }: MenuCo
   return (
     <>
       <Banners context={context} campaigns={campaigns} />
-      {hasAgeGate && <AgeGate context={context} />}
       <MenuNavigation context={context} categories={categories} />
-      <CategoryList context={context} categories={categories} />
+      {hasAgeGate && <AgeGate context={context} />}
+      <CategoryList context={context} categories={categories} menuData={menuData} />
     </>
   );
 }

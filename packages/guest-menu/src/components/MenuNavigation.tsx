@@ -13,13 +13,13 @@ interface MenuNavigationProps {
   categories: ListedCategory[];
 }
 
-/** The search field, the filter button and the sticky category links. */
+/** The sticky toolbar: the search field, the category links and the filter button. */
 export function MenuNavigation({ context, categories }: MenuNavigationProps): VNode {
   const { search, filters, page } = context.messages;
   return (
     <>
-      <form class="search needs-script" id="search" role="search">
-        <label>
+      <div class="toolbar" id="toolbar">
+        <form class="search needs-script" id="search" role="search">
           <Icon name="search" />
           <input
             id="query"
@@ -29,13 +29,7 @@ export function MenuNavigation({ context, categories }: MenuNavigationProps): VN
             maxlength={MAX_QUERY_LENGTH}
             autocomplete="off"
           />
-        </label>
-        <button class="button" type="button" data-open-sheet="filters">
-          <Icon name="filter" />
-          {filters.title} <span class="count filter-count" />
-        </button>
-      </form>
-      <div class="toolbar" id="toolbar">
+        </form>
         <nav class="categories scroller" aria-label={page.categories}>
           {categories.map(({ id, names, isAgeGated }) => (
             <a id={`link-${id}`} href={`#${id}`} hidden={isAgeGated}>
@@ -43,8 +37,9 @@ export function MenuNavigation({ context, categories }: MenuNavigationProps): VN
             </a>
           ))}
         </nav>
-        <button class="needs-script" id="search-shortcut" aria-label={search.label}>
-          <Icon name="search" />
+        <button class="filter-button needs-script" data-open-sheet="filters">
+          <Icon name="filter" />
+          {filters.title} <span class="count filter-count" />
         </button>
       </div>
       <p class="search-status" id="search-status" role="status" data-preserve="" />

@@ -61,6 +61,7 @@ function ProductSheet({ context, venue }: VenueSheetProps): VNode {
     <Sheet context={context} id="product-view">
       <div class="gallery" id="gallery" data-preserve="" />
       <div class="sheet-body" id="product-details" data-preserve="" />
+      <p class="toast">{context.messages.page.offline}</p>
       <ReservationButton context={context} venue={venue} />
       <div class="sheet-actions">
         <button class="button is-primary" id="shortlist-toggle">

@@ -8,10 +8,9 @@ import { getText } from "../page/venue-text";
 import { ProductDetails, type ProductProps } from "./ProductDetails";
 
 /** Models come first, so the product view opens on the viewer. */
-function listGalleryItems({
-  context: { assets },
-  product: { media },
-}: ProductProps): GalleryItem[] {
+function listGalleryItems({ context: { assets }, product }: ProductProps): Partial<GalleryItem>[] {
+  const { media } = product;
+  const coverMedia = findCoverMedia(product);
   const models = media
     .filter(({ kind }) => kind === "model")
     .map((model) => ({
@@ -23,7 +22,7 @@ function listGalleryItems({
   const photos = media
     .filter(({ kind }) => kind === "photo")
     .map((photo) => ({
-      thumbUrl: assets.getMediaUrl(photo.thumbUrl),
+      thumbUrl: photo === coverMedia ? undefined : assets.getMediaUrl(photo.thumbUrl),
       url: assets.getMediaUrl(photo.url),
     }));
   return [...models, ...photos];

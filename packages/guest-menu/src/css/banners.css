@@ -19,9 +19,8 @@
   div {
     display: grid;
     flex: 1;
-    gap: 0.125rem;
     align-content: center;
-    padding: 0.625rem 1rem;
+    padding: 0.5rem 1rem;
   }
 
   strong {
@@ -46,7 +45,7 @@
   gap: 0.5rem;
   align-items: center;
   margin-top: 0.75rem;
-  padding: 0.5rem 0.875rem;
+  padding: 0.5rem 0.75rem;
   border-radius: var(--radius);
   background: var(--tint);
 

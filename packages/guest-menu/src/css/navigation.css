@@ -63,51 +63,64 @@ nav.scroller > :not(svg) {
   }
 }
 
-.search {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 0.5rem;
-  margin: 0.75rem 0 0.375rem;
-  scroll-margin-top: -2.75rem;
-
-  label {
-    display: flex;
-    flex: 1 1 9rem;
-    gap: 0.5rem;
-    align-items: center;
-    padding-inline: 0.75rem 0.5rem;
-    border: 1px solid var(--control-line);
-    border-radius: var(--control-radius);
-    background: var(--surface);
-
-    &:focus-within {
-      outline: 2px solid var(--accent);
-    }
-  }
-
-  input {
-    flex: 1;
-    width: 0;
-    min-height: 2.75rem;
-    outline: 0;
-    text-overflow: ellipsis;
-  }
-}
-
 .toolbar {
   position: sticky;
   top: 0;
   z-index: 2;
   display: flex;
   align-items: center;
-  margin: 0 calc(-1 * var(--gutter));
+  min-height: 3.25rem;
+  margin: 0.25rem calc(-1 * var(--gutter)) 0;
+  padding: 0 6px;
   border-bottom: 1px solid var(--line);
   background: var(--background);
 }
 
+/* An icon until it has the focus or a query. It then replaces the category links. */
+.search {
+  position: relative;
+  flex: 0 0 2.75rem;
+
+  svg {
+    position: absolute;
+    inset-block: 0;
+    margin: auto 0.75rem;
+    pointer-events: none;
+  }
+
+  input {
+    display: block;
+    width: 0;
+    min-width: 100%;
+    min-height: 2.75rem;
+    padding-inline-start: 2.75rem;
+    border-radius: var(--control-radius);
+    outline-offset: -2px;
+    appearance: none;
+  }
+
+  &:has(:focus, input:not(:placeholder-shown)) {
+    flex-grow: 1;
+
+    input {
+      padding-inline-end: 0.5rem;
+      background: var(--surface);
+    }
+
+    + .categories:not(:focus-within) {
+      flex-grow: 0;
+    }
+  }
+}
+
+/* The field lies within the scroll padding, so each keystroke would scroll the page. */
+:root:has(#query:focus) {
+  scroll-padding-top: 0;
+}
+
 .categories {
   flex: 1;
-  padding: 0 0.5rem;
+  align-self: stretch;
   color: var(--muted);
   font-size: 0.9375rem;
 
@@ -117,10 +130,33 @@ nav.scroller > :not(svg) {
   }
 }
 
+.filter-button {
+  position: relative;
+  flex: none;
+  flex-direction: column;
+  gap: 0;
+  margin-inline-start: 6px;
+  padding-inline: 12px 6px;
+  border-inline-start: 1px solid var(--line);
+  font: 600 0.6875rem/1.3 var(--interface-font);
+
+  svg {
+    font-size: 1.125rem;
+  }
+
+  .count {
+    position: absolute;
+    inset-inline-end: 0;
+    top: 0;
+    font-size: inherit;
+  }
+}
+
 .search-status {
   color: var(--muted);
   font-size: 0.875rem;
   text-align: center;
+  scroll-margin-top: 3.25rem;
 
   &:not(:empty) {
     padding-top: 1rem;

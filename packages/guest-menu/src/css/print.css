@@ -24,7 +24,6 @@
   .cover,
   .photo,
   .banners,
-  .search,
   .search-status,
   .toolbar,
   .age-gate,
@@ -58,6 +57,11 @@
     columns: 2;
     column-gap: 10mm;
     margin-top: 6mm;
+  }
+
+  /* Paper has no product view to tell "not declared" from "none". */
+  .menu:has(.allergens:not(.is-status)) .is-status {
+    display: block;
   }
 
   .badges > * {

@@ -3,7 +3,7 @@
   scroll-margin-top: -0.5rem;
 
   &:first-child {
-    padding-top: 1.25rem;
+    padding-top: 1rem;
   }
 
   h2 {
@@ -136,8 +136,8 @@
   font-size: 0.8125rem;
 }
 
-/* "None" and "not declared" appear in the product view only. */
-.menu:not(.is-excerpt) .allergens.is-status {
+/* "None" and "not declared" appear in the product view and in print. */
+.menu:not(.is-excerpt) .is-status {
   display: none;
 }
 

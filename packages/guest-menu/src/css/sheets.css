@@ -39,6 +39,15 @@ html:has(dialog[open]) {
   }
 }
 
+/* A sheet covers the page's own out-of-date warning, so the product view repeats it. */
+.sheet .toast {
+  margin: 0 var(--gutter) 1rem;
+
+  body:not(:has(#offline)) & {
+    display: none;
+  }
+}
+
 .sheet-close {
   position: sticky;
   top: 0;
@@ -131,6 +140,10 @@ html:has(dialog[open]) {
     display: block;
     font-size: 1.25rem;
     line-height: 1.25;
+  }
+
+  &.is-unavailable strong {
+    text-decoration: line-through;
   }
 
   small {

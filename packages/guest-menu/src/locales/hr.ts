@@ -82,7 +82,7 @@ export const hr: GuestMessages = {
     eggs: "Jaja",
     fish: "Riba",
     peanuts: "Kikiriki",
-    soybeans: "Soja",
+    soybeans: "Zrna soje",
     milk: "Mlijeko",
     nuts: "Orašasto voće",
     celery: "Celer",

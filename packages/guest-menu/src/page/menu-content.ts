@@ -75,23 +75,22 @@ export function listCategories(
 
 /**
  * Returns the campaigns running at `now`. One whose category is not in `categories` loses its
- * link, and one whose category has any alcohol is behind the age gate.
+ * link. The age gate covers one whose category has any alcohol, or whose menu has nothing else.
  */
 export function listCampaigns(
   { menu, campaigns, products }: MenuSnapshot,
   categories: ListedCategory[],
   now: Date,
 ): ListedCampaign[] {
+  const isMenuAgeGated = categories.every(({ isAgeGated }) => isAgeGated);
+  const hasAlcohol = (categoryId: string | null): boolean =>
+    products.some((product) => product.categoryId === categoryId && product.containsAlcohol);
   return campaigns
     .filter((campaign) => isCampaignActive(campaign, now))
     .map((campaign) => ({
       ...campaign,
       categoryId: categories.find(({ id }) => id === campaign.categoryId)?.id ?? null,
-      isAgeGated:
-        menu.ageGate &&
-        products.some(
-          (product) => product.categoryId === campaign.categoryId && product.containsAlcohol,
-        ),
+      isAgeGated: isMenuAgeGated || (menu.ageGate && hasAlcohol(campaign.categoryId)),
     }));
 }
 

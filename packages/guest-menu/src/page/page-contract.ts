@@ -23,6 +23,7 @@ export interface PageData {
 
 export type BrowserMessageKey =
   | "addToShortlist"
+  | "ageRestricted"
   | "decrease"
   | "endsIn"
   | "gallery"
@@ -65,5 +66,8 @@ export interface GalleryModel {
   isTrueSize: boolean;
 }
 
-/** An element of the JSON array in a product's `data-media`. */
+/**
+ * An element of the JSON array in a product's `data-media`. There, the listed photo has no
+ * `thumbUrl`: the gallery reuses the list's image, which the browser has cached.
+ */
 export type GalleryItem = GalleryPhoto | GalleryModel;

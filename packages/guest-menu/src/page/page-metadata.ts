@@ -2,7 +2,6 @@ import type { Menu } from "@cloche/domain";
 import { findImageUrl, type ListedCategory, type ListedProduct } from "./menu-content";
 import type { GuestVenue, PageContext } from "./page-context";
 import { createPageLink } from "./page-links";
-import { createStructuredData, describeSections } from "./structured-data";
 import { addDefaultText, getText } from "./venue-text";
 
 /** What search engines and link previews read. URLs are absolute. */
@@ -12,9 +11,6 @@ export interface PageMetadata {
   description?: string;
   url?: string;
   imageUrl?: string | null;
-  structuredData?: object;
-  /** What `structuredData` leaves out. Menu import reads it, and search engines do not. */
-  ageGatedData?: object[];
 }
 
 export function createMenuMetadata(
@@ -33,8 +29,6 @@ export function createMenuMetadata(
       .join(" · "),
     url: venue.url + createPageLink({ menuId: menu.id }),
     imageUrl: context.design.coverUrl ?? context.design.logoUrl,
-    structuredData: createStructuredData(venue, menu, categories, context),
-    ageGatedData: describeSections(categories, context, { isAgeGated: true }),
   };
 }
 

@@ -43,12 +43,6 @@ export function renderDocument(options: DocumentOptions, content: VNode): string
         {content}
         <Overlay context={context} />
         <JsonScript id="page-data" type="application/json" value={pageData} />
-        <JsonScript
-          id="structured-data"
-          type="application/ld+json"
-          value={metadata.structuredData}
-        />
-        <JsonScript id="age-gated-data" type="application/json" value={metadata.ageGatedData} />
         <script id="page-script" dangerouslySetInnerHTML={{ __html: script }} />
       </body>
     </html>,

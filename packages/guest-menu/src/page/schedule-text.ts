@@ -47,12 +47,16 @@ export function createTimetable(windows: WeeklyWindow[], locale: Locale): Timeta
   return rows.map(({ days, periods }) => ({ days: formatDayRange(days, locale), periods }));
 }
 
-/** Returns the distinct schedules of the highest level that has any: menu, category or product. */
+/** Returns the distinct schedules of the products that guests can see: each one's outermost. */
 function listServingWindows({ menu, categories, products }: MenuSnapshot): WeeklyWindow[] {
-  const schedules = [[menu], categories, products]
-    .map((records) => records.flatMap(({ schedule }) => schedule ?? []))
-    .find((levelSchedules) => levelSchedules.length > 0);
-  const entries = schedules?.map(
+  const scheduleByCategoryId = new Map(categories.map(({ id, schedule }) => [id, schedule]));
+  const schedules = products
+    .filter(({ hidden, flagged }) => !hidden && !flagged)
+    .flatMap(
+      ({ categoryId, schedule }) =>
+        menu.schedule ?? scheduleByCategoryId.get(categoryId) ?? schedule ?? [],
+    );
+  const entries = schedules.map(
     (window) => [[window.days, window.from, window.to].join(), window] as const,
   );
   return [...new Map(entries).values()];

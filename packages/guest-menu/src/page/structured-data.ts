@@ -1,6 +1,7 @@
 import { applyDiscount, type Menu, type VenueType } from "@cloche/domain";
 import { findImageUrl, type ListedCategory, type ListedProduct } from "./menu-content";
 import type { GuestVenue, PageContext } from "./page-context";
+import { createPageLink } from "./page-links";
 import { addDefaultText, getText } from "./venue-text";
 
 const SCHEMA_TYPES: Record<VenueType, string> = {
@@ -42,42 +43,34 @@ function describeProduct(product: ListedProduct, context: PageContext): object {
   };
 }
 
-/** Returns `MenuSection` objects with the products on one side of the age gate. */
-export function describeSections(
-  categories: ListedCategory[],
+/** Returns the `MenuSection` of the products on one side of the age gate, if there are any. */
+export function describeSection(
+  { names, products }: ListedCategory,
   context: PageContext,
   { isAgeGated }: Pick<ListedProduct, "isAgeGated">,
-): object[] {
-  return categories
-    .map(({ names, products }) => ({
-      "@type": "MenuSection",
-      name: getText(names, context),
-      hasMenuItem: products
-        .filter((product) => product.isAgeGated === isAgeGated)
-        .map((product) => describeProduct(product, context)),
-    }))
-    .filter(({ hasMenuItem }) => hasMenuItem.length > 0);
+): object | undefined {
+  const hasMenuItem = products
+    .filter((product) => product.isAgeGated === isAgeGated)
+    .map((product) => describeProduct(product, context));
+  if (hasMenuItem.length === 0) return undefined;
+  return { "@type": "MenuSection", name: getText(names, context), hasMenuItem };
 }
 
-/** Returns the schema.org `Menu` for `categories`, without what the age gate covers. */
-export function createStructuredData(
-  venue: GuestVenue,
-  menu: Menu,
-  categories: ListedCategory[],
-  context: PageContext,
-): object {
+/** Returns the schema.org `Menu` without sections. Readers merge the nodes that share its `@id`. */
+export function describeMenu(venue: GuestVenue, menu: Menu, context: PageContext): object {
   return {
     "@context": "https://schema.org",
     "@type": "Menu",
+    "@id": venue.url + createPageLink({ menuId: menu.id }),
     name: getText(addDefaultText(menu.nameTranslations, menu.name, context), context),
     inLanguage: context.language,
     provider: {
       "@type": SCHEMA_TYPES[venue.type],
+      "@id": venue.url,
       name: venue.name,
       url: venue.url,
       address: venue.address || undefined,
       telephone: venue.phone || undefined,
     },
-    hasMenuSection: describeSections(categories, context, { isAgeGated: false }),
   };
 }

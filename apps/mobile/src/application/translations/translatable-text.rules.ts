@@ -28,19 +28,22 @@ export interface TranslatableText {
   parentName?: string;
   translations: Translations;
   outdatedLanguages: Language[];
+  /** False if guests understand `sourceText` untranslated. */
+  needsTranslation: boolean;
 }
 
-/** A text such as "180 g" or "0,5 l", which guests understand untranslated. */
+/** A text such as "180 g" or "0,5 l". */
 const METRIC_QUANTITY = /^[\d.,\s]+(k?g|[mcd]?l|cm)?$/i;
 
-type TextFields = Omit<TranslatableText, "recordId" | "outdatedLanguages">;
+type TextFields = Omit<TranslatableText, "recordId" | "outdatedLanguages" | "needsTranslation">;
 
 function createText(
   record: Pick<Product, "id" | "outdatedTranslations">,
   fields: TextFields,
 ): TranslatableText {
   const outdatedLanguages = record.outdatedTranslations[fields.field] ?? [];
-  return { ...fields, recordId: record.id, outdatedLanguages };
+  const needsTranslation = !METRIC_QUANTITY.test(fields.sourceText);
+  return { ...fields, recordId: record.id, outdatedLanguages, needsTranslation };
 }
 
 function listProductTexts(
@@ -127,9 +130,7 @@ export function getTranslationStatus(
   text: TranslatableText,
   language: Language,
 ): TranslationStatus {
-  if (!text.translations[language]) {
-    return METRIC_QUANTITY.test(text.sourceText) ? "current" : "missing";
-  }
+  if (!text.translations[language]) return text.needsTranslation ? "missing" : "current";
   return text.outdatedLanguages.includes(language) ? "outdated" : "current";
 }
 

@@ -7,9 +7,14 @@ import { CompressedBody } from "./compressed-body";
 test("a burst of new pages gets a cheaper Brotli quality after the first ten", async () => {
   const text = readFileSync(new URL("guest-page.routes.test.ts", import.meta.url), "utf8");
   const negotiator = new Negotiator({ headers: { "accept-encoding": "br" } });
-  const reply = { header: () => reply, send: (bytes) => bytes };
   const bodies = await Promise.all(
-    Array.from({ length: 11 }, () => new CompressedBody(text).sendReply(reply, negotiator)),
+    Array.from(
+      { length: 11 },
+      () =>
+        new Promise((send) =>
+          new CompressedBody(text).sendReply({ header() {}, send }, negotiator),
+        ),
+    ),
   );
   expect(bodies[10].length).toBeGreaterThan(bodies[9].length);
   expect(brotliDecompressSync(bodies[10]).toString()).toBe(text);

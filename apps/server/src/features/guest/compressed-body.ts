@@ -13,6 +13,9 @@ const ENCODINGS: Encoding[] = ["br", "gzip"];
 const BROTLI_QUALITY = { smallBody: 10, largeBody: 9, busyProcess: 5 };
 const MAX_SMALL_BODY_BYTES = 512 * 1024;
 
+/** A lower `memLevel` makes shorter blocks, whose Huffman codes fit CSS, markup and script better. */
+const GZIP_OPTIONS = { level: constants.Z_BEST_COMPRESSION, memLevel: 6 };
+
 /** A high quality takes about 0.2 s of CPU time for a page, so a busy process would fall behind. */
 const highQualityBudget = new RateLimiterMemory({ points: 10, duration: 10 });
 
@@ -25,7 +28,7 @@ function selectBrotliQuality(bytes: Buffer): Promise<number> {
 }
 
 async function compressBytes(bytes: Buffer, encoding: Encoding): Promise<Buffer> {
-  if (encoding === "gzip") return promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION });
+  if (encoding === "gzip") return promisify(gzip)(bytes, GZIP_OPTIONS);
   const quality = await selectBrotliQuality(bytes);
   return promisify(brotliCompress)(bytes, {
     params: { [constants.BROTLI_PARAM_QUALITY]: quality },
@@ -44,8 +47,11 @@ export class CompressedBody {
   async sendReply(reply: FastifyReply, negotiator: Negotiator): Promise<void> {
     const acceptedEncodings = negotiator.encodings(ENCODINGS);
     const encoding = ENCODINGS.find((candidate) => acceptedEncodings.includes(candidate));
-    if (!encoding) return reply.send(this.bytes);
-    this.#encodedBytes[encoding] ??= compressBytes(this.bytes, encoding);
-    return reply.header("content-encoding", encoding).send(await this.#encodedBytes[encoding]);
+    if (encoding) reply.header("content-encoding", encoding);
+    reply.send(encoding ? await this.#encodeBytes(encoding) : this.bytes);
+  }
+
+  #encodeBytes(encoding: Encoding): Promise<Buffer> {
+    return (this.#encodedBytes[encoding] ??= compressBytes(this.bytes, encoding));
   }
 }

@@ -32,7 +32,8 @@ export function registerGuestAssetRoutes(app: FastifyInstance): void {
       const { fileName } = request.params;
       if (fileName === VIEWER_FILE_NAME) {
         reply.headers(ASSET_HEADERS).type("text/javascript; charset=utf-8");
-        return viewerScript.sendReply(reply, new Negotiator(request));
+        await viewerScript.sendReply(reply, new Negotiator(request));
+        return reply;
       }
       const font = fonts.get(fileName);
       if (!font) throw new ApiError("not_found", "No guest asset has this file name");

@@ -116,7 +116,9 @@ describe("menu selection", () => {
   });
 });
 
-describe("language", () => {
+describe("language", async () => {
+  const { url } = await createPublishedVenue({ languages: ["en", "de"] });
+
   test.each([
     ["the browser's", "", "de-AT,de;q=0.9", "de"],
     ["the browser's most preferred", "", "en;q=0.5,de;q=0.8", "de"],
@@ -125,8 +127,13 @@ describe("language", () => {
     ["the venue's, for an unsupported browser language", "", "sw", "en"],
     ["the lang parameter", "?lang=ar", "de", "ar"],
   ])("is %s", async (_title, query, acceptLanguage, expected) => {
-    const { url } = await createPublishedVenue({ languages: ["en", "de"] });
     expect(await getLanguage(url + query, acceptLanguage)).toBe(expected);
+  });
+
+  test("a browser language that the menu lacks keeps its link after a switch", async () => {
+    await getPage(`${url}?lang=en`);
+    const { body } = await getPage(`${url}?lang=en`, { "accept-language": "ja" });
+    expect(body).toContain('hreflang="ja"');
   });
 });
 

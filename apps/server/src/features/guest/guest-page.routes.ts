@@ -1,8 +1,8 @@
-import type { FastifyInstance } from "fastify";
+import type { FastifyBaseLogger, FastifyInstance, FastifyReply } from "fastify";
 import type { Services } from "../../services";
 import { CACHING_HEADERS, createPageHeaders } from "./guest-headers";
 import { GuestPageService } from "./guest-page.service";
-import { type GuestRoute, parseGuestRequest } from "./guest-request";
+import { type GuestRequest, type GuestRoute, parseGuestRequest } from "./guest-request";
 import type { PublishedVenueCache } from "./published-venue.cache";
 
 const PAGE_ROUTES = [
@@ -19,18 +19,33 @@ export function registerGuestPageRoutes(
   const pages = new GuestPageService(services, venues);
   const pageHeaders = createPageHeaders(services.publicUrl);
 
+  async function sendPage(guestRequest: GuestRequest, reply: FastifyReply): Promise<void> {
+    const { status, etag, body } = await pages.getPage(guestRequest);
+    reply.header("etag", etag);
+    if (!body || guestRequest.ifNoneMatch?.includes(etag)) {
+      reply.status(304).headers(CACHING_HEADERS).send();
+    } else {
+      await body.sendReply(reply.status(status).headers(pageHeaders), guestRequest.negotiator);
+    }
+  }
+
+  // These requests are not logged, so they share one logger instead of creating one each.
+  let sharedLogger: FastifyBaseLogger | undefined;
+
   for (const { kind, url, summary } of PAGE_ROUTES) {
     app.get<GuestRoute>(
       url,
-      { config: { access: "public" }, schema: { summary } },
-      async (request, reply) => {
-        const guestRequest = parseGuestRequest(request, kind);
-        const { status, etag, body } = await pages.getPage(guestRequest);
-        reply.header("etag", etag);
-        if (!body || guestRequest.ifNoneMatch?.includes(etag)) {
-          return reply.status(304).headers(CACHING_HEADERS).send();
-        }
-        return body.sendReply(reply.status(status).headers(pageHeaders), guestRequest.negotiator);
+      {
+        config: { access: "public" },
+        schema: { summary },
+        childLoggerFactory: (logger, _bindings, options) =>
+          (sharedLogger ??= logger.child({}, options)),
+      },
+      // An async handler would have to await `reply`, which adds stream listeners to each response.
+      (request, reply) => {
+        sendPage(parseGuestRequest(request, kind), reply).catch((error: unknown) =>
+          reply.send(error),
+        );
       },
     );
   }

@@ -16,6 +16,7 @@ export interface PageSelection {
   snapshot: MenuSnapshot;
   menuTabs: MenuTab[];
   language: Language;
+  extraLanguage: Language | undefined;
   productId: string | undefined;
 }
 
@@ -39,21 +40,28 @@ function getServingPeriod(published: PublishedVenue, now: Date): ServingPeriod {
   return period;
 }
 
+type LanguageRequest = Pick<GuestRequest, "language" | "negotiator">;
+
+function findRequestedLanguage({ language }: LanguageRequest): Language | undefined {
+  return language ? matchLanguage(language) : undefined;
+}
+
 /**
- * Prefers `?lang=`, then a browser language in `menuLanguages`, then any supported browser
- * language, in which the guest still gets the interface and the allergens.
+ * Prefers a browser language in `menuLanguages`, then any supported browser language, in which the
+ * guest still gets the interface and the allergens.
  */
-export function selectLanguage(
-  request: Pick<GuestRequest, "language" | "negotiator">,
+function selectBrowserLanguage(
+  { negotiator }: LanguageRequest,
   menuLanguages: Language[],
 ): Language {
-  const requestedLanguage = request.language && matchLanguage(request.language);
-  if (requestedLanguage) return requestedLanguage;
-  const browserLanguages = request.negotiator
-    .languages()
-    .flatMap((tag) => matchLanguage(tag) ?? []);
+  const browserLanguages = negotiator.languages().flatMap((tag) => matchLanguage(tag) ?? []);
   const translatedLanguage = browserLanguages.find((language) => menuLanguages.includes(language));
   return translatedLanguage ?? browserLanguages[0] ?? menuLanguages[0] ?? "en";
+}
+
+/** Prefers `?lang=` to the browser's languages. */
+export function selectLanguage(request: LanguageRequest, menuLanguages: Language[]): Language {
+  return findRequestedLanguage(request) ?? selectBrowserLanguage(request, menuLanguages);
 }
 
 /** Returns the page that answers `request`, or undefined if the venue has no menu for it. */
@@ -79,7 +87,10 @@ export function selectPage(
   const snapshot = (candidates.find(({ isServed }) => isServed) ?? candidates[0])?.snapshot;
   if (!snapshot) return undefined;
 
-  const language = selectLanguage(request, getMenuLanguages(snapshot.menu, venue.defaultLang));
+  const menuLanguages = getMenuLanguages(snapshot.menu, venue.defaultLang);
+  const browserLanguage = selectBrowserLanguage(request, menuLanguages);
+  const language = findRequestedLanguage(request) ?? browserLanguage;
+  const extraLanguage = menuLanguages.includes(browserLanguage) ? undefined : browserLanguage;
   const productId = productMenuId === snapshot.menu.id ? request.productId : undefined;
   const unlistedMenuIds = menuTabs.flatMap(({ snapshot: { menu } }) =>
     menu.unlisted ? menu.id : [],
@@ -89,8 +100,9 @@ export function selectPage(
     venue.revision,
     expiresAt.getTime(),
     language,
+    extraLanguage,
     productId,
     ...unlistedMenuIds,
   ].join();
-  return { cacheKey, snapshot, menuTabs, language, productId };
+  return { cacheKey, snapshot, menuTabs, language, extraLanguage, productId };
 }

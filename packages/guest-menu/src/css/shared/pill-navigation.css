@@ -1,7 +1,6 @@
 /* Category navigation for the styles with rounded controls. */
 .categories {
   padding-block: 0.375rem;
-  padding-inline-start: var(--gutter);
   font-weight: 600;
 
   a {

@@ -71,21 +71,21 @@ h2,
   letter-spacing: 0.16em;
   text-align: center;
   text-transform: uppercase;
+}
 
-  &::before {
-    content: "";
-    display: block;
-    width: 56px;
-    height: 28px;
-    margin: 0.5rem auto 0.875rem;
-    border-bottom: 1px solid;
-    border-radius: 28px 28px 0 0;
-    background: repeating-conic-gradient(
-      from -92.5deg at 50% 100%,
-      currentColor 0 5deg,
-      #0000 0 18deg
-    );
-  }
+.category + .category h2::before {
+  content: "";
+  display: block;
+  width: 56px;
+  height: 28px;
+  margin: 0.5rem auto 0.875rem;
+  border-bottom: 1px solid;
+  border-radius: 28px 28px 0 0;
+  background: repeating-conic-gradient(
+    from -92.5deg at 50% 100%,
+    currentColor 0 5deg,
+    #0000 0 18deg
+  );
 }
 
 .product {

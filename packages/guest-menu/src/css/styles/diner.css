@@ -45,8 +45,6 @@
 }
 
 .banner,
-.search label,
-.search .button,
 .layout-list .photo {
   border: 2px solid var(--text);
 }

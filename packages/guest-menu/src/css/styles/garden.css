@@ -42,7 +42,7 @@ h1,
   text-align: center;
 }
 
-.category h2::before,
+.category + .category h2::before,
 .identity:first-child h1:first-child::before {
   content: "";
   display: block;

@@ -53,7 +53,6 @@
 .categories {
   gap: 0.25rem;
   padding-block: 0.375rem;
-  padding-inline-start: var(--gutter);
 
   a {
     background: var(--tint);

@@ -29,20 +29,7 @@
   margin: auto;
 }
 
-.search label,
-.search .button {
-  padding-inline: 0;
-  border-width: 0 0 1px;
-  background: none;
-  font-weight: 400;
-}
-
-.search {
-  column-gap: 1.25rem;
-}
-
 .categories {
-  padding: 0 0.75rem;
   font-family: var(--display-font);
 }
 

@@ -54,18 +54,16 @@ h3,
 }
 
 .menus,
-.search label,
-.search .button,
 .layout-list .photo {
   border: 2px solid var(--text);
 }
 
 .toolbar {
+  margin-top: 0.75rem;
   border-block: 3px solid;
 }
 
 .categories {
-  padding: 0;
   color: inherit;
   font: var(--display-weight) 1rem var(--display-font);
 
