@@ -11,12 +11,13 @@ export const FAKE_STORE_PRICES: Record<Sku, string> = {
   credits_40: "54.99",
 };
 
-/** `cancel` turns renewal off, and `fail_payment` starts the grace period. */
+/** `cancel` turns renewal off, `fail_payment` starts the grace period, and `hold` ends it unpaid. */
 const eventSchema = z.enum([
   "approve",
   "renew",
   "cancel",
   "fail_payment",
+  "hold",
   "expire",
   "refund",
   "reverse_refund",
@@ -24,7 +25,11 @@ const eventSchema = z.enum([
 
 const orderSchema = receiptSchema
   .omit({ token: true })
-  .extend({ venueId: idSchema, isPending: z.boolean().optional() });
+  .extend({
+    venueId: idSchema,
+    isPending: z.boolean().optional(),
+    replacedToken: z.string().optional(),
+  });
 
 export type FakeStoreEvent = z.infer<typeof eventSchema>;
 export type FakeOrder = z.infer<typeof orderSchema>;
@@ -42,7 +47,7 @@ export const fakeStoreApi = {
   getPurchase: defineEndpoint({
     method: "GET",
     path: "/dev/store/purchases/:id",
-    summary: "Get whether the purchase with this token is an active subscription",
+    summary: "Get whether the purchase with this token is a subscription that has not expired",
     access: "public",
     params: idParamsSchema,
     response: z.object({ isEntitled: z.boolean() }),

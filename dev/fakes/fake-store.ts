@@ -55,6 +55,8 @@ function getChanges(event: FakeStoreEvent, order: FakeOrder, nowMs: number): Par
       return { willRenew: false };
     case "fail_payment":
       return { status: "grace", expiresAtMs: nowMs + GRACE_PERIOD_MS };
+    case "hold":
+      return { status: "on_hold", expiresAtMs: nowMs };
     case "expire":
       return { status: "expired", willRenew: false, expiresAtMs: nowMs };
     case "refund":
@@ -66,7 +68,7 @@ function getChanges(event: FakeStoreEvent, order: FakeOrder, nowMs: number): Par
 
 function toStorePurchase(token: string, purchase: FakePurchase): StorePurchase {
   if (purchase.isPending) return { transactions: [], isPending: true };
-  const { venueId, sku, status, willRenew, isRefunded } = purchase;
+  const { venueId, sku, status, willRenew, isRefunded, replacedToken = null } = purchase;
   const transaction = {
     id: purchase.transactionId,
     venueId,
@@ -81,7 +83,7 @@ function toStorePurchase(token: string, purchase: FakePurchase): StorePurchase {
   return {
     transactions: [transaction],
     subscription: isSubscriptionSku(sku)
-      ? { id: token, replacedId: null, venueId, sku, status, expiresAt, willRenew }
+      ? { id: token, replacedId: replacedToken, venueId, sku, status, expiresAt, willRenew }
       : undefined,
   };
 }
@@ -103,6 +105,8 @@ export class FakeStore implements StoreVerifier {
   async createPurchase(order: FakeOrder, purchasedAt = this.#clock.now()): Promise<Receipt> {
     const token = randomUUID();
     await this.#savePurchase(token, { ...order, ...createPayment(order, purchasedAt.getTime()) });
+    if (order.replacedToken && !order.isPending)
+      await this.applyEvent(order.replacedToken, "expire");
     return { store: order.store, sku: order.sku, token };
   }
 
@@ -116,7 +120,7 @@ export class FakeStore implements StoreVerifier {
 
   async isEntitled(token: string): Promise<boolean> {
     const purchase = await this.#findPurchase(token);
-    return purchase !== undefined && !purchase.isPending && isPremiumStatus(purchase.status);
+    return purchase !== undefined && !purchase.isPending && purchase.status !== "expired";
   }
 
   readReceipt({ token }: Receipt): Promise<PurchaseReference> {

@@ -1,6 +1,7 @@
+import { venueApi } from "@cloche/domain";
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { buyProduct, restorePurchases } from "@/application/billing";
+import { buyProduct, changeSubscriptionPeriod, restorePurchases } from "@/application/billing";
 import { saveProduct } from "@/application/products";
 import { selectCurrentVenue, selectSessionStatus } from "@/application/session";
 import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
@@ -105,6 +106,24 @@ describe("a purchase", () => {
     expect((await venue.getVenue()).credits).toBe(5);
   });
 
+  test("is granted although another receipt keeps failing", async () => {
+    const device = await startOwnerDevice();
+    device.foreground.setValue(false);
+    await device.billing.purchase("credits_5", venue.id);
+    await device.billing.purchase("credits_5", venue.id);
+    device.network.intercept(interceptMatching(RECEIPT_REQUEST, () => createErrorResponse(503), 1));
+    await expect(device.dispatch(restorePurchases())).rejects.toMatchObject({ status: 503 });
+    expect((await venue.getVenue()).credits).toBe(5);
+  });
+
+  test("of a second subscription is not charged while the first is on hold", async () => {
+    const device = await startOwnerDevice({ plan: "free" });
+    await device.dispatch(buyProduct("premium_monthly"));
+    await device.billing.changeSubscription("hold");
+    expect(await device.dispatch(buyProduct("premium_yearly"))).toEqual({ status: "on_hold" });
+    expect(await device.billing.listPurchases()).toHaveLength(1);
+  });
+
   test("of credits is not charged once Premium has expired", async () => {
     const device = await startOwnerDevice();
     await venue.owner.call(controlApi.updatePlan, { params: venue, body: { plan: "free" } });
@@ -130,6 +149,12 @@ describe("a store account that pays for one venue", () => {
     expect(await device.billing.listPurchases()).toHaveLength(1);
   });
 
+  test("cannot move its subscription to a second one by changing the period", async () => {
+    const device = await switchToSecondVenue();
+    const outcome = await device.dispatch(changeSubscriptionPeriod("premium_yearly"));
+    expect(outcome).toEqual({ status: "not_subscriber" });
+  });
+
   test("is told its name on Restore", async () => {
     const device = await switchToSecondVenue();
     expect(await device.dispatch(restorePurchases())).toEqual(OTHER_VENUE);
@@ -143,7 +168,28 @@ describe("a store account that pays for one venue", () => {
   });
 });
 
+test.each([
+  ["cancel", { status: "other_venue", venueName: null }],
+  ["expire", { status: "granted" }],
+])("after %s of a deleted venue's subscription, a new one gives %j", async (event, expected) => {
+  const device = await startOwnerDevice({ plan: "free" });
+  await device.dispatch(buyProduct("premium_monthly"));
+  await device.signIn((await createTestVenue({ plan: "free" })).logins.owner);
+  await venue.owner.call(venueApi.deleteVenue);
+  await device.billing.changeSubscription(event);
+  expect(await device.dispatch(buyProduct("premium_yearly"))).toEqual(expected);
+});
+
 describe("Profile", () => {
+  test("replaces a monthly subscription with a yearly one", async () => {
+    await openProfile({ plan: "free" });
+    await app.dispatch(buyProduct("premium_monthly"));
+    await pressControls("Switch to yearly");
+    await screen.findByText("Switch to monthly");
+    await app.billing.changeSubscription("expire");
+    expect((await venue.getVenue()).plan).toBe("free");
+  });
+
   test("lists a credit pack after its purchase", async () => {
     await openProfile();
     await pressControls("Buy credits", /^15 credits/, "Buy 15 credits for €24.99");

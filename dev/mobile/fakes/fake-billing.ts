@@ -54,10 +54,16 @@ export class FakeBilling implements Billing {
     );
   }
 
-  async purchase(sku: Sku, venueId: string): Promise<PurchaseResult> {
+  async purchase(sku: Sku, venueId: string, replacedReceipt?: Receipt): Promise<PurchaseResult> {
     const status = this.paymentStatus;
     if (status === "cancelled" || status === "refused") return { status };
-    const body = { store: this.store, sku, venueId, isPending: status === "pending" };
+    const body = {
+      store: this.store,
+      sku,
+      venueId,
+      isPending: status === "pending",
+      replacedToken: replacedReceipt?.token,
+    };
     const { data: receipt } = await this.api.send(fakeStoreApi.createPurchase, { body });
     await this.savePurchase({ receipt, state: status === "pending" ? "pending" : "unfinished" });
     return status === "pending" ? { status } : { status, receipt };

@@ -1,4 +1,4 @@
-import type { Sku } from "@cloche/domain";
+import type { Receipt, Sku } from "@cloche/domain";
 import { Alert } from "react-native";
 import type { PurchaseResult } from "@/domain/billing/billing.interface";
 import type { FakeStoreEvent } from "../../fakes/fake-store.api";
@@ -23,14 +23,18 @@ function askForOption<Value>(message: string, options: [string, Value][]): Promi
 
 /** Asks the developer what the store does, where a real store would show its own sheet. */
 export class InteractiveFakeBilling extends FakeBilling {
-  override async purchase(sku: Sku, venueId: string): Promise<PurchaseResult> {
+  override async purchase(
+    sku: Sku,
+    venueId: string,
+    replacedReceipt?: Receipt,
+  ): Promise<PurchaseResult> {
     this.paymentStatus = await askForOption<FakePaymentStatus>(`Pay for ${sku}? No money moves.`, [
       ["Pay", "purchased"],
       ["Cancel", "cancelled"],
       ["Refuse", "refused"],
       ["Stay pending", "pending"],
     ]);
-    const result = await super.purchase(sku, venueId);
+    const result = await super.purchase(sku, venueId, replacedReceipt);
     if (result.status === "pending") {
       setTimeout(() => void this.approvePendingPurchases(), APPROVAL_DELAY_MS);
     }
@@ -48,6 +52,7 @@ export class InteractiveFakeBilling extends FakeBilling {
       ["Renew", "renew"],
       ["Stop renewal", "cancel"],
       ["Fail a payment", "fail_payment"],
+      ["Put on hold", "hold"],
       ["Refund", "refund"],
     ]);
     if (event) await this.changeSubscription(event);

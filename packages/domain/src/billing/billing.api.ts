@@ -1,14 +1,27 @@
 import { z } from "zod";
 import { defineEndpoint } from "../api/endpoint";
-import { billingOverviewSchema, receiptSchema, redemptionSchema } from "./billing.entity";
+import {
+  billingHistoryPageSchema,
+  billingOverviewSchema,
+  receiptSchema,
+  redemptionSchema,
+} from "./billing.entity";
 
 export const billingApi = {
   getOverview: defineEndpoint({
     method: "GET",
     path: "/billing",
-    summary: "Get the venue's subscription, and its latest charges and refunds",
+    summary: "Get the venue's subscription, and the stores that the server can verify",
     access: "billing:manage",
     response: billingOverviewSchema,
+  }),
+  listHistory: defineEndpoint({
+    method: "GET",
+    path: "/billing/history",
+    summary: "List one page of the venue's charges and refunds",
+    access: "billing:manage",
+    query: z.object({ offset: z.coerce.number<number>().int().min(0).default(0) }),
+    response: billingHistoryPageSchema,
   }),
   redeemReceipt: defineEndpoint({
     method: "POST",

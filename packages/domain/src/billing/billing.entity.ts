@@ -17,8 +17,12 @@ export const receiptSchema = z.object({
 });
 
 export const redemptionSchema = z.object({
-  /** `inactive`: the purchase expired, was refunded, or names no venue that exists. */
-  status: z.enum(["granted", "pending", "inactive"]),
+  /**
+   * `on_hold`: a subscription that grants nothing now, but that its store can still charge for.
+   * `unassigned`: the purchase is in effect, but names no venue that exists.
+   * `inactive`: it expired, or was refunded or replaced.
+   */
+  status: z.enum(["granted", "pending", "on_hold", "unassigned", "inactive"]),
   /** The venue that the purchase names, which need not be the caller's. */
   venue: z.object({ id: idSchema, name: z.string() }).nullable(),
 });
@@ -57,8 +61,13 @@ export const billingOverviewSchema = z.object({
   /** The stores whose purchases this server can verify. */
   stores: z.array(z.enum(STORES)),
   subscription: subscriptionSchema.nullable(),
+});
+
+export const billingHistoryPageSchema = z.object({
   /** Newest first. */
-  history: z.array(z.discriminatedUnion("type", [purchaseEntrySchema, generationEntrySchema])),
+  entries: z.array(z.discriminatedUnion("type", [purchaseEntrySchema, generationEntrySchema])),
+  /** `null` on the last page. */
+  nextOffset: z.int().nullable(),
 });
 
 export type Receipt = z.infer<typeof receiptSchema>;
@@ -67,4 +76,5 @@ export type Subscription = z.infer<typeof subscriptionSchema>;
 export type PurchaseEntry = z.infer<typeof purchaseEntrySchema>;
 export type GenerationEntry = z.infer<typeof generationEntrySchema>;
 export type BillingHistoryEntry = PurchaseEntry | GenerationEntry;
+export type BillingHistoryPage = z.infer<typeof billingHistoryPageSchema>;
 export type BillingOverview = z.infer<typeof billingOverviewSchema>;

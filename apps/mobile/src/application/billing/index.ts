@@ -1,3 +1,12 @@
-export { useGetBillingOverviewQuery, useGetStoreProductsQuery } from "./billing.queries";
-export { buyProduct, restorePurchases, type PurchaseOutcome } from "./purchases.thunks";
+export {
+  useGetBillingOverviewQuery,
+  useGetStoreProductsQuery,
+  useListBillingHistoryInfiniteQuery,
+} from "./billing.queries";
+export {
+  buyProduct,
+  changeSubscriptionPeriod,
+  restorePurchases,
+  type PurchaseOutcome,
+} from "./purchases.thunks";
 export { refreshBilling } from "./receipts.thunks";

@@ -4,6 +4,7 @@ import {
   type Receipt,
   type Redemption,
   type Sku,
+  type SubscriptionSku,
 } from "@cloche/domain";
 import { callApi } from "@/application/api";
 import { refreshAccount } from "@/application/session/account.thunks";
@@ -18,6 +19,8 @@ export type PurchaseOutcome =
   | Exclude<PurchaseResult, { status: "purchased" }>
   /** `unconfirmed`: the store has charged, and the server has yet to grant. */
   | { status: "granted" | "unconfirmed" | "premium_required" | "nothing_to_restore" }
+  /** `not_subscriber`: another store account pays for the venue. */
+  | { status: "on_hold" | "not_subscriber" }
   /** `venueName` is `null` if that venue was deleted. */
   | { status: "other_venue"; venueName: string | null };
 
@@ -34,8 +37,8 @@ function redeemEntitlement(
     if (entitlement.plan === "free") return undefined;
     const { status, venue } = await dispatch(redeemReceipt(entitlement.receipt));
     if (status === "pending") return { status };
-    if (!venue) return { status: "other_venue", venueName: null };
     if (status === "inactive") return undefined;
+    if (status === "unassigned" || !venue) return { status: "other_venue", venueName: null };
     return venue.id === venueId ? { status } : { status: "other_venue", venueName: venue.name };
   };
 }
@@ -63,8 +66,12 @@ function confirmPurchase(receipt: Receipt, venueId: string): AppThunk<Promise<Pu
     try {
       const redemption = await dispatch(redeemReceipt(receipt));
       if (redemption.status === "pending") return { status: "pending" };
+      if (isGrantedTo(redemption, venueId)) return { status: "granted" };
+      if (isSubscriptionSku(receipt.sku) && redemption.status === "granted") {
+        return { status: "other_venue", venueName: redemption.venue?.name ?? null };
+      }
       // In place of a new charge, the App Store can return an earlier, unfinished transaction.
-      return { status: isGrantedTo(redemption, venueId) ? "granted" : "refused" };
+      return { status: "refused" };
     } catch (error) {
       if (!(error instanceof RequestError) || error.code === "invalid_receipt") throw error;
       dispatch(redemptionRequested());
@@ -80,6 +87,21 @@ export function buyProduct(sku: Sku): AppThunk<Promise<PurchaseOutcome>> {
     const outcome = await dispatch(checkPurchase(sku, venueId));
     if (outcome) return outcome;
     const result = await billing.purchase(sku, venueId);
+    if (result.status !== "purchased") return result;
+    return dispatch(confirmPurchase(result.receipt, venueId));
+  };
+}
+
+/** Replaces the current venue's Google Play subscription with one for `sku`. */
+export function changeSubscriptionPeriod(sku: SubscriptionSku): AppThunk<Promise<PurchaseOutcome>> {
+  return async (dispatch, getState, { billing }) => {
+    const venueId = selectCurrentVenueId(getState());
+    const entitlement = await billing.entitlement();
+    const outcome = await dispatch(redeemEntitlement(entitlement, venueId));
+    if (entitlement.plan === "free" || outcome?.status !== "granted") {
+      return { status: "not_subscriber" };
+    }
+    const result = await billing.purchase(sku, venueId, entitlement.receipt);
     if (result.status !== "purchased") return result;
     return dispatch(confirmPurchase(result.receipt, venueId));
   };

@@ -4,7 +4,7 @@ import { callApi } from "@/application/api";
 import { refreshAccount } from "@/application/session/account.thunks";
 import type { AppThunk } from "@/application/store/store.types";
 import { refreshRequested } from "@/application/sync/sync.slice";
-import { isRequestFailure } from "@/domain/api/request.error";
+import { RequestError } from "@/domain/api/request.error";
 import { billingQueries } from "./billing.queries";
 
 /** The store may hold a purchase that the server has not granted. */
@@ -37,17 +37,20 @@ export function redeemReceipt(receipt: Receipt): AppThunk<Promise<Redemption>> {
   };
 }
 
-/** A receipt that the server calls invalid does not hold up the others. */
+/** Attempts every receipt, and then rejects if one failed that a retry could redeem. */
 export function redeemUnfinishedPurchases(): AppThunk<Promise<Redemption[]>> {
   return async (dispatch, _getState, { billing }) => {
     const redemptions: Redemption[] = [];
+    let firstError: RequestError | undefined;
     for (const receipt of await billing.getUnfinishedPurchases()) {
       try {
         redemptions.push(await dispatch(redeemReceipt(receipt)));
       } catch (error) {
-        if (!isRequestFailure(error) || error.code !== "invalid_receipt") throw error;
+        if (!(error instanceof RequestError)) throw error;
+        if (error.code !== "invalid_receipt") firstError ??= error;
       }
     }
+    if (firstError) throw firstError;
     return redemptions;
   };
 }

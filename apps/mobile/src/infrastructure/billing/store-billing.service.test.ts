@@ -10,6 +10,7 @@ jest.mock("expo-iap", () => ({
   requestPurchase: jest.fn(),
   finishTransaction: jest.fn(),
   getAvailablePurchases: jest.fn(),
+  getPendingTransactionsIOS: jest.fn(),
   purchaseUpdatedListener: jest.fn(() => ({ remove() {} })),
   purchaseErrorListener: jest.fn(() => ({ remove() {} })),
 }));
@@ -57,6 +58,29 @@ test("a purchase names the venue to both stores", async () => {
   });
 });
 
+test("a change of period names the subscription that it replaces", async () => {
+  answerThroughListener(iap.purchaseUpdatedListener, createPurchase("premium_monthly"));
+  const replacedReceipt = { store: "google", sku: "premium_yearly", token: "yearly-token" };
+  await billing.purchase("premium_monthly", VENUE_ID, replacedReceipt);
+  expect(iap.requestPurchase.mock.lastCall[0].request.google).toMatchObject({
+    purchaseToken: "yearly-token",
+    subscriptionProductReplacementParams: { oldProductId: "premium_yearly" },
+  });
+});
+
+test("the entitlement is the latest subscription, whether or not it is paid up", async () => {
+  iap.getAvailablePurchases.mockResolvedValueOnce([
+    createPurchase("premium_monthly", { transactionDate: 1 }),
+    createPurchase("premium_yearly", { transactionDate: 2 }),
+    createPurchase("credits_5", { transactionDate: 3 }),
+  ]);
+  expect((await billing.entitlement()).receipt.sku).toBe("premium_yearly");
+  expect(iap.getAvailablePurchases).toHaveBeenLastCalledWith({
+    includeSuspendedAndroid: true,
+    onlyIncludeActiveItemsIOS: false,
+  });
+});
+
 test("a pending purchase has no receipt", async () => {
   const purchase = createPurchase("credits_5", { purchaseState: "pending" });
   answerThroughListener(iap.purchaseUpdatedListener, purchase);
@@ -92,5 +116,13 @@ test("unfinished packs are consumed, and unacknowledged subscriptions are not", 
   expect(iap.finishTransaction.mock.calls.flat()).toEqual([
     { purchase: pack, isConsumable: true },
     { purchase: subscription, isConsumable: false },
+  ]);
+});
+
+test("on iOS, the unfinished purchases are StoreKit's pending transactions", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
+  iap.getPendingTransactionsIOS.mockResolvedValueOnce([createPurchase("credits_5")]);
+  expect(await new StoreBilling().getUnfinishedPurchases()).toEqual([
+    { store: "apple", sku: "credits_5", token: "credits_5-token" },
   ]);
 });

@@ -58,7 +58,11 @@ function toStoreProduct(sku: Sku, product: iap.ProductOrSubscription): StoreProd
   return { sku, displayPrice: phase.formattedPrice, amount };
 }
 
-async function createRequest(sku: Sku, venueId: string): Promise<iap.RequestPurchaseProps> {
+async function createRequest(
+  sku: Sku,
+  venueId: string,
+  replacedReceipt?: Receipt,
+): Promise<iap.RequestPurchaseProps> {
   const apple = { sku, appAccountToken: venueId };
   const google = { skus: [sku], obfuscatedAccountId: venueId };
   if (!isSubscriptionSku(sku)) return { type: "in-app", request: { apple, google } };
@@ -66,7 +70,16 @@ async function createRequest(sku: Sku, venueId: string): Promise<iap.RequestPurc
   const [product] = await fetchProducts([sku]);
   const offerToken = findBasePlan(product)?.offerTokenAndroid;
   const subscriptionOffers = offerToken ? [{ sku, offerToken }] : [];
-  return { type: "subs", request: { apple, google: { ...google, subscriptionOffers } } };
+  const subscription: iap.RequestSubscriptionAndroidProps = {
+    ...google,
+    subscriptionOffers,
+    purchaseToken: replacedReceipt?.token,
+    subscriptionProductReplacementParams: replacedReceipt && {
+      oldProductId: replacedReceipt.sku,
+      replacementMode: "with-time-proration",
+    },
+  };
+  return { type: "subs", request: { apple, google: subscription } };
 }
 
 /** The App Store on iOS and Google Play on Android, through expo-iap. */
@@ -83,8 +96,10 @@ export class StoreBilling implements Billing {
     });
   }
 
-  purchase(sku: Sku, venueId: string): Promise<PurchaseResult> {
-    return callStore(async () => this.requestPurchase(sku, await createRequest(sku, venueId)));
+  purchase(sku: Sku, venueId: string, replacedReceipt?: Receipt): Promise<PurchaseResult> {
+    return callStore(async () =>
+      this.requestPurchase(sku, await createRequest(sku, venueId, replacedReceipt)),
+    );
   }
 
   async restore(): Promise<Entitlement> {
@@ -93,7 +108,10 @@ export class StoreBilling implements Billing {
   }
 
   async entitlement(): Promise<Entitlement> {
-    const purchases = await callStore(() => iap.getAvailablePurchases());
+    // By default, expo-iap omits a subscription on hold and, on iOS, one in its grace period.
+    const options = { includeSuspendedAndroid: true, onlyIncludeActiveItemsIOS: false };
+    const purchases = await callStore(() => iap.getAvailablePurchases(options));
+    purchases.sort((first, second) => second.transactionDate - first.transactionDate);
     const receipt = this.toReceipts(purchases).find(({ sku }) => isSubscriptionSku(sku));
     return receipt ? { plan: "premium", receipt } : { plan: "free" };
   }

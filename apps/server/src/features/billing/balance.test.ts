@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { CAPTURE_PHOTO } from "../../test/photos";
 import { setUpServer } from "../../test/set-up-server";
 import { runModelJob } from "../jobs/model.jobs";
-import { advanceClock, DAY_MS, getOverview, redeemReceipt } from "./test/billing-steps";
+import { advanceClock, DAY_MS, listHistory, redeemReceipt } from "./test/billing-steps";
 
 const PERIOD_MS = 30 * DAY_MS;
 
@@ -87,7 +87,7 @@ class BillingScenario {
 
   async assertBalance() {
     const { plan, credits, genUsed, genPeriodStart } = await this.venue.getVenue();
-    const { history } = await getOverview(this.venue);
+    const history = await listHistory(this.venue);
     const periodIndex = this.getPeriodIndex();
     const spentJobs = this.jobs.filter(({ hasFailed }) => !hasFailed);
     const spentCredits = spentJobs.filter(({ source }) => source === "credit").length;

@@ -7,7 +7,7 @@ import { setUpServer } from "../../test/set-up-server";
 import { chargeGeneration } from "../jobs/ledger.service";
 import { writeVenue } from "../venues/venue-scope";
 import { enqueueDueChecks } from "./billing.jobs";
-import { advanceClock, getOverview, redeemReceipt, waitUntilIdle } from "./test/billing-steps";
+import { advanceClock, listHistory, redeemReceipt, waitUntilIdle } from "./test/billing-steps";
 
 const server = await setUpServer({ services: { logger: createLogger("silent") } });
 const { store } = server;
@@ -82,7 +82,7 @@ describe("a receipt", () => {
   test("that names a deleted venue grants nothing", async () => {
     const venue = await server.createVenue({ plan: "free" });
     const receipt = await payForProduct({ id: randomUUID() }, "premium_monthly");
-    expect(await redeemReceipt(venue, receipt)).toEqual({ status: "inactive", venue: null });
+    expect(await redeemReceipt(venue, receipt)).toEqual({ status: "unassigned", venue: null });
     expect((await venue.getVenue()).plan).toBe("free");
   });
 
@@ -115,7 +115,7 @@ describe("a refund", () => {
   test("removes only the unspent credits", async () => {
     const { venue } = await refundPartlySpentPack();
     expect((await venue.getVenue()).credits).toBe(0);
-    expect((await getOverview(venue)).history).toMatchObject([
+    expect(await listHistory(venue)).toMatchObject([
       { type: "purchase", kind: "refund", creditChange: -4, price: "9.99" },
       { type: "generation", kind: "charge", creditChange: -1 },
       { type: "purchase", kind: "charge", creditChange: 5, price: "9.99" },
@@ -186,7 +186,7 @@ describe("a subscription", () => {
   test("that renews without a notification is followed by the scheduled check", async () => {
     const { venue } = await createSubscriber();
     await runChecksAfter(31);
-    expect((await getOverview(venue)).history).toHaveLength(2);
+    expect(await listHistory(venue)).toHaveLength(2);
     expect(listMailSubjects(venue)).toEqual([]);
   });
 
@@ -219,6 +219,16 @@ describe("a subscription", () => {
     await redeemReceipt(venue, receipt);
     expect((await venue.getVenue()).plan).toBe("free");
   });
+});
+
+test("the history's pages list each entry once", async () => {
+  const venue = await server.createVenue({ credits: 50 });
+  await writeVenue(server.services, venue.id, async (write) => {
+    for (let count = 0; count < 51; count++) await chargeGeneration(write, randomUUID());
+  });
+  await buyProduct(venue, "credits_5");
+  const entryIds = (await listHistory(venue)).map(({ id }) => id);
+  expect([entryIds.length, new Set(entryIds).size]).toEqual([52, 52]);
 });
 
 test.each([

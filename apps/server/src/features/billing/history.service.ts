@@ -1,5 +1,5 @@
 import {
-  type BillingHistoryEntry,
+  type BillingHistoryPage,
   type GenerationEntry,
   getLocalizedText,
   type PurchaseEntry,
@@ -13,20 +13,20 @@ import { inVenue } from "../venues/records.repository";
 import type { VenueScope } from "../venues/venue-scope";
 import { purchaseLedger } from "./purchase-ledger.table";
 
-const MAX_HISTORY_LENGTH = 200;
+const PAGE_SIZE = 50;
 const CREDIT_CHANGE_BY_KIND = { charge: -1, refund: 1 };
 
-async function listPurchaseEntries(scope: VenueScope): Promise<PurchaseEntry[]> {
+async function listPurchaseEntries(scope: VenueScope, limit: number): Promise<PurchaseEntry[]> {
   const rows = await scope.transaction
     .select()
     .from(purchaseLedger)
     .where(inVenue(scope, purchaseLedger))
-    .orderBy(desc(purchaseLedger.createdAt), desc(purchaseLedger.sequence))
-    .limit(MAX_HISTORY_LENGTH);
+    .orderBy(desc(purchaseLedger.createdAt), desc(purchaseLedger.sequence), purchaseLedger.id)
+    .limit(limit);
   return rows.map((row) => ({ ...row, type: "purchase", createdAt: row.createdAt.toISOString() }));
 }
 
-async function listGenerationEntries(scope: VenueScope): Promise<GenerationEntry[]> {
+async function listGenerationEntries(scope: VenueScope, limit: number): Promise<GenerationEntry[]> {
   const rows = await scope.transaction
     .select({ entry: generationLedger, names: products.names })
     .from(generationLedger)
@@ -34,8 +34,8 @@ async function listGenerationEntries(scope: VenueScope): Promise<GenerationEntry
     .leftJoin(media, eq(media.id, modelJobs.mediaId))
     .leftJoin(products, eq(products.id, media.productId))
     .where(inVenue(scope, generationLedger))
-    .orderBy(desc(generationLedger.createdAt), desc(generationLedger.kind))
-    .limit(MAX_HISTORY_LENGTH);
+    .orderBy(desc(generationLedger.createdAt), desc(generationLedger.kind), generationLedger.id)
+    .limit(limit);
   return rows.map(({ entry, names }) => ({
     ...entry,
     type: "generation",
@@ -45,9 +45,18 @@ async function listGenerationEntries(scope: VenueScope): Promise<GenerationEntry
   }));
 }
 
-/** Returns the latest charges and refunds of both ledgers, newest first. */
-export async function listBillingHistory(scope: VenueScope): Promise<BillingHistoryEntry[]> {
-  return [...(await listGenerationEntries(scope)), ...(await listPurchaseEntries(scope))]
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
-    .slice(0, MAX_HISTORY_LENGTH);
+/** Returns one page of the charges and refunds of both ledgers, newest first. */
+export async function listBillingHistory(
+  scope: VenueScope,
+  offset: number,
+): Promise<BillingHistoryPage> {
+  const endOffset = offset + PAGE_SIZE;
+  const entries = [
+    ...(await listGenerationEntries(scope, endOffset + 1)),
+    ...(await listPurchaseEntries(scope, endOffset + 1)),
+  ].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  return {
+    entries: entries.slice(offset, endOffset),
+    nextOffset: entries.length > endOffset ? endOffset : null,
+  };
 }

@@ -1,10 +1,14 @@
 import { CREDITS_BY_SKU, type Store } from "@cloche/domain";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, sum } from "drizzle-orm";
 import type { Queryable } from "../../infrastructure/database";
+import { inVenue } from "../venues/records.repository";
 import type { VenueWrite } from "../venues/venue-scope";
 import { updateVenueRow } from "../venues/venues.service";
 import { purchaseLedger, type PurchaseLedgerRow } from "./purchase-ledger.table";
 import type { StoreTransaction } from "./store-verifier";
+
+/** Test purchases cost nothing. This lets a store's reviewer buy each pack twice for one venue. */
+const MAX_TEST_CREDITS = 120;
 
 /** One request to a store. Answers can arrive out of order, so an older one is ignored. */
 export interface StoreCheck {
@@ -26,16 +30,31 @@ export async function findLatestEntry(
   return entry;
 }
 
+async function getCreditsToGrant(
+  write: VenueWrite,
+  { sku, quantity, isTest }: StoreTransaction,
+): Promise<number> {
+  const creditCount = CREDITS_BY_SKU[sku] * quantity;
+  if (!isTest) return creditCount;
+  const [granted] = await write.transaction
+    .select({ creditCount: sum(purchaseLedger.creditChange).mapWith(Number) })
+    .from(purchaseLedger)
+    .where(inVenue(write, purchaseLedger, eq(purchaseLedger.isTest, true)));
+  return Math.min(creditCount, Math.max(0, MAX_TEST_CREDITS - (granted?.creditCount ?? 0)));
+}
+
 /** Returns the change that brings the ledger to the store's state, if they differ. */
-function getLedgerChange(
+async function getLedgerChange(
+  write: VenueWrite,
   latestEntry: PurchaseLedgerRow | undefined,
-  { sku, quantity, isRefunded }: StoreTransaction,
-  unspentCredits: number,
-): Pick<PurchaseLedgerRow, "kind" | "creditChange"> | undefined {
+  storeTransaction: StoreTransaction,
+): Promise<Pick<PurchaseLedgerRow, "kind" | "creditChange"> | undefined> {
+  const { isRefunded } = storeTransaction;
+  const unspentCredits = write.venue.credits;
   if (!latestEntry) {
     return isRefunded
       ? undefined
-      : { kind: "charge", creditChange: CREDITS_BY_SKU[sku] * quantity };
+      : { kind: "charge", creditChange: await getCreditsToGrant(write, storeTransaction) };
   }
   if (latestEntry.kind !== "refund" && isRefunded === true) {
     return { kind: "refund", creditChange: -Math.min(latestEntry.creditChange, unspentCredits) };
@@ -53,7 +72,7 @@ export async function recordTransaction(
   storeTransaction: StoreTransaction,
 ): Promise<void> {
   const { transaction, venue, now } = write;
-  const { id: transactionId, sku, price, currency, purchasedAt = now } = storeTransaction;
+  const { id: transactionId, sku, price, currency, isTest, purchasedAt = now } = storeTransaction;
   const latestEntry = await findLatestEntry(transaction, check.store, transactionId);
   if (
     latestEntry &&
@@ -61,7 +80,7 @@ export async function recordTransaction(
   ) {
     return;
   }
-  const change = getLedgerChange(latestEntry, storeTransaction, venue.credits);
+  const change = await getLedgerChange(write, latestEntry, storeTransaction);
   if (!change) return;
 
   await transaction.insert(purchaseLedger).values({
@@ -72,6 +91,7 @@ export async function recordTransaction(
     sku,
     price,
     currency,
+    isTest,
     sequence: latestEntry ? latestEntry.sequence + 1 : 0,
     createdAt: latestEntry ? now : purchasedAt,
   });

@@ -1,5 +1,14 @@
 import type { PurchaseEntry, Sku, Store } from "@cloche/domain";
-import { index, integer, numeric, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { timestamptz } from "../../infrastructure/columns";
 import { venueColumns } from "../venues/venues.table";
 
@@ -18,6 +27,7 @@ export const purchaseLedger = pgTable(
     creditChange: integer().notNull(),
     price: numeric(),
     currency: text(),
+    isTest: boolean().notNull().default(false),
     /** When the store was asked for the state that this row records. */
     checkedAt: timestamptz().notNull(),
     createdAt: timestamptz().notNull(),

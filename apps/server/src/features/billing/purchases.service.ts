@@ -1,4 +1,4 @@
-import { isPremiumStatus, type Receipt, type Redemption, type Store } from "@cloche/domain";
+import type { Receipt, Redemption, Store, SubscriptionStatus } from "@cloche/domain";
 import { eq } from "drizzle-orm";
 import type { Services } from "../../services";
 import { writeVenue } from "../venues/venue-scope";
@@ -16,7 +16,23 @@ import {
   recordSubscription,
 } from "./subscriptions.service";
 
-const UNASSIGNED: Redemption = { status: "inactive", venue: null };
+const INACTIVE: Redemption = { status: "inactive", venue: null };
+const UNASSIGNED: Redemption = { status: "unassigned", venue: null };
+
+const REDEMPTION_STATUSES: Record<SubscriptionStatus, Redemption["status"]> = {
+  active: "granted",
+  grace: "granted",
+  on_hold: "on_hold",
+  expired: "inactive",
+};
+
+/** Google refunds a replacement that has not been acknowledged within three days. */
+const REPLACEMENT_TIMEOUT_MS = 3 * 24 * 60 * 60 * 1000;
+
+/** Ending a subscription before its replacement is recorded would unpublish the venue's menus. */
+function isAwaitingReplacement({ isReplaced, expiresAt }: StoreSubscription, now: Date): boolean {
+  return isReplaced === true && now.getTime() < expiresAt.getTime() + REPLACEMENT_TIMEOUT_MS;
+}
 
 async function findVenue(
   { database }: Services,
@@ -35,6 +51,7 @@ async function applySubscription(
   check: StoreCheck,
   subscription: StoreSubscription,
 ): Promise<Redemption> {
+  if (isAwaitingReplacement(subscription, check.checkedAt)) return INACTIVE;
   const relatedRows = await listRelatedSubscriptions(services.database, check.store, subscription);
   // A subscription restarted in the store's own settings may name no venue.
   const venue = await findVenue(services, subscription.venueId ?? relatedRows[0]?.venueId);
@@ -49,7 +66,8 @@ async function applySubscription(
     if (isCurrent || row.status === "expired") continue;
     await writeVenue(services, row.venueId, (write) => expireSubscription(write, check, row.id));
   }
-  return { status: state && isPremiumStatus(state.status) ? "granted" : "inactive", venue };
+  if (state) return { status: REDEMPTION_STATUSES[state.status], venue };
+  return subscription.status === "expired" ? INACTIVE : UNASSIGNED;
 }
 
 async function applyTransaction(
@@ -84,7 +102,7 @@ export async function syncPurchase(
     redemption ??= result;
   }
   if (redemption?.status === "granted") await purchase.acknowledge?.();
-  return redemption ?? UNASSIGNED;
+  return redemption ?? INACTIVE;
 }
 
 export async function redeemReceipt(services: Services, receipt: Receipt): Promise<Redemption> {

@@ -29,6 +29,8 @@ export interface StoreTransaction {
   purchasedAt?: Date;
   /** Absent where the store's answer does not say; `false` reverses a recorded refund. */
   isRefunded?: boolean;
+  /** Made without payment, by a store's reviewer or by a tester. */
+  isTest?: boolean;
 }
 
 export interface StoreSubscription {
@@ -36,6 +38,8 @@ export interface StoreSubscription {
   id: string;
   /** The subscription that this one replaces. */
   replacedId: string | null;
+  /** The store ended it because the buyer changed to another, which it does not name. */
+  isReplaced?: boolean;
   venueId: string | null;
   sku: SubscriptionSku;
   status: SubscriptionStatus;

@@ -1,8 +1,7 @@
 import {
-  APIError,
   APIException,
   AutoRenewStatus,
-  type Environment,
+  Environment,
   SignedDataVerifier,
   Status,
   VerificationException,
@@ -56,7 +55,7 @@ const STATUS_BY_APPLE_STATUS: Record<Status, SubscriptionStatus> = {
 
 // The library types every field as optional.
 const transactionSchema = z.object({
-  environment: z.string(),
+  environment: z.enum(Environment),
   transactionId: z.string(),
   originalTransactionId: z.string(),
   productId: z.enum(SKUS),
@@ -100,14 +99,16 @@ function toStoreTransaction(transaction: AppleTransaction): StoreTransaction {
     currency,
     purchasedAt: new Date(transaction.purchaseDate),
     isRefunded: transaction.revocationDate !== undefined,
+    isTest: transaction.environment === Environment.SANDBOX,
   };
 }
 
+/**
+ * Every requested ID comes from a payload that Apple signed. "Transaction not found" therefore
+ * means that the API lags behind the purchase, and is retried like an outage.
+ */
 function throwRequestError(error: unknown): never {
   if (!(error instanceof APIException)) throw new ServiceUnavailableError("The App Store", error);
-  if (error.apiError === APIError.TRANSACTION_ID_NOT_FOUND) {
-    throw new ApiError("invalid_receipt", "The App Store has no such transaction");
-  }
   const cause = new Error(`HTTP status ${error.httpStatusCode}, errorCode ${error.apiError}`);
   throw new ServiceUnavailableError("The App Store", cause);
 }

@@ -65,6 +65,7 @@ export function toSubscriptionPurchase(
     subscription: {
       id: token,
       replacedId: resource.linkedPurchaseToken ?? null,
+      isReplaced: Boolean(resource.canceledStateContext?.replacementCancellation),
       venueId,
       sku,
       status,
@@ -92,6 +93,7 @@ export function toCreditPackPurchase(
     currency: null,
     // Play reverses no refund, so PURCHASED must not undo one from the list of voided purchases.
     isRefunded: state === "CANCELLED" ? true : undefined,
+    isTest: Boolean(resource.testPurchaseContext),
   };
   return { transactions: [transaction] };
 }

@@ -5,7 +5,7 @@ import { fastify } from "fastify";
 import { afterAll, afterEach, describe, expect, test } from "vitest";
 import {
   DAY_MS,
-  getOverview,
+  listHistory,
   redeemReceipt,
   waitUntilIdle,
 } from "../../features/billing/test/billing-steps";
@@ -127,6 +127,15 @@ describe("a pack", () => {
     expect((await venue.getVenue()).credits).toBe(5);
   });
 
+  test("of a licence tester grants at most 120 credits", async () => {
+    const venue = await server.createVenue();
+    const { receipt, resource } = addPack(venue);
+    resource.testPurchaseContext = { fopType: "TEST" };
+    resource.productLineItem[0].productOfferDetails.quantity = 30;
+    await redeemReceipt(venue, receipt);
+    expect((await venue.getVenue()).credits).toBe(120);
+  });
+
   test("with a forged token is refused", async () => {
     const venue = await server.createVenue();
     const body = { store: "google", sku: "credits_5", token: "forged" };
@@ -158,7 +167,7 @@ describe("a pack", () => {
 describe("a subscription", () => {
   test("is recorded with its price, and acknowledged", async () => {
     const { venue, resource } = await createSubscriber();
-    expect((await getOverview(venue)).history).toMatchObject([{ price: "19.99", currency: "EUR" }]);
+    expect(await listHistory(venue)).toMatchObject([{ price: "19.99", currency: "EUR" }]);
     expect(resource.acknowledgementState).toBe(ACKNOWLEDGED);
   });
 
@@ -187,6 +196,21 @@ describe("a subscription", () => {
     });
   });
 
+  test.each([
+    [0, "premium"],
+    [4, "free"],
+  ])(
+    "whose replacement is still unknown after %i days gives the plan %s",
+    async (dayCount, plan) => {
+      const { venue, receipt, resource, item } = await createSubscriber();
+      resource.subscriptionState = "SUBSCRIPTION_STATE_EXPIRED";
+      resource.canceledStateContext = { replacementCancellation: {} };
+      item.expiryTime = new Date(Date.now() - dayCount * DAY_MS);
+      await sendNotification("subscriptionNotification", receipt);
+      expect((await venue.getVenue()).plan).toBe(plan);
+    },
+  );
+
   test("that was replaced grants nothing when its token is replayed", async () => {
     const { venue, receipt } = await createSubscriber();
     const secondVenue = await server.createVenue({ plan: "free" });
@@ -212,7 +236,7 @@ test("voided purchases on every page are refunded, and stay so when replayed", a
   await sendNotification("voidedPurchaseNotification", receipt);
   await redeemReceipt(venue, receipt);
 
-  const { history } = await getOverview(venue);
+  const history = await listHistory(venue);
   expect(history.map(({ kind }) => kind)).toEqual(["refund", "refund", "charge", "charge"]);
   expect((await venue.getVenue()).credits).toBe(0);
 });

@@ -75,7 +75,6 @@ export function Offer({ type, heading }: OfferProps): ReactElement {
         </Text>
         <Text color="textMuted">{heading.message}</Text>
       </View>
-      {type === "premium" && <PremiumBenefits />}
       {!selectedProduct && isFetching && <LoadingState message="Loading prices" />}
       {!selectedProduct && !isFetching && (
         <Notice
@@ -95,6 +94,7 @@ export function Offer({ type, heading }: OfferProps): ReactElement {
           />
         ))}
       </View>
+      {type === "premium" && <PremiumBenefits />}
       <Text variant="caption" color="textMuted">
         {getOfferTerms(type, store, venue.name)}
       </Text>

@@ -67,6 +67,16 @@ export function describeOutcome(outcome: PurchaseOutcome, store: Store): Outcome
         tone: "warning",
         message: `Your ${account} already has this. Tap Restore purchases, or check there for an unpaid subscription.`,
       };
+    case "on_hold":
+      return {
+        tone: "warning",
+        message: `Your subscription is on hold. Resume it, or update its payment method, in your ${account}. A second one could charge you twice.`,
+      };
+    case "not_subscriber":
+      return {
+        tone: "warning",
+        message: `Another ${account} pays for this venue. Change the plan on that account's phone.`,
+      };
     case "premium_required":
       return { tone: "warning", message: "Premium has ended. Renew it before you buy credits." };
     case "nothing_to_restore":

@@ -1,6 +1,11 @@
-import type { Sku } from "@cloche/domain";
+import type { Sku, SubscriptionSku } from "@cloche/domain";
 import { useState } from "react";
-import { buyProduct, restorePurchases, type PurchaseOutcome } from "@/application/billing";
+import {
+  buyProduct,
+  changeSubscriptionPeriod,
+  restorePurchases,
+  type PurchaseOutcome,
+} from "@/application/billing";
 import { useServices } from "@/application/services/useServices";
 import { useAppDispatch, useAppSelector } from "@/application/store/hooks";
 import type { AppThunk } from "@/application/store/store";
@@ -11,6 +16,7 @@ import { describeOutcome, type OutcomeNotice } from "./billing.text";
 
 export interface PurchaseFlow {
   buy: (sku: Sku) => Promise<void>;
+  changePeriod: (sku: SubscriptionSku) => Promise<void>;
   restore: () => Promise<void>;
   isPending: boolean;
   isDisabled: boolean;
@@ -37,6 +43,7 @@ export function usePurchaseFlow(): PurchaseFlow {
 
   return {
     buy: (sku) => run(buyProduct(sku)),
+    changePeriod: (sku) => run(changeSubscriptionPeriod(sku), "Your plan is changed"),
     restore: () => run(restorePurchases(), "Purchases restored"),
     isPending,
     isDisabled: isPending || !isOnline,

@@ -1,7 +1,17 @@
 import type { BillingHistoryEntry } from "@cloche/domain";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { BottomSheet, ChevronRow, ListRow, SectionHeader, Text } from "@/presentation/components";
+import { useListBillingHistoryInfiniteQuery } from "@/application/billing";
+import {
+  BottomSheet,
+  Button,
+  ChevronRow,
+  ListRow,
+  Notice,
+  SectionHeader,
+  Text,
+} from "@/presentation/components";
 import { useDisclosure } from "@/presentation/hooks";
 import { getErrorMessage } from "@/presentation/text/error.text";
 import { describeHistoryEntry, formatDate } from "./profile.text";
@@ -25,21 +35,22 @@ function renderEntry(entry: BillingHistoryEntry): ReactElement {
   );
 }
 
-interface HistorySectionProps {
-  /** `undefined` until it has loaded. */
-  history: BillingHistoryEntry[] | undefined;
-  error: unknown;
-  onRetry: () => unknown;
-}
-
-export function HistorySection({ history, error, onRetry }: HistorySectionProps): ReactElement {
+export function HistorySection(): ReactElement {
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
+    useListBillingHistoryInfiniteQuery(undefined, { skip: !useIsFocused() });
+  const history = data?.pages.flatMap(({ entries }) => entries);
   const sheet = useDisclosure();
 
   function renderStatus(): ReactElement {
     if (history) return <ListRow color="textMuted" title="Purchases and 3D models appear here." />;
     if (!error) return <ListRow color="textMuted" title="Loading…" />;
     return (
-      <ListRow icon="refresh" title="Try again" error={getErrorMessage(error)} onPress={onRetry} />
+      <ListRow
+        icon="refresh"
+        title="Try again"
+        error={getErrorMessage(error)}
+        onPress={() => refetch()}
+      />
     );
   }
 
@@ -52,6 +63,15 @@ export function HistorySection({ history, error, onRetry }: HistorySectionProps)
       )}
       <BottomSheet title={TITLE} isOpen={sheet.isOpen} onClose={sheet.close}>
         <View>{history?.map(renderEntry)}</View>
+        {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+        {hasNextPage && (
+          <Button
+            variant="secondary"
+            label="Show older"
+            isLoading={isFetchingNextPage}
+            onPress={() => fetchNextPage()}
+          />
+        )}
       </BottomSheet>
     </View>
   );

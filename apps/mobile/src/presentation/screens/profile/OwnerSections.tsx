@@ -10,6 +10,7 @@ import { Button, ChevronRow, ConnectionNotice, ListRow, Notice } from "@/present
 import { useErrorToast, usePaywall } from "@/presentation/hooks";
 import { usePurchaseFlow } from "@/presentation/screens/paywall/usePurchaseFlow";
 import { HistorySection } from "./HistorySection";
+import { PeriodChangeRow } from "./PeriodChangeRow";
 import { PlanSection } from "./PlanSection";
 import { describePaymentProblem } from "./profile.text";
 
@@ -22,10 +23,12 @@ export function OwnerSections(): ReactElement {
   const { openPaywall } = usePaywall();
   const flow = usePurchaseFlow();
   // The drawer keeps this screen mounted, so each return to it reloads.
-  const { data, error, refetch } = useGetBillingOverviewQuery({}, { skip: !useIsFocused() });
+  const { data } = useGetBillingOverviewQuery({}, { skip: !useIsFocused() });
   const subscription = data?.subscription;
   const store = subscription?.store ?? billing.store;
   const paymentProblem = subscription && describePaymentProblem(subscription);
+  const canChangePeriod =
+    subscription?.status === "active" && store === "google" && billing.store === "google";
 
   async function manageSubscription(): Promise<void> {
     if (store === billing.store) await billing.openSubscriptionSettings();
@@ -48,16 +51,17 @@ export function OwnerSections(): ReactElement {
           subtitle={`In your ${STORE_NAMES[store]} account`}
           onPress={() => manageSubscription().catch(showError)}
         />
+        {canChangePeriod && <PeriodChangeRow currentSku={subscription.sku} flow={flow} />}
         <ListRow
           icon="refresh-outline"
-          title={flow.isPending ? "Restoring…" : "Restore purchases"}
+          title={flow.isPending ? "Checking with the store…" : "Restore purchases"}
           disabled={flow.isDisabled}
           onPress={flow.restore}
         />
       </View>
       <ConnectionNotice subject="Restoring" />
       {flow.notice && <Notice {...flow.notice} />}
-      <HistorySection history={data?.history} error={error} onRetry={refetch} />
+      <HistorySection />
     </>
   );
 }

@@ -7,8 +7,11 @@ export function redeemReceipt(venue, receipt) {
   return venue.owner.call(billingApi.redeemReceipt, { body: receipt });
 }
 
-export function getOverview(venue) {
-  return venue.owner.call(billingApi.getOverview);
+/** Returns the entries of every page from `offset` on. */
+export async function listHistory(venue, offset = 0) {
+  const query = { offset };
+  const { entries, nextOffset } = await venue.owner.call(billingApi.listHistory, { query });
+  return nextOffset === null ? entries : [...entries, ...(await listHistory(venue, nextOffset))];
 }
 
 export function advanceClock(server, dayCount: number) {
