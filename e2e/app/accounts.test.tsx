@@ -1,12 +1,18 @@
 import { sessionApi, teamApi, verificationApi } from "@cloche/domain";
 import { screen, waitFor } from "@testing-library/react-native";
+import { readdirSync } from "node:fs";
+import { deleteAccount } from "@/application/account";
+import { saveProduct } from "@/application/products";
 import { selectCurrentVenue, selectUser } from "@/application/session";
+import { enqueuePhoto } from "@/application/uploads";
 import { createTheme } from "@/config/theme";
 import { pressAlertButton } from "@/presentation/test/alert.support";
 import { parseMail } from "../../dev/testing/parse-mail";
 import { launchApp } from "./test/launch-app";
+import { getSamplePhotoPath } from "./test/node-photo-service";
 import { openLink, setLaunchLink } from "./test/open-link";
 import { openDrawerEntry, pressControls, typeText, waitUntilGone } from "./test/screen-steps";
+import { startDevice } from "./test/test-device";
 import { controlApi, createTestVenue } from "./test/test-venue";
 
 const NEW_PASSWORD = "a new password";
@@ -22,11 +28,11 @@ async function openScreen(title, role = "owner") {
   await openDrawerEntry(title);
 }
 
-function waitForOwnerMail() {
+function waitForOwnerMail(index = 0) {
   return waitFor(async () => {
     const query = { to: venue.logins.owner.email };
     const { messages } = await venue.owner.call(controlApi.listMail, { query });
-    return parseMail(messages[0].text);
+    return parseMail(messages[index].text);
   });
 }
 
@@ -40,8 +46,15 @@ async function getMemberParams(role) {
   return { id: members.find((member) => member.role === role).id };
 }
 
+async function inviteOwnerToOtherVenue() {
+  const otherVenue = await createTestVenue({ name: "Harbour Bar" });
+  const body = { email: venue.logins.owner.email, role: "manager" };
+  await otherVenue.owner.call(teamApi.inviteMember, { body });
+  return otherVenue;
+}
+
 describe("Sign-in by mail", () => {
-  test("resets a forgotten password with the code, after a mistyped one", async () => {
+  test("resets a forgotten password with a new code, after a mistyped one", async () => {
     await launchApp();
     await typeText("E-mail", venue.logins.owner.email);
     await pressControls("Forgot your password?", "Send e-mail");
@@ -49,7 +62,8 @@ describe("Sign-in by mail", () => {
     await typeText("New password", NEW_PASSWORD);
     await pressControls("Set password");
     await screen.findByText(/^This code is wrong/);
-    await typeText("Code", (await waitForOwnerMail()).code);
+    await pressControls("Send a new code");
+    await typeText("Code", (await waitForOwnerMail(1)).code);
     await pressControls("Set password");
 
     await screen.findByLabelText("Create menu");
@@ -108,19 +122,44 @@ describe("Settings", () => {
     });
   });
 
-  test("joins a second venue and switches back", async () => {
+  test("joins a second venue from Home, and switches back", async () => {
     await venue.createMenu({ name: "Lunch" });
-    const otherVenue = await createTestVenue({ name: "Harbour Bar" });
-    await otherVenue.createMenu({ name: "Drinks" });
-    const body = { email: venue.logins.owner.email, role: "manager" };
-    await otherVenue.owner.call(teamApi.inviteMember, { body });
-    await openScreen("Settings");
-    await pressControls("Your venues", "Join Harbour Bar");
+    await (await inviteOwnerToOtherVenue()).createMenu({ name: "Drinks" });
+    await launchApp(venue.logins.owner);
+    await pressControls("View", "Join Harbour Bar");
     await screen.findByText("Drinks");
     await openDrawerEntry("Settings");
     await pressControls("Your venues", "Test Kitchen");
 
     expect(await screen.findByText("Lunch")).toBeOnTheScreen();
+  });
+
+  test("declines an invitation", async () => {
+    const otherVenue = await inviteOwnerToOtherVenue();
+    await launchApp(venue.logins.owner);
+    await pressControls("View", "Decline Harbour Bar");
+    await pressAlertButton("Decline");
+
+    await waitUntilGone("Harbour Bar");
+    expect((await otherVenue.owner.call(teamApi.listMembers)).members).toHaveLength(3);
+  });
+
+  test("leaves the venue", async () => {
+    await openScreen("Settings", "staff");
+    await pressControls("Leave venue");
+    await pressAlertButton("Leave");
+
+    await screen.findByText("Create your venue");
+    expect((await venue.owner.call(teamApi.listMembers)).members).toHaveLength(2);
+  });
+
+  test("changes the name", async () => {
+    await openScreen("Settings", "staff");
+    await pressControls("Account", "Change name");
+    await typeText("Your name", " Head waiter ");
+    await pressControls("Save");
+
+    expect(await screen.findByText("Head waiter")).toBeOnTheScreen();
   });
 
   test("changes the password, after a wrong current one", async () => {
@@ -169,6 +208,19 @@ describe("Settings", () => {
     await screen.findByText("Welcome to Cloche");
     expect((await venue.manager.call(sessionApi.getCurrentUser)).venues[0].role).toBe("owner");
   });
+});
+
+test("deleting an account removes its unsent changes and photos from the phone", async () => {
+  const { product } = await venue.createMenuTree();
+  // The server refuses both from staff, so they stay in their queues.
+  const device = await startDevice(venue.logins.staff);
+  await device.dispatch(saveProduct(product.id, { price: "12.00" }));
+  const photo = { uri: getSamplePhotoPath(), format: "jpeg" };
+  await device.dispatch(enqueuePhoto(photo, { type: "product", id: product.id }));
+  await device.dispatch(deleteAccount([]));
+
+  expect(await device.fileStorage.readText("outbox.json")).not.toContain(venue.logins.staff.userId);
+  expect(readdirSync(device.directory).filter((name) => name.endsWith(".jpeg"))).toEqual([]);
 });
 
 describe("Team", () => {

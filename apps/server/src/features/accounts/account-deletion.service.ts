@@ -1,4 +1,9 @@
-import { getRenewingStore, type SoleOwnedVenue, type VenueDecision } from "@cloche/domain";
+import {
+  getRenewingStore,
+  type SoleOwnedVenue,
+  SUBSCRIBER_WARNING,
+  type VenueDecision,
+} from "@cloche/domain";
 import { eq } from "drizzle-orm";
 import type { Queryable, Transaction } from "../../infrastructure/database";
 import type { Services } from "../../services";
@@ -83,9 +88,6 @@ export async function deleteAccount(
   await enqueueMail(services.queue, transaction, {
     to: email,
     subject: "Your Cloche account was deleted",
-    blocks: [
-      "Your account is deleted, and you are signed out on every phone.",
-      "If you pay for Premium, the App Store or Google Play bills you until you cancel the subscription there.",
-    ],
+    blocks: ["Your account is deleted, and you are signed out on every phone.", SUBSCRIBER_WARNING],
   });
 }

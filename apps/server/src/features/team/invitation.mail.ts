@@ -21,7 +21,7 @@ export function enqueueInvitationMail(
         "3. Tap Join.",
       ].join("\n"),
       ...listStoreLinks(appLinks),
-      "Already use Cloche? The invitation is in Settings, under Your venues.",
+      "Already use Cloche? Open it, and the invitation is at the top of Home.",
     ],
   });
 }

@@ -12,6 +12,7 @@ import {
 import { usePermission, useSnapshotRefreshControl } from "@/presentation/hooks";
 import { AvailabilityList } from "../availability/AvailabilityList";
 import { useMenuNavigation } from "../menus/useMenuNavigation";
+import { InvitationNotice } from "../venues/InvitationNotice";
 import { MenuSection } from "./MenuSection";
 import { ReservationsShortcut } from "./ReservationsShortcut";
 import { SetupChecklist } from "./SetupChecklist";
@@ -22,8 +23,11 @@ function StaffHome(): ReactElement {
   return (
     <ScreenContainer layout="fill">
       <ScreenHeader title={venue.name} />
-      <View style={styles.staffShortcut}>
-        <ReservationsShortcut />
+      <View style={styles.staffHeader}>
+        <InvitationNotice />
+        <View style={styles.staffShortcut}>
+          <ReservationsShortcut />
+        </View>
       </View>
       <SnapshotGate>
         <AvailabilityList />
@@ -42,6 +46,7 @@ function EditorHome(): ReactElement {
         title="Home"
         actions={[{ label: "New menu", icon: "add", onPress: openNewMenu }]}
       />
+      <InvitationNotice />
       <View style={styles.venue}>
         <Text variant="title" role="heading" numberOfLines={2} style={styles.venueName}>
           {venue.name}
@@ -62,8 +67,9 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  staffShortcut: {
-    flexDirection: "row",
+  staffShortcut: { flexDirection: "row" },
+  staffHeader: {
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.sm,
   },

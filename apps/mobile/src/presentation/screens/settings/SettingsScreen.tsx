@@ -1,3 +1,4 @@
+import { SUBSCRIBER_WARNING } from "@cloche/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { selectUser, useCurrentVenue } from "@/application/session";
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
   const venue = useCurrentVenue();
   const canEditVenue = usePermission("venue:write");
   const canDeleteVenue = usePermission("venue:delete");
+  const canManageBilling = usePermission("billing:manage");
   const invitationCount = useInvitations().invitations.length;
 
   function openScreen(screen: keyof SettingsStackParams): void {
@@ -33,9 +35,10 @@ export function SettingsScreen(): ReactElement {
   }
 
   async function confirmLeave(): Promise<void> {
+    const billingWarning = canManageBilling && venue.planRenewsAt ? ` ${SUBSCRIBER_WARNING}` : "";
     const isConfirmed = await confirmAction({
       title: `Leave ${venue.name}?`,
-      message: "To come back, you need a new invitation.",
+      message: `To come back, you need a new invitation.${billingWarning}`,
       confirmLabel: "Leave",
       isDestructive: true,
     });
