@@ -1,5 +1,5 @@
 import { dishWidthFormSchema } from "./dish-width.rules";
-import { computeTilt, getPhotoTilt, getTiltAdvice } from "./tilt.rules";
+import { computeTilt, getPhotoTilt, getTiltAdvice, smoothGravity } from "./tilt.rules";
 
 describe("tilt", () => {
   it.each([
@@ -22,6 +22,11 @@ describe("tilt", () => {
     ["top", 86, 120, "aligned"],
   ])("advises for %s at elevation %d and roll %d: %s", (angle, elevationDeg, rollDeg, expected) => {
     expect(getTiltAdvice({ elevationDeg, rollDeg }, angle)).toBe(expected);
+  });
+
+  it("stays aligned through one jolt of 10 degrees", () => {
+    const gravity = smoothGravity({ x: 0, y: -0.71, z: -0.71 }, { x: 0, y: -0.57, z: -0.82 });
+    expect(getTiltAdvice(computeTilt(gravity), "oblique")).toBe("aligned");
   });
 
   it("records the roll of a landscape photo relative to that photo", () => {

@@ -14,6 +14,15 @@ export interface Tilt {
 
 export type TiltAdvice = "aligned" | "steeper" | "shallower" | "straighten";
 
+/** A low-pass filter: an accelerometer also measures the hand's tremor and the tap on the shutter. */
+export function smoothGravity(previous: GravityVector, sample: GravityVector): GravityVector {
+  return {
+    x: (previous.x + sample.x) / 2,
+    y: (previous.y + sample.y) / 2,
+    z: (previous.z + sample.z) / 2,
+  };
+}
+
 export function computeTilt({ x, y, z }: GravityVector): Tilt {
   return {
     elevationDeg: Math.atan2(-z, Math.hypot(x, y)) * DEGREES_PER_RADIAN,
