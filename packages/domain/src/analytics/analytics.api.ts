@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "../api/endpoint";
 import { reportQuerySchema, reportSchema } from "./analytics.entity";
-import { eventBatchSchema } from "./event.entity";
+import { eventsBodySchema } from "./event.entity";
 
 export const analyticsApi = {
   sendEvents: defineEndpoint({
@@ -9,7 +9,7 @@ export const analyticsApi = {
     path: "/events",
     summary: "Count a batch of a guest page's events",
     access: "public",
-    body: eventBatchSchema,
+    body: eventsBodySchema,
     response: z.object({ acceptedCount: z.int() }),
   }),
   getReport: defineEndpoint({

@@ -20,7 +20,7 @@ export const guestEventSchema = z.discriminatedUnion("type", [
   }),
 ]);
 
-export const eventBatchSchema = z.object({
+const eventBatchSchema = z.object({
   events: z
     .array(guestEventSchema)
     .min(1)
@@ -30,6 +30,18 @@ export const eventBatchSchema = z.object({
       "All events of a batch must have the same venueId",
     ),
 });
+
+function wrapInBatch(body: unknown): unknown {
+  const isBatch = typeof body === "object" && body !== null && "events" in body;
+  return isBatch ? body : { events: [body].flat() };
+}
+
+export const eventsBodySchema = z
+  .preprocess<unknown, typeof eventBatchSchema, z.input<typeof eventBatchSchema>>(
+    wrapInBatch,
+    eventBatchSchema,
+  )
+  .describe("A batch. One event alone, or an array of events, is also accepted.");
 
 export type GuestEvent = z.infer<typeof guestEventSchema>;
 export type ProductEventType = (typeof PRODUCT_EVENT_TYPES)[number];

@@ -62,6 +62,15 @@ describe("POST /events", () => {
     ]);
   });
 
+  test.each([
+    ["one event alone", (event) => event],
+    ["an array of events", (event) => [event]],
+  ])("accepts %s", async (_description, createBody) => {
+    const body = createBody(createEvent(createSearch("xyz")));
+    await server.anonymous.call(analyticsApi.sendEvents, { body });
+    expect(await listStoredEvents()).toMatchObject([{ query: "xyz" }]);
+  });
+
   test("logs nothing", async () => {
     await sendEvents({});
     expect(logLines.join()).toContain("/products/:id");
