@@ -1,4 +1,4 @@
-import { reservationApi } from "@cloche/domain";
+import { addDays, getLocalDate, reservationApi } from "@cloche/domain";
 import { describe, expect, test } from "vitest";
 import { findAxeViolations } from "./test/axe";
 import {
@@ -19,7 +19,7 @@ describe("reservations", () => {
   const VALID_VALUES = {
     Name: "Ada",
     "E-mail or phone": "ada@example.com",
-    Date: "2099-01-09",
+    Date: addDays(getLocalDate(new Date(), "UTC"), 7),
     Time: "19:30",
   };
 
@@ -47,13 +47,13 @@ describe("reservations", () => {
   }
 
   test("a request from a table's item view has that table and the venue's time", async () => {
-    const { venue, menu } = await publishMenu(MENU);
+    const { venue, menu } = await publishMenu(MENU, {}, { timeZone: "Africa/Lagos" });
     const table = await venue.createTable(menu.id);
     const page = await openPage(table.url, { timezoneId: "Asia/Tokyo" });
     await (await fillForm(page, {}, await openProduct(page, "Risotto"))).click();
     await waitForStatus(page);
     expect(await listReservations(venue)).toMatchObject([
-      { tableId: table.id, at: "2099-01-09T18:30:00.000Z" },
+      { tableId: table.id, at: `${VALID_VALUES.Date}T18:30:00.000Z` },
     ]);
   });
 
@@ -77,6 +77,14 @@ describe("reservations", () => {
     for (const [label, value] of Object.entries(values)) {
       expect(await page.getByLabel(label, { exact: true }).inputValue()).toBe(value);
     }
+  });
+
+  test("a mistyped year has an error beside the date", async () => {
+    const { page, submitButton } = await openFilledForm({ Date: "2720-01-09" });
+    await submitButton.click();
+    expect(await page.textContent("#reservation-date-error")).toBe(
+      "Choose a date in the next 12 months.",
+    );
   });
 
   test("a time outside the opening hours warns and is still sent", async () => {

@@ -1,5 +1,6 @@
 // What route-table.test.ts cannot derive from a route's schemas.
 import { randomUUID } from "node:crypto";
+import { addDays, getLocalDate } from "@cloche/domain";
 import { TEST_PASSWORD } from "../../../../dev/test-logins";
 import { saveCampaign } from "../features/campaigns/campaigns.service";
 import { saveCategory } from "../features/categories/categories.service";
@@ -98,18 +99,16 @@ export async function createRecords(write: VenueWrite, text: string) {
     position: 2,
   });
   const reservationId = randomUUID();
-  await transaction
-    .insert(reservations)
-    .values({
-      id: reservationId,
-      venueId,
-      token: randomUUID(),
-      name: text,
-      contact: "guest@example.com",
-      partySize: 2,
-      at: now,
-      lang: "en",
-    });
+  await transaction.insert(reservations).values({
+    id: reservationId,
+    venueId,
+    token: randomUUID(),
+    name: text,
+    contact: "guest@example.com",
+    partySize: 2,
+    at: now,
+    lang: "en",
+  });
 
   return {
     venueId,
@@ -152,7 +151,12 @@ export const ROUTE_FIXTURES = {
   "POST /import/file": () => ({ file: Buffer.from("name,price\nSoup,5.00\n") }),
   "POST /media": () => ({ file: SMALL_PHOTO }),
   "POST /members/:id/invitation": ({ invitedMemberId }) => ({ params: { id: invitedMemberId } }),
-  "POST /reservations": () => ({ body: { contact: "guest@example.com", at: "2999-01-01T19:00" } }),
+  "POST /reservations": () => ({
+    body: {
+      contact: "guest@example.com",
+      at: `${addDays(getLocalDate(new Date(), "UTC"), 7)}T19:00`,
+    },
+  }),
   "PUT /categories/:id/product-order": ({ productId }) => ({ body: { ids: [productId] } }),
   "PUT /me/password": () => ({ body: { currentPassword: TEST_PASSWORD } }),
   "PUT /menus/:id/category-order": ({ categoryId }) => ({ body: { ids: [categoryId] } }),

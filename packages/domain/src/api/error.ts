@@ -30,6 +30,7 @@ export const STATUS_BY_ERROR_CODE = {
   no_menu_found: 422,
   invalid_receipt: 422,
   time_in_past: 422,
+  date_too_distant: 422,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,

@@ -14,6 +14,13 @@ export const RESERVATION_LIMITS = {
 /** A reservation is deleted this long after its time. */
 export const RESERVATION_RETENTION_DAYS = 90;
 
+/** Returns the last date that a guest can request, one year after `today` (`YYYY-MM-DD`). */
+export function getLatestReservationDate(today: string): string {
+  const date = new Date(today);
+  date.setUTCFullYear(date.getUTCFullYear() + 1);
+  return date.toISOString().slice(0, 10);
+}
+
 /** `date` (`YYYY-MM-DD`) and `time` (`HH:MM`) are on the venue's clock. False without hours. */
 export function isOutsideOpeningHours(
   openingHours: WeeklyWindow[],

@@ -1,4 +1,4 @@
-import { isOutsideOpeningHours } from "@cloche/domain";
+import { getLatestReservationDate, isOutsideOpeningHours } from "@cloche/domain";
 import { formatMessage } from "../locales/format-message";
 import type { ReservationFormData } from "../page/page-contract";
 import { getCurrentTime } from "./clock";
@@ -70,6 +70,7 @@ function prepareForm(): void {
   const dateInput = document.querySelector<HTMLInputElement>("#reservation-date");
   if (!dateInput) return;
   dateInput.min = getLocalNow().slice(0, 10);
+  dateInput.max = getLatestReservationDate(dateInput.min);
   dateInput.value ||= dateInput.min;
   renderForm();
 }

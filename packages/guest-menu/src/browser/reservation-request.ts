@@ -11,6 +11,7 @@ const ERRORS_BY_CODE: Partial<Record<string, FormError>> = {
   rate_limited: { message: "rateLimited" },
   reservations_disabled: { message: "disabled" },
   time_in_past: { field: "time", message: "pastTime" },
+  date_too_distant: { field: "date", message: "distantDate" },
 } satisfies Partial<Record<ErrorCode, FormError>>;
 
 /** Sending the same values again after a lost response repeats the token, and creates nothing. */

@@ -1,4 +1,9 @@
-import { normalizeTypedText, parseContact, RESERVATION_LIMITS } from "@cloche/domain";
+import {
+  getLatestReservationDate,
+  normalizeTypedText,
+  parseContact,
+  RESERVATION_LIMITS,
+} from "@cloche/domain";
 import type { GuestMessages } from "../locales/en";
 import type { ReservationField } from "../page/page-contract";
 
@@ -32,9 +37,12 @@ export function findFormErrors(values: FieldValues, localNow: string): FormError
   if (!parseContact(values.contact)) errors.push({ field: "contact", message: "invalidContact" });
 
   const { date, time } = values;
+  const today = localNow.slice(0, 10);
   if (`${date}T${time}` <= localNow) {
-    errors.push({ field: date === localNow.slice(0, 10) ? "time" : "date", message: "pastTime" });
+    errors.push({ field: date === today ? "time" : "date", message: "pastTime" });
   }
+  if (date > getLatestReservationDate(today))
+    errors.push({ field: "date", message: "distantDate" });
 
   const { minPartySize: min, maxPartySize: max } = RESERVATION_LIMITS;
   const partySize = parsePartySize(values.partySize);

@@ -52,7 +52,7 @@ function ReservationForm({ context, venue }: ReservationSheetProps): VNode {
         </Field>
         <div class="field-row">
           <Field context={context} name="date">
-            <input type="date" max="2999-12-31" required />
+            <input type="date" required />
           </Field>
           <Field context={context} name="time">
             <input type="time" required />

@@ -112,6 +112,7 @@ export const ar: GuestMessages = {
     invalidContact: "أدخل بريدًا إلكترونيًا أو رقم هاتف.",
     invalidPartySize: "أدخل رقمًا من {min} إلى {max}.",
     pastTime: "اختر وقتًا في المستقبل.",
+    distantDate: "اختر تاريخًا خلال 12 شهرًا من اليوم.",
     tooLong: "النص طويل جدًا. الحد الأقصى للأحرف: {max}.",
     rateLimited: "طلبات كثيرة جدًا. حاول لاحقًا أو اتصل بنا.",
     disabled: "لا نستقبل الطلبات عبر الإنترنت حاليًا.",

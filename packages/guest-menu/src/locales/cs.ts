@@ -112,6 +112,7 @@ export const cs: GuestMessages = {
     invalidContact: "Zadejte e-mailovou adresu nebo telefonní číslo.",
     invalidPartySize: "Zadejte číslo od {min} do {max}.",
     pastTime: "Zvolte čas v budoucnosti.",
+    distantDate: "Zvolte datum v příštích 12 měsících.",
     tooLong: "Text je příliš dlouhý. Maximální počet znaků: {max}.",
     rateLimited: "Příliš mnoho žádostí. Zkuste to později nebo nám zavolejte.",
     disabled: "Žádosti online teď nepřijímáme.",

@@ -112,6 +112,7 @@ export const da: GuestMessages = {
     invalidContact: "Skriv en e-mailadresse eller et telefonnummer.",
     invalidPartySize: "Skriv et tal fra {min} til {max}.",
     pastTime: "Vælg et tidspunkt i fremtiden.",
+    distantDate: "Vælg en dato inden for de næste 12 måneder.",
     tooLong: "For langt. Højeste antal tegn: {max}.",
     rateLimited: "For mange forespørgsler. Prøv senere, eller ring til os.",
     disabled: "Vi tager ikke imod forespørgsler online lige nu.",

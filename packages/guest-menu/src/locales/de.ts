@@ -113,6 +113,7 @@ export const de: GuestMessages = {
     invalidContact: "Geben Sie eine E-Mail-Adresse oder Telefonnummer ein.",
     invalidPartySize: "Geben Sie eine Zahl von {min} bis {max} ein.",
     pastTime: "Wählen Sie einen Zeitpunkt in der Zukunft.",
+    distantDate: "Wählen Sie ein Datum in den nächsten 12 Monaten.",
     tooLong: "Zu lang. Maximale Zeichenzahl: {max}.",
     rateLimited: "Zu viele Anfragen. Versuchen Sie es später oder rufen Sie uns an.",
     disabled: "Wir nehmen gerade keine Online-Anfragen an.",

@@ -115,6 +115,7 @@ export const en = {
     invalidContact: "Enter an e-mail address or a phone number.",
     invalidPartySize: "Enter a number from {min} to {max}.",
     pastTime: "Choose a time in the future.",
+    distantDate: "Choose a date in the next 12 months.",
     tooLong: "This is too long. Maximum characters: {max}.",
     rateLimited: "Too many requests. Please try later or call us.",
     disabled: "We aren’t taking requests online right now.",

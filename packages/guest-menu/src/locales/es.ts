@@ -112,6 +112,7 @@ export const es: GuestMessages = {
     invalidContact: "Escribe un correo electrónico o un número de teléfono.",
     invalidPartySize: "Escribe un número del {min} al {max}.",
     pastTime: "Elige una hora futura.",
+    distantDate: "Elige una fecha en los próximos 12 meses.",
     tooLong: "Demasiado largo. Máximo de caracteres: {max}.",
     rateLimited: "Demasiadas solicitudes. Inténtalo más tarde o llámanos.",
     disabled: "Ahora mismo no aceptamos solicitudes en línea.",

@@ -112,6 +112,7 @@ export const fi: GuestMessages = {
     invalidContact: "Anna sähköpostiosoite tai puhelinnumero.",
     invalidPartySize: "Anna luku väliltä {min}–{max}.",
     pastTime: "Valitse tuleva ajankohta.",
+    distantDate: "Valitse päivä seuraavien 12 kuukauden ajalta.",
     tooLong: "Liian pitkä. Merkkien enimmäismäärä: {max}.",
     rateLimited: "Liian monta pyyntöä. Yritä myöhemmin tai soita meille.",
     disabled: "Emme ota nyt pyyntöjä vastaan verkossa.",

@@ -113,6 +113,7 @@ export const fr: GuestMessages = {
     invalidContact: "Saisissez une adresse e-mail ou un numéro de téléphone.",
     invalidPartySize: "Saisissez un nombre de {min} à {max}.",
     pastTime: "Choisissez une heure à venir.",
+    distantDate: "Choisissez une date dans les 12 prochains mois.",
     tooLong: "Texte trop long. Nombre maximal de caractères : {max}.",
     rateLimited: "Trop de demandes. Réessayez plus tard ou appelez-nous.",
     disabled: "Nous ne prenons pas de demandes en ligne pour le moment.",

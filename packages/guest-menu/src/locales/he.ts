@@ -112,6 +112,7 @@ export const he: GuestMessages = {
     invalidContact: "הזינו כתובת דוא״ל או מספר טלפון.",
     invalidPartySize: "הזינו מספר בין {min} ל־{max}.",
     pastTime: "בחרו מועד עתידי.",
+    distantDate: "בחרו תאריך ב־12 החודשים הקרובים.",
     tooLong: "הטקסט ארוך מדי. מספר התווים המרבי: {max}.",
     rateLimited: "יותר מדי בקשות. נסו מאוחר יותר או התקשרו אלינו.",
     disabled: "איננו מקבלים כרגע בקשות באתר.",

@@ -112,6 +112,7 @@ export const hi: GuestMessages = {
     invalidContact: "ईमेल पता या फ़ोन नंबर डालें।",
     invalidPartySize: "{min} से {max} तक की संख्या डालें।",
     pastTime: "आगे का कोई समय चुनें।",
+    distantDate: "अगले 12 महीनों की कोई तारीख चुनें।",
     tooLong: "यह बहुत लंबा है। अधिकतम अक्षर: {max}।",
     rateLimited: "बहुत ज़्यादा अनुरोध। बाद में कोशिश करें या हमें कॉल करें।",
     disabled: "हम अभी ऑनलाइन अनुरोध नहीं ले रहे हैं।",

@@ -112,6 +112,7 @@ export const hr: GuestMessages = {
     invalidContact: "Unesite adresu e-pošte ili broj telefona.",
     invalidPartySize: "Unesite broj od {min} do {max}.",
     pastTime: "Odaberite vrijeme u budućnosti.",
+    distantDate: "Odaberite datum u sljedećih 12 mjeseci.",
     tooLong: "Tekst je predug. Najveći broj znakova: {max}.",
     rateLimited: "Previše upita. Pokušajte kasnije ili nas nazovite.",
     disabled: "Trenutačno ne primamo upite putem interneta.",

@@ -112,6 +112,7 @@ export const hu: GuestMessages = {
     invalidContact: "Adjon meg egy e-mail-címet vagy telefonszámot.",
     invalidPartySize: "Adjon meg egy számot {min} és {max} között.",
     pastTime: "Válasszon jövőbeli időpontot.",
+    distantDate: "Válasszon dátumot a következő 12 hónapon belül.",
     tooLong: "Túl hosszú. Legfeljebb {max} karakter lehet.",
     rateLimited: "Túl sok kérés. Próbálja később, vagy hívjon minket.",
     disabled: "Most nem fogadunk online kéréseket.",

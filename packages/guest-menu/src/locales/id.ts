@@ -112,6 +112,7 @@ export const id: GuestMessages = {
     invalidContact: "Masukkan alamat email atau nomor telepon.",
     invalidPartySize: "Masukkan angka dari {min} sampai {max}.",
     pastTime: "Pilih waktu yang akan datang.",
+    distantDate: "Pilih tanggal dalam 12 bulan ke depan.",
     tooLong: "Terlalu panjang. Maksimal {max} karakter.",
     rateLimited: "Terlalu banyak permintaan. Coba lagi nanti atau telepon kami.",
     disabled: "Kami sedang tidak menerima permintaan online.",

@@ -112,6 +112,7 @@ export const it: GuestMessages = {
     invalidContact: "Inserisci un indirizzo e-mail o un numero di telefono.",
     invalidPartySize: "Inserisci un numero da {min} a {max}.",
     pastTime: "Scegli un orario futuro.",
+    distantDate: "Scegli una data entro i prossimi 12 mesi.",
     tooLong: "Testo troppo lungo. Numero massimo di caratteri: {max}.",
     rateLimited: "Troppe richieste. Riprova più tardi o chiamaci.",
     disabled: "Al momento non accettiamo richieste online.",

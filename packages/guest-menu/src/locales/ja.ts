@@ -112,6 +112,7 @@ export const ja: GuestMessages = {
     invalidContact: "メールアドレスまたは電話番号を入力してください。",
     invalidPartySize: "{min}から{max}までの数を入力してください。",
     pastTime: "これから先の日時を選んでください。",
+    distantDate: "12か月以内の日付を選んでください。",
     tooLong: "長すぎます。{max}文字以内で入力してください。",
     rateLimited: "リクエストが多すぎます。時間をおくか、お電話ください。",
     disabled: "現在オンラインでのリクエストは受け付けていません。",

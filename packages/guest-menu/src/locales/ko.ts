@@ -112,6 +112,7 @@ export const ko: GuestMessages = {
     invalidContact: "이메일 주소나 전화번호를 입력해 주세요.",
     invalidPartySize: "{min}부터 {max}까지의 숫자를 입력해 주세요.",
     pastTime: "현재 이후의 시간을 선택해 주세요.",
+    distantDate: "12개월 이내의 날짜를 선택해 주세요.",
     tooLong: "너무 깁니다. 최대 {max}자입니다.",
     rateLimited: "요청이 너무 많습니다. 나중에 다시 시도하거나 전화해 주세요.",
     disabled: "지금은 온라인 요청을 받지 않습니다.",

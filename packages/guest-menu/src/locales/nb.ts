@@ -112,6 +112,7 @@ export const nb: GuestMessages = {
     invalidContact: "Skriv inn en e-postadresse eller et telefonnummer.",
     invalidPartySize: "Skriv inn et tall fra {min} til {max}.",
     pastTime: "Velg et tidspunkt frem i tid.",
+    distantDate: "Velg en dato innen de neste 12 månedene.",
     tooLong: "For langt. Maks antall tegn: {max}.",
     rateLimited: "For mange forespørsler. Prøv senere, eller ring oss.",
     disabled: "Vi tar ikke imot forespørsler på nett akkurat nå.",

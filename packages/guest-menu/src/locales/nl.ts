@@ -112,6 +112,7 @@ export const nl: GuestMessages = {
     invalidContact: "Vul een e-mailadres of telefoonnummer in.",
     invalidPartySize: "Vul een getal van {min} tot en met {max} in.",
     pastTime: "Kies een tijdstip in de toekomst.",
+    distantDate: "Kies een datum in de komende 12 maanden.",
     tooLong: "Te lang. Maximaal aantal tekens: {max}.",
     rateLimited: "Te veel aanvragen. Probeer het later of bel ons.",
     disabled: "We nemen nu geen online aanvragen aan.",

@@ -112,6 +112,7 @@ export const pl: GuestMessages = {
     invalidContact: "Podaj adres e-mail lub numer telefonu.",
     invalidPartySize: "Podaj liczbę od {min} do {max}.",
     pastTime: "Wybierz termin w przyszłości.",
+    distantDate: "Wybierz datę w ciągu najbliższych 12 miesięcy.",
     tooLong: "Tekst jest za długi. Limit znaków: {max}.",
     rateLimited: "Zbyt wiele próśb. Spróbuj później lub zadzwoń.",
     disabled: "Obecnie nie przyjmujemy próśb online.",

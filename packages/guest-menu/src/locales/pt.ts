@@ -113,6 +113,7 @@ export const pt: GuestMessages = {
     invalidContact: "Indique um e-mail ou um número de telefone.",
     invalidPartySize: "Indique um número de {min} a {max}.",
     pastTime: "Escolha uma hora futura.",
+    distantDate: "Escolha uma data nos próximos 12 meses.",
     tooLong: "Texto muito longo. Máximo de caracteres: {max}.",
     rateLimited: "Demasiados pedidos. Tente mais tarde ou ligue-nos.",
     disabled: "Neste momento não aceitamos pedidos online.",

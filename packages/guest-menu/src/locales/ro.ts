@@ -112,6 +112,7 @@ export const ro: GuestMessages = {
     invalidContact: "Introduceți o adresă de e-mail sau un număr de telefon.",
     invalidPartySize: "Introduceți un număr de la {min} la {max}.",
     pastTime: "Alegeți o oră din viitor.",
+    distantDate: "Alegeți o dată din următoarele 12 luni.",
     tooLong: "Text prea lung. Număr maxim de caractere: {max}.",
     rateLimited: "Prea multe cereri. Încercați mai târziu sau sunați-ne.",
     disabled: "Momentan nu primim cereri online.",

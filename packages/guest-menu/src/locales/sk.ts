@@ -112,6 +112,7 @@ export const sk: GuestMessages = {
     invalidContact: "Zadajte e-mailovú adresu alebo telefónne číslo.",
     invalidPartySize: "Zadajte číslo od {min} do {max}.",
     pastTime: "Zvoľte čas v budúcnosti.",
+    distantDate: "Zvoľte dátum v najbližších 12 mesiacoch.",
     tooLong: "Text je príliš dlhý. Maximálny počet znakov: {max}.",
     rateLimited: "Príliš veľa žiadostí. Skúste to neskôr alebo nám zavolajte.",
     disabled: "Žiadosti online teraz neprijímame.",

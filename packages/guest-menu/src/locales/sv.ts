@@ -112,6 +112,7 @@ export const sv: GuestMessages = {
     invalidContact: "Ange en e-postadress eller ett telefonnummer.",
     invalidPartySize: "Ange ett tal från {min} till {max}.",
     pastTime: "Välj en tid i framtiden.",
+    distantDate: "Välj ett datum inom de närmaste 12 månaderna.",
     tooLong: "För långt. Högsta antal tecken: {max}.",
     rateLimited: "För många förfrågningar. Försök senare eller ring oss.",
     disabled: "Vi tar inte emot förfrågningar online just nu.",

@@ -111,6 +111,7 @@ export const th: GuestMessages = {
     invalidContact: "กรอกอีเมลหรือหมายเลขโทรศัพท์",
     invalidPartySize: "กรอกตัวเลขตั้งแต่ {min} ถึง {max}",
     pastTime: "เลือกเวลาในอนาคต",
+    distantDate: "เลือกวันที่ภายใน 12 เดือนข้างหน้า",
     tooLong: "ยาวเกินไป ไม่เกิน {max} ตัวอักษร",
     rateLimited: "มีคำขอมากเกินไป โปรดลองภายหลังหรือโทรหาเรา",
     disabled: "ขณะนี้เราไม่รับคำขอออนไลน์",

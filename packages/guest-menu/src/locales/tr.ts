@@ -112,6 +112,7 @@ export const tr: GuestMessages = {
     invalidContact: "Bir e-posta adresi veya telefon numarası girin.",
     invalidPartySize: "{min} ile {max} arasında bir sayı girin.",
     pastTime: "İleri bir saat seçin.",
+    distantDate: "Önümüzdeki 12 ay içinde bir tarih seçin.",
     tooLong: "Çok uzun. En fazla {max} karakter.",
     rateLimited: "Çok fazla talep gönderildi. Daha sonra deneyin veya bizi arayın.",
     disabled: "Şu anda çevrim içi talep almıyoruz.",

@@ -112,6 +112,7 @@ export const vi: GuestMessages = {
     invalidContact: "Nhập địa chỉ email hoặc số điện thoại.",
     invalidPartySize: "Nhập một số từ {min} đến {max}.",
     pastTime: "Chọn thời gian trong tương lai.",
+    distantDate: "Chọn một ngày trong 12 tháng tới.",
     tooLong: "Quá dài. Tối đa {max} ký tự.",
     rateLimited: "Quá nhiều yêu cầu. Hãy thử lại sau hoặc gọi cho chúng tôi.",
     disabled: "Hiện chúng tôi không nhận yêu cầu trực tuyến.",

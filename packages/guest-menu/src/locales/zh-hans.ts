@@ -111,6 +111,7 @@ export const zhHans: GuestMessages = {
     invalidContact: "请输入邮箱地址或电话号码。",
     invalidPartySize: "请输入 {min} 到 {max} 之间的数字。",
     pastTime: "请选择将来的时间。",
+    distantDate: "请选择未来 12 个月内的日期。",
     tooLong: "内容过长，最多 {max} 个字符。",
     rateLimited: "申请次数过多，请稍后再试或致电我们。",
     disabled: "我们目前不接受在线申请。",

@@ -111,6 +111,7 @@ export const zhHant: GuestMessages = {
     invalidContact: "請輸入電子郵件地址或電話號碼。",
     invalidPartySize: "請輸入 {min} 到 {max} 之間的數字。",
     pastTime: "請選擇未來的時間。",
+    distantDate: "請選擇未來 12 個月內的日期。",
     tooLong: "內容過長，最多 {max} 個字元。",
     rateLimited: "申請次數過多，請稍後再試或來電。",
     disabled: "我們目前不接受線上申請。",

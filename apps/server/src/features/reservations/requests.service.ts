@@ -1,4 +1,10 @@
-import { ApiError, parseLocalDateTime, type ReservationRequest } from "@cloche/domain";
+import {
+  ApiError,
+  getLatestReservationDate,
+  getLocalDate,
+  parseLocalDateTime,
+  type ReservationRequest,
+} from "@cloche/domain";
 import type { RateLimit } from "../../infrastructure/rate-limiter";
 import type { Services } from "../../services";
 import { listMenus } from "../menus/menus.service";
@@ -35,6 +41,10 @@ async function validateRequest(
   const at = parseLocalDateTime(request.at, venue.timeZone);
   if (at <= now) {
     throw new ApiError("time_in_past", `at ${request.at} has passed in ${venue.timeZone}`);
+  }
+  const latestDate = getLatestReservationDate(getLocalDate(now, venue.timeZone));
+  if (getLocalDate(at, venue.timeZone) > latestDate) {
+    throw new ApiError("date_too_distant", `at ${request.at} is after ${latestDate}`);
   }
   const { tableCode } = request;
   const target = tableCode ? await findTableCodeTarget(transaction, tableCode) : undefined;

@@ -81,6 +81,21 @@ describe("a request", () => {
   });
 
   test.each([
+    ["2031-06-01T23:59", undefined],
+    ["2031-06-02T00:00", "date_too_distant"],
+  ])("can be at most a year ahead: %s gives the error %s", async (at, expectedCode) => {
+    server.clock.setTime("2030-06-01T12:00:00Z");
+    expect((await sendRequest({ at })).body.code).toBe(expectedCode);
+  });
+
+  test("keeps its local time when the venue corrects its time zone", async () => {
+    server.clock.setTime("2030-06-01T12:00:00Z");
+    await createReservation({ at: "2030-06-02T19:30" });
+    await venue.owner.call(venueApi.updateVenue, { body: { timeZone: "Asia/Tokyo" } });
+    expect((await getPage()).reservations).toMatchObject([{ at: "2030-06-02T10:30:00.000Z" }]);
+  });
+
+  test.each([
     { partySize: 0 },
     { partySize: 31 },
     { name: " " },

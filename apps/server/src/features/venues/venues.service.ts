@@ -9,6 +9,7 @@ import {
 import { and, eq } from "drizzle-orm";
 import { getOnlyRow, type Queryable, type Transaction } from "../../infrastructure/database";
 import type { Services } from "../../services";
+import { moveReservationsToTimeZone } from "../reservations/time-zone.service";
 import { members } from "./members.table";
 import { generateRandomCode } from "./random-code";
 import { retiredSlugs } from "./retired-slugs.table";
@@ -121,6 +122,7 @@ export async function updateVenueRow(write: VenueWrite, fields: Partial<VenueRow
 }
 
 export async function updateVenue(write: VenueWrite, patch: VenuePatch): Promise<Venue> {
+  if (patch.timeZone) await moveReservationsToTimeZone(write, patch.timeZone);
   await updateVenueRow(write, patch);
   return toVenue(write);
 }
