@@ -1,3 +1,4 @@
+import { addDays, analyticsApi, getLocalDate, getRangeEndingOn } from "@cloche/domain";
 import { renderModelPage } from "@cloche/guest-menu/model-page";
 import { devices } from "playwright-core";
 import { describe, expect, test } from "vitest";
@@ -121,6 +122,14 @@ describe("the poster stays", () => {
 });
 
 describe("AR", () => {
+  test("a loaded model and its launch are counted in the report", async () => {
+    await getLaunchUrl(ANDROID, "Risotto");
+    const query = getRangeEndingOn(addDays(getLocalDate(new Date(), "UTC"), 1), 3);
+    await expect
+      .poll(() => venue.owner.call(analyticsApi.getReport, { query }), POLL_OPTIONS)
+      .toSatisfy(({ totals }) => totals.modelViews > 0 && totals.arViews > 0);
+  });
+
   test("Android launches Scene Viewer with the GLB at a fixed size", async () => {
     const { href, searchParams } = await getLaunchUrl(ANDROID, "Risotto");
     expect(href).toMatch(/^intent:\/\/arvr\.google\.com\/scene-viewer\//);
