@@ -52,7 +52,7 @@ export default defineConfig(
     plugins: { "react-hooks": reactHooks },
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
-  restrictImports(["apps/mobile/src/**"], ["@cloche/server", "react-native-web"]),
+  restrictImports(["apps/mobile/src/**"], ["@cloche/server", "react-native-web$"]),
   restrictImports(["apps/server/src/**"], ["@cloche/mobile"]),
   restrictImports(["packages/*/src/**"], ["@cloche/mobile", "@cloche/server"]),
   restrictImports(["packages/domain/src/**"], ["@cloche/"]),

@@ -26,6 +26,7 @@ module.exports = {
   roots: ["<rootDir>/src", "<rootDir>/../../e2e/app"],
   testMatch: ["**/*.test.ts?(x)"],
   testTimeout: 120_000,
+  maxWorkers: "100%",
   cacheDirectory: "<rootDir>/../../.cache/jest",
   resolver: "react-native-worklets/jest/resolver",
   globalSetup: "<rootDir>/../../e2e/app/test/global-setup.ts",

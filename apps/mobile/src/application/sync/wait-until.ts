@@ -1,4 +1,3 @@
-import type { UnknownAction } from "@reduxjs/toolkit";
 import type { AppListener, RootState } from "@/application/store/store.types";
 
 /** Resolves when `predicate` holds, which may be at once. Rejects when `listener` is cancelled. */
