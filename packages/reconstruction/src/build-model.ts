@@ -18,7 +18,7 @@ export interface DishModel {
   triangleCount: number;
 }
 
-function scaleView(view: CalibratedView, scale: number): CalibratedView {
+export function scaleView(view: CalibratedView, scale: number): CalibratedView {
   return {
     ...view,
     camera: { ...view.camera, position: scaleVector(view.camera.position, scale) },
@@ -27,7 +27,7 @@ function scaleView(view: CalibratedView, scale: number): CalibratedView {
 
 /** Runs the stages from stereo to export. Until export, the unit of length is the dish's width. */
 export async function buildModel(
-  calibration: Pick<Calibration, "views" | "dishWidthM">,
+  calibration: Calibration,
   pool: TaskPool,
   onStage: (stage: JobStage) => void,
 ): Promise<DishModel> {
@@ -52,13 +52,14 @@ export async function buildModel(
     ),
   );
 
+  checkResult(await pool.run("measureAgreement", { projectors, stereoPairs }));
+
   onStage("texture");
-  const [agreement, unwrapped, plan] = await Promise.all([
-    pool.run("measureAgreement", { projectors, stereoPairs }),
+  const [unwrapped, plan] = await Promise.all([
     pool.run("unwrapMesh", surface),
     pool.run("planTexture", { mesh: surface, projectors }),
   ]);
-  checkResult(agreement);
+
   const texture = await bakeTexture(unwrapped, plan, pool);
 
   onStage("export");

@@ -27,12 +27,12 @@ export interface Reconstructor {
 /** The typical fraction of a job's time that has passed when each stage starts. */
 const STAGE_START_PROGRESS: Record<JobStage, number> = {
   segmentation: 0,
-  cameras: 0.4,
-  stereo: 0.55,
-  shape: 0.7,
-  mesh: 0.78,
-  texture: 0.86,
-  export: 0.96,
+  cameras: 0.45,
+  stereo: 0.65,
+  shape: 0.73,
+  mesh: 0.82,
+  texture: 0.87,
+  export: 0.97,
 };
 
 /** Loads the segmentation model and starts the worker threads. One job uses all of them. */

@@ -29,7 +29,9 @@ const OUT_OF_RANGE_COST = 1000;
 const RISE_COST = 30;
 /** The cost of climbing a wall of any height, such as that of a cup on its saucer. */
 const MAX_STEP_COST = 3;
-const RIM_RINGS = range(2, 9);
+const RIM_RINGS = range(1, 9);
+/** Further down a steep wall, the top photo may already show the soup. */
+const MAX_RIM_DEPTH_WIDTHS = 0.05;
 const MIN_RIM_COLOR_DENSITY = 5e-4;
 const PROFILE_BLUR_RINGS = 0.8;
 
@@ -118,8 +120,12 @@ export function fitUpperProfile(
   points: SurfacePoint[],
 ): Float32Array {
   const topView = getTopView(views);
+  const rimRings = RIM_RINGS.filter((ring) => {
+    const [bottom, top] = getRingRange(body, ring);
+    return top - bottom < MAX_RIM_DEPTH_WIDTHS;
+  });
   const rimColors = createColorHistogram(
-    RIM_RINGS.flatMap((ring) => listRingColors(topView, body, ring)),
+    rimRings.flatMap((ring) => listRingColors(topView, body, ring)),
     1,
   );
   const ringCosts = collectRingHeights(body, points).map((heights, ring) => {

@@ -12,10 +12,12 @@ const USABLE_LEVELS = [60, 245] as const;
 const MIN_SAMPLE_COUNT = 30;
 /** A larger difference between channels comes from reflections, not from white balance. */
 const MAX_TINT_FACTOR = 1.06;
-// A dish photographed in dim light is brightened until its brightest parts reach this level.
+// A dish photographed in dim light is brightened so that its brightest parts approach this level.
 const HIGHLIGHT_QUANTILE = 0.98;
 const HIGHLIGHT_LEVEL = 228;
-const MAX_BRIGHTENING = 1.3;
+/** Below 1, because the dish may really be dark. */
+const BRIGHTENING_EXPONENT = 0.7;
+const MAX_BRIGHTENING = 1.6;
 
 function mapChannels(getValue: (channel: number) => number): Vector3 {
   return [getValue(0), getValue(1), getValue(2)];
@@ -51,7 +53,7 @@ function brightenPhotos(projectors: Projector[], surfels: Surfel[]): Projector[]
   const level = quantile(surfels, HIGHLIGHT_QUANTILE, (surfel) =>
     max(blendPhotos(projectors, surfel, "soft").color),
   )!;
-  const factor = clamp(HIGHLIGHT_LEVEL / level, 1, MAX_BRIGHTENING);
+  const factor = clamp((HIGHLIGHT_LEVEL / level) ** BRIGHTENING_EXPONENT, 1, MAX_BRIGHTENING);
   return projectors.map((projector) => ({
     ...projector,
     gain: scaleVector(projector.gain, factor),

@@ -17,10 +17,11 @@ export interface TaskPool {
 /** No stage splits into more tasks than this, and each thread costs memory. */
 const MAX_THREAD_COUNT = 6;
 
-export function createTaskPool(): TaskPool {
+export function createTaskPool(
+  threadCount: number = Math.min(availableParallelism(), MAX_THREAD_COUNT),
+): TaskPool {
   // The worker file is beside this module: TypeScript in the source tree, JavaScript in a bundle.
   const extension = path.extname(import.meta.url);
-  const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
   const piscina = new Piscina({
     filename: new URL(`reconstruction.worker${extension}`, import.meta.url).href,
     execArgv:
