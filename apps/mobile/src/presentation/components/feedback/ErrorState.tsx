@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { getErrorMessage } from "@/presentation/text/error.text";
 import type { PressHandler } from "../buttons/Touchable";
 import { EmptyState } from "./EmptyState";
@@ -11,12 +12,18 @@ interface ErrorStateProps {
 
 export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactElement {
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
-      title={title}
-      message={getErrorMessage(error)}
-      action={{ label: "Try again", onPress: onRetry }}
-    />
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={title}
+        message={getErrorMessage(error)}
+        action={{ label: "Try again", onPress: onRetry }}
+      />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
