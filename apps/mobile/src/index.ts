@@ -14,11 +14,9 @@ const settingsSchema = z.object({
 });
 
 const settings = settingsSchema.parse(Constants.expoConfig?.extra);
+// This configures NetInfo, which removes its listeners, so it precedes Bugsnag, which adds some.
+const deviceServices = createDeviceServices(settings.apiUrl);
 const crashReporter = startCrashReporter(settings.bugsnag.apiKey, settings.releaseStage);
-const { App } = createApp({
-  ...createDeviceServices(settings.apiUrl),
-  billing: new StoreBilling(),
-  crashReporter,
-});
+const { App } = createApp({ ...deviceServices, billing: new StoreBilling(), crashReporter });
 
 registerRootComponent(App);

@@ -25,6 +25,8 @@ export interface Application {
   store: AppStore;
   /** Resolves when the cache and the queues have been read from storage. */
   restored: Promise<void>;
+  /** Reads them again, after `restored` has rejected. */
+  retryRestore: () => Promise<void>;
   /** Ends the background tasks, and resolves when the cache has been written. */
   stop: () => Promise<void>;
 }
@@ -76,9 +78,10 @@ export function startApplication(services: AppServices, timing?: Partial<SyncTim
   const reducer = createRootReducer(createPersistedReducers(services, cacheStorage));
   const store = createStore(reducer, context, listeners.middleware);
   const persistor = persistStore(store);
+  const rehydrated = waitForRehydration(persistor);
 
   async function restoreState(): Promise<void> {
-    const [queues] = await Promise.all([context.outboxFile.read(), waitForRehydration(persistor)]);
+    const [queues] = await Promise.all([context.outboxFile.read(), rehydrated]);
     await store.dispatch(restoreSession());
     store.dispatch(queuesRestored(queues));
   }
@@ -90,5 +93,5 @@ export function startApplication(services: AppServices, timing?: Partial<SyncTim
     await persistor.flush();
   }
 
-  return { store, restored: restoreState(), stop };
+  return { store, restored: restoreState(), retryRestore: restoreState, stop };
 }

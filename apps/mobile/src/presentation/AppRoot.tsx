@@ -5,13 +5,22 @@ import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { selectAccent, selectThemeMode } from "@/application/preferences";
+import { useServices } from "@/application/services/useServices";
+import type { Application } from "@/application/start-application";
 import { useAppSelector } from "@/application/store/hooks";
 import { createTheme } from "@/config/theme";
 import { ToastProvider } from "./components/feedback/ToastProvider";
+import { ErrorBoundary } from "./ErrorBoundary";
 import { RootNavigator } from "./navigation/RootNavigator";
+import { RestoreGate } from "./RestoreGate";
 import { ReservationWatcher } from "./screens/reservations/ReservationWatcher";
 
-export function AppRoot(): ReactElement {
+interface AppRootProps {
+  application: Application;
+}
+
+export function AppRoot({ application }: AppRootProps): ReactElement {
+  const { crashReporter } = useServices();
   const themeMode = useAppSelector(selectThemeMode);
   const accent = useAppSelector(selectAccent);
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
@@ -23,10 +32,14 @@ export function AppRoot(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <NavigationContainer theme={theme}>
           <StatusBar style={theme.dark ? "light" : "dark"} />
-          <ToastProvider>
-            <RootNavigator />
-            <ReservationWatcher />
-          </ToastProvider>
+          <RestoreGate application={application}>
+            <ErrorBoundary crashReporter={crashReporter}>
+              <ToastProvider>
+                <RootNavigator />
+                <ReservationWatcher />
+              </ToastProvider>
+            </ErrorBoundary>
+          </RestoreGate>
         </NavigationContainer>
       </SafeAreaProvider>
     </GestureHandlerRootView>
