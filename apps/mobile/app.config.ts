@@ -18,13 +18,24 @@ function addAppLinks(config: Partial<ExpoConfig>, host: string): Partial<ExpoCon
   };
 }
 
+/** Release builds refuse plain HTTP on both platforms, and app links require HTTPS. */
+function parseApiUrl(text = ""): URL {
+  if (!text.startsWith("https://") || !URL.canParse(text)) {
+    throw new Error("Set API_URL to the server's PUBLIC_URL, such as https://menu.example.com");
+  }
+  return new URL(text);
+}
+
 /** Adds the build's settings to app.json. src/index.ts reads them. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   const environment: Partial<Record<string, string>> = process.env;
-  const { API_URL: apiUrl, BUGSNAG_API_KEY: apiKey, RELEASE_STAGE = "production" } = environment;
-  if (!apiUrl) throw new Error("Set API_URL to the server's public address.");
+  const { origin, hostname } = parseApiUrl(environment.API_URL);
   return {
-    ...addAppLinks(config, new URL(apiUrl).hostname),
-    extra: { apiUrl, releaseStage: RELEASE_STAGE, bugsnag: { apiKey } },
+    ...addAppLinks(config, hostname),
+    extra: {
+      apiUrl: origin,
+      releaseStage: environment.RELEASE_STAGE || "production",
+      bugsnag: { apiKey: environment.BUGSNAG_API_KEY },
+    },
   };
 }

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
 import { StartupError } from "@cloche/server/config";
 
-/** Linux packages of PostgreSQL admit the local user on this socket, and want a password on TCP. */
+/** Linux packages of PostgreSQL use peer authentication on this socket, and a password on TCP. */
 const SOCKET_DIRECTORY = "/var/run/postgresql";
 
 function getDefaultDatabaseUrl(): string {
@@ -12,10 +12,10 @@ function getDefaultDatabaseUrl(): string {
 
 /** `DATABASE_URL`, or `cloche_dev` on the local server. The role defaults to the system user. */
 export function getDatabaseUrl(): string {
-  const text = process.env.DATABASE_URL ?? getDefaultDatabaseUrl();
-  if (!URL.canParse(text)) {
+  const text = process.env.DATABASE_URL || getDefaultDatabaseUrl();
+  if (!URL.canParse(text) || !getDatabaseName(text)) {
     throw new StartupError(
-      "DATABASE_URL is not a URL: write postgres://user:password@host:5432/cloche_dev, with the password percent-encoded.",
+      "DATABASE_URL is not the URL of a database: write postgres://user:password@host:5432/cloche_dev, with the password percent-encoded.",
     );
   }
   const url = new URL(text);

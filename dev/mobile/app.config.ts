@@ -10,4 +10,11 @@ const config = JSON.parse(
 
 const environment: Partial<Record<string, string>> = process.env;
 
-export default { ...config, extra: { serverPort: environment.SERVER_PORT ?? DEFAULT_SERVER_PORT } };
+/** With identifiers of its own, a development build never shares the store app's token or outbox. */
+export default {
+  ...config,
+  name: `${config.name} Dev`,
+  ios: { ...config.ios, bundleIdentifier: `${appJson.expo.ios.bundleIdentifier}.dev` },
+  android: { ...config.android, package: `${appJson.expo.android.package}.dev` },
+  extra: { serverPort: environment.SERVER_PORT ?? DEFAULT_SERVER_PORT },
+} satisfies ExpoConfig;

@@ -26,7 +26,7 @@ export function readDevelopmentConfig(): BaseConfig {
     STORAGE_DIRECTORY: join(import.meta.dirname, "../../.cache/storage"),
     LOG_LEVEL: "warn",
     ...process.env,
-    PUBLIC_URL: process.env.PUBLIC_URL ?? getDefaultPublicUrl(),
+    PUBLIC_URL: process.env.PUBLIC_URL || getDefaultPublicUrl(),
     DATABASE_URL: getDatabaseUrl(),
   });
 }

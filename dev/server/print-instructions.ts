@@ -10,8 +10,8 @@ export async function printInstructions(publicUrl: string, startsExpo: boolean):
   ];
   if (startsExpo) {
     lines.push(
-      "\nAndroid:  install Expo Go, and scan Expo's QR code below with it.",
-      "iPhone:   install a development build (see README.md); the App Store's Expo Go is too old.",
+      "\nAndroid:  install Expo Go for SDK 57 from https://expo.dev/go, and scan Expo's QR code below.",
+      "iPhone:   install a development build (docs/mobile-builds.md); the App Store's Expo Go is too old.",
       `No phone: open ${menuUrl} in a browser.`,
     );
   }
