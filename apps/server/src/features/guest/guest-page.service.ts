@@ -14,7 +14,8 @@ import type { GuestRequest } from "./guest-request";
 import { selectLanguage, selectPage } from "./page-selection.service";
 import type { PublishedVenueCache } from "./published-venue.cache";
 
-const MAX_CACHE_BYTES = 128 * 1024 * 1024;
+/** The size of the page cache, relative to `menuCacheBytes`. */
+const CACHE_SIZE_FACTOR = 0.25;
 const MAX_ETAG_COUNT = 100_000;
 
 /** A page's bytes with its Brotli and gzip copies, relative to the page alone. */
@@ -32,15 +33,16 @@ export interface GuestPage {
 export class GuestPageService {
   readonly #services: Services;
   readonly #venues: PublishedVenueCache;
-  readonly #pages = new LRUCache<string, Required<GuestPage>>({
-    maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: ({ body }) => Math.ceil(body.bytes.length * STORED_SIZE_FACTOR),
-  });
+  readonly #pages: LRUCache<string, Required<GuestPage>>;
   /** Outlives `#pages`, so that a poll never has to render an evicted page again. */
   readonly #etags = new LRUCache<string, string>({ max: MAX_ETAG_COUNT });
 
   constructor(services: Services, venues: PublishedVenueCache) {
     this.#services = services;
+    this.#pages = new LRUCache<string, Required<GuestPage>>({
+      maxSize: services.menuCacheBytes * CACHE_SIZE_FACTOR,
+      sizeCalculation: ({ body }) => Math.ceil(body.bytes.length * STORED_SIZE_FACTOR),
+    });
     this.#venues = venues;
   }
 
