@@ -1,8 +1,10 @@
-import { tableApi } from "@cloche/domain";
+import { designApi, tableApi } from "@cloche/domain";
 import { screen, waitFor } from "@testing-library/react-native";
 import { strFromU8, strToU8, unzipSync } from "fflate";
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import sharp from "sharp";
+import { refreshSnapshot } from "@/application/sync";
 import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
 import { launchApp } from "./test/launch-app";
 import { pressControls, typeText } from "./test/screen-steps";
@@ -21,7 +23,19 @@ async function openTables(labels, menuFields = { published: true }) {
     await app.waitUntilSynced();
     return (await venue.owner.call(tableApi.listTables)).tables;
   }
-  return { app, tables, otherMenu, listStoredTables };
+  return { app, venue, menu, tables, otherMenu, listStoredTables };
+}
+
+async function addLogo({ app, venue, menu }) {
+  const create = { width: 400, height: 100, channels: 3, background: "green" };
+  const bytes = await sharp({ create }).png().toBuffer();
+  const { url } = await venue.owner.uploadImage(bytes);
+  await venue.owner.call(designApi.updateDesign, {
+    params: { id: menu.designId },
+    body: { logoUrl: url },
+  });
+  app.photos.readCachedImage = async () => `data:image/png;base64,${bytes.toString("base64")}`;
+  await app.dispatch(refreshSnapshot());
 }
 
 async function findSharedFile(app) {
@@ -60,12 +74,14 @@ describe("exporting", () => {
     },
   );
 
-  test("a sticker with the longest label has a code of at least 2 cm", async () => {
-    const { app } = await openTables(["W".repeat(60)]);
+  test("a sticker fits a logo, the longest label and a code of at least 2 cm", async () => {
+    const { app, venue, menu } = await openTables(["W".repeat(60)]);
+    await addLogo({ app, venue, menu });
 
     await pressControls("Export all tables", "Layout", "Sticker sheet", "Export PDF");
 
-    const { codes } = await inspectPrintedPdf(app);
+    const { codes, objectTypes } = await inspectPrintedPdf(app);
+    expect(objectTypes).toContain("image");
     expect(codes[0].widthMm).toBeGreaterThanOrEqual(20);
   });
 

@@ -3,7 +3,7 @@ import { getPalette } from "../design/styles";
 import { createTheme } from "../design/theme";
 
 export interface CardColors {
-  /** The menu's own background, on which the venue's logo is known to be visible. */
+  /** The menu's own background. */
   header: string;
   headerText: string;
   /** Readable on `paper`. */

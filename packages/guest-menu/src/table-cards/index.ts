@@ -1,6 +1,6 @@
 export { CARD_CAPTIONS } from "./captions";
 export { getCardColors } from "./card-colors";
-export { formatShortUrl, getLabelScale } from "./card-text";
+export { formatShortUrl, getFontScale } from "./card-text";
 export { type CodeCard, renderCardSheets } from "./render-card-sheets";
 export {
   getRegionalPaperName,

@@ -4,13 +4,14 @@ import type { DesignSettings, Venue } from "@cloche/domain";
 import type { VNode } from "preact";
 import { renderToString } from "preact-render-to-string";
 import { CARD_CAPTIONS } from "./captions";
-import { formatShortUrl, getLabelScale } from "./card-text";
+import { formatShortUrl, getFontScale } from "./card-text";
 import { CutMarks } from "./CutMarks";
 import { QrCode } from "./QrCode";
 import { createSheetCss } from "./sheet-css";
 import { PAPER_SIZES, SHEET_LAYOUTS, type PaperName, type SheetLayoutName } from "./sheet-layouts";
 
 const LABEL_FONT_EM = 1.9;
+const VENUE_FONT_EM = 1.25;
 
 export interface CodeCard {
   /** Empty for the code of the whole venue. */
@@ -31,19 +32,19 @@ function Card({ card, options }: { card: CodeCard; options: CardSheetOptions }):
   return (
     <article class="card">
       <header>
-        {options.logoDataUrl && (
-          <svg class="logo" viewBox="0 0 100 100">
-            <use href="#logo" />
-          </svg>
-        )}
-        <p class="venue" dir="auto">
+        {options.logoDataUrl && <div class="logo" />}
+        <p
+          class="venue"
+          dir="auto"
+          style={{ fontSize: `${VENUE_FONT_EM * getFontScale("venueName", options.venue.name)}em` }}
+        >
           {options.venue.name}
         </p>
       </header>
       <p
         class="label"
         dir="auto"
-        style={{ fontSize: `${LABEL_FONT_EM * getLabelScale(card.label)}em` }}
+        style={{ fontSize: `${LABEL_FONT_EM * getFontScale("label", card.label)}em` }}
       >
         {card.label}
       </p>
@@ -62,7 +63,13 @@ function Card({ card, options }: { card: CodeCard; options: CardSheetOptions }):
 export function renderCardSheets(options: CardSheetOptions): string {
   const { cards, venue, design, logoDataUrl } = options;
   const layout = SHEET_LAYOUTS[options.layoutName];
-  const css = createSheetCss(PAPER_SIZES[options.paperName], layout, design, venue.defaultLang);
+  const css = createSheetCss(
+    PAPER_SIZES[options.paperName],
+    layout,
+    design,
+    venue.defaultLang,
+    logoDataUrl,
+  );
   const cardsPerSheet = layout.columnCount * layout.rowCount;
   const sheets = Array.from({ length: Math.ceil(cards.length / cardsPerSheet) }, (_, index) =>
     cards.slice(index * cardsPerSheet, (index + 1) * cardsPerSheet),
@@ -75,13 +82,8 @@ export function renderCardSheets(options: CardSheetOptions): string {
         <style dangerouslySetInnerHTML={{ __html: css }} />
       </head>
       <body>
-        {logoDataUrl && (
-          <svg class="definitions">
-            <defs>
-              <image id="logo" href={logoDataUrl} width="100" height="100" />
-            </defs>
-          </svg>
-        )}
+        {/* A web view prints at the load event, which always waits for an `img`. */}
+        {logoDataUrl && <img src={logoDataUrl} alt="" hidden />}
         {sheets.map((sheetCards) => (
           <section class="sheet">
             <div class="grid">

@@ -13,6 +13,7 @@ export function createSheetCss(
   layout: SheetLayout,
   design: DesignSettings,
   language: Language,
+  logoDataUrl: string | null,
 ): string {
   const colors = getCardColors(design);
   const topMarginMm = (paper.heightMm - layout.rowCount * layout.heightMm) / 2;
@@ -20,7 +21,6 @@ export function createSheetCss(
 @page { size: ${paper.widthMm}mm ${paper.heightMm}mm; margin: 0 }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact }
 body { color: ${colors.ink}; font-family: ${getSystemFontStack("sans-serif", language)} }
-.definitions { position: absolute; width: 0; height: 0 }
 .sheet { width: ${paper.widthMm}mm; padding: ${topMarginMm}mm 0 7mm; break-inside: avoid }
 .sheet + .sheet { break-before: page }
 .grid {
@@ -38,16 +38,17 @@ header {
   width: 100%; height: 4.4em; padding: 0 0.8em;
   background: ${colors.header}; color: ${colors.headerText};
 }
-.logo { flex: none; width: 3.2em; height: 3.2em }
+.logo {
+  content: ${logoDataUrl ? `url("${logoDataUrl}")` : "none"}; object-fit: contain;
+  flex: none; max-width: 40%; height: 3.2em; border-radius: 0.3em; background: ${colors.paper};
+}
 .venue, .label {
   font-family: ${getSystemFontStack(GUEST_FONTS[design.font].fontClass, language)}; font-weight: 700;
+  line-height: 1.1;
 }
-.venue {
-  display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden;
-  font-size: 1.25em;
-}
-.label { max-width: 94%; color: ${colors.accent}; line-height: 1.1 }
+.label { max-width: 94%; color: ${colors.accent} }
 .code { flex: none; width: ${layout.codeMm}mm; height: ${layout.codeMm}mm; fill: ${colors.ink} }
+footer { padding: 0 0.8em }
 .caption { font-weight: 600 }
 .url { margin-top: 0.2em; font-size: max(0.72em, 2mm) }`;
 }

@@ -7,6 +7,8 @@ test.each([
   ["Room 09 to 10", ["Room 09", "Room 10"]],
   ["Floor 2 table 1..2", ["Floor 2 table 1", "Floor 2 table 2"]],
   ["テラス1~2", ["テラス1", "テラス2"]],
+  ["テラス１〜２", ["テラス1", "テラス2"]],
+  ["طاولة ١-٢", ["طاولة 1", "طاولة 2"]],
 ])("%j is a range", (text, expectedLabels) => {
   expect(listRangeLabels(parseLabelRange(text))).toEqual(expectedLabels);
 });

@@ -1,5 +1,7 @@
+import { normalizeTypedText } from "@cloche/domain";
+
 /** A prefix and two numbers. The prefix may be repeated, as in "T1–T12". */
-const RANGE_PATTERN = /^(.*?)(\d{1,9})\s*(?:[-–—~]|\.{2,3}|…|to)\s*\1?(\d{1,9})$/i;
+const RANGE_PATTERN = /^(.*?)(\d{1,9})\s*(?:[-–—−~〜]|\.{2,3}|to)\s*\1?(\d{1,9})$/i;
 
 const labelCollator = new Intl.Collator(undefined, { numeric: true });
 
@@ -13,7 +15,7 @@ export interface LabelRange {
 
 /** Parses text such as "Terrace 1–24". Returns `null` unless it holds an ascending range. */
 export function parseLabelRange(text: string): LabelRange | null {
-  const [, prefix = "", first = "", last = ""] = RANGE_PATTERN.exec(text.trim()) ?? [];
+  const [, prefix = "", first = "", last = ""] = RANGE_PATTERN.exec(normalizeTypedText(text)) ?? [];
   const count = Number(last) - Number(first) + 1;
   return count > 1 ? { prefix, firstNumber: Number(first), count, digitCount: first.length } : null;
 }

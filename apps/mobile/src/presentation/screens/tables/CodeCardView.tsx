@@ -2,11 +2,11 @@ import {
   CARD_CAPTIONS,
   formatShortUrl,
   getCardColors,
-  getLabelScale,
+  getFontScale,
   type CodeCard,
 } from "@cloche/guest-menu/table-cards";
 import { Image } from "expo-image";
-import type { ReactElement, Ref } from "react";
+import { useState, type ReactElement, type Ref } from "react";
 import { StyleSheet, Text, View, type TextProps } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { useCurrentVenue } from "@/application/session";
@@ -17,6 +17,8 @@ const CODE_SIZE = 150;
 /** Four modules of the smallest code that a URL gives, which has 25. */
 const QUIET_ZONE_SIZE = (CODE_SIZE * 4) / 25;
 const LABEL_FONT_SIZE = 24;
+const VENUE_FONT_SIZE = 16;
+const LOGO_HEIGHT = 40;
 
 interface CodeCardViewProps {
   card: CodeCard;
@@ -28,13 +30,37 @@ function CardText(props: TextProps): ReactElement {
   return <Text allowFontScaling={false} {...props} />;
 }
 
+function CardLogo({
+  url,
+  backgroundColor,
+}: {
+  url: string;
+  backgroundColor: string;
+}): ReactElement {
+  const [width, setWidth] = useState(LOGO_HEIGHT);
+  return (
+    <Image
+      source={url}
+      contentFit="contain"
+      onLoad={({ source }) => setWidth((LOGO_HEIGHT * source.width) / source.height)}
+      // Otherwise `source` is the downscaled image, whose size changes with `width`.
+      allowDownscaling={false}
+      style={[styles.logo, { width, backgroundColor }]}
+    />
+  );
+}
+
 export function CodeCardView({ card, ref }: CodeCardViewProps): ReactElement {
   const venue = useCurrentVenue();
   const design = useAppSelector(selectCardDesign);
   const colors = getCardColors(design);
   const labelStyle = {
     color: colors.accent,
-    fontSize: LABEL_FONT_SIZE * getLabelScale(card.label),
+    fontSize: LABEL_FONT_SIZE * getFontScale("label", card.label),
+  };
+  const venueStyle = {
+    color: colors.headerText,
+    fontSize: VENUE_FONT_SIZE * getFontScale("venueName", venue.name),
   };
   return (
     // Android can capture only a view that is not flattened into its parent.
@@ -48,12 +74,8 @@ export function CodeCardView({ card, ref }: CodeCardViewProps): ReactElement {
     >
       <View style={[styles.frame, { borderColor: colors.accent }]}>
         <View style={[styles.header, { backgroundColor: colors.header }]}>
-          {design.logoUrl ? (
-            <Image source={design.logoUrl} contentFit="contain" style={styles.logo} />
-          ) : null}
-          <CardText numberOfLines={2} style={[styles.venue, { color: colors.headerText }]}>
-            {venue.name}
-          </CardText>
+          {design.logoUrl ? <CardLogo url={design.logoUrl} backgroundColor={colors.paper} /> : null}
+          <CardText style={[styles.venue, venueStyle]}>{venue.name}</CardText>
         </View>
         {card.label ? <CardText style={[styles.label, labelStyle]}>{card.label}</CardText> : null}
         <View style={styles.quietZone}>
@@ -88,11 +110,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 8,
-    height: 56,
+    minHeight: 56,
     paddingHorizontal: 10,
   },
-  logo: { width: 40, height: 40 },
-  venue: { flexShrink: 1, fontSize: 16, fontWeight: "700", textAlign: "center" },
+  logo: { maxWidth: 90, height: LOGO_HEIGHT, borderRadius: 4 },
+  venue: { flexShrink: 1, fontWeight: "700", textAlign: "center" },
   label: { paddingTop: 14, paddingHorizontal: 10, fontWeight: "700", textAlign: "center" },
   quietZone: { padding: QUIET_ZONE_SIZE },
   caption: { paddingHorizontal: 10, fontSize: 14, fontWeight: "600", textAlign: "center" },

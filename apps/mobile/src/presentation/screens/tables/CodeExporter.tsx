@@ -20,7 +20,7 @@ import {
 import { useAsyncAction } from "@/presentation/hooks";
 import { formatCount } from "@/presentation/text/count.text";
 import { CodeCardView } from "./CodeCardView";
-import { ExportSettingsFields } from "./ExportSettingsFields";
+import { FormatChips, PdfSettingsRows } from "./ExportSettingsFields";
 import { useCardCapture } from "./useCardCapture";
 
 interface CodeExporterProps {
@@ -112,8 +112,9 @@ export function CodeExporter({ fileTitle, codes, children }: CodeExporterProps):
           message={`The export leaves out ${formatCount(unsentCount, "new table")} until your phone has a connection.`}
         />
       )}
+      <FormatChips value={settings} onChange={setSettings} />
       <CodeCardView ref={viewRef} card={displayedCard} />
-      <ExportSettingsFields value={settings} onChange={setSettings} />
+      {settings.format === "pdf" && <PdfSettingsRows value={settings} onChange={setSettings} />}
       {children}
     </ScreenContainer>
   );

@@ -26,36 +26,37 @@ interface ExportSettingsFieldsProps {
   onChange: (value: ExportSettings) => void;
 }
 
-export function ExportSettingsFields({ value, onChange }: ExportSettingsFieldsProps): ReactElement {
+export function FormatChips({ value, onChange }: ExportSettingsFieldsProps): ReactElement {
+  return (
+    <ChipGroup>
+      {FORMATS.map((format) => (
+        <Chip
+          key={format}
+          role="radio"
+          label={format.toUpperCase()}
+          isSelected={format === value.format}
+          onPress={() => onChange({ ...value, format })}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+export function PdfSettingsRows({ value, onChange }: ExportSettingsFieldsProps): ReactElement {
   return (
     <View>
-      <ChipGroup>
-        {FORMATS.map((format) => (
-          <Chip
-            key={format}
-            role="radio"
-            label={format.toUpperCase()}
-            isSelected={format === value.format}
-            onPress={() => onChange({ ...value, format })}
-          />
-        ))}
-      </ChipGroup>
-      {value.format === "pdf" && (
-        <>
-          <SelectRow
-            title="Layout"
-            options={LAYOUT_OPTIONS}
-            value={value.layoutName}
-            onChange={(layoutName) => onChange({ ...value, layoutName })}
-          />
-          <SelectRow
-            title="Paper"
-            options={PAPER_OPTIONS}
-            value={value.paperName}
-            onChange={(paperName) => onChange({ ...value, paperName })}
-          />
-        </>
-      )}
+      <SelectRow
+        title="Layout"
+        options={LAYOUT_OPTIONS}
+        value={value.layoutName}
+        onChange={(layoutName) => onChange({ ...value, layoutName })}
+      />
+      <SelectRow
+        title="Paper"
+        options={PAPER_OPTIONS}
+        value={value.paperName}
+        onChange={(paperName) => onChange({ ...value, paperName })}
+      />
     </View>
   );
 }
