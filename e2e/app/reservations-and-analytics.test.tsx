@@ -43,6 +43,14 @@ describe("Reservations", () => {
       .reservations;
   }
 
+  async function acceptAsColleague() {
+    const [{ id }] = await listReservations("new");
+    await venue.manager.call(reservationApi.answerReservation, {
+      params: { id },
+      body: { status: "accepted" },
+    });
+  }
+
   function waitForPendingCount(count) {
     return waitFor(() => {
       const controls = screen.getAllByLabelText("Reservations", { includeHiddenElements: true });
@@ -93,14 +101,17 @@ describe("Reservations", () => {
     );
   });
 
+  test("a colleague's answer to a guest without an e-mail address is marked as unsent", async () => {
+    await openRequest({ contact: "+49 30 23125 401" });
+    await acceptAsColleague();
+    await pressControls("Accepted");
+    expect(await screen.findByText(/^No e-mail was sent/)).toBeTruthy();
+  });
+
   test("answering after a colleague says so", async () => {
     await openRequest();
     await pressControls("Decline Ada");
-    const [{ id }] = await listReservations("new");
-    await venue.manager.call(reservationApi.answerReservation, {
-      params: { id },
-      body: { status: "accepted" },
-    });
+    await acceptAsColleague();
     await pressControls("Decline request");
     expect(await screen.findByText("This request was already answered or cancelled.")).toBeTruthy();
   });

@@ -4,7 +4,7 @@ import { requestReservation } from "../../testing/request-reservation";
 import { createTestVenue } from "../../testing/start-test-server";
 import type { TestVenue } from "../../testing/test-venue";
 import type { Scene } from "../scene";
-import { openDrawerEntry, pressControl, waitForText } from "../scene-steps";
+import { goOffline, openDrawerEntry, pressControl, waitForText } from "../scene-steps";
 
 const GUEST = { name: "Lena Hoffmann", contact: "+49 30 23125 401" };
 
@@ -40,10 +40,17 @@ async function fillGuestForm(page: Page, values: Record<string, string>): Promis
 }
 
 export const scenes: Scene[] = [
-  ...["New", "Accepted", "Declined"].map((tab): Scene => ({
+  ...["New", "Accepted", "Declined", "Past"].map((tab): Scene => ({
     name: `reservations-${tab.toLowerCase()}`,
     prepare: ({ page }) => openList(page, tab),
   })),
+  {
+    name: "reservations-offline",
+    async prepare({ page }) {
+      await openList(page, "New");
+      await goOffline(page);
+    },
+  },
   {
     name: "reservations-message",
     async prepare({ page }) {

@@ -12,6 +12,7 @@ import { useCurrentVenue } from "@/application/session";
 import { SPACING, type Tone } from "@/config/theme";
 import { Badge, Button, IconButton, Text } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
+import { useCurrentMinute } from "@/presentation/screens/schedules/useCurrentMinute";
 import { formatCount } from "@/presentation/text/count.text";
 import { callGuest, mailGuest, textGuest } from "./contact.links";
 import { formatTime } from "./reservation.text";
@@ -94,11 +95,25 @@ function AnswerButtons({ reservation, actions }: Required<ReservationRowProps>):
   );
 }
 
+function TimeWarning({ at }: Pick<Reservation, "at">): ReactElement | null {
+  const { timeZone, openingHours } = useCurrentVenue();
+  const now = useCurrentMinute();
+  if (new Date(at) < now) return <Badge tone="warning" label="This time has passed" />;
+  return isOutsideOpeningHours(
+    openingHours,
+    getLocalDate(at, timeZone),
+    formatTime(at, timeZone),
+  ) ? (
+    <Badge tone="warning" label="Outside opening hours" />
+  ) : null;
+}
+
 export function ReservationRow({ reservation, actions }: ReservationRowProps): ReactElement {
   const colors = useColors();
-  const { timeZone, defaultLang, openingHours } = useCurrentVenue();
+  const { timeZone, defaultLang } = useCurrentVenue();
   const { name, contact, partySize, at, note, message, status, lang, tableLabel } = reservation;
   const time = formatTime(at, timeZone);
+  const isAnswered = status === "accepted" || status === "declined";
   const details = [
     contact,
     lang !== defaultLang && LANGUAGE_NAMES[lang].english,
@@ -123,11 +138,12 @@ export function ReservationRow({ reservation, actions }: ReservationRowProps): R
         </Text>
       )}
       {(!actions || status === "cancelled") && <Badge {...STATUS_BADGES[status]} />}
-      {actions &&
-        status === "new" &&
-        isOutsideOpeningHours(openingHours, getLocalDate(at, timeZone), time) && (
-          <Badge tone="warning" label="Outside opening hours" />
-        )}
+      {actions && status === "new" && <TimeWarning at={at} />}
+      {actions && isAnswered && !isEmailContact(contact) && (
+        <Text variant="caption" color="textMuted">
+          No e-mail was sent. Text or call, if nobody has yet.
+        </Text>
+      )}
       {actions && status !== "cancelled" && (
         <AnswerButtons reservation={reservation} actions={actions} />
       )}
