@@ -1,6 +1,8 @@
+import { analyticsApi } from "@cloche/domain";
 import type { Page } from "playwright-core";
+import { createTestVenue } from "../../testing/start-test-server";
 import type { Scene } from "../scene";
-import { openDrawerEntry, pressControl, waitForText } from "../scene-steps";
+import { goOffline, openDrawerEntry, pressControl, waitForText } from "../scene-steps";
 
 async function openReport(page: Page, preset = "7 days"): Promise<void> {
   await openDrawerEntry(page, "Analytics");
@@ -22,6 +24,26 @@ function createSectionScene(name: string, heading: string): Scene {
 
 export const scenes: Scene[] = [
   { name: "analytics", prepare: ({ page }) => openReport(page) },
+  {
+    name: "analytics-today",
+    // The demo venue has no views before it opens.
+    async login(serverUrl) {
+      const venue = await createTestVenue(serverUrl);
+      const { menu } = await venue.createMenuTree({}, { published: true });
+      const view = { type: "view", venueId: venue.id, menuId: menu.id, lang: "en" } as const;
+      await venue.owner.call(analyticsApi.sendEvents, { body: { events: [view, view, view] } });
+      return venue.logins.owner.token;
+    },
+    prepare: ({ page }) => openReport(page, "Today"),
+  },
+  {
+    name: "analytics-offline",
+    async prepare({ page }) {
+      await goOffline(page);
+      await openDrawerEntry(page, "Analytics");
+      await waitForText(page, "Couldn't load analytics");
+    },
+  },
   createSectionScene("analytics-dishes", "Top dishes"),
   createSectionScene("analytics-hours", "Peak hours"),
   {

@@ -1,12 +1,14 @@
-import type { AnalyticsReport, ReportTraffic } from "@cloche/domain";
+import { type AnalyticsReport, getLocalDateTime, type ReportTraffic } from "@cloche/domain";
 import moment from "moment";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import { Line, Svg } from "react-native-svg";
+import { useCurrentVenue } from "@/application/session";
 import { SPACING } from "@/config/theme";
 import { Text } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
+import { useCurrentMinute } from "@/presentation/screens/schedules/useCurrentMinute";
 import { useVenueDate } from "@/presentation/screens/schedules/useVenueDate";
 import { formatCount } from "@/presentation/text/count.text";
 import { formatHour, formatRange, formatShortDate } from "./analytics.text";
@@ -21,9 +23,13 @@ interface LegendEntryProps {
   dashPattern?: number[];
 }
 
-/** A single day is drawn hour by hour. */
-function listPoints({ views, peakHours }: ReportTraffic): { value: number }[] {
-  return (views.length === 1 ? peakHours : views).map(({ count }) => ({ value: count }));
+/** A single day is drawn hour by hour, up to `localNow` (`YYYY-MM-DDTHH:MM`). */
+function listPoints(
+  { from, views, peakHours }: ReportTraffic,
+  localNow: string,
+): { value: number }[] {
+  const startedHours = peakHours.filter(({ hour }) => `${from}T${formatHour(hour)}` <= localNow);
+  return (views.length === 1 ? startedHours : views).map(({ count }) => ({ value: count }));
 }
 
 function listLabels({ views, from, to }: ReportTraffic, today: string): string[] {
@@ -49,8 +55,9 @@ function LegendEntry({ traffic, color, dashPattern }: LegendEntryProps): ReactEl
 export function ViewsChart({ report }: { report: AnalyticsReport }): ReactElement {
   const colors = useColors();
   const today = useVenueDate();
-  const points = listPoints(report);
-  const previousPoints = listPoints(report.previous);
+  const localNow = getLocalDateTime(useCurrentMinute(), useCurrentVenue().timeZone);
+  const points = listPoints(report, localNow);
+  const previousPoints = listPoints(report.previous, localNow);
   return (
     <View style={styles.chart}>
       <ChartFrame
@@ -68,8 +75,11 @@ export function ViewsChart({ report }: { report: AnalyticsReport }): ReactElemen
             color2={colors.primary}
             thickness2={2.5}
             initialSpacing={0}
-            spacing={axisProps.width / (points.length - 1)}
-            hideDataPoints
+            spacing={axisProps.width / (previousPoints.length - 1)}
+            hideDataPoints1
+            // In the day's first hour, there is one point and no line.
+            hideDataPoints2={points.length > 1}
+            dataPointsColor2={colors.primary}
           />
         )}
       />
