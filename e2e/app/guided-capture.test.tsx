@@ -1,4 +1,4 @@
-import { CAPTURE_ANGLES, jobApi } from "@cloche/domain";
+import { CAPTURE_ANGLES, jobApi, productApi } from "@cloche/domain";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { randomUUID } from "node:crypto";
@@ -53,6 +53,14 @@ async function submitThreePhotos() {
   await pressControls("Create 3D model");
 }
 
+function submitSamplePhotos(device) {
+  const shots = CAPTURE_ANGLES.map((angle) => ({
+    angle,
+    photo: { uri: getSamplePhotoPath(angle), format: "jpeg" },
+  }));
+  return device.dispatch(submitCapture({ productId: product.id, shots, dishWidthCm: null }));
+}
+
 async function listServerModels() {
   return (await venue.getSnapshot(menu.id)).media.filter(({ kind }) => kind === "model");
 }
@@ -87,12 +95,8 @@ describe("charging", () => {
     await seedRisotto();
     const device = await startDevice(venue.logins.owner);
     const selectModelStatus = (state) => selectProductMedia(state, product.id)[0]?.status;
-    const shots = CAPTURE_ANGLES.map((angle) => ({
-      angle,
-      photo: { uri: getSamplePhotoPath(angle), format: "jpeg" },
-    }));
     device.network.intercept(interceptMatching("POST /jobs", dropResponse));
-    await device.dispatch(submitCapture({ productId: product.id, shots, dishWidthCm: null }));
+    await submitSamplePhotos(device);
     await device.waitUntil(({ sync }) => !sync.isServerReachable);
     await device.kill();
     device.network.intercept();
@@ -173,6 +177,15 @@ describe("the camera", () => {
     await pressControls("Choose from library", "Use this photo");
     expect(screen.getByText("Photo 2 of 3: 45°")).toBeOnTheScreen();
   });
+});
+
+test("a capture is discarded if another phone has deleted its item", async () => {
+  await seedRisotto();
+  const device = await startDevice(venue.logins.owner);
+  await venue.manager.call(productApi.deleteProduct, { params: { id: product.id } });
+  await submitSamplePhotos(device);
+  await device.waitUntilSynced();
+  expect(device.state.captures).toEqual([]);
 });
 
 test("capture says offline that it needs a connection", async () => {

@@ -7,6 +7,7 @@ import { refreshSnapshot } from "@/application/sync/snapshot.thunks";
 import { transferProgressed } from "@/application/sync/sync.slice";
 import type { StoredPhoto } from "@/application/uploads/upload.types";
 import { uploadStoredPhoto } from "@/application/uploads/uploads.thunks";
+import { isRequestFailure } from "@/domain/api/request.error";
 import type { CaptureSubmission } from "./capture.types";
 import { captureDeferred, captureFailed, capturePhotoUploaded } from "./captures.slice";
 import { discardCapture } from "./captures.thunks";
@@ -36,7 +37,12 @@ function createJob(submission: CaptureSubmission): AppThunk<Promise<void>> {
     if (!selectCaptures(getState()).some((queued) => queued.id === id)) return;
 
     const body = { id, productId, replacesMediaId, photoUrls, capture };
-    dispatch(jobReceived(await dispatch(callApi(jobApi.createJob, { body }, { venueId }))));
+    try {
+      dispatch(jobReceived(await dispatch(callApi(jobApi.createJob, { body }, { venueId }))));
+    } catch (error) {
+      // Once another phone has deleted the product or the job, no slot could display the failure.
+      if (!isRequestFailure(error) || error.code !== "deleted") throw error;
+    }
     // The submission holds the media slot until the snapshot has the pending model.
     await dispatch(refreshSnapshot());
     await dispatch(discardCapture(id));

@@ -7,7 +7,7 @@ import { useServices } from "@/application/services/useServices";
 import { getPhotoTilt, getTiltAdvice } from "@/domain/capture/tilt.rules";
 import { Button, EmptyState, Notice, ScreenContainer } from "@/presentation/components";
 import { useAsyncAction } from "@/presentation/hooks";
-import { AngleHeading } from "./AngleHeading";
+import { AngleGuide } from "./AngleGuide";
 import { CaptureOverlay } from "./CaptureOverlay";
 import { PhotoFrame } from "./PhotoFrame";
 import { TiltIndicator } from "./TiltIndicator";
@@ -66,7 +66,6 @@ export function CameraStep({ angle, onShot }: CameraStepProps): ReactElement {
         </>
       }
     >
-      <AngleHeading angle={angle} />
       {permission === "denied" && (
         <EmptyState
           icon="camera-outline"
@@ -97,6 +96,8 @@ export function CameraStep({ angle, onShot }: CameraStepProps): ReactElement {
           )}
         </>
       )}
+      {/* Last, so that a small screen shows the whole viewfinder without scrolling. */}
+      <AngleGuide angle={angle} />
     </ScreenContainer>
   );
 }

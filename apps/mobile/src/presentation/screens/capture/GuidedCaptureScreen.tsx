@@ -27,6 +27,7 @@ import {
 } from "@/presentation/components";
 import { useUnsavedChangesGuard } from "@/presentation/hooks";
 import type { CaptureStackParams, FeatureScreenProps } from "@/presentation/navigation/routes";
+import { ANGLE_NAMES } from "./capture.text";
 import { GenerationCost } from "./GenerationCost";
 import { ReviewStep } from "./ReviewStep";
 import { SetupStep } from "./SetupStep";
@@ -36,6 +37,11 @@ type GuidedCaptureScreenProps = FeatureScreenProps<CaptureStackParams, "GuidedCa
 
 function createInitialWidth(): DishWidth {
   return { widthCm: null, unit: getLocales()[0]?.measurementSystem === "us" ? "in" : "cm" };
+}
+
+function formatStepTitle(angle: CaptureAngle): string {
+  const stepNumber = CAPTURE_ANGLES.indexOf(angle) + 1;
+  return `Photo ${stepNumber} of ${CAPTURE_ANGLES.length}: ${ANGLE_NAMES[angle]}`;
 }
 
 /** Leads from the dish's width through three photos to a submitted job. */
@@ -54,9 +60,10 @@ export function GuidedCaptureScreen({ route }: GuidedCaptureScreenProps): ReactE
   const [jobId, setJobId] = useState<string | null>(null);
   const submission = useAppSelector((state) => selectCaptureById(state, jobId ?? ""));
   const shots = CAPTURE_ANGLES.flatMap((angle) => shotsByAngle[angle] ?? []);
+  const nextAngle = CAPTURE_ANGLES.find((angle) => !shotsByAngle[angle]);
   const { closeScreen } = useUnsavedChangesGuard(shots.length > 0 && jobId === null);
 
-  const isAccepted = jobId !== null && !submission;
+  const isAccepted = jobId !== null && !submission && product !== undefined;
   useEffect(() => {
     if (!isAccepted) return;
     showToast("Your 3D model is being made");
@@ -105,12 +112,11 @@ export function GuidedCaptureScreen({ route }: GuidedCaptureScreenProps): ReactE
   }
 
   function renderPhotoSteps(): ReactElement {
-    const angle = CAPTURE_ANGLES.find((candidate) => !shotsByAngle[candidate]);
-    return angle ? (
+    return nextAngle ? (
       <ShotStep
-        key={angle}
-        angle={angle}
-        onConfirm={(shot) => setShotsByAngle({ ...shotsByAngle, [angle]: shot })}
+        key={nextAngle}
+        angle={nextAngle}
+        onConfirm={(shot) => setShotsByAngle({ ...shotsByAngle, [nextAngle]: shot })}
       />
     ) : (
       <ReviewStep
@@ -127,9 +133,13 @@ export function GuidedCaptureScreen({ route }: GuidedCaptureScreenProps): ReactE
   }
 
   if (!product) return <DeletedRecordScreen noun="item" />;
+  const title =
+    nextAngle && !isSetupOpen
+      ? formatStepTitle(nextAngle)
+      : `${getLocalizedText(product.names, venue.defaultLang)} in 3D`;
   return (
     <>
-      <ScreenHeader title={`${getLocalizedText(product.names, venue.defaultLang)} in 3D`} />
+      <ScreenHeader title={title} />
       {isSetupOpen ? renderSetup() : renderPhotoSteps()}
     </>
   );

@@ -75,6 +75,7 @@ export function ReviewStep({
     >
       {!submission && <ConnectionNotice subject="Creating a 3D model" />}
       {submit.errorMessage !== null && <Notice tone="danger" message={submit.errorMessage} />}
+      {!submission && <GenerationCost />}
       <ShotList
         shots={shots}
         disabled={submit.isPending || (submission !== undefined && !submission.failure)}
@@ -83,23 +84,20 @@ export function ReviewStep({
       {submission ? (
         <Notice message="Your photos are saved with the item, so you can leave this screen." />
       ) : (
-        <>
-          <View>
-            <ChevronRow
-              title="Width"
-              value={widthCm === null ? "Not set" : `${formatWidth(widthCm, unit)} ${unit}`}
-              onPress={onEditWidth}
+        <View>
+          <ChevronRow
+            title="Width"
+            value={widthCm === null ? "Not set" : `${formatWidth(widthCm, unit)} ${unit}`}
+            onPress={onEditWidth}
+          />
+          {hasSlotForPhoto && (
+            <SwitchRow
+              title="Use the 45° shot as the item's photo"
+              value={shouldAddPhoto}
+              onChange={setShouldAddPhoto}
             />
-            {hasSlotForPhoto && (
-              <SwitchRow
-                title="Use the 45° shot as the item's photo"
-                value={shouldAddPhoto}
-                onChange={setShouldAddPhoto}
-              />
-            )}
-          </View>
-          <GenerationCost />
-        </>
+          )}
+        </View>
       )}
     </ScreenContainer>
   );

@@ -6,7 +6,6 @@ import type { CaptureShot } from "@/application/jobs";
 import { useServices } from "@/application/services/useServices";
 import { findPhotoDefect, type PhotoDefect } from "@/domain/capture/photo-quality.rules";
 import { Button, Notice, ScreenContainer } from "@/presentation/components";
-import { AngleHeading } from "./AngleHeading";
 import { CameraStep } from "./CameraStep";
 import { ANGLE_NAMES, PHOTO_DEFECT_MESSAGES } from "./capture.text";
 import { PhotoFrame } from "./PhotoFrame";
@@ -50,15 +49,6 @@ export function ShotStep({ angle, onConfirm }: ShotStepProps): ReactElement {
         )
       }
     >
-      <AngleHeading angle={angle} />
-      <PhotoFrame>
-        <Image
-          source={shot.photo.uri}
-          alt={`${ANGLE_NAMES[angle]} photo`}
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      </PhotoFrame>
       {defect ? (
         <Notice tone="danger" message={PHOTO_DEFECT_MESSAGES[defect]} />
       ) : (
@@ -67,6 +57,14 @@ export function ShotStep({ angle, onConfirm }: ShotStepProps): ReactElement {
           message="This photo is sharp. Check that it shows the whole plate."
         />
       )}
+      <PhotoFrame>
+        <Image
+          source={shot.photo.uri}
+          alt={`${ANGLE_NAMES[angle]} photo`}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      </PhotoFrame>
     </ScreenContainer>
   );
 }
