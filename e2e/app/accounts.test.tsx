@@ -11,7 +11,13 @@ import { parseMail } from "../../dev/testing/parse-mail";
 import { launchApp } from "./test/launch-app";
 import { getSamplePhotoPath } from "./test/node-photo-service";
 import { openLink, setLaunchLink } from "./test/open-link";
-import { openDrawerEntry, pressControls, typeText, waitUntilGone } from "./test/screen-steps";
+import {
+  openDrawerEntry,
+  pressControls,
+  pressText,
+  typeText,
+  waitUntilGone,
+} from "./test/screen-steps";
 import { startDevice } from "./test/test-device";
 import { controlApi, createTestVenue } from "./test/test-venue";
 
@@ -126,7 +132,8 @@ describe("Settings", () => {
     await venue.createMenu({ name: "Lunch" });
     await (await inviteOwnerToOtherVenue()).createMenu({ name: "Drinks" });
     await launchApp(venue.logins.owner);
-    await pressControls("View", "Join Harbour Bar");
+    await pressText("View");
+    await pressControls("Join Harbour Bar");
     await screen.findByText("Drinks");
     await openDrawerEntry("Settings");
     await pressControls("Your venues", "Test Kitchen");
@@ -137,7 +144,8 @@ describe("Settings", () => {
   test("declines an invitation", async () => {
     const otherVenue = await inviteOwnerToOtherVenue();
     await launchApp(venue.logins.owner);
-    await pressControls("View", "Decline Harbour Bar");
+    await pressText("View");
+    await pressControls("Decline Harbour Bar");
     await pressAlertButton("Decline");
 
     await waitUntilGone("Harbour Bar");

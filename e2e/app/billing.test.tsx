@@ -1,10 +1,11 @@
-import { venueApi } from "@cloche/domain";
+import { billingApi, venueApi } from "@cloche/domain";
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { buyProduct, changeSubscriptionPeriod, restorePurchases } from "@/application/billing";
 import { saveProduct } from "@/application/products";
 import { selectCurrentVenue, selectSessionStatus } from "@/application/session";
 import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
+import { fakeStoreApi } from "../../dev/fakes/fake-store.api";
 import { createErrorResponse, dropResponse, interceptMatching } from "./test/fake-network";
 import { launchApp } from "./test/launch-app";
 import { openDrawerEntry, pressControls } from "./test/screen-steps";
@@ -194,6 +195,19 @@ describe("Profile", () => {
     await openProfile();
     await pressControls("Buy credits", /^15 credits/, "Buy 15 credits for €24.99");
     expect(await screen.findByText(/€24.99\s\+15 credits/)).toBeOnTheScreen();
+  });
+
+  test("loads the history's second page", async () => {
+    venue = await createTestVenue();
+    app = await launchApp(venue.logins.owner);
+    for (const sku of ["credits_40", ...Array(50).fill("credits_5")]) {
+      const order = { store: "google", sku, venueId: venue.id };
+      const receipt = await venue.owner.call(fakeStoreApi.createPurchase, { body: order });
+      await venue.owner.call(billingApi.redeemReceipt, { body: receipt });
+    }
+    await openDrawerEntry("Profile");
+    await pressControls("Show more", "Show older");
+    expect(await screen.findByText("40 credits")).toBeOnTheScreen();
   });
 
   test("shows staff the balance, and nothing to buy", async () => {

@@ -90,6 +90,11 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "account-invitation-home",
+    login: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: true, isInvited: true }),
+    prepare: ({ page }) => waitForText(page, "You have 1 invitation"),
+  },
+  {
     name: "settings-venues",
     login: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: true, isInvited: true }),
     prepare: createSteps("Settings", ["Your venues"], "Harbour Bar"),
