@@ -80,6 +80,22 @@ test("refuses unmatched dishes of different colours", () => {
   );
 });
 
+test("accepts a bowl whose outside differs in colour from its contents", () => {
+  expect(
+    checkCapture({ tracks: [], photos: [createDiscPhoto([180, 70, 45]), soup, soup] }),
+  ).toBeNull();
+});
+
+test("refuses a front photo of another colour if the dish has no rim", () => {
+  expect(
+    checkCapture({
+      tracks: [],
+      scene: createScene(cameras),
+      photos: [createDiscPhoto([180, 70, 45]), soup, soup],
+    }),
+  ).toBe("different_dishes");
+});
+
 test("refuses textured dishes of one colour that do not match", () => {
   const texture = createNoiseTexture(SIZE_PX, 0.2);
   const stew = { ...soup, intensity: { ...texture, data: texture.data.map((value) => 2 * value) } };

@@ -1,11 +1,6 @@
 import { glMatrix, vec3 } from "gl-matrix";
 import { getSilhouetteErrors } from "../cameras/adjust-bundle";
-import {
-  isTargetMatched,
-  selectDishTracks,
-  TARGET_INDICES,
-  type TargetIndex,
-} from "../cameras/scene";
+import { isTargetMatched, selectDishTracks, TARGET_INDICES } from "../cameras/scene";
 import { countStrongFeatures } from "../features/select-seeds";
 import { ReconstructionError } from "../reconstruction-error";
 import { countBorderPixels, countMaskPixels } from "../segmentation/measure-mask";
@@ -16,8 +11,9 @@ import type { CaptureEstimate } from "./reconcile-masks";
 /** In dish widths. A plate that touches the frame along this length has lost 1% of its width. */
 const MAX_BORDER_CONTACT = 0.2;
 const MIN_VIEW_SEPARATION_DEG = 5;
-/** The front photo of a deep bowl shows none of the food, so it may differ more. */
-const MIN_COLOR_SIMILARITY: Record<TargetIndex, number> = { [FRONT]: 0.3, [TOP]: 0.7 };
+const MIN_COLOR_SIMILARITY = 0.75;
+/** The front photo of a deep bowl shows none of the food. */
+const MIN_BOWL_FRONT_COLOR_SIMILARITY = 0.3;
 /** A dish with more strong features than this always matches between the oblique and top photos. */
 const MAX_SMOOTH_DISH_FEATURE_COUNT = 60;
 /** A table with more tracks than this matches in every photo that was taken of it. */
@@ -55,11 +51,12 @@ export function checkViewpointsDiffer({ scene: { cameras }, tracks }: CaptureEst
 }
 
 /** Matched features prove that a dish is the same. A smooth dish has none, and colour must do. */
-export function checkSameDish({ photos, tracks }: CaptureEstimate): void {
+export function checkSameDish({ photos, scene, tracks }: CaptureEstimate): void {
   for (const index of TARGET_INDICES) {
     if (isTargetMatched(selectDishTracks(tracks), index)) continue;
     const similarity = getColorSimilarity(photos[index], photos[OBLIQUE]);
-    if (similarity < MIN_COLOR_SIMILARITY[index]) {
+    const mayBeBowlFront = index === FRONT && scene.rimHeight !== null;
+    if (similarity < (mayBeBowlFront ? MIN_BOWL_FRONT_COLOR_SIMILARITY : MIN_COLOR_SIMILARITY)) {
       throw new ReconstructionError(
         "different_dishes",
         `Photo ${index} has a colour similarity of ${similarity.toFixed(2)} to the oblique photo`,

@@ -20,6 +20,9 @@ import {
   type WorkingPhoto,
 } from "./reconcile-masks";
 
+/** Clutter disturbs the first cameras, so the masks are trimmed again with the corrected ones. */
+const TRIMMING_ROUND_COUNT = 2;
+
 /** Estimates the cameras, corrects the masks with them, and checks the result. */
 export async function solveCapture(
   segmentedPhotos: PerPhoto<WorkingPhoto>,
@@ -56,10 +59,13 @@ export async function solveCapture(
     completedPhotos === null ? initial : await estimateCapture(completedPhotos, initial);
   checkSameDish(completed);
 
-  const trimmedPhotos = await removeOverlappingClutter(completed, pool);
-  if (trimmedPhotos !== null) checkMasksSupported(completed.photos, trimmedPhotos);
-  const trimmed =
-    trimmedPhotos === null ? completed : await estimateCapture(trimmedPhotos, completed);
+  let trimmed = completed;
+  for (let round = 0; round < TRIMMING_ROUND_COUNT; round++) {
+    const photos = await removeOverlappingClutter({ ...trimmed, photos: completed.photos }, pool);
+    if (photos === null) break;
+    checkMasksSupported(completed.photos, photos);
+    trimmed = await estimateCapture(photos, trimmed);
+  }
   checkEstimate(trimmed);
   return trimmed;
 }

@@ -85,7 +85,7 @@ export function findRimHeight(priors: PerPhoto<CameraPrior>, cameras: PerPhoto<C
   return least(CANDIDATE_HEIGHTS, (height) => getRimCost(priors, cameras, height))!;
 }
 
-export function getRimSupport(
+function getRimSupport(
   priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
   rimHeight: number,

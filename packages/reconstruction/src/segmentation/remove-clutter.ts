@@ -9,7 +9,9 @@ import type { Matte } from "./segmenter";
 
 /** A part narrower than this is a neck or a protrusion. */
 const NECK_RADIUS = 0.16;
-const MAX_TOP_VIEW_NECK_RADIUS = 0.3;
+/** From above, a wider waist also joins two objects. A larger radius cuts it without a stub. */
+const MAX_WAIST_RADIUS = 0.3;
+const WAIST_CUT_RADIUS = 0.45;
 /** From the side, a garnish such as a cherry is also a lobe on a neck, but at most this thick. */
 const MAX_GARNISH_RADIUS = 0.32;
 /** A protrusion with a lower mean matte is a pattern on the table, not a handle or a skewer. */
@@ -21,6 +23,14 @@ function findCores(depths: FloatImage, radius: number): Component[] {
   const data = new Uint8Array(depths.data.map((depth) => Number(depth > radius)));
   return findComponents({ ...depths, data }, 1).filter(
     ({ pixels }) => pixels.length >= MIN_CORE_CELL_COUNT,
+  );
+}
+
+/** Returns the smallest erosion, wider than a neck, that splits the mask further. */
+function findWaistRadius(depths: FloatImage, maxDepth: number): number | undefined {
+  const coreCount = findCores(depths, NECK_RADIUS * maxDepth).length;
+  return range(NECK_RADIUS * maxDepth, MAX_WAIST_RADIUS * maxDepth).find(
+    (radius) => findCores(depths, radius).length > coreCount,
   );
 }
 
@@ -37,13 +47,9 @@ export function removeClutter(mask: Mask, matte: Matte, isTopView: boolean): voi
   const depths = computeCellDistances(mask);
   const maxDepth = max(depths.data)!;
   if (maxDepth <= 0) return;
-  const neckRadii = range(
-    NECK_RADIUS * maxDepth,
-    isTopView ? MAX_TOP_VIEW_NECK_RADIUS * maxDepth : 0,
-  );
-  const neckRadius =
-    greatest(neckRadii, (radius) => findCores(depths, radius).length) ?? NECK_RADIUS * maxDepth;
-  const maxLobeRadius = isTopView ? neckRadius : MAX_GARNISH_RADIUS * maxDepth;
+  const waistRadius = isTopView ? findWaistRadius(depths, maxDepth) : undefined;
+  const neckRadius = (waistRadius === undefined ? NECK_RADIUS : WAIST_CUT_RADIUS) * maxDepth;
+  const maxLobeRadius = isTopView ? (waistRadius ?? neckRadius) : MAX_GARNISH_RADIUS * maxDepth;
   const dishCore = greatest(findCores(depths, neckRadius), (core) => getCentralArea(depths, core));
   if (dishCore === undefined) return;
 
