@@ -1,5 +1,6 @@
 import { menuApi, productApi } from "@cloche/domain";
 import { expect, test } from "vitest";
+import { SMALL_PHOTO } from "../../apps/server/src/test/photos";
 import {
   expectAfterPolling,
   getProduct,
@@ -9,7 +10,13 @@ import {
   recordRequests,
   setUpBrowser,
 } from "./test/guest-browser";
-import { addCampaign, LONG_MENU, setUpGuestServer, updateProduct } from "./test/guest-server";
+import {
+  addCampaign,
+  addPhoto,
+  LONG_MENU,
+  setUpGuestServer,
+  updateProduct,
+} from "./test/guest-server";
 
 const { server, publishMenu } = await setUpGuestServer();
 const openPage = await setUpBrowser();
@@ -134,6 +141,19 @@ test.each([
   await expectAfterPolling(page, isWarningVisible).toBe(true);
   await page.context().setOffline(false);
   await expectAfterPolling(page, isWarningVisible).toBe(false);
+});
+
+test("a photo that failed loads when the connection returns", async () => {
+  const { venue, products, url } = await publishMenu(SHORT_MENU);
+  await addPhoto(venue, products[0], SMALL_PHOTO);
+  const page = await openPage("about:blank");
+  await page.route("**/thumb.webp", (route) => route.abort(), { times: 1 });
+  await Promise.all([page.waitForEvent("requestfailed"), page.goto(url)]);
+  await page.context().setOffline(true);
+  await page.locator("#offline").waitFor();
+  await page.context().setOffline(false);
+  const getWidth = () => page.locator(".photo").evaluate((image) => image.naturalWidth);
+  await expectAfterPolling(page, getWidth).toBeGreaterThan(0);
 });
 
 test.each([

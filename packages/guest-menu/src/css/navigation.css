@@ -79,12 +79,13 @@ nav.scroller > :not(svg) {
 /* An icon until it has the focus or a query. It then replaces the category links. */
 .search {
   position: relative;
-  flex: 0 0 2.75rem;
+  flex: 0 0 44px;
 
   svg {
     position: absolute;
     inset-block: 0;
-    margin: auto 0.75rem;
+    margin: auto 12px;
+    font-size: 16px;
     pointer-events: none;
   }
 
@@ -93,7 +94,7 @@ nav.scroller > :not(svg) {
     width: 0;
     min-width: 100%;
     min-height: 2.75rem;
-    padding-inline-start: 2.75rem;
+    padding-inline-start: 44px;
     border-radius: var(--control-radius);
     outline-offset: -2px;
     appearance: none;

@@ -51,8 +51,17 @@
 }
 
 .photo {
+  position: relative;
   flex: none;
   background: var(--tint);
+
+  /* Rendered only for an image that failed to load, where it covers the browser's icon. */
+  &::after {
+    content: "";
+    position: absolute;
+    inset: 0;
+    background: inherit;
+  }
 }
 
 .details {
