@@ -1,6 +1,6 @@
 import { getRatio } from "./collections";
+import { FOOD_WORD } from "./layout/food-words";
 import { getSentenceScore } from "./layout/text-shape";
-import { FOOD_WORD } from "./layout/vocabulary";
 import { listProducts, type ParsedCategory } from "./parsed-menu";
 
 const MIN_PRODUCT_COUNT = 3;
@@ -9,12 +9,12 @@ const LONG_PRICE_LIST_LENGTH = 15;
 
 /** Tells a menu from other price lists, such as fees, plans and shop goods. */
 export function isMenu(categories: readonly ParsedCategory[], isTitledMenu: boolean): boolean {
-  const texts = categories.flatMap((category) =>
-    category.products.map((product) => `${product.name} ${category.name} ${product.description}`),
-  );
   const names = listProducts(categories).map((product) => product.name);
   if (names.length < (isTitledMenu ? 2 : MIN_PRODUCT_COUNT)) return false;
   if (names.length >= LONG_PRICE_LIST_LENGTH && isTitledMenu) return true;
+  const texts = categories.flatMap((category) =>
+    category.products.map((product) => `${product.name} ${category.name} ${product.description}`),
+  );
   const foodRatio = getRatio(texts.slice(0, 100), (text) => FOOD_WORD.test(text));
   if (names.length >= LONG_PRICE_LIST_LENGTH) return foodRatio > 0.1;
   return (

@@ -46,6 +46,16 @@ function removeCurrency(text: string): string {
     .replace(/[.,][-–—]{0,2}$/, "");
 }
 
+function extractNumberText(text: string): string {
+  // An import parses thousands of amounts that need no cleaning.
+  if (/^[\d.,]*\d$/.test(text)) return text;
+  const normalizedText = normalizeDigits(text)
+    .replace(DIRECTION_MARKS, "")
+    .replace(/\s+/g, " ")
+    .replace(/’/g, "'");
+  return removeCurrency(normalizedText.trim());
+}
+
 function parseInteger(text: string): string | null {
   return /^\d+$/.test(text) || GROUPED_INTEGER.test(text) ? text.replace(/\D/g, "") : null;
 }
@@ -68,11 +78,7 @@ function createResult(amount: Big, fractionDigits: number): PriceParseResult {
  */
 export function parsePrice(text: string, options: PriceParseOptions = {}): PriceParseResult {
   const { fractionDigits = 2, decimalSeparator } = options;
-  const normalizedText = normalizeDigits(text)
-    .replace(DIRECTION_MARKS, "")
-    .replace(/\s+/g, " ")
-    .replace(/’/g, "'");
-  const numberText = removeCurrency(normalizedText.trim());
+  const numberText = extractNumberText(text);
 
   const thousands = /^(\d+(?:[.,]\d{1,2})?) ?k$/i.exec(numberText)?.[1];
   if (thousands) return createResult(Big(thousands.replace(",", ".")).times(1000), fractionDigits);

@@ -1,4 +1,5 @@
 import { LANGUAGE_NAMES, LANGUAGES, matchLanguage, type Language } from "@cloche/domain";
+import { isSizeText } from "../layout/vocabulary";
 
 /** The header that export writes for each field, then others that import accepts. */
 export const HEADERS_BY_FIELD = {
@@ -126,12 +127,30 @@ function identifyColumn(header: string, index: number): Column | undefined {
   return qualifiedField && language && { field: qualifiedField, index, language, qualifier };
 }
 
-/** Returns the columns that `headers` names. Of two with the same field and language, the first. */
+/** Finds the price columns of a sheet that has one for each size: `Glass`, `Price (large)`. */
+function identifySizeColumns(headers: readonly string[], columns: readonly Column[]): Column[] {
+  const columnsByIndex = new Map(columns.map((column) => [column.index, column]));
+  return headers.flatMap((header, index) => {
+    const { field = "price", qualifier = header } = columnsByIndex.get(index) ?? {};
+    const isSize = field === "price" && /\p{L}/u.test(qualifier) && isSizeText(qualifier);
+    return isSize ? { field, index, language: undefined, qualifier } : [];
+  });
+}
+
+/**
+ * Returns the columns that `headers` names. Of two with the same field and language it keeps the
+ * first, unless they are the prices of different sizes.
+ */
 export function identifyColumns(headers: readonly string[]): Column[] {
   const columnsByKey = new Map<string, Column>();
-  for (const column of headers.flatMap((header, index) => identifyColumn(header, index) ?? [])) {
-    const key = `${column.field} ${column.language ?? ""}`;
+  const columns = headers.flatMap((header, index) => identifyColumn(header, index) ?? []);
+  for (const column of columns) {
+    const key = column.field + (column.language ?? "");
     if (!columnsByKey.has(key)) columnsByKey.set(key, column);
   }
-  return [...columnsByKey.values()];
+  const [firstSize, ...otherSizes] = identifySizeColumns(headers, columns);
+  const priceIndex = columnsByKey.get("price")?.index ?? firstSize?.index;
+  if (!firstSize || otherSizes.length === 0 || priceIndex !== firstSize.index)
+    return [...columnsByKey.values()];
+  return [...columnsByKey.set("price", firstSize).values(), ...otherSizes];
 }

@@ -42,6 +42,7 @@ describe("CSV import", () => {
       "Preis;Gericht;Kategorie\n9,50;Crème;Mains\n1250;Caviar;Mains",
     ],
     ["the category on its first row only", "Category,Name,Price\nMains,Crème,9.50\n,Caviar,1250"],
+    ["the category as a row of its own", "Name,Price\nMains,\nCrème,9.50\nCaviar,1250"],
     ["a category typed two ways", "Category,Name,Price\nMains,Crème,9.50\nMAINS.,Caviar,1250"],
   ])("gives the same result with %s", async (_form, text) => {
     expect(summarizeDraft(await parseCsv(text))).toEqual([
@@ -66,6 +67,17 @@ describe("CSV import", () => {
     ]);
   });
 
+  it.each(["Glass,Bottle", "Price (Glass),Price (Bottle)"])(
+    "reads the columns %s as sizes",
+    async (headers) => {
+      const { variants } = await parseFirstProduct(`Name,${headers}\nRioja,6,28`);
+      expect(variants).toMatchObject([
+        { name: "Glass", price: "6.00" },
+        { name: "Bottle", price: "28.00" },
+      ]);
+    },
+  );
+
   it("lists the columns that it does not import", async () => {
     expect(await parseCsv("Name,Price,Allergens\nSoup,6,milk")).toMatchObject({
       ignoredColumns: ["Allergens"],
@@ -77,6 +89,11 @@ describe("CSV import", () => {
       "an unquoted decimal comma",
       Buffer.from("Name,Price\nTea,3\nSoup,9,50"),
       { reason: "malformed_row", line: 3 },
+    ],
+    [
+      "an unquoted decimal comma before an empty column",
+      Buffer.from("Name,Price,Description\nSoup,9,50"),
+      { reason: "malformed_row", line: 2 },
     ],
     ["an unclosed quote", Buffer.from('Name,Price\n"Soup,9'), { reason: "malformed_row" }],
     ["no header", Buffer.from("Soup,9\nTea,3"), { reason: "missing_header" }],

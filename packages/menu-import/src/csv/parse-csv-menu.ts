@@ -13,6 +13,7 @@ import {
 import { limitText } from "../clean-text";
 import { groupBy } from "../collections";
 import { scanPrices } from "../layout/scan-prices";
+import { isUppercase } from "../layout/text-shape";
 import { MARKET_PRICE } from "../layout/vocabulary";
 import { assertWithinLimit, MenuImportError } from "../menu-import-error";
 import { detectCurrency, readPrice } from "../price-reader";
@@ -42,7 +43,8 @@ function readRecords(
   mainLanguage: Language | undefined,
 ): CsvRecord[] {
   const columnsByField = groupBy(columns, (column) => column.field);
-  return rows.map((cells) => {
+  const priceColumns = columnsByField.get("price") ?? [];
+  return rows.flatMap((cells) => {
     const readCell = (field: Field): string =>
       limitText(cells[columnsByField.get(field)?.[0]?.index ?? -1] ?? "", LIMITS.urlLength);
     const readText = (field: Field, maxLength: number): TranslatedText => {
@@ -54,7 +56,7 @@ function readRecords(
       }
       return result;
     };
-    return {
+    const record: CsvRecord = {
       id: readCell("id").toLowerCase(),
       variantId: readCell("variantId").toLowerCase(),
       price: readCell("price"),
@@ -66,7 +68,29 @@ function readRecords(
       portion: readText("portion", LIMITS.portionLength),
       variantName: readText("variantName", LIMITS.nameLength),
     };
+    const filledColumns = priceColumns.filter(({ index }) => cells[index]);
+    if (priceColumns.length < 2 || filledColumns.length === 0) return record;
+    return filledColumns.map(({ index, qualifier }): CsvRecord => ({
+      ...record,
+      price: limitText(cells[index] ?? "", LIMITS.urlLength),
+      variantName: [qualifier, {}],
+    }));
   });
+}
+
+/** In a sheet that starts with a row such as `STARTERS` alone, such rows name the categories. */
+function convertHeadingRows(records: CsvRecord[]): void {
+  const headings = records.filter(
+    ({ id, price, description }, index) =>
+      !id && !price && !hasText(description) && records[index + 1]?.price,
+  );
+  const [first] = headings;
+  if (!first || first !== records[0] || records.some(({ category }) => hasText(category))) return;
+  const usesUppercase = isUppercase(first.name[0]);
+  for (const heading of headings.filter(({ name }) => isUppercase(name[0]) === usesUppercase)) {
+    heading.category = heading.name;
+    heading.name = ["", {}];
+  }
 }
 
 /** Fills the cells that people leave empty below the first: the category, and the name of a size's product. */
@@ -152,6 +176,7 @@ export function parseCsvMenu(
     ? nameColumns[0]?.language
     : undefined;
   const allRecords = readRecords(rows, columns, language);
+  convertHeadingRows(allRecords);
   fillDown(allRecords);
   const records = allRecords.filter((record) => record.id || hasText(record.name));
   if (records.length === 0)

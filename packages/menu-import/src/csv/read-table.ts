@@ -1,7 +1,7 @@
 import { CsvError, parse, type Options } from "csv-parse/sync";
 import { findMaxBy } from "../collections";
 import { MenuImportError } from "../menu-import-error";
-import { identifyColumns, type Column } from "./columns";
+import { identifyColumns, type Column, type Field } from "./columns";
 
 export interface Table {
   columns: Column[];
@@ -13,6 +13,8 @@ export interface Table {
 const DELIMITERS = [",", ";", "\t", "|"];
 /** The header is searched for in this many rows, below any title. */
 const HEADER_SEARCH_ROW_COUNT = 20;
+/** Fields whose value is never a number. */
+const WORD_FIELDS: Field[] = ["category", "name", "description", "currency", "imageUrl"];
 const PARSE_OPTIONS = {
   record_delimiter: ["\r\n", "\n", "\r"],
   relax_column_count: true,
@@ -62,6 +64,17 @@ function findHeader(text: string): {
   return header;
 }
 
+/** Whether the cents of an unquoted `9,50` fill the text column after the price. */
+function splitsPrice(cells: readonly string[], columns: readonly Column[]): boolean {
+  const index = columns.findLast(({ field }) => field === "price")?.index ?? Infinity;
+  const nextField = columns.find((column) => column.index === index + 1)?.field;
+  return (
+    nextField !== undefined &&
+    WORD_FIELDS.includes(nextField) &&
+    /^\D*\d+,\d\d$/.test(cells.slice(index, index + 2).join())
+  );
+}
+
 /** Reads a CSV file as spreadsheets save it: with any common delimiter, title rows and empty rows. */
 export function readTable(bytes: Uint8Array): Table {
   const text = decodeText(bytes);
@@ -69,10 +82,17 @@ export function readTable(bytes: Uint8Array): Table {
 
   function cleanRow(cells: string[], { lines }: { lines: number }): string[] | null {
     // An unquoted delimiter, as in 9,50, would shift the cells after it into the wrong columns.
-    if (cells.slice(headers.length).some(Boolean)) {
-      throw new MenuImportError("malformed_row", `Line ${lines} has more cells than the header`, {
-        line: lines,
-      });
+    if (
+      cells.slice(headers.length).some(Boolean) ||
+      (delimiter === "," && splitsPrice(cells, columns))
+    ) {
+      throw new MenuImportError(
+        "malformed_row",
+        `Line ${lines} has an unquoted "${delimiter}" in a cell`,
+        {
+          line: lines,
+        },
+      );
     }
     const isRepeatedHeader = columns.every(({ index }) => cells[index] === headers[index]);
     return isRepeatedHeader

@@ -1,5 +1,5 @@
 import type { Element } from "domhandler";
-import { groupBy, memoize } from "../collections";
+import { createCounter, groupBy, memoize } from "../collections";
 import type { RoleHint } from "../layout/text-run";
 
 /** What a `class` attribute says about its element, in the words that web authors share. */
@@ -23,7 +23,14 @@ const ROLE_PATTERNS: [RoleHint, RegExp][] = [
 const BOLD = /bold\b/;
 /** Text for screen readers only, ligature icons, and prices that no longer apply. */
 const IGNORED =
-  /\b(?:sr-only|visually-?hidden|screen-reader-text|material-(?:icons|symbols)|line-through|old[-_]?price|price[-_]+old|breadcrumbs?)(?: |$|-outlined)/;
+  /\b(?:sr-only|visually-?hidden|screen-reader-text|material-(?:icons|symbols)|line-through|strike-?through|(?:old|was|original)[-_]?price|price[-_]+(?:old|was|original|compare)|breadcrumbs?)(?: |$|-outlined)/;
+/** Positions, states and animations, in which otherwise equal siblings differ. */
+const VARYING_CLASS = /^(?:odd|even|first|last|active|show|(?:fade|slide|zoom|delay|animate).*)$/i;
+
+/** Returns what class names that hold a record's ID, such as `post-207`, have in common. */
+function getIdFamily(name: string): string {
+  return name.replace(/\d{3,}$/, "");
+}
 
 /** Returns a function that gives the hints in the `class` attribute of one of `elements`. */
 export function createClassHintReader(
@@ -38,13 +45,16 @@ export function createClassHintReader(
     for (const name of classAttribute.split(/\s+/))
       useCounts.set(name, (useCounts.get(name) ?? 0) + length);
   }
+  const countIdFamily = createCounter([...useCounts.keys()].map(getIdFamily));
+  const isShared = (name: string): boolean =>
+    !VARYING_CLASS.test(name) &&
+    (!/\d/.test(name) ||
+      (useCounts.get(name) ?? 0) > Math.max(2, countIdFamily(getIdFamily(name))));
   return memoize((classAttribute) => {
     const names = classAttribute.split(/\s+/);
     const text = names.join(" ").toLowerCase();
     return {
-      sharedNames: names
-        .filter((name) => !/\d/.test(name) || (useCounts.get(name) ?? 0) > 2)
-        .join("."),
+      sharedNames: names.filter(isShared).join("."),
       roleHint: ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null,
       isBold: BOLD.test(text),
       isIgnored: IGNORED.test(text),

@@ -1,15 +1,17 @@
-import { isTag, isText, type Element, type ParentNode } from "domhandler";
+import { isTag, isText, type ChildNode, type Element, type ParentNode } from "domhandler";
 import { collapseWhitespace } from "../clean-text";
-import type { PanelLabel, TextRun } from "../layout/text-run";
+import { BLANK_LINE_DEPTH, type PanelLabel, type TextRun } from "../layout/text-run";
 import { createClassHintReader } from "./class-hints";
 import { getText, type HtmlDocument } from "./dom";
 import { findPhotoUrl } from "./images";
 import { findPanelLabel, indexPanels } from "./panel-labels";
 import { createRootPresentation, getPresentation, type Presentation } from "./presentation";
+import { findTranslations } from "./translations";
 
 // Rich-text editors often leave the first or last letter of a name outside its formatting.
 const STRAY_FIRST_LETTER = /^[\s\u200b]*[A-Z]$/;
 const STRAY_LAST_LETTER = /^[a-z]\s*(?:$|[\d$€£])/;
+const PRICE_CELL = /^(?:\d+(?:[.,]\d\d?)?|[–—])$/;
 
 /**
  * Splits text whose line breaks a style sheet probably preserves. Style sheets are not read, so the
@@ -23,19 +25,47 @@ function splitPreformattedLines(text: string): string[] {
   return listedCount >= Math.max(3, filledLines.length * 0.3) ? lines : [text];
 }
 
+function isBlankText(node: ChildNode | null): boolean {
+  return !!node && isText(node) && node.data.trim() === "";
+}
+
+function isLineBreak(node: ChildNode | null | undefined): boolean {
+  return !!node && isTag(node) && node.name === "br";
+}
+
+function isBlankLine(element: Element): boolean {
+  const { name, prev, children } = element;
+  if (name === "br") return isLineBreak(isBlankText(prev) ? prev?.prev : prev);
+  return name === "p" && children.every((child) => isBlankText(child) || isLineBreak(child));
+}
+
+function isPicturedHeading(element: Element): boolean {
+  const { name, parent, attribs } = element;
+  if (name !== "img" || !attribs.alt || !parent || !isTag(parent)) return false;
+  return (
+    /^h[2-4]$/.test(parent.name) &&
+    parent.children.every((child) => child === element || isBlankText(child))
+  );
+}
+
 /** Reduces a page to its text and photos in reading order, without navigation and footer. */
 export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
   const getClassHints = createClassHintReader(elements);
   const panels = indexPanels(elements);
+  const translations = findTranslations(elements);
   const runs: TextRun[] = [];
   let boundaryDepth = 0;
   let startsLine = true;
+  let followsBlankLine = false;
   let panelLabel: PanelLabel | null = null;
   /** The run that further text in the same style extends. */
   let openRun: TextRun | null = null;
 
   function addRun(text: string, imageUrl: string | null, presentation: Presentation): TextRun {
     const { style, prominence, roleHint, isLink, depth } = presentation;
+    // A blank line separates products, except below a title.
+    const isSeparated = followsBlankLine && runs.at(-1)?.prominence === 0;
+    const lineDepth = isSeparated ? boundaryDepth - BLANK_LINE_DEPTH : boundaryDepth;
     const run = {
       text,
       imageUrl,
@@ -46,17 +76,20 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
       depth,
       panelLabel,
       startsLine,
-      boundaryDepth: startsLine ? boundaryDepth : boundaryDepth + 0.5,
+      boundaryDepth: startsLine ? lineDepth : boundaryDepth + 0.5,
     };
     runs.push(run);
     boundaryDepth = depth;
     startsLine = false;
+    followsBlankLine = false;
     return run;
   }
 
   function addText(text: string, presentation: Presentation): void {
     const { style, prominence } = presentation;
     const isBlank = text.trim() === "";
+    // Adjacent numbers, as in <b>17</b><b>21</b>, are columns that a style sheet spaces out.
+    if (openRun && PRICE_CELL.test(text) && PRICE_CELL.test(openRun.text)) openRun = null;
     if (openRun && (isBlank || openRun.style === style)) {
       openRun.text += text;
     } else if (openRun && STRAY_LAST_LETTER.test(text) && /[a-z]$/.test(openRun.text)) {
@@ -92,7 +125,9 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
     startsLine ||= presentation.display === "block";
     openRun = null;
     const photoUrl = findPhotoUrl(element);
-    if (photoUrl) addRun("", photoUrl, presentation);
+    if (isPicturedHeading(element)) addRun(element.attribs.alt ?? "", null, presentation);
+    else if (photoUrl) addRun("", photoUrl, presentation);
+    followsBlankLine ||= isBlankLine(element);
     visitChildren(element, presentation);
     startsLine ||= presentation.display === "block";
     openRun = null;
@@ -104,7 +139,7 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
     let siblingIndex = 0;
     for (const child of parent.children) {
       if (isText(child)) addLines(child.data, parentPresentation);
-      if (!isTag(child)) continue;
+      if (!isTag(child) || translations.has(child)) continue;
       const presentation = getPresentation(
         parentPresentation,
         child,
@@ -117,7 +152,7 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
     }
   }
 
-  visitChildren(root, createRootPresentation());
+  visitChildren(root, createRootPresentation(elements));
   for (const run of runs) run.text = collapseWhitespace(run.text);
   return runs;
 }

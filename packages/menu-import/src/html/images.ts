@@ -3,10 +3,12 @@ import { findMaxBy } from "../collections";
 
 /** Lazy loaders keep the real address in one of these, and a placeholder in `src`. */
 const SOURCE_ATTRIBUTES = ["data-src", "data-lazy-src", "data-original", "data-lazy", "src"];
+const LAZY_SOURCE_ATTRIBUTE = /-.*src(?!set)/;
+const LAZY_BACKGROUND_ATTRIBUTE = /^data-.*(?:bg|background)|^data-original$/;
 const BACKGROUND_URL = /background[^;]*?url\(\s*(?:"([^"]+)"|'([^']+)'|([^)]+))/;
 const PHOTO_FILE = /\.(?:jpe?g|png|webp|avif)(?:$|\?)/i;
 const NON_PHOTO_URL =
-  /^data:|\.svg(?:$|\?)|(?:^|[/_.-])(?:icons?|logo|spacer|blank|placeholder|no-?image|divider)[/_.\d-]/i;
+  /^data:|\.svg(?:$|\?)|(?:^|[/_.-])(?:icons?|logo|spacer|blank|placeholder|no[-_]?(?:image|photo)|coming[-_]?soon|divider)[/_.\d-]/i;
 const MAX_ICON_SIZE = 40;
 
 function findLargestCandidate(attribs: Element["attribs"]): string | undefined {
@@ -26,18 +28,24 @@ function findLinkedPhoto(element: Element): string | undefined {
   return href && PHOTO_FILE.test(href) ? href : undefined;
 }
 
+function findLazyPhoto(attribs: Element["attribs"], namePattern: RegExp): string | undefined {
+  for (const name in attribs) {
+    if (namePattern.test(name) && /\.[a-z]/i.test(attribs[name] ?? "")) return attribs[name];
+  }
+  return undefined;
+}
+
 function findDisplayedImage({ name, attribs }: Element): string | undefined {
   if (name !== "img") {
     const match = attribs.style?.includes("url(") ? BACKGROUND_URL.exec(attribs.style) : null;
     if (match) return match[1] ?? match[2] ?? match[3];
-    const lazyBackground = attribs["data-bg"] ?? attribs["data-background"];
-    return lazyBackground?.includes(".") ? lazyBackground : undefined;
+    return findLazyPhoto(attribs, LAZY_BACKGROUND_ATTRIBUTE);
   }
   if (Number(attribs.width || NaN) <= MAX_ICON_SIZE) return undefined;
   const source = SOURCE_ATTRIBUTES.map((key) => attribs[key]).find(
     (url) => url && !url.startsWith("data:"),
   );
-  return source ?? findLargestCandidate(attribs);
+  return source ?? findLargestCandidate(attribs) ?? findLazyPhoto(attribs, LAZY_SOURCE_ATTRIBUTE);
 }
 
 /** Returns the address of the photo that `element` shows, as written in the page. */

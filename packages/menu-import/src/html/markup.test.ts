@@ -89,6 +89,29 @@ describe("layouts", () => {
     ["dot leaders", "<p>NAME ........ $PRICE</p><p>DESCRIPTION</p>", "<p><b>TITLE</b></p>PRODUCTS"],
     ["preformatted text", "NAME $PRICE\nDESCRIPTION\n", "<h2>TITLE</h2><pre>PRODUCTS</pre>"],
     ["line breaks", "<b>NAME</b> $PRICE<br>DESCRIPTION<br>"],
+    ["blank lines between unstyled products", "NAME<br>DESCRIPTION $PRICE<br><br>"],
+    ["unstyled paragraphs", "<p>NAME</p><p>$PRICE</p><p>DESCRIPTION</p>"],
+    [
+      "prices before names, without cards",
+      "<dd class=p>$PRICE</dd><dt>NAME</dt><dd>DESCRIPTION</dd>",
+    ],
+    ["prices in card footers", "<div><h3>NAME</h3><p>DESCRIPTION</p><footer>$PRICE</footer></div>"],
+    [
+      "prices on order buttons",
+      "<div><h3>NAME</h3><p>DESCRIPTION</p><button>Add to cart - $PRICE</button></div>",
+    ],
+    ["plain numbers before a diet mark", "<p><b>NAME</b> NUMBER (GF)<br>DESCRIPTION</p>"],
+    ["plain numbers before a qualifier", "<h3>NAME NUMBER each</h3><p>DESCRIPTION</p>"],
+    [
+      "headings that are pictures",
+      "<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>",
+      '<h2><img src="heading.png" alt="TITLE"></h2><div>PRODUCTS</div>',
+    ],
+    [
+      "headings with a product count",
+      "<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>",
+      "<button>TITLE <span>3 items</span></button><div>PRODUCTS</div>",
+    ],
     ["one line for each product", "<p>NAME – DESCRIPTION $PRICE</p>"],
   ])("reads %s", (_layout, productTemplate, categoryTemplate?: string) => {
     expect(parsePage(renderMenu(productTemplate, categoryTemplate)).categories).toMatchObject(
@@ -115,6 +138,65 @@ describe("layouts", () => {
       "Pizza: Marinara 9.50",
     );
   });
+
+  it.each([
+    ["product numbers with gaps", ["10", "12", "15", "20", "24", "31"]],
+    ["ratings", ["4.8", "4.6", "3.9", "4.7", "4.2", "4.9"]],
+    ["order quantities", ["1", "1", "1", "1", "1", "1"]],
+  ])("does not read %s as plain prices", (_kind, numbers) => {
+    const html = renderMenu(
+      "<div><span>OTHER</span><h3>NAME</h3><p>DESCRIPTION</p><div>NUMBER</div></div>",
+    );
+    const remainingNumbers = [...numbers];
+    expect(
+      parsePage(html.replaceAll("OTHER", () => remainingNumbers.shift()!)).categories,
+    ).toMatchObject(EXPECTED_CATEGORIES);
+  });
+
+  it("reads a section that drops the currency symbol", () => {
+    const wines = ["Rioja", "Soave", "Douro"].map(
+      (name) => `<li><h4>${name}</h4><span><b>8</b><b>32</b></span></li>`,
+    );
+    const html = `${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}<h2>Wine</h2><ul>${wines.join("")}</ul>`;
+    expect(parsePage(html).categories[2]?.items[0]?.variants).toMatchObject([
+      { price: "8.00" },
+      { price: "32.00" },
+    ]);
+  });
+
+  it("reads cards whose classes hold each product's ID", () => {
+    let id = 200;
+    const html = renderMenu(
+      '<div class="post-ID"><p class="post-ID">NAME</p><span class="post-ID">$PRICE</span></div>',
+    ).replace(/<div class.*?<\/div>/g, (card) => card.replaceAll("ID", String(id++)));
+    expect(summarizeDraft(parsePage(html))).toHaveLength(6);
+  });
+
+  it("finds a name before many details", () => {
+    const details = [..."abcdefghi"]
+      .map((name) => `<p class="${name}">${name}, PRICE%</p>`)
+      .join("");
+    const html = renderMenu(`<div><h3>NAME</h3>${details}<b>$PRICE</b></div>`);
+    expect(summarizeDraft(parsePage(html))[0]).toBe("To begin: Tomato soup 6.50");
+  });
+
+  it("learns a size that repeatedly follows a known one", () => {
+    const html = renderMenu("<div><ul><li>Small $PRICE<li>Bucket $40</ul><h3>NAME</h3></div>");
+    expect(parsePage(html).categories[0]?.items[0]).toMatchObject({
+      name: "Tomato soup",
+      variants: [{ name: "Small" }, { name: "Bucket" }],
+    });
+  });
+
+  it.each(['lang="XX"', 'data-lang-panel="XX"', 'class="lang-XX"'])(
+    "reads only the page's language among siblings marked %s",
+    (attribute) => {
+      const renderPanel = (language: string, prefix: string) =>
+        `<div ${attribute.replace("XX", language)}>${renderMenu(`<div><h3>${prefix}NAME</h3><p>DESCRIPTION</p>$PRICE</div>`)}</div>`;
+      const html = `<html lang="en-GB">${renderPanel("de", "Deutsch ")}${renderPanel("en", "")}`;
+      expect(parsePage(html).categories).toMatchObject(EXPECTED_CATEGORIES);
+    },
+  );
 
   it("flags every product of a menu without prices", () => {
     const names = ["Beef", "Lamb", "Fish", "Tofu"].flatMap((name) => [
@@ -152,6 +234,17 @@ describe("categories", () => {
     expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
   });
 
+  it("give a price in their introduction to every product", () => {
+    const sides = ["Fries", "Rice", "Slaw"].map((name) => `<div><h3>${name}</h3></div>`).join("");
+    const html = `<section><h2>Sides</h2><p>Choose one<br><b>$4</b></p><div>${sides}</div></section>
+      <section>${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}</section>`;
+    expect(summarizeDraft(parsePage(html)).slice(0, 3)).toEqual([
+      "Sides: Fries 4.00",
+      "Sides: Rice 4.00",
+      "Sides: Slaw 4.00",
+    ]);
+  });
+
   it("give their price to products without one", () => {
     const html = `${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}<h2>Sides $4</h2><div><div><h3>Fries</h3></div><div><h3>Rice</h3></div></div>`;
     expect(summarizeDraft(parsePage(html)).slice(-2)).toEqual([
@@ -176,6 +269,12 @@ describe("a product's price", () => {
     ],
     ["one size", "16 oz $9", { price: "9.00", portion: "16 oz", variants: [] }],
     ["a struck-out price", "<del>$12</del> $9", { price: "9.00", variants: [] }],
+    [
+      "a price struck out by its style",
+      '<span style="text-decoration: line-through">$12</span> $9',
+      { price: "9.00", variants: [] },
+    ],
+    ["no currency symbol, unlike the others", "9", { price: "9.00" }],
     ["a thousands point", "$12.500", { price: "12500.00" }],
     ["a thousands space", "12 990,-", { price: "12990.00" }],
     ["a market price", "Market price", { price: null, marketPrice: true, flagged: false }],
@@ -197,6 +296,7 @@ describe("a product's photo", () => {
   it.each([
     ["the lazily loaded source", '<img src="data:image/gif;base64,AAAA" data-src="full.jpg">'],
     ["a CSS background", `<div style="background-image: url('full.jpg')"></div>`],
+    ["a lazily loaded background", '<div data-setbg="full.jpg"></div>'],
     ["the image after an icon", '<img src="chilli.png" width="16"><img src="full.jpg">'],
   ])("is %s", (_kind, html) => {
     expect(parseCard(`${html}<h3>Chowder</h3><div>$9</div>`)?.imageUrl).toBe(
@@ -211,6 +311,14 @@ describe("a product's photo", () => {
     expect(parseCard(`${html}<h3>Chowder</h3><div>$9</div>`)?.largeImageUrl).toBe(
       "https://example.com/menu/full.jpg",
     );
+  });
+
+  it.each([
+    ["kept if it is a JPEG file", "soup.jpg", "https://example.com/menu/soup.jpg"],
+    ["dropped if it may be an icon", "vegan.png", null],
+  ])("that every product shares is %s", (_outcome, source, expected) => {
+    const html = renderMenu(`<div><img src="${source}"><h3>NAME</h3>$PRICE</div>`).repeat(2);
+    expect(parsePage(html).categories[0]?.items[0]?.imageUrl).toBe(expected);
   });
 
   it("is never a URL other than HTTP or HTTPS", () => {

@@ -1,3 +1,4 @@
+import { getNameKey } from "@cloche/domain";
 import { groupBy } from "../collections";
 import {
   appendProduct,
@@ -8,6 +9,10 @@ import {
 
 /** Structured data with fewer products than this share of the markup's is only a selection. */
 const MIN_COVERAGE = 0.85;
+
+function getProductKey({ name }: ParsedProduct): string {
+  return getNameKey(name);
+}
 
 function mergeProducts(described: ParsedProduct, shown: ParsedProduct): ParsedProduct {
   return {
@@ -23,13 +28,13 @@ function fillFromMarkup(
   structured: readonly ParsedCategory[],
   markup: readonly ParsedCategory[],
 ): ParsedCategory[] {
-  const shownByName = groupBy(listProducts(markup), (product) => product.name);
+  const shownByName = groupBy(listProducts(markup), getProductKey);
   const headings = new Map(markup.map(({ name, products }) => [products[0], name]));
   const categories: ParsedCategory[] = [];
   for (const section of structured) {
     let categoryName = section.name;
     for (const product of section.products) {
-      const shown = shownByName.get(product.name)?.shift();
+      const shown = shownByName.get(getProductKey(product))?.shift();
       if (markup.length > 1 || !categoryName) categoryName = headings.get(shown) || categoryName;
       appendProduct(categories, categoryName, shown ? mergeProducts(product, shown) : product);
     }
@@ -43,17 +48,18 @@ export function mergeMenus(
   markup: readonly ParsedCategory[],
 ): ParsedCategory[] {
   const described = listProducts(structured);
-  const describedByName = groupBy(described, (product) => product.name);
-  const shownNames = new Set(listProducts(markup).map((product) => product.name));
+  const describedByName = groupBy(described, getProductKey);
+  const shownNames = new Set(listProducts(markup).map(getProductKey));
   const isSubset =
-    shownNames.size > describedByName.size && described.every(({ name }) => shownNames.has(name));
+    shownNames.size > describedByName.size &&
+    [...describedByName.keys()].every((name) => shownNames.has(name));
   if (!isSubset && described.length > shownNames.size * MIN_COVERAGE)
     return fillFromMarkup(structured, markup);
 
   return markup.map(({ name, products }) => ({
     name,
     products: products.map((shown) => {
-      const product = describedByName.get(shown.name)?.shift();
+      const product = describedByName.get(getProductKey(shown))?.shift();
       return product ? mergeProducts(product, shown) : shown;
     }),
   }));

@@ -64,6 +64,13 @@ describe("structured data", () => {
     expect(draft.categories[0]?.items[0]?.imageUrl).toBe("https://www.example.com/tomato.jpg");
   });
 
+  it("is matched to the markup despite a product number", async () => {
+    const draft = await parsePage(
+      renderJsonLd({ name: "1. Tomato" }, { name: "2. Onion" }, { name: "3. Fish" }) + CARDS,
+    );
+    expect(draft.categories[0]?.items[0]?.price).toBe("6.00");
+  });
+
   it("is combined across scripts without repeats", async () => {
     const tomato = { name: "Tomato", offers: { price: 6 } };
     const html =
@@ -116,6 +123,43 @@ describe("embedded data", () => {
     ).toEqual(EXPECTED_LINES);
   });
 
+  it.each([
+    ["an attribute", `<div data-page='${JSON.stringify({ Soups: items })}'></div>`],
+    [
+      "an attribute with type tags",
+      `<div props='${JSON.stringify({ Soups: [1, items.map((item) => [0, item])] })}'></div>`,
+    ],
+    [
+      "a quoted string",
+      `<script>state = JSON.parse(${JSON.stringify(JSON.stringify({ Soups: items }))})</script>`,
+    ],
+  ])("is read from %s", async (_source, html) => {
+    expect(summarizeDraft(await parsePage(html))).toEqual(EXPECTED_LINES);
+  });
+
+  it.each([
+    ["EUR", "6.50"],
+    ["JPY", "650.00"],
+  ])("reads 650 in %s as %s", async (currency, expected) => {
+    const soups = ["Tomato", "Onion", "Fish"].map((name) => ({ name, price: 650 }));
+    const draft = await parsePage(
+      `<script type="application/json">${JSON.stringify({ currency, soups })}</script>`,
+    );
+    expect(draft.categories[0]?.items[0]?.price).toBe(expected);
+  });
+
+  it("leaves out the options that an order can add", async () => {
+    const data = {
+      Soups: items,
+      modifierGroups: [{ name: "Bread", options: [{ name: "Rye", price: 1 }] }],
+    };
+    expect(
+      summarizeDraft(
+        await parsePage(`<script type="application/json">${JSON.stringify(data)}</script>`),
+      ),
+    ).toEqual(EXPECTED_LINES);
+  });
+
   it("is read from a literal without running its script", async () => {
     const script = `throw new Error(); const menu = { Soups: [{ name: 'Tomato', price: 6 }, { name: 'Onion', price: 7 }, { name: 'Fish', price: 9 },] };`;
     expect(summarizeDraft(await parsePage(`<script>${script}</script>`))).toEqual(EXPECTED_LINES);
@@ -150,6 +194,13 @@ it("suggests the site's other menu pages and PDFs only", async () => {
   ]);
 });
 
+it("suggests the further pages of a long list", async () => {
+  const { suggestedUrls } = await parsePage(
+    `${CARDS}<a href="page/1/">1</a><a href="page/2/">2</a>`,
+  );
+  expect(suggestedUrls).toEqual(["https://www.example.com/page/2/"]);
+});
+
 it.each([
   [
     "opening hours",
@@ -170,6 +221,12 @@ it.each([
     "an empty application shell",
     '<div id="root"></div><script src="app.js"></script>',
     "script_rendered",
+  ],
+  ["a blog that mentions a few dishes", `<title>Blog | Harbour</title>${CARDS}`, "no_items"],
+  [
+    "the page numbers of a pictured menu",
+    `<h1>Grill menu</h1>${[1, 2, 3, 4, 5, 6].map((number) => `<p>Page ${number} / 6`).join("")}`,
+    "no_items",
   ],
   ["deep nesting", "<div>".repeat(IMPORT_LIMITS.nestingDepth + 1), "too_large"],
   ["an oversized page", " ".repeat(IMPORT_LIMITS.htmlBytes + 1), "too_large"],

@@ -3,9 +3,9 @@ import { createDraft } from "../create-draft";
 import { isMenu } from "../is-menu";
 import { extractMenu } from "../layout/extract-menu";
 import { HEADING_PROMINENCE, type TextRun } from "../layout/text-run";
-import { CATEGORY_WORD, MENU_WORD } from "../layout/vocabulary";
+import { CATEGORY_WORD, MENU_WORD, OTHER_PAGE_TITLE } from "../layout/vocabulary";
 import { MenuImportError } from "../menu-import-error";
-import { listProducts, type ParsedCategory } from "../parsed-menu";
+import type { ParsedCategory } from "../parsed-menu";
 import { extractEmbeddedMenu } from "../structured/embedded-data";
 import { readMicrodata } from "../structured/microdata";
 import { extractSchemaOrgMenu } from "../structured/schema-org";
@@ -31,7 +31,10 @@ const SPARSE_MARKUP_PRODUCT_COUNT = 15;
 const SCRIPTED_PAGE_TEXT_LENGTH = 200;
 
 function countPriced(categories: readonly ParsedCategory[]): number {
-  return listProducts(categories).filter((product) => product.prices.length > 0).length;
+  return categories.reduce(
+    (count, { products }) => count + products.filter(({ prices }) => prices.length > 0).length,
+    0,
+  );
 }
 
 function selectMenu(
@@ -47,7 +50,7 @@ function selectMenu(
   const categories = structured.length > 0 ? mergeMenus(structured, markup) : markup;
   const pricedCount = countPriced(categories);
   if (pricedCount >= SPARSE_MARKUP_PRODUCT_COUNT) return categories;
-  const embedded = extractEmbeddedMenu(readEmbeddedData(scripts));
+  const embedded = extractEmbeddedMenu(readEmbeddedData(elements));
   return countPriced(embedded) > pricedCount * 2 && isMenu(embedded, isTitledMenu)
     ? embedded
     : categories;
@@ -57,6 +60,15 @@ function hasMenuTitle(title: string, pageUrl: URL, runs: readonly TextRun[]): bo
   const headings = runs.filter((run) => run.prominence >= HEADING_PROMINENCE).slice(0, 2);
   const text = [title, pageUrl.pathname, ...headings.map((run) => run.text)].join(" ");
   return MENU_WORD.test(text) || CATEGORY_WORD.test(text);
+}
+
+/** Whether a page titled "Blog", "About us" or the like only mentions a few products. */
+function isTeaser(title: string, categories: readonly ParsedCategory[]): boolean {
+  return (
+    title.split(/ [-–—|·] /).some((part) => OTHER_PAGE_TITLE.test(part)) &&
+    !MENU_WORD.test(title) &&
+    countPriced(categories) < SPARSE_MARKUP_PRODUCT_COUNT
+  );
 }
 
 /** Reads the menu in a web page without running its scripts. Throws `MenuImportError` if it has none. */
@@ -70,7 +82,8 @@ export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): Impo
   const suggestedUrls = suggestUrls(document.elements, pageUrl, baseUrl);
 
   const runs = flattenHtml(document);
-  const isTitledMenu = hasMenuTitle(title ? getText(title) : "", pageUrl, runs);
+  const titleText = title ? getText(title) : "";
+  const isTitledMenu = hasMenuTitle(titleText, pageUrl, runs);
   const categories = selectMenu(document, extractMenu(runs, isTitledMenu), isTitledMenu);
   const draft = createDraft(categories, {
     baseUrl,
@@ -78,7 +91,8 @@ export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): Impo
     languageTag: html?.attribs.lang,
     venueCurrency: options.venueCurrency,
   });
-  if (draft.categories.length > 0) return { ...draft, suggestedUrls };
+  if (draft.categories.length > 0 && !isTeaser(titleText, categories))
+    return { ...draft, suggestedUrls };
 
   const textLength = runs.reduce((sum, run) => sum + run.text.length, 0);
   const isScripted = script && textLength < SCRIPTED_PAGE_TEXT_LENGTH && suggestedUrls.length === 0;

@@ -41,10 +41,11 @@ const TAG_PROMINENCE = new Map([
   ...["caption", "legend", "summary", "lh"].map((tag) => [tag, 2.4] as const),
   ...["b", "strong", "th", "dt", "big"].map((tag) => [tag, BOLD_PROMINENCE] as const),
 ]);
-const FONT_DECLARATION = /(?:font-size|font-weight|font-style|(?<!-)color) ?:[^;]+/g;
+const FONT_DECLARATION = /(?:font-size|font-weight|font-style|(?<!-)color) ?:[^;]+|line-through/g;
 const BOLD_DECLARATION = /font-weight ?: ?(?:bold|[6-9]00)/;
 
-export function createRootPresentation(): Presentation {
+export function createRootPresentation(elements: readonly Element[]): Presentation {
+  const hasCardFooters = elements.filter(({ name }) => name === "footer").length > 2;
   return {
     display: "block",
     style: "",
@@ -53,7 +54,7 @@ export function createRootPresentation(): Presentation {
     roleHint: null,
     isLink: false,
     depth: 0,
-    isInContent: false,
+    isInContent: hasCardFooters,
     children: new Map(),
   };
 }
@@ -81,10 +82,11 @@ function getDisplay(
   parent: Presentation,
   tag: string,
   hints: ClassHints,
-  { kind }: Traits,
+  { kind, variation }: Traits,
 ): Presentation["display"] {
   if (SKIPPED_TAGS.has(tag) || (tag === "footer" && !parent.isInContent)) return "none";
   if (hints.isIgnored && tag !== "body") return "none";
+  if (variation.includes("line-through")) return "none";
   if (kind === "formatting") return kind;
   return INLINE_TAGS.has(tag) ? "inline" : "block";
 }

@@ -12,6 +12,7 @@ const LINK_ATTRIBUTES = new Map([
   ["object", "data"],
 ]);
 const OTHER_FILE = /\.(?:jpe?g|png|gif|webp|svg|docx?|zip|mp4)$/i;
+const PAGE_NUMBER = /(?:\bpage\/|[?&-]paged?=)(?!1\b)\d+\/?$/;
 const MAX_LINK_TEXT_LENGTH = 40;
 
 function getPageKey(url: URL): string {
@@ -22,7 +23,10 @@ function isSameSite(url: URL, pageUrl: URL): boolean {
   return `.${url.hostname}`.endsWith(`.${pageUrl.hostname.replace(/^www\./, "")}`);
 }
 
-/** Lists the site's other menu pages, and menu PDFs on any host, since builders serve files from a CDN. */
+/**
+ * Lists the site's other menu pages, this list's further pages, and menu PDFs on any host, since
+ * builders serve files from a CDN.
+ */
 export function suggestUrls(elements: readonly Element[], pageUrl: URL, baseUrl: URL): string[] {
   const urlsByKey = new Map<string, string>();
   for (const element of elements) {
@@ -34,7 +38,7 @@ export function suggestUrls(elements: readonly Element[], pageUrl: URL, baseUrl:
     const isPdf = /\.pdf$/i.test(fileName);
     const namesMenu =
       MENU_WORD.test(`${text} ${fileName.replaceAll("_", " ")}`) || CATEGORY_WORD.test(text);
-    const url = namesMenu || isPdf ? resolveWebUrl(href, baseUrl) : null;
+    const url = namesMenu || isPdf || PAGE_NUMBER.test(href) ? resolveWebUrl(href, baseUrl) : null;
     if (!url || OTHER_FILE.test(url.pathname)) continue;
     if (!isSameSite(url, pageUrl) && !(isPdf && namesMenu)) continue;
     url.hash = "";

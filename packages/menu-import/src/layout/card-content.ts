@@ -5,6 +5,7 @@ import { splitNameAndDescription } from "./text-shape";
 
 const MAX_TRAILING_TOKEN_COUNT = 4;
 const MAX_WRAPPED_NAME_LENGTH = 30;
+const JPEG_FILE = /\.jpe?g\b/i;
 
 function isDescription({ kind, roleHint, text }: Token, card: Card): boolean {
   if (kind !== "text" || roleHint === "badge" || roleHint === "control") return false;
@@ -62,13 +63,19 @@ export function getCardText(
 
 /** Finds each card's photo: inside the card, or else next to it if most cards have one there. */
 export function findPhotoUrls(tokens: readonly Token[], cards: readonly Card[]): (string | null)[] {
-  const countUrl = createCounter(tokens.flatMap((token) => token.imageUrl ?? []));
+  const countUrl = createCounter(tokens.map((token) => token.imageUrl));
   function isPhoto(token: Token | undefined): boolean {
     if (!token?.imageUrl) return false;
-    // An image that many products share is a placeholder, or an icon if it follows text.
+    // An image that many products share is an icon if it follows text or can be transparent.
     const followsText = !token.startsLine && tokens[token.index - 1]?.kind !== "image";
-    return countUrl(token.imageUrl) <= (followsText ? 2 : Math.max(10, cards.length * 0.25));
+    if (followsText) return countUrl(token.imageUrl) <= 2;
+    return (
+      JPEG_FILE.test(token.imageUrl) ||
+      countUrl(token.imageUrl) <= Math.max(10, cards.length * 0.25)
+    );
   }
+  const findLeastShared = (photos: readonly Token[]): Token | undefined =>
+    photos.find(({ imageUrl }) => countUrl(imageUrl) < cards.length) ?? photos[0];
 
   const findAdjacent = (card: Card, index: number): Token | undefined =>
     isPhoto(tokens[index]) && getCommonDepth(tokens, index, card.name.index) >= card.listDepth
@@ -76,7 +83,9 @@ export function findPhotoUrls(tokens: readonly Token[], cards: readonly Card[]):
       : undefined;
   const countFound = (photos: (Token | undefined)[]): number => photos.filter(Boolean).length;
 
-  const inside = cards.map((card) => tokens.slice(card.start, card.end + 1).find(isPhoto));
+  const inside = cards.map((card) =>
+    findLeastShared(tokens.slice(card.start, card.end + 1).filter(isPhoto)),
+  );
   const before = cards.map((card) => findAdjacent(card, card.start - 1));
   const after = cards.map((card) => findAdjacent(card, card.end + 1));
   const adjacent = findMaxBy([before, after], countFound) ?? [];

@@ -1,7 +1,7 @@
 import type { ParsedPrice } from "../parsed-menu";
 import type { Entry } from "./entries";
 import type { StyleProfiles } from "./style-profiles";
-import { getBoundaryDepth, getCommonDepth, type Token } from "./text-run";
+import { BLANK_LINE_DEPTH, getBoundaryDepth, getCommonDepth, type Token } from "./text-run";
 import { getSentenceScore } from "./text-shape";
 
 /** The tokens from `start` to `end`, inclusive, that one product's element or line holds. */
@@ -30,7 +30,8 @@ function createCard(
       ? Math.min(name.depth, getCommonDepth(tokens, start, end)) - 0.5
       : name.depth - listHeight;
   const isSingleton = listHeight === null;
-  while (start > minIndex && getBoundaryDepth(tokens, start) > listDepth) {
+  // Where only blank lines separate cards, the line above a name is a heading.
+  while (start > minIndex && getBoundaryDepth(tokens, start) > listDepth + BLANK_LINE_DEPTH) {
     if (isSingleton && (tokens[start - 1]?.prominence ?? 0) > name.prominence) break;
     start--;
   }

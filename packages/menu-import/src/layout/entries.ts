@@ -1,11 +1,11 @@
 import { createCounter, getRatio } from "../collections";
+import { FOOD_WORD } from "./food-words";
 import { findPriceGroups, type PriceGroup } from "./price-groups";
 import { selectNames, type NamedPriceGroup } from "./select-names";
 import { createStyleProfiles, type StyleProfiles } from "./style-profiles";
 import type { Token } from "./text-run";
 import { getSentenceScore, splitNameAndDescription } from "./text-shape";
 import { findUnpricedMenuNames, findUnpricedSiblings } from "./unpriced-names";
-import { FOOD_WORD } from "./vocabulary";
 
 /** A product's name with the prices that belong to it, if it has any. */
 export interface Entry {
@@ -25,6 +25,9 @@ function isBareNumber({ first }: PriceGroup): boolean {
 
 function isPriceList(entries: readonly NamedPriceGroup[], profiles: StyleProfiles): boolean {
   if (entries.length >= FEW_PRICES_COUNT) return true;
+  // The total in "1 / 6", "2 / 6" and so on is no price.
+  const isConstant = new Set(entries.map(({ group }) => group.first.text)).size === 1;
+  if (isConstant && entries.every(({ group }) => isBareNumber(group))) return false;
   const getPattern = ({ name, group }: NamedPriceGroup): string => name.style + group.first.style;
   const countPattern = createCounter(entries.map(getPattern));
   const isRepeated = (entry: NamedPriceGroup): boolean =>
@@ -43,8 +46,9 @@ function isPricedRemark(
   const profile = profiles.get(name.style);
   if (!group || !profile) return false;
   // "Chicken $12, Beef $14" above dishes without prices gives the options of each.
-  if (next && !next.group && next.name.style !== name.style && profile.distinctRatio <= 0.5)
-    return true;
+  const isOption =
+    profile.distinctRatio <= 0.5 || (next?.name.roleHint === "name" && !name.roleHint);
+  if (isOption && next && !next.group && next.name.style !== name.style) return true;
   if (profile.nameRatio > 0.5 && profile.nameCount > 2) return false;
   const sentenceScore = getSentenceScore(splitNameAndDescription(name.text)[0]);
   if (sentenceScore >= (profile.nameCount > 5 ? 4 : 1)) return true;

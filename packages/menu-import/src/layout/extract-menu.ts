@@ -5,6 +5,7 @@ import { findPhotoUrls, getCardText } from "./card-content";
 import { createCards, type Card } from "./cards";
 import { findEntries } from "./entries";
 import { findHeadings, getHeadingText } from "./headings";
+import { bindLeadingPrices } from "./leading-prices";
 import { interleaveParallelColumns } from "./parallel-columns";
 import { findPriceGroups } from "./price-groups";
 import type { StyleProfiles } from "./style-profiles";
@@ -34,7 +35,7 @@ function createCategories(
 ): ParsedCategory[] {
   const headings = findHeadings(tokens, cards, profiles);
   const photoUrls = findPhotoUrls(tokens, cards);
-  const panelCount = new Set(cards.flatMap((card) => card.name.panelLabel ?? [])).size;
+  const panelCount = new Set(cards.map((card) => card.name.panelLabel).filter(Boolean)).size;
   const prefersPanels = panelCount > headings.size;
   const categories: ParsedCategory[] = [];
   let categoryName = "";
@@ -81,6 +82,7 @@ function createCategories(
 export function extractMenu(runs: readonly TextRun[], isTitledMenu: boolean): ParsedCategory[] {
   const tokens = tokenizeRuns(runs);
   interleaveParallelColumns(tokens);
+  bindLeadingPrices(tokens);
   const { entries, profiles } = findEntries(tokens, isTitledMenu);
   const categories = createCategories(tokens, createCards(tokens, entries, profiles), profiles);
   return isMenu(categories, isTitledMenu) ? categories : [];

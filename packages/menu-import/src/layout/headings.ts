@@ -6,6 +6,10 @@ import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-s
 import { CATEGORY_WORD } from "./vocabulary";
 
 const MIN_HEADING_SCORE = 1.5;
+/** Enough for text in a style that heads other categories. */
+const MIN_REPEATED_HEADING_SCORE = 0.5;
+/** Seven words or more before any bracket. */
+const LONG_PHRASE = /^(?:[^ (]+ ){6}[^(]/;
 const MAX_HEADING_DISTANCE = 30;
 const COLUMN_TITLE = /^(?:items?|name|dish|description|n[or]\.?|gericht|beschreibung|zutaten)$/i;
 
@@ -42,7 +46,8 @@ export function findHeadings(
       (CATEGORY_WORD.test(title) ? 1.5 : 0) +
       (token.startsLine || tokens[token.index - 1]?.kind !== "price" ? 0 : -3) +
       (isOutsideList ? 1 : 0) +
-      (isBodyStyle ? 0 : 1) -
+      (isBodyStyle ? 0 : 1) +
+      (LONG_PHRASE.test(token.text) ? -1.5 : 0) -
       getSentenceScore(title) * (token.prominence > 0 ? 1 : 2)
     );
   }
@@ -58,10 +63,13 @@ export function findHeadings(
           !continuesHeading(tokens, token),
       )
       .map((token) => ({ token, score: scoreHeading(token, card, previous) }))
-      .filter(({ score }) => score >= MIN_HEADING_SCORE);
+      .filter(({ score }) => score >= MIN_REPEATED_HEADING_SCORE);
   });
   const strongest = candidateLists.map((candidates) =>
-    findMaxBy(candidates.toReversed(), ({ score }) => score),
+    findMaxBy(
+      candidates.filter(({ score }) => score >= MIN_HEADING_SCORE).reverse(),
+      ({ score }) => score,
+    ),
   );
   const countHeadings = createCounter(strongest.map((candidate) => candidate?.token.style));
 
@@ -70,8 +78,9 @@ export function findHeadings(
     // Of nested headings the innermost names the category, unless it reads like a remark.
     const innermost = candidateLists[index]?.findLast(({ token, score }) =>
       countHeadings(token.style) > 1 && tokens[token.index + 1]?.kind !== "price"
-        ? getSentenceScore(token.text) < 2
-        : (score >= 4 || token.roleHint === "heading" || token.roleHint === "name") &&
+        ? getSentenceScore(token.text) < 2 && !LONG_PHRASE.test(token.text)
+        : score >=
+            (token.roleHint === "heading" || token.roleHint === "name" ? MIN_HEADING_SCORE : 4) &&
           getSentenceScore(token.text) < 0.5,
     );
     const heading = innermost ?? strongest[index];

@@ -1,17 +1,13 @@
 import { CURRENCY_SYMBOL_PATTERN } from "@cloche/domain";
-import { createCounter, getRatio, groupBy } from "../collections";
-import { scanPrices, type PriceMatch } from "./scan-prices";
+import { createCounter, groupBy, splitBefore } from "../collections";
+import { removeNumberSeries } from "./number-series";
+import { scanPrices, type PriceMatch, type ScannedRun } from "./scan-prices";
 import { findListHeight, getBoundaryDepth, type TextRun } from "./text-run";
 import { isSizeText } from "./vocabulary";
 
-export interface ScannedRun {
-  run: TextRun;
-  index: number;
-  matches: PriceMatch[];
-}
-
 const SYMBOL_ONLY = new RegExp(`^(?:${CURRENCY_SYMBOL_PATTERN})\\.?$`, "i");
 const MAX_SYMBOL_LENGTH = 7;
+const MIN_BARE_SECTION_LENGTH = 6;
 const PRICE_LIST_SEPARATOR = /^ ?[/|] ?$/;
 
 function isCurrencySymbol(text: string): boolean {
@@ -46,19 +42,6 @@ function joinPriceFragments(runs: readonly TextRun[]): TextRun[] {
   return joinedRuns;
 }
 
-/** Removes bare numbers in a style where they count upwards, as product numbers do. */
-function removeNumbering(pricedRuns: readonly ScannedRun[]): void {
-  const numberedRuns = pricedRuns.filter(
-    ({ run, matches }) => matches[0]?.evidence === "bare" && run.roleHint !== "price",
-  );
-  for (const sameStyle of groupBy(numberedRuns, ({ run }) => run.style).values()) {
-    const numbers = sameStyle.map(({ matches }) => Number(matches[0]?.amountText));
-    const steps = numbers.slice(1).map((number, index) => number - (numbers[index] ?? 0));
-    if (getRatio(steps, (step) => step === 1) > 0.6)
-      sameStyle.forEach(({ matches }) => matches.shift());
-  }
-}
-
 /** Whether the match at `index` shares a neighbour's currency symbol, as in `$9 / 12`. */
 function isInPriceList({ run, matches }: ScannedRun, index: number): boolean {
   if (matches.length < 2) return false;
@@ -70,6 +53,31 @@ function isInPriceList({ run, matches }: ScannedRun, index: number): boolean {
   );
 }
 
+/** Finds the sections, such as a wine list, that drop the currency used earlier in the menu. */
+function findBareNumberSections(pricedRuns: readonly ScannedRun[]): ScannedRun[] {
+  const hasCurrency = ({ matches }: ScannedRun): boolean => matches[0]?.evidence === "currency";
+  const isLoneNumber = ({ run, matches }: ScannedRun): boolean =>
+    matches[0]?.amountText === run.text;
+  return splitBefore(pricedRuns.slice(pricedRuns.findIndex(hasCurrency)), hasCurrency)
+    .filter((section) => section.length > MIN_BARE_SECTION_LENGTH)
+    .flatMap((section) => [
+      ...groupBy(section.filter(isLoneNumber), ({ run }) => run.style).values(),
+    ])
+    .filter((sameStyle) => sameStyle.length >= MIN_BARE_SECTION_LENGTH)
+    .flat();
+}
+
+/** Finds the tags that lack the currency or cents of most others in their style. */
+function findBarePriceTags(pricedRuns: readonly ScannedRun[]): ScannedRun[] {
+  const tags = pricedRuns.filter(
+    (tag) => (tag.matches[0]?.start ?? Infinity) <= 2 && isPriceTag(tag),
+  );
+  return [...groupBy(tags, ({ run }) => run.style).values()].flatMap((sameStyle) => {
+    const bareTags = sameStyle.filter(({ matches }) => matches[0]?.evidence === "bare");
+    return bareTags.length < sameStyle.length * 0.3 ? bareTags : [];
+  });
+}
+
 /** Removes the matches that are not written the way this document writes its prices. */
 function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
   const allMatches = pricedRuns.flatMap(({ matches }) => matches);
@@ -77,6 +85,11 @@ function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
   const countSymbol = createCounter(allMatches.map((match) => match.currencySymbol.toLowerCase()));
   const usesCurrency = countEvidence("currency") > allMatches.length * 0.4;
   const usesBareNumbers = !usesCurrency && countEvidence("bare") > allMatches.length * 0.2;
+  const bareNumberRuns = new Set(
+    usesBareNumbers || countEvidence("bare") === 0
+      ? []
+      : [...findBareNumberSections(pricedRuns), ...findBarePriceTags(pricedRuns)],
+  );
 
   pricedRuns.forEach((scannedRun, position) => {
     const { run, index } = scannedRun;
@@ -97,7 +110,7 @@ function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
         (usesCurrency || match.evidence === "bare")
       )
         return false;
-      if (match.evidence === "bare") return usesBareNumbers;
+      if (match.evidence === "bare") return usesBareNumbers || bareNumberRuns.has(scannedRun);
       return !usesCurrency || (match.end === run.text.length && !match.amountText?.startsWith("0"));
     });
   });
@@ -134,7 +147,12 @@ function removeMentionedPrices(runs: readonly TextRun[], pricedRuns: readonly Sc
       while (start > end + 1 && getBoundaryDepth(runs, start) > run.depth - listHeight) start--;
       end = index;
       while (getBoundaryDepth(runs, end + 1) > Math.max(0, run.depth - listHeight)) end++;
-      for (; start <= end; start++) mentionsByIndex.get(start)?.matches.splice(0);
+      for (; start <= end; start++) {
+        const mention = mentionsByIndex.get(start);
+        // One word and a price, styled like the tag, is another size.
+        const isSize = mention?.run.style === run.style && /^\p{L}+\P{L}+$/u.test(mention.run.text);
+        if (!isSize) mention?.matches.splice(0);
+      }
     }
   }
 }
@@ -148,7 +166,7 @@ export function locatePrices(sourceRuns: readonly TextRun[]): ScannedRun[] {
     matches: scanPrices(run.text, runs[index + 1]?.text),
   }));
   const pricedRuns = scannedRuns.filter(({ matches }) => matches.length > 0);
-  removeNumbering(pricedRuns);
+  removeNumberSeries(runs, pricedRuns);
   removeUnconventionalPrices(pricedRuns);
   removeMentionedPrices(runs, pricedRuns);
   return scannedRuns;

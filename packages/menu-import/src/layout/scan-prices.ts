@@ -1,4 +1,5 @@
 import { CURRENCY_SYMBOL_PATTERN, normalizeDigits } from "@cloche/domain";
+import type { TextRun } from "./text-run";
 import { MARKET_PRICE, SURCHARGE_PREFIX, SURCHARGE_SUFFIX, UNIT_SUFFIX } from "./vocabulary";
 
 /** A span of text that may be a price. */
@@ -9,6 +10,12 @@ export interface PriceMatch {
   currencySymbol: string;
   /** `currency` for `$9`, `cents` for `9.50`, `bare` for `9` and `market` for `Market price`. */
   evidence: "currency" | "cents" | "bare" | "market";
+}
+
+export interface ScannedRun {
+  run: TextRun;
+  index: number;
+  matches: PriceMatch[];
 }
 
 const SYMBOL = `(${CURRENCY_SYMBOL_PATTERN})`;
@@ -31,10 +38,20 @@ const UNMARKED_NUMBER = / ?\d[\d.,]*(?:$| ?[/|])/y;
 const TIME_RANGE =
   /(?:[01]?\d|2[0-3])[.:][03]0 ?(?:[-–—]|bis|to|tot|till|à|a) ?(?:[01]?\d|2[0-4])[.:][03]0/;
 const DATE = /\b(?:19[1-9]|20[0-3])[1-9]\b|\b20[12]0\b/;
-/** After a number without a currency, these end the price: end of text, or a list separator. */
-const PRICE_END = /[.)*]*$| ?[/|•·]/y;
+/** After a number without a currency, these end the price. */
+const PRICE_END = new RegExp(
+  [
+    /[.)*]*$| ?[/|•·]/, // the end of the text, or a list separator
+    /(?:[ ,(]+(?:v|vg|ve|gf|df)\)?)+$/, // diet marks
+    / (?:each|ea|pp|per \w+|kn|lek[eë]?|تومان)\.?$/, // a qualifier, or a local unit of money
+    / (?:glass|bottle|btl|cup|bowl|half|full|small|medium|large|sm|md|lg)(?:$| ?[/|\d])/, // a size
+  ]
+    .map((pattern) => pattern.source)
+    .join("|"),
+  "iy",
+);
 /** Typists and character recognition both write `6,5O`. */
-const CENTS_WITH_LETTER_O = /\d[.,][\dO]O\b/g;
+const CENTS_WITH_LETTER_O = /O(?<=\d[.,][\dO]?O)(?=O?\b)/g;
 const LETTER = /\p{Ll}|\p{Lu}/u;
 const CONTEXT_LENGTH = 70;
 
@@ -95,12 +112,10 @@ function findMarketPrice(text: string): PriceMatch | null {
  * surcharges. `nextText` is the text that follows it.
  */
 export function scanPrices(sourceText: string, nextText = ""): PriceMatch[] {
-  const text = normalizeDigits(sourceText).replace(CENTS_WITH_LETTER_O, (cents) =>
-    cents.replaceAll("O", "0"),
-  );
+  const text = normalizeDigits(sourceText).replace(CENTS_WITH_LETTER_O, "0");
   const matches: PriceMatch[] = [];
   let previousEnd = 0;
-  for (const number of /\d/.test(text) ? text.matchAll(NUMBER) : []) {
+  for (let number = matchAt(NUMBER, text, 0); number; number = NUMBER.exec(text)) {
     const match = classifyNumber(text, number.index, number[0], previousEnd);
     if (!match) continue;
     const textBefore = text.slice(Math.max(0, match.start - CONTEXT_LENGTH), match.start);

@@ -1,6 +1,12 @@
 import { findMaxBy, memoize } from "../collections";
 import type { PriceGroup } from "./price-groups";
-import { getBoundaryDepth, getCommonDepth, type RoleHint, type Token } from "./text-run";
+import {
+  getBoundaryDepth,
+  getCommonDepth,
+  HEADING_PROMINENCE,
+  type RoleHint,
+  type Token,
+} from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
 
 interface Candidate {
@@ -17,7 +23,7 @@ export interface NamedPriceGroup {
   group: PriceGroup;
 }
 
-const MAX_CANDIDATES_PER_SIDE = 8;
+const MAX_CANDIDATES_PER_SIDE = 12;
 const ROLE_HINT_SCORES: Record<RoleHint, number> = {
   name: 1.5,
   heading: -1,
@@ -52,14 +58,24 @@ function listCandidates(
   const { style, startsLine, index: priceIndex } = group.first;
   const previous = tokens[priceIndex - 1];
   if (!startsLine && previous?.kind === "text" && previous.style === style) return candidates;
-  let offset = 1;
-  for (let index = group.last.index + 1; offset <= MAX_CANDIDATES_PER_SIDE; index++) {
+  const following: Candidate[] = [];
+  for (let index = group.last.index + 1; following.length < MAX_CANDIDATES_PER_SIDE; index++) {
     const token = tokens[index];
     if (!token || token.boundaryDepth <= cardDepth) break;
     if (token.kind === "text")
-      candidates.push({ token, isInCard: true, offset: offset++, score: 0 });
+      following.push({ token, isInCard: true, offset: following.length + 1, score: 0 });
   }
-  return candidates;
+  // A price between a heading and a list of titles is the heading's.
+  return candidates.length > 0 && listsTitles(following)
+    ? candidates
+    : candidates.concat(following);
+}
+
+function listsTitles(candidates: readonly Candidate[]): boolean {
+  const titles = candidates.filter(
+    ({ token }) => token.prominence > 0 || token.roleHint === "name",
+  );
+  return titles.filter(({ token }) => token.style === titles[0]?.token.style).length > 2;
 }
 
 function scoreAppearance({ token, isInCard }: Candidate): number {
@@ -73,6 +89,13 @@ function scoreAppearance({ token, isInCard }: Candidate): number {
   );
 }
 
+/** Tells a name from a description or heading in the same style, by its letter case. */
+function scoreLetterCase(text: string, uppercaseRatio: number): number {
+  if (isUppercase(text)) return uppercaseRatio < 0.25 ? -2 : 0;
+  const [name] = splitNameAndDescription(text);
+  return -Math.min(1.5, (name.match(/ \p{Ll}{3}/gu)?.length ?? 0) * 0.6);
+}
+
 /** How one style, or one distance from the price, fares across the document's prices. */
 interface Tally {
   candidateCount: number;
@@ -83,6 +106,7 @@ interface StyleTally extends Tally {
   /** The price groups that have a candidate in this style, by index. */
   groupIndexes: Set<number>;
   texts: Set<string>;
+  uppercaseCount: number;
 }
 
 type GetStyleTally = (style: string) => StyleTally;
@@ -96,15 +120,27 @@ function scoreCandidates(candidates: readonly Candidate[], getStyleTally: GetSty
     maxCount = Math.max(maxCount, count);
     if (isInCard) maxCountInCard = Math.max(maxCountInCard, count);
   }
+  const isVaried = ({ token }: Candidate): boolean => {
+    const { texts, candidateCount } = getStyleTally(token.style);
+    return texts.size >= candidateCount * 0.3;
+  };
+  // Badges and buttons repeat a few texts, but in a template's sample cards all text does.
+  const hasVariedText = candidates.some((other) => other.isInCard && isVaried(other));
+  const cardTitle = candidates.find(
+    ({ token, isInCard }) => isInCard && token.prominence >= HEADING_PROMINENCE,
+  );
   let orderBonus = 1;
   for (const candidate of candidates) {
     const { token, isInCard } = candidate;
-    const { groupIndexes, texts, candidateCount } = getStyleTally(token.style);
-    const coverage = groupIndexes.size / (isInCard ? maxCountInCard : maxCount);
+    const { groupIndexes, candidateCount, uppercaseCount } = getStyleTally(token.style);
+    // Page builders give headings and names one style, and only nest the names deeper.
+    const isAboveCard = !isInCard && cardTitle && token.depth < cardTitle.token.depth - 1;
+    const coverage = isAboveCard ? 0 : groupIndexes.size / (isInCard ? maxCountInCard : maxCount);
     const rarityPenalty = Math.max(0, 1 - coverage / 0.8) * (isInCard ? 3 : 5);
     candidate.score = scoreAppearance(candidate) - rarityPenalty;
-    // Badges and buttons repeat a few texts.
-    if (texts.size < candidateCount * 0.3) {
+    if (candidates.some((other) => other !== candidate && other.token.style === token.style))
+      candidate.score += scoreLetterCase(token.text, uppercaseCount / candidateCount);
+    if (!isVaried(candidate) && (hasVariedText || candidate !== cardTitle)) {
       candidate.score -= 2;
     } else if (coverage > 0.6 && token.roleHint !== "badge") {
       candidate.score += orderBonus;
@@ -131,6 +167,7 @@ export function selectNames(
     winCount: 0,
     groupIndexes: new Set(),
     texts: new Set(),
+    uppercaseCount: 0,
   }));
   const candidateLists = groups.map((group, index) => {
     const candidates = listCandidates(
@@ -144,6 +181,7 @@ export function selectNames(
       tally.candidateCount++;
       tally.groupIndexes.add(index);
       tally.texts.add(token.text);
+      if (isUppercase(token.text)) tally.uppercaseCount++;
       getOffsetTally(offset).candidateCount++;
     }
     return candidates;

@@ -1,4 +1,4 @@
-import { getRatio, groupBy } from "../collections";
+import { createCounter, findMaxBy, getRatio, groupBy } from "../collections";
 import { findListHeight, type Token } from "./text-run";
 import { isUppercase } from "./text-shape";
 
@@ -15,6 +15,25 @@ export interface StyleProfile {
 }
 
 export type StyleProfiles = ReadonlyMap<string, StyleProfile>;
+
+/** Names in a scattered style, such as each category's first, are in the same lists as the others. */
+function adoptMainListHeight(profiles: StyleProfiles, names: readonly Token[]): void {
+  const mainName = findMaxBy(names, ({ style }) => profiles.get(style)?.nameCount ?? 0);
+  const mainHeight = mainName && profiles.get(mainName.style)?.listHeight;
+  if (!mainHeight) return;
+  const countAdjacent = createCounter(
+    names.filter(({ style }, index) => style === names[index + 1]?.style).map(({ style }) => style),
+  );
+  for (const { style, depth } of names) {
+    const profile = profiles.get(style);
+    if (
+      profile?.listHeight &&
+      depth === mainName.depth &&
+      countAdjacent(style) < profile.nameCount / 2
+    )
+      profile.listHeight = Math.min(profile.listHeight, mainHeight);
+  }
+}
 
 export function createStyleProfiles(
   tokens: readonly Token[],
@@ -37,5 +56,6 @@ export function createStyleProfiles(
       ),
     });
   }
+  adoptMainListHeight(profiles, names);
   return profiles;
 }

@@ -6,6 +6,7 @@ export type RoleHint = "name" | "description" | "price" | "heading" | "badge" | 
 
 export const BOLD_PROMINENCE = 1;
 export const HEADING_PROMINENCE = 1.5;
+export const BLANK_LINE_DEPTH = 0.25;
 
 /** A tab, filter or accordion button, which names the content that it shows. */
 export interface PanelLabel {
@@ -25,7 +26,10 @@ export interface TextRun {
   startsLine: boolean;
   /** Depth of the run's element in the document tree. */
   depth: number;
-  /** Depth of the nearest ancestor shared with the previous run, plus 0.5 on a shared line. */
+  /**
+   * Depth of the nearest ancestor shared with the previous run: plus 0.5 on a shared line, and
+   * minus `BLANK_LINE_DEPTH` after a blank line.
+   */
   boundaryDepth: number;
   panelLabel: PanelLabel | null;
 }

@@ -3,7 +3,9 @@ import { CONTINUATION } from "./vocabulary";
 
 const UPPERCASE_LETTER = /\p{Lu}/u;
 const LOWERCASE_LETTER = /\p{Ll}/u;
-const NAME_SEPARATOR = /(?: [-–—|•]|[:–—]|-(?= ))\s*| (?=\([^)]*,[^)]*,)/;
+const NAME_SEPARATOR =
+  /(?: [-–—|•]|[:–—]|-(?= )| \/(?<=[A-Z] \/)(?= [a-z]))\s*| (?=\([^)]*,[^)]*,)/;
+const OPEN_BRACKET = /\([^)]*$/;
 const UPPERCASE_NAME = /^([^\p{Ll}]*\p{Lu}{3}[^\p{Ll}( ]*) (?=\p{Lu}?\p{Ll}{2})/u;
 
 export function isUppercase(text: string): boolean {
@@ -18,6 +20,7 @@ export function getSentenceScore(text: string): number {
     Math.min(1.5, commaCount * 0.5) +
     (LOWERCASE_LETTER.test(text.charAt(0)) ? 1.5 : 0) +
     (".!。".includes(text.charAt(text.length - 1)) ? 1 : 0) +
+    (text.endsWith("?") ? 2 : 0) +
     (CONTINUATION.test(text) ? 1.5 : 0)
   );
 }
@@ -25,9 +28,10 @@ export function getSentenceScore(text: string): number {
 /** Splits text such as `Margherita – tomato, basil` into a name and a description. */
 export function splitNameAndDescription(text: string): [name: string, description: string] {
   const separator = NAME_SEPARATOR.exec(text.slice(0, LIMITS.nameLength));
-  if (separator && /\p{L}{3}/u.test(text.slice(0, separator.index))) {
+  const title = text.slice(0, separator?.index);
+  if (separator && /\p{L}{3}/u.test(title) && !OPEN_BRACKET.test(title)) {
     const description = text.slice(separator.index + separator[0].length);
-    if (getSentenceScore(description) >= 0.5) return [text.slice(0, separator.index), description];
+    if (getSentenceScore(description) >= 0.5) return [title, description];
   }
   const name = text.length > 35 ? UPPERCASE_NAME.exec(text.slice(0, 80))?.[1] : undefined;
   return name && name.length > 4 && text.length - name.length > 20

@@ -1,3 +1,4 @@
+import { groupBy } from "../collections";
 import type { ParsedPrice } from "../parsed-menu";
 import { locatePrices } from "./locate-prices";
 import { HEADING_PROMINENCE, type TextRun, type Token } from "./text-run";
@@ -25,6 +26,21 @@ function isSizeWordTitle(
   if (kind !== "size" || !startsLine || /\d/.test(text) || isPriceQualifier(text)) return false;
   const nextKind = tokens[index + 1]?.kind;
   return tokens[index - 1]?.kind !== "size" && nextKind !== "size" && nextKind !== "price";
+}
+
+/** Finds the unknown words that repeatedly continue a list of sizes: `Cup $3`, then `Bucket $9`. */
+function findUnknownSizes(tokens: readonly Token[]): Token[] {
+  const labels = tokens.filter(
+    ({ kind, index, style }) =>
+      kind === "text" &&
+      tokens[index - 2]?.kind === "size" &&
+      tokens[index - 2]?.style === style &&
+      tokens[index - 1]?.kind === "price" &&
+      tokens[index + 1]?.kind === "price",
+  );
+  return [...groupBy(labels, (label) => label.text).values()]
+    .filter((sameText) => sameText.length > 2)
+    .flat();
 }
 
 /** Splits `runs` into text, size, price and image tokens, and drops numbering and decoration. */
@@ -76,5 +92,6 @@ export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
   for (const token of tokens) {
     if (isSizeWordTitle(tokens, token)) token.kind = "text";
   }
+  for (const token of findUnknownSizes(tokens)) token.kind = "size";
   return tokens;
 }

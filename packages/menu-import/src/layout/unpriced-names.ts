@@ -1,13 +1,29 @@
 import { findMaxBy, getRatio, groupBy } from "../collections";
+import { FOOD_WORD } from "./food-words";
 import type { StyleProfiles } from "./style-profiles";
 import type { Token } from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
-import { CATEGORY_WORD, FOOD_WORD } from "./vocabulary";
+import { CATEGORY_WORD } from "./vocabulary";
 
 const MIN_UNPRICED_MENU_SIZE = 8;
 const LONG_UNPRICED_MENU_SIZE = 20;
 const SAMPLE_SIZE = 100;
 const MAX_DISTANCE_FROM_PRICED_NAMES = 12;
+
+/** Returns the index of the furthest text that continues the list of `name` in one direction. */
+function findListEnd(tokens: readonly Token[], name: Token | undefined, direction: 1 | -1): number {
+  if (!name) return 0;
+  let end = name.index;
+  for (
+    let index = end;
+    Math.abs(index - end) <= MAX_DISTANCE_FROM_PRICED_NAMES;
+    index += direction
+  ) {
+    const token = tokens[index];
+    if (token?.style === name.style && token.depth === name.depth) end = index;
+  }
+  return end;
+}
 
 /** Finds the names without a price in a priced menu: text presented exactly like the priced names. */
 export function findUnpricedSiblings(
@@ -16,8 +32,8 @@ export function findUnpricedSiblings(
   profiles: StyleProfiles,
 ): Token[] {
   const nameSet = new Set(names);
-  const start = Math.max(0, (names[0]?.index ?? 0) - MAX_DISTANCE_FROM_PRICED_NAMES);
-  const end = (names.at(-1)?.index ?? 0) + MAX_DISTANCE_FROM_PRICED_NAMES;
+  const start = findListEnd(tokens, names[0], -1) - MAX_DISTANCE_FROM_PRICED_NAMES;
+  const end = findListEnd(tokens, names.at(-1), 1) + MAX_DISTANCE_FROM_PRICED_NAMES;
   return tokens.filter((token) => {
     const profile = profiles.get(token.style);
     if (token.kind !== "text" || !profile || nameSet.has(token)) return false;
@@ -38,7 +54,7 @@ export function findUnpricedSiblings(
     return (
       token.index >= start &&
       token.index <= end &&
-      profile.nameRatio > (token.prominence > 0 ? 0.6 : 0.9) &&
+      profile.nameRatio > (token.prominence > 0 ? 0.6 : 0.8) &&
       getSentenceScore(token.text) < 1 &&
       !isHeading
     );

@@ -1,6 +1,6 @@
 // Words that menus share across sites. Structure decides first; these settle what it leaves open.
 
-function joinAlternatives(words: string): string {
+export function joinAlternatives(words: string): string {
   return words.trim().split(/\s+/).join("|").replaceAll("_", " ");
 }
 
@@ -18,7 +18,7 @@ const SIZES = joinAlternatives(`
   petite? moyenne moyen grand verre bouteille pichet demi pinte coupe
   piccol[ao] medi[ao] calice bottiglia pequeñ[ao] pequen[ao] median[ao] médi[ao] chic[ao] tapa
   ración copa botella taça garrafa meia inteira groot fles liten stor flaska mal[áéý] velk[áéý]
-  mał[ay] duż[ay] kicsi nagy küçük orta büyük porsiyon kişilik x size
+  mał[ay] duż[ay] kicsi nagy küçük orta büyük porsiyon kişilik x size box
 `);
 
 const PRICE_QUALIFIERS = joinAlternatives(`
@@ -49,6 +49,14 @@ export function isPriceQualifier(text: string): boolean {
   return PRICE_QUALIFIER.test(text);
 }
 
+export const MONTH = new RegExp(
+  `^(?:${joinAlternatives(`
+    jan(?:uary?)? feb(?:ruary?)? mar(?:ch)? apr(?:il)? ma[iy] jun[ei]? jul[iy]? aug(?:ust)?
+    sept?(?:ember)? o[ck]t(?:ober)? nov(?:ember)? de[cz](?:ember)?
+  `)})\\.?$`,
+  "i",
+);
+
 export const MARKET_PRICE = new RegExp(
   `(?:^|[ .…($])(${joinAlternatives(`
     market_price market_value mkt\\.?(?:_price)? m[./]?p a\\.?q p\\.?o\\.?a s/m seasonal_price
@@ -60,8 +68,8 @@ export const MARKET_PRICE = new RegExp(
 
 /** Text before an amount that makes it a surcharge or a fee. */
 export const SURCHARGE_PREFIX = new RegExp(
-  `\\+ ?$|(?:^|[ (*])(?:${joinAlternatives(`
-    add substitute additional surcharge upgrade suppl[eé]ment suppl suplemento aufpreis zzgl
+  `[+＋] ?$|プラス|(?:^|[ (*])(?:${joinAlternatives(`
+    add(?!_to_(?:cart|bag|basket|order)) substitute additional surcharge upgrade suppl[eé]ment suppl suplemento aufpreis zzgl
     minimum min\\._order orders?_(?:over|above) delivery_(?:fee|charge) shipping corkage
     gift_(?:card|certificate|voucher)s? (?:sub)?total mindestbestellwert liefer\\S+ livraison
     envío frete bezorgkosten doprava rozvoz dostawa доставка
@@ -71,7 +79,7 @@ export const SURCHARGE_PREFIX = new RegExp(
 
 /** Text after an amount that makes it a surcharge, a discount or a recurring charge. */
 export const SURCHARGE_SUFFIX = new RegExp(
-  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis)(?:$|[.,)])|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
+  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis|out of 5|stars)(?:$|[.,)])|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
     mo month yr year night user seat hour monat jahr nacht mois nuit mes mês año noche
   `)})\\b)`,
   "i",
@@ -79,7 +87,7 @@ export const SURCHARGE_SUFFIX = new RegExp(
 
 /** The start of a phrase that continues a name, and so begins a description. */
 export const CONTINUATION =
-  /^(?:[(+&*]|(?:with|w\/|served|choice|choose|includes?|topped|all|mit|dazu|alle|avec|servi|con|com|met|med) )/i;
+  /^(?:[(（+&*※]|(?:with|w\/|served|choice|choose|includes?|topped|all|mit|dazu|alle|avec|servi|con|com|met|med) )/i;
 
 export const CONTROL_TEXT = new RegExp(
   `^(?:${joinAlternatives(`
@@ -87,7 +95,8 @@ export const CONTROL_TEXT = new RegExp(
     details quick_view select(?:_options)? back_to_top sold_out out_of_stock sale! new popular
     bestellen in_den_warenkorb commander ajouter(?:_au_panier)? pedir añadir adicionar comprar
     в_корзину заказать đặt_(?:món|hàng|mua) mua_ngay v|vg|ve|gf|df
-  `)})$`,
+    close fermer schließen cerrar rated out_of_5 \\d+_(?:items?|dishes|products|gerichte|plats|platos)
+  `)})[ :·–-]*$`,
   "i",
 );
 
@@ -112,21 +121,12 @@ export const CATEGORY_WORD = new RegExp(
   "i",
 );
 
-export const FOOD_WORD = new RegExp(
-  joinAlternatives(`
-    chicken beef pork lamb fish shrimp prawn salmon tuna steak bacon \\bham\\b \\beggs?\\b chees \\brice
-    noodle soup salad sauce fried fries grill roast bread cake pizz pasta burger sandwich taco curry
-    sushi tomat potato onion garlic mushroom vegeta cream chocola vanill lemon coffee \\btea\\b latte\\b
-    espresso cappuc juice \\bbeer \\bwine cola\\b vodka whisk \\bgin\\b \\brum\\b mojito margarita sauvignon
-    chardonnay pinot lager \\bale\\b masala paneer mozzarella spaghetti kebab tofu salat suppe käse
-    fleisch schnitzel hähnchen kartoffel pommes kuchen kaffee bier wein poulet b[oœ]e?uf fromage jambon
-    frites crème caf[eé] \\bvino?\\b pollo queso carne arroz salsa patata cerveza frango queijo
-    formaggi pomodor duck crab lobster oyster sausage waffle pancake \\bpie\\b shake smoothie ramen dumpling biryani
-    braten wurst knödel so(?:ß|ss)e gemüse schinken canard saumon crêpe glace tarte risotto gnocchi
-    pesce cerdo pescado molho soep slagroom wafel koffie pierogi zupa çorba köfte
-    tortilla ensalada jam[oó]n gambas prosciutto fungh champignon salami oliv mango tiramis falafel hummus gyros \\bkip kaas saus friet kyckling sås kuřecí sýr omáčk kurczak csirke sajt leves
-    tavuk peynir ayam nasi goreng cơm phở trà sữa салат суп соус сыр кури دجاج لحم 肉 鶏 鸡 雞 飯 饭
-    麺 面 茶 酒 丼 焼 밥 찌개 고기 ไก่ หมู ข้าว
-  `),
+/** The whole title of a page that a venue's site has besides its menu. */
+export const OTHER_PAGE_TITLE = new RegExp(
+  `^(?:${joinAlternatives(`
+    (?:our_)?blog news recipes? faqs? about(?:_us)? [ck]onta[ck]t[oi]?(?:_us)? cart checkout gallery
+    reservations? gift_cards? careers jobs privacy_policy impressum über_uns à_propos actualités
+    questions_fréquentes noticias nosotros
+  `)})$`,
   "i",
 );

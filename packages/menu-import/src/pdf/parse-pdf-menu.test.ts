@@ -59,6 +59,29 @@ it.each([
   });
 });
 
+it("reads a section in two columns below wide lines", async () => {
+  const notes = Array.from({ length: 8 }, (_, index) => ({
+    text: "please ask us about today's catch ".repeat(3),
+    x: 50,
+    y: 50 + index * 12,
+  }));
+  expect(
+    await parsePages([
+      ...notes,
+      ...layOutCategory(STARTERS, 50, 200),
+      ...layOutCategory(GRILL, 320, 200),
+    ]),
+  ).toMatchObject({ categories: [STARTERS, GRILL] });
+});
+
+it("joins a price whose digits are in two fonts", async () => {
+  const { categories } = await parsePages([
+    ...layOutCategory(STARTERS, 50, 100),
+    { text: "1", x: 234.4, y: 130, isBold: true },
+  ]);
+  expect(categories[0]?.items[0]).toMatchObject({ price: "16.50", variants: [] });
+});
+
 it("names variants after the sizes above their columns", async () => {
   const rows = [
     ["Wine", "Glass", "Bottle"],

@@ -1,4 +1,4 @@
-import { findMaxBy } from "../collections";
+import { findMaxBy, splitBefore } from "../collections";
 import type { TextBox } from "./read-pdf-text";
 
 /** Boxes on one baseline, from left to right. */
@@ -11,6 +11,17 @@ const MAX_WORD_GAP = 0.9;
 /** The share of lines, such as titles and footers, that may run across a gutter. */
 const MAX_CROSSING_RATIO = 0.3;
 const GUTTER_STEP_COUNT = 100;
+const MIN_HEADING_SCALE = 1.3;
+
+function continuesBox(previous: TextBox, box: TextBox, gap: number): boolean {
+  const hasSameFont = previous.fontName === box.fontName;
+  const hasSameSize = previous.fontSize === box.fontSize;
+  if (hasSameFont) return gap < (hasSameSize ? MAX_WORD_GAP : MIN_WORD_GAP);
+  // A PDF editor sets retyped characters, such as part of a price, in a new copy of the font.
+  return (
+    hasSameSize && gap < MIN_WORD_GAP && /\S$/.test(previous.text) && /^[\d.,a-z]/.test(box.text)
+  );
+}
 
 /** Joins the letters and words that a PDF positions one by one. */
 function joinAdjacentBoxes(boxes: readonly TextBox[]): TextLine {
@@ -20,10 +31,7 @@ function joinAdjacentBoxes(boxes: readonly TextBox[]): TextLine {
     const gap = previous ? (box.left - previous.right) / box.fontSize : Infinity;
     // Outlines and shadows draw the same text twice.
     if (previous?.text.endsWith(box.text) && Math.abs(box.right - previous.right) < 1) continue;
-    if (
-      previous?.fontName === box.fontName &&
-      gap < (previous.fontSize === box.fontSize ? MAX_WORD_GAP : MIN_WORD_GAP)
-    ) {
+    if (previous && continuesBox(previous, box, gap)) {
       previous.text += gap > MIN_WORD_GAP ? ` ${box.text}` : box.text;
       previous.right = box.right;
     } else line.push({ ...box });
@@ -87,11 +95,30 @@ function findGutter(boxes: readonly TextBox[], lineCount: number): number | unde
   return findMaxBy(gutters, (x) => -countCrossing(x));
 }
 
+/** Splits lines before each line of headings, which is larger than the lines around it. */
+function splitIntoSections(lines: readonly TextLine[]): TextLine[][] {
+  const getFontSize = (index: number): number => lines[index]?.[0]?.fontSize ?? Infinity;
+  const headingLines = new Set(
+    lines.filter(
+      (_line, index) =>
+        getFontSize(index) >
+        Math.max(getFontSize(index - 1), getFontSize(index + 1)) * MIN_HEADING_SCALE,
+    ),
+  );
+  return splitBefore(lines, (line) => headingLines.has(line));
+}
+
 /** Orders a page's text as it is read: down each column, between the lines that span the columns. */
 export function orderLines(pageBoxes: readonly TextBox[]): TextLine[] {
   const lines = groupIntoLines(pageBoxes);
   const gutter = findGutter(lines.flat(), lines.length);
-  if (gutter === undefined) return lines;
+  if (gutter === undefined) {
+    // A page in one column may still have a section in two, under a heading each.
+    const sections = splitIntoSections(lines);
+    return sections.flatMap((section) =>
+      sections.length > 1 && (section[0]?.length ?? 0) > 1 ? orderLines(section.flat()) : section,
+    );
+  }
 
   const orderedLines: TextLine[] = [];
   let band: TextBox[] = [];

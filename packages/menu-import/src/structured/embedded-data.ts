@@ -1,4 +1,4 @@
-import { groupBy } from "../collections";
+import { getRatio, groupBy } from "../collections";
 import type { ParsedCategory, ParsedPrice, ParsedProduct } from "../parsed-menu";
 import {
   getImageUrl,
@@ -26,10 +26,13 @@ const PRICE_KEY =
   /^(?:base|unit|item|display|formatted)?_?(?:prices?|preis|prix|precio|preco|prezzo|prijs|pris|cena|harga|fiyat)_?(?:info|money|(?:in_?)?cents)?$/i;
 const AMOUNT_KEY = /^(?:price|amount|value|formatted)$/i;
 const VARIANTS_KEY = /^(?:variants|variations|sizes|portions)$/i;
+const MODIFIERS_KEY = /modifier|add_?ons|toppings|choices|option_?(?:groups|sets|lists)/i;
 const IMAGE_KEY = /image|photo|picture|thumb|^img|^foto/i;
 const LARGE_IMAGE_KEY = /original|large|full/i;
 const CATEGORY_KEY = /^(?:cat|categor\w*|kategor\w*|section|group)_?(?:name|id)?$/i;
 const CURRENCY_KEY = /^(?:price_?)?currency_?(?:code|iso)?$/i;
+/** Currencies in which most dishes cost far less than 200. */
+const HIGH_VALUE_CURRENCY = /^(?:EUR|USD|GBP|CHF|CAD|AUD|NZD|SGD|PLN|€|£)$/i;
 const GENERIC_LIST_KEY = /items|products|dishes|data|menu|nodes?|edges|results|\d/i;
 
 function findValue(object: JsonObject, keyPattern: RegExp): unknown {
@@ -72,6 +75,15 @@ function findPrices(object: JsonObject): ParsedPrice[] {
   );
 }
 
+/** Whether the data counts in minor units without saying so, as in `1250` for 12.50 EUR. */
+function isInCents(prices: readonly ParsedPrice[], currencySymbol: string): boolean {
+  return (
+    HIGH_VALUE_CURRENCY.test(currencySymbol) &&
+    prices.every(({ amountText }) => /^\d+$/.test(amountText ?? "")) &&
+    getRatio(prices, ({ amountText }) => Number(amountText) >= 200) > 0.7
+  );
+}
+
 function findImageUrl(object: JsonObject): string | null {
   const keys = Object.keys(object).filter((key) => IMAGE_KEY.test(key) && getImageUrl(object[key]));
   return getImageUrl(object[keys.find((key) => LARGE_IMAGE_KEY.test(key)) ?? keys[0] ?? ""]);
@@ -103,7 +115,8 @@ export function extractEmbeddedMenu(documents: readonly unknown[]): ParsedCatego
         if (name && Array.isArray(child) && /ids$/i.test(key)) {
           for (const id of child) namesByMemberId.set(getPlainText(id), name);
         }
-        if (typeof child === "object") visitValue(child, listName, key, depth + 1);
+        if (typeof child === "object" && !MODIFIERS_KEY.test(key))
+          visitValue(child, listName, key, depth + 1);
       }
     }
   }
@@ -119,8 +132,12 @@ export function extractEmbeddedMenu(documents: readonly unknown[]): ParsedCatego
   }
 
   for (const document of documents) visitValue(document, "", "", 0);
-  for (const price of foundProducts.flatMap(({ product }) => product.prices))
+  const prices = foundProducts.flatMap(({ product }) => product.prices);
+  const usesCents = isInCents(prices, currencySymbol);
+  for (const price of prices) {
     price.currencySymbol = currencySymbol;
+    if (usesCents) price.amountText = (Number(price.amountText) / 100).toFixed(2);
+  }
   // Application state often holds a product twice: under its category and in a flat list.
   return [...groupBy(foundProducts, getCategoryName)].map(([name, members]) => ({
     name,

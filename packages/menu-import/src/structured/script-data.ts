@@ -3,16 +3,20 @@ import JSON5 from "json5";
 import { getRawText } from "../html/dom";
 
 const PRICE_PROPERTY =
-  /(?:price|preis|prix|precio|preco|prezzo|prijs|pris|cena|harga|fiyat)\w*["']?\s*:/i;
+  /(?:price|preis|prix|precio|preco|prezzo|prijs|pris|cena|harga|fiyat)\w{0,20}\\?["']?\s*:/i;
+const QUOTED_JSON = /JSON\.parse\(("(?:[^"\\\n]|\\.)*"|'(?:[^'\\\n]|\\.)*')/g;
 const ASSIGNED_LITERAL = /=\s*(?=\[\s*(?:\{|\/[/*])|\{\s*["'\w])/g;
 /** A bracket, or a string or comment whose brackets do not count. */
 const BRACKET_OR_QUOTED = /[[\]{}]|"(?:[^"\\\n]|\\.)*"?|'(?:[^'\\\n]|\\.)*'?|\/\/.*/g;
 
-function parseLiteral(source: string): unknown[] {
+function parseLiteral(
+  source: string,
+  reviver?: (key: string, value: unknown) => unknown,
+): unknown[] {
   // JSON5 also reads unquoted keys and trailing commas, but is far slower than JSON.
   for (const parser of [JSON, JSON5]) {
     try {
-      return [parser.parse(source)];
+      return [parser.parse(source, reviver)];
     } catch {
       // Pages carry malformed data and executable code. Neither is a menu.
     }
@@ -53,16 +57,34 @@ export function readSchemaOrgData(scripts: readonly Element[]): unknown[] {
     .filter((script) => script.attribs.type?.includes("json"))
     .map(getRawText)
     .filter((source) => source.includes('MenuItem"'))
-    .flatMap(parseLiteral);
+    .flatMap((source) => parseLiteral(source));
 }
 
-/** Returns the data that the page embeds for its own scripts, if it mentions a price. */
-export function readEmbeddedData(scripts: readonly Element[]): unknown[] {
-  return scripts.flatMap((script) => {
-    const source = isJsonLd(script) ? "" : getRawText(script);
-    if (!PRICE_PROPERTY.test(source)) return [];
-    return script.attribs.type?.includes("json")
-      ? parseLiteral(source)
-      : parseAssignedLiterals(source);
-  });
+function readScriptData(script: Element): unknown[] {
+  const source = isJsonLd(script) ? "" : getRawText(script);
+  if (!PRICE_PROPERTY.test(source)) return [];
+  if (script.attribs.type?.includes("json")) return parseLiteral(source);
+  const quotedData = [...source.matchAll(QUOTED_JSON)]
+    .flatMap(([, literal = ""]) => parseLiteral(literal))
+    .flatMap((json) => parseLiteral(String(json)));
+  return [...quotedData, ...parseAssignedLiterals(source)];
+}
+
+/** Some frameworks serialise a component's properties as `[0, value]` and `[1, array]`. */
+function removeTypeTag(_key: string, value: unknown): unknown {
+  const isTagged = Array.isArray(value) && value.length <= 2 && (value[0] === 0 || value[0] === 1);
+  return isTagged ? value[1] : value;
+}
+
+function readAttributeData({ attribs }: Element): unknown[] {
+  return Object.values(attribs)
+    .filter((value) => /^[[{]/.test(value) && PRICE_PROPERTY.test(value))
+    .flatMap((value) => parseLiteral(value, removeTypeTag));
+}
+
+/** Returns the data in scripts and attributes that mentions a price. */
+export function readEmbeddedData(elements: readonly Element[]): unknown[] {
+  return elements.flatMap((element) =>
+    element.name === "script" ? readScriptData(element) : readAttributeData(element),
+  );
 }

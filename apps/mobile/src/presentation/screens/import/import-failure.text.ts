@@ -35,7 +35,7 @@ const ADVICE_BY_REASON: Record<ImportFailureReason, string> = {
   unreadable_file: "The PDF is damaged or has a password. Save a new copy and try that.",
   not_utf8: "Cloche reads PDF and CSV files. In your spreadsheet app, save it as “CSV UTF-8”.",
   missing_header: "The spreadsheet needs a row of headings, such as Category, Name and Price.",
-  malformed_row: "A row has more cells than there are headings, or a stray quotation mark.",
+  malformed_row: "A row has an extra comma, as in 9,50, or a stray quotation mark.",
 };
 
 /** Returns the user's words for a failure to read a link or file. */
