@@ -43,13 +43,6 @@ export const scenes: Scene[] = [
   { name: "paywall-credits", prepare: (context) => openProfile(context, "Buy credits") },
   { name: "paywall-terms", path: "/terms" },
   { name: "profile", prepare: openProfile },
-  {
-    name: "profile-subscription",
-    prepare: async ({ page }) => {
-      await openProfile({ page });
-      await page.getByText(/^Switch to/).scrollIntoViewIfNeeded();
-    },
-  },
   { name: "profile-history", prepare: (context) => openProfile(context, "Show more") },
   { name: "profile-staff", login: "staff", prepare: openProfile },
   {
