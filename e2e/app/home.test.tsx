@@ -1,7 +1,11 @@
+import { mkdirSync, rmSync } from "node:fs";
+import path from "node:path";
 import { getNextServiceDayStart, tableApi } from "@cloche/domain";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as SplashScreen from "expo-splash-screen";
 import { selectMenus } from "@/application/menus";
 import { startSession } from "@/application/session";
+import * as countText from "@/presentation/text/count.text";
 import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
 import { FAKE_TOKEN, FakeAccounts } from "../../dev/mobile/fakes/fake-accounts";
 import { createErrorResponse, interceptMatching } from "./test/fake-network";
@@ -14,6 +18,8 @@ import {
   waitUntilGone,
 } from "./test/screen-steps";
 import { createTestVenue } from "./test/test-venue";
+
+jest.mock("expo-splash-screen");
 
 let venue, app;
 
@@ -29,6 +35,45 @@ async function readServerMenu(menuId) {
   await app.waitUntilSynced();
   return venue.getSnapshot(menuId);
 }
+
+describe("Recovery", () => {
+  test("an unreadable outbox replaces the splash screen with a retry", async () => {
+    await venue.createMenuTree();
+    await launchAs("owner");
+    const outboxPath = path.join(app.directory, "outbox.json");
+    rmSync(outboxPath, { force: true });
+    mkdirSync(outboxPath);
+    SplashScreen.hide.mockClear();
+
+    await expect(app.restart()).rejects.toThrow("EISDIR");
+    await screen.findByText("Couldn't open your saved changes");
+    await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
+    rmSync(outboxPath, { recursive: true });
+    await pressControls("Try again");
+
+    expect(await screen.findByText("Dinner")).toBeOnTheScreen();
+    expect(app.reportedErrors.splice(0)).toHaveLength(1);
+  });
+
+  test("a rendering error is reported, and a retry returns to Home", async () => {
+    const renderError = new Error("Render failed");
+    await venue.createMenuTree();
+    const spies = [
+      jest.spyOn(console, "error").mockImplementation(() => {}),
+      jest.spyOn(countText, "formatProductCount").mockImplementation(() => {
+        throw renderError;
+      }),
+    ];
+
+    await launchAs("owner");
+    await screen.findByText("Couldn't show this screen");
+    for (const spy of spies) spy.mockRestore();
+    await pressControls("Try again");
+
+    expect(await screen.findByText("Dinner")).toBeOnTheScreen();
+    expect(app.reportedErrors.splice(0)).toContain(renderError);
+  });
+});
 
 describe("Sign-in", () => {
   async function submitCredentials(email, password) {
