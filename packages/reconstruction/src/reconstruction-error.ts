@@ -1,6 +1,8 @@
 import type { QualityErrorCode } from "@cloche/domain";
 
-/** The quality gate refused the photos or the result. Retrying with the same input cannot succeed. */
+/**
+ * The quality gate refused the photos or the result. Retrying with the same input cannot succeed.
+ */
 export class ReconstructionError extends Error {
   override readonly name = "ReconstructionError";
 

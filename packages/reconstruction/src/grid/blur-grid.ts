@@ -24,7 +24,7 @@ export function blurAxis(data: Float32Array, length: number, stride: number, sig
       lastChange = index;
     }
     if (lastChange < 0) continue;
-    line.fill(line[radius]!, 0, radius).fill(line[radius + length - 1]!, radius + length);
+    line.fill(line[radius], 0, radius).fill(line[radius + length - 1]!, radius + length);
     const end = Math.min(length, lastChange + radius);
     for (let index = Math.max(0, firstChange - radius); index < end; index++) {
       let sum = 0;

@@ -48,7 +48,9 @@ export function extractSurface({ size, origin, spacing, data }: Volume): Triangl
   const positions: number[] = [];
   const indices: number[] = [];
 
-  /** Adds a quad around each edge that starts at the cell's first corner and crosses the surface. */
+  /**
+   * Adds a quad around each edge that starts at the cell's first corner and crosses the surface.
+   */
   function addQuads(cell: number): void {
     const isInside = data[cell]! > 0;
     for (let axis = 0; axis < 3; axis++) {

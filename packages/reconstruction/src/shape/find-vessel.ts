@@ -6,13 +6,16 @@ import { createRoundFootprint, getInset, type Footprint } from "./footprint";
 
 /** The share of a vessel's wall that must be inside the visual hull; masks have dents. */
 const WALL_INSIDE_FRACTION = 0.95;
-/** A small camera error shaves a thin rim off the hull, so the rim is put back at this thickness. */
+/**
+ * A small camera error shaves a thin rim off the hull, so the rim is put back at this thickness.
+ */
 const MIN_RIM_THICKNESS_WIDTHS = 0.012;
 const ROUNDNESS_TOLERANCE_WIDTHS = 0.01;
 const MIN_ROUND_FRACTION = 0.7;
 /** A rim is all of the top photo's outline (1), and its far half is on each other outline (0.5). */
 const MIN_RIM_CONTACT = 1.6;
-// Above a rim the hull narrows at once. Above the widest part of a bun or a fruit it narrows slowly.
+// Above a rim the hull narrows at once. Above the widest part of a bun or a fruit it narrows
+// slowly.
 const RIM_INSET_WIDTHS = 0.015;
 const RIM_PROBE_HEIGHT_WIDTHS = 0.04;
 const MIN_RIM_NARROWING_WIDTHS = 0.045;

@@ -36,23 +36,14 @@ function pullSurface(volume: Volume, anchors: Vector3[], radiusCells: number): v
   anchors.forEach((anchor, anchorIndex) => {
     const [x, y, z] = anchor.map((value, axis) => (value - origin[axis]!) / spacing) as Vector3;
     const trust = 1 / (1 + (offsets[anchorIndex]! / (OUTLIER_SCALE_CELLS * spacing)) ** 2) ** 2;
-    for (
-      let row = Math.max(0, Math.ceil(z - radiusCells));
-      row < Math.min(size[2], z + radiusCells);
-      row++
-    ) {
-      for (
-        let layer = Math.max(0, Math.ceil(y - radiusCells));
-        layer < Math.min(size[1], y + radiusCells);
-        layer++
-      ) {
+    const rowEnd = Math.min(size[2], z + radiusCells);
+    const layerEnd = Math.min(size[1], y + radiusCells);
+    for (let row = Math.max(0, Math.ceil(z - radiusCells)); row < rowEnd; row++) {
+      for (let layer = Math.max(0, Math.ceil(y - radiusCells)); layer < layerEnd; layer++) {
         const reachSquared = radiusCells ** 2 - (row - z) ** 2 - (layer - y) ** 2;
         const reach = Math.sqrt(Math.max(0, reachSquared));
-        for (
-          let column = Math.max(0, Math.ceil(x - reach));
-          column < Math.min(size[0], x + reach);
-          column++
-        ) {
+        const columnEnd = Math.min(size[0], x + reach);
+        for (let column = Math.max(0, Math.ceil(x - reach)); column < columnEnd; column++) {
           const index = (row * size[1] + layer) * size[0] + column;
           const falloff = (reachSquared - (column - x) ** 2) / radiusCells ** 2;
           weights[index]! += trust * falloff * falloff * falloff;

@@ -16,12 +16,15 @@ export const WALL_THICKNESS_WIDTHS = 0.016;
 
 const SECTOR_COUNT = 48;
 const MIN_SECTOR_POINT_COUNT = 2;
-const SUPPORT_TOLERANCE_WIDTHS = 0.006;
-/** Points on a bare vessel are scattered by reflections, so they also support it from further off. */
+const SUPPORT_TOLERANCE_WIDTHS = 0.01;
+/**
+ * Points on a bare vessel are scattered by reflections, so they also support it from further off.
+ */
 const BARE_TOLERANCE_WIDTHS = 0.07;
 const BARE_SUPPORT = 0.6;
 /** Food may cover the vessel, but nothing can be seen below it. */
 const PIERCING_PENALTY = 2.5;
+const PIERCING_DEPTHS_WIDTHS = [0.003, 0.018] as const;
 // Costs per dish width of height. The outer ring, if measured all round, has a reward of 1.
 const HOLLOW_COST = 0.3;
 const DESCENT_COST = 1;
@@ -96,13 +99,11 @@ function computeRingCosts(
       OUT_OF_RANGE_COST * Math.max(0, bottom - height, height - top) +
       HOLLOW_COST * bareFraction * height;
     for (const measured of measuredHeights) {
-      const gap = (height - measured) / SUPPORT_TOLERANCE_WIDTHS;
+      const gap = height - measured;
+      const bareSupport = BARE_SUPPORT * smoothStep(BARE_TOLERANCE_WIDTHS, 0, Math.abs(gap));
       const support =
-        smoothStep(1.7, 0, Math.abs(gap)) +
-        BARE_SUPPORT *
-          bareFraction *
-          smoothStep(BARE_TOLERANCE_WIDTHS, 0, Math.abs(height - measured));
-      const piercing = PIERCING_PENALTY * smoothStep(0.5, 3, gap);
+        smoothStep(SUPPORT_TOLERANCE_WIDTHS, 0, Math.abs(gap)) + bareFraction * bareSupport;
+      const piercing = PIERCING_PENALTY * smoothStep(...PIERCING_DEPTHS_WIDTHS, gap);
       cost += ((piercing - support) * circumferenceFraction) / SECTOR_COUNT;
     }
     return cost;

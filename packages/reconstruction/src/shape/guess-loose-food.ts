@@ -33,7 +33,8 @@ function findCenter(views: FramedView[]): Vector3 {
 export function guessLooseFood(views: FramedView[]): DistanceField {
   const topView = getTopView(views);
   const center = findCenter(views);
-  const tilt = quat.rotationTo(quat.create(), [0, -1, 0], topView.camera.forward);
+  const tilt = quat.create();
+  quat.rotationTo(tilt, [0, -1, 0], topView.camera.forward);
   const footprint = createFreeFootprint(center[1], (x, z) => {
     const offset: Vector3 = [x - center[0], 0, z - center[2]];
     vec3.transformQuat(offset, offset, tilt);

@@ -1,3 +1,4 @@
+import { min, range } from "d3-array";
 import { intersectLevelPlane, type Camera } from "../geometry/camera";
 import { clamp } from "../grid/sample-grid";
 import type { FloatImage } from "../image/raster";
@@ -11,11 +12,27 @@ const CEILING_WIDTHS = 10;
 const FILTER_RADIUS_CELLS = 2;
 const MAX_SPIKE_WIDTHS = 0.015;
 
+/** A top photo from under about 65 degrees hides the far shoulder of rounded food. */
+const MIN_OVERHEAD_SINE = 0.9;
+/** The shoulder follows the camera's rays down through these shares of the food's height. */
+const SHOULDER_FRACTIONS = range(1, 0.55, -0.06);
+
 /**
  * Turns heights in a photo into heights on the ground grid, -Infinity where there is no food. What
- * the food hides from the camera gets none, which makes its hidden sides vertical.
+ * the food hides from an overhead camera gets none, which makes its hidden sides vertical.
  */
-export function projectHeights(camera: Camera, { width, data }: FloatImage): FloatImage {
+export function projectHeights(camera: Camera, heights: FloatImage): FloatImage {
+  const fractions = -camera.forward[1] < MIN_OVERHEAD_SINE ? SHOULDER_FRACTIONS : [1];
+  const depthMaps = fractions.map((fraction) =>
+    renderFromAbove(camera, { ...heights, data: heights.data.map((height) => fraction * height) }),
+  );
+  const tops = createGroundGrid(
+    (_x, _z, cell) => CEILING_WIDTHS - min(depthMaps, ({ data }) => data[cell])!,
+  );
+  return trimSpikes(closeCracks(tops));
+}
+
+function renderFromAbove(camera: Camera, { width, data }: FloatImage): FloatImage {
   const positions = new Float32Array(3 * data.length);
   const indices: number[] = [];
   data.forEach((height, pixel) => {
@@ -37,10 +54,7 @@ export function projectHeights(camera: Camera, { width, data }: FloatImage): Flo
     }
   });
   const mesh = { positions, indices: new Uint32Array(indices) };
-  const { depth } = rasterizeTriangles(mesh, GRID_SIZE_CELLS, GRID_SIZE_CELLS);
-  return trimSpikes(
-    closeCracks(createGroundGrid((_x, _z, cell) => CEILING_WIDTHS - depth.data[cell]!)),
-  );
+  return rasterizeTriangles(mesh, GRID_SIZE_CELLS, GRID_SIZE_CELLS).depth;
 }
 
 /** Replaces each cell with the largest (`sign` 1) or smallest (`sign` -1) value around it. */
@@ -69,7 +83,10 @@ function closeCracks(heights: FloatImage): FloatImage {
   );
 }
 
-/** Cuts down needles and fins, which stray pixels on occluding edges leave, by morphological opening. */
+/**
+ * Cuts down needles and fins, which stray pixels on occluding edges leave, by morphological
+ * opening.
+ */
 function trimSpikes(heights: FloatImage): FloatImage {
   const opened = filterExtremes(filterExtremes(heights, -1), 1);
   return createGroundGrid((_x, _z, cell) =>

@@ -56,7 +56,9 @@ const LEVELS: Level[] = [
     ],
   },
 ];
-/** The matcher reads the nearest pixel of an enlarged source, which is faster than interpolating. */
+/**
+ * The matcher reads the nearest pixel of an enlarged source, which is faster than interpolating.
+ */
 const SOURCE_ENLARGEMENT = 2;
 /** Outlines match each other well, although they are different curves of the surface. */
 const OUTLINE_MARGIN_PX = 2.5;

@@ -31,7 +31,9 @@ function projectDirection(camera: Camera, direction: Vector3, scale: number): Ve
  * innermost loop of a job, so it works on scalars and reuses its buffers.
  */
 export class PatchMatcher {
-  /** Maps reference pixel (x, y) at inverse depth w to `x * perX + y * perY + w * perW + offset`. */
+  /**
+   * Maps reference pixel (x, y) at inverse depth w to `x * perX + y * perY + w * perW + offset`.
+   */
   private readonly warp: Record<"perX" | "perY" | "perW" | "offset", Vector3>;
   private readonly baseline: Vector3;
   private readonly sampleOffsets: Int32Array;

@@ -61,7 +61,9 @@ function listConfirmedPoints(
     }));
 }
 
-/** Keeps the good matches on which the pair's two depth maps agree. Small islands are mostly chance. */
+/**
+ * Keeps the good matches on which the pair's two depth maps agree. Small islands are mostly chance.
+ */
 export function selectPoints(
   { viewIndices, maps }: StereoPair,
   minIslandAreaPx: number,
