@@ -10,7 +10,7 @@ beforeEach(() => {
 });
 
 /** A phone that renders the real screens. */
-export class TestApp extends TestDevice {
+class TestApp extends TestDevice {
   /** This instance's queries. Testing Library sends events only to the instance rendered last. */
   screen!: RenderResult;
 

@@ -14,7 +14,7 @@ export const VERIFICATION = {
 
 export const AUTH_PURPOSES = ["sign_in", "sign_up", "reset_password"] as const;
 
-export const verificationTokenSchema = z.string().min(1).max(100);
+const verificationTokenSchema = z.string().min(1).max(100);
 
 export const verificationCodeSchema = z
   .string()

@@ -3,7 +3,7 @@ import { idSchema } from "../common/scalar.schema";
 import { languageSchema } from "../language/language.schema";
 import { countDays } from "../schedule/calendar.rules";
 
-export const MAX_REPORT_DAYS = 366;
+const MAX_REPORT_DAYS = 366;
 
 const dateSchema = z.iso
   .date()

@@ -5,12 +5,12 @@ import { languageSchema } from "../language/language.schema";
 import { EVENT_LIMITS, normalizeQuery } from "./event.rules";
 
 /** A guest opened a product, its 3D model loaded, or they opened the model in AR. */
-export const PRODUCT_EVENT_TYPES = ["item_view", "model_view", "ar_view"] as const;
+const PRODUCT_EVENT_TYPES = ["item_view", "model_view", "ar_view"] as const;
 
 const baseEventSchema = z.object({ venueId: idSchema, menuId: idSchema, lang: languageSchema });
 
 /** The server sets `at` from its own clock, and ignores a value that is sent. */
-export const guestEventSchema = z.discriminatedUnion("type", [
+const guestEventSchema = z.discriminatedUnion("type", [
   baseEventSchema.extend({ type: z.literal("view") }),
   baseEventSchema.extend({ type: z.enum(PRODUCT_EVENT_TYPES), productId: idSchema }),
   baseEventSchema.extend({

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** Every error code of the API with its HTTP status. The app maps codes to the user's words. */
-export const STATUS_BY_ERROR_CODE = {
+const STATUS_BY_ERROR_CODE = {
   bad_request: 400,
   unauthenticated: 401,
   invalid_credentials: 401,

@@ -27,7 +27,7 @@ export const redemptionSchema = z.object({
   venue: z.object({ id: idSchema, name: z.string() }).nullable(),
 });
 
-export const subscriptionSchema = z.object({
+const subscriptionSchema = z.object({
   store: z.enum(STORES),
   sku: z.enum(SUBSCRIPTION_SKUS),
   status: z.enum(SUBSCRIPTION_STATUSES),
@@ -38,7 +38,7 @@ export const subscriptionSchema = z.object({
 
 const historyFields = { id: idSchema, createdAt: timestampSchema, creditChange: z.int() };
 
-export const purchaseEntrySchema = z.object({
+const purchaseEntrySchema = z.object({
   ...historyFields,
   type: z.literal("purchase"),
   kind: z.enum(["charge", "refund", "refund_reversal"]),
@@ -48,7 +48,7 @@ export const purchaseEntrySchema = z.object({
   currency: z.string().nullable(),
 });
 
-export const generationEntrySchema = z.object({
+const generationEntrySchema = z.object({
   ...historyFields,
   type: z.literal("generation"),
   kind: z.enum(["charge", "refund"]),
@@ -77,4 +77,3 @@ export type PurchaseEntry = z.infer<typeof purchaseEntrySchema>;
 export type GenerationEntry = z.infer<typeof generationEntrySchema>;
 export type BillingHistoryEntry = PurchaseEntry | GenerationEntry;
 export type BillingHistoryPage = z.infer<typeof billingHistoryPageSchema>;
-export type BillingOverview = z.infer<typeof billingOverviewSchema>;

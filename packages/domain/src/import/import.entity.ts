@@ -10,7 +10,7 @@ import {
   translationsSchema,
 } from "../translation/translation.schema";
 
-export const IMPORT_FAILURE_REASONS = [
+const IMPORT_FAILURE_REASONS = [
   "invalid_url",
   "unreachable",
   "not_found",

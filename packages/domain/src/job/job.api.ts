@@ -4,7 +4,7 @@ import { idParamsSchema, idSchema, uploadUrlSchema } from "../common/scalar.sche
 import { CAPTURE_ANGLES } from "./capture.rules";
 import { captureSchema, modelJobSchema } from "./job.entity";
 
-export const jobRequestSchema = z.object({
+const jobRequestSchema = z.object({
   /** Chosen by the client, so that a repeated request charges once. */
   id: idSchema,
   productId: idSchema,

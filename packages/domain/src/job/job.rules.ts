@@ -11,7 +11,7 @@ export const JOB_STAGES = [
 ] as const;
 
 /** Reasons for which the quality gate refuses a capture. Sending the same photos again cannot help. */
-export const QUALITY_ERROR_CODES = [
+const QUALITY_ERROR_CODES = [
   "no_dish_found",
   "different_dishes",
   "duplicate_photos",

@@ -22,7 +22,7 @@ function createCountSchema(maximum: number): z.ZodInt {
 
 const namesPatchSchema = createTranslationsPatchSchema(LIMITS.nameLength);
 
-export const variantSchema = z.object({
+const variantSchema = z.object({
   id: idSchema,
   names: translationsSchema,
   price: priceSchema,

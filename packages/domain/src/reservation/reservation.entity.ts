@@ -11,7 +11,7 @@ import { parseContact } from "./contact.rules";
 import { RESERVATION_LIMITS } from "./reservation.rules";
 
 /** Only the guest sets `cancelled`. */
-export const RESERVATION_STATUSES = ["new", "accepted", "declined", "cancelled"] as const;
+const RESERVATION_STATUSES = ["new", "accepted", "declined", "cancelled"] as const;
 
 /** `past` has the earlier days, the others have the rest. `declined` includes cancellations. */
 export const RESERVATION_LISTS = ["new", "accepted", "declined", "past"] as const;

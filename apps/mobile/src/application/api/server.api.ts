@@ -1,5 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from "@cloche/domain";
 import { createApi, fakeBaseQuery, type BaseQueryApi } from "@reduxjs/toolkit/query/react";
+import type { AppDispatch } from "@/application/store/store.types";
 import { refreshRequested } from "@/application/sync/sync.slice";
 import type { RequestOptions } from "@/domain/api/api-client.interface";
 import { RequestError, type RequestFailure } from "@/domain/api/request.error";
@@ -45,7 +46,7 @@ export function createQueryFn<E extends Endpoint>(
   endpoint: E,
   options?: RequestOptions,
 ): QueryFn<E> {
-  return async (input, { dispatch }) => {
+  return async (input, { dispatch }: { dispatch: AppDispatch }) => {
     async function fetchData(): Promise<QueryData<E>> {
       const data = await dispatch(callApi(endpoint, input, options));
       return (data ?? null) as QueryData<E>;

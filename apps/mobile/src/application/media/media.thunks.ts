@@ -4,7 +4,7 @@ import type { AppThunk } from "@/application/store/store.types";
 import { discardUpload } from "@/application/uploads/uploads.thunks";
 import type { MediaSlot } from "./media.selectors";
 
-export function deleteMedia(id: string): AppThunk<Promise<void>> {
+function deleteMedia(id: string): AppThunk<Promise<void>> {
   return enqueueMutation({ type: "deleteMedia", params: { id } });
 }
 

@@ -4,10 +4,4 @@ export {
   selectIsAvailabilityUnsent,
   selectUnsentCount,
 } from "./outbox.selectors";
-export {
-  discardMutation,
-  enqueueMutation,
-  flushOutbox,
-  retryAllMutations,
-  retryMutation,
-} from "./outbox.thunks";
+export { discardMutation, flushOutbox, retryAllMutations, retryMutation } from "./outbox.thunks";

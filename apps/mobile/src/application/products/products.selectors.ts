@@ -76,13 +76,3 @@ export const selectAllProductIds = createSelector(
   ],
   (categoryIds, base, changes) => categoryIds.flatMap((id) => resolveChildIds(base, changes, id)),
 );
-
-/** Every menu's products. Each product edit recomputes it in linear time. */
-export const selectAllProducts = createSelector(
-  [
-    selectAllCategoryIds,
-    (state: RootState) => state.snapshot.products,
-    (state: RootState) => state.overlay.products,
-  ],
-  listProducts,
-);

@@ -6,7 +6,6 @@ export {
   selectSessionStatus,
   selectUser,
   selectVenues,
-  type SessionStatus,
 } from "./session.selectors";
 export { signInWithPassword, signOut, startSession } from "./session.thunks";
 export { useCurrentVenue } from "./useCurrentVenue";

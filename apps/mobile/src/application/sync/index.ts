@@ -6,7 +6,5 @@ export {
   selectSnapshotStatus,
   selectSyncStatus,
   selectTransferProgress,
-  type SnapshotStatus,
-  type SyncStatus,
 } from "./sync.selectors";
 export type { SyncTiming } from "./sync.timing";

@@ -1,3 +1,3 @@
 export type { DesignImageField, ImageChange, QueuedUpload, UploadTarget } from "./upload.types";
 export * from "./uploads.selectors";
-export { applyImageChange, discardUpload, enqueuePhoto, retryUpload } from "./uploads.thunks";
+export { discardUpload, enqueuePhoto, retryUpload } from "./uploads.thunks";

@@ -8,7 +8,7 @@ const CENTIMETRES_PER_UNIT: Record<LengthUnit, number> = { cm: 1, in: 2.54 };
 const WIDTH_PATTERN = /^(\d+(?:[.,]\d*)?)\s*(?:(cm)|(in|inch|inches|"|”))?$/i;
 
 /** A unit typed after the number overrides `unit`. Returns `NaN` for any other text. */
-export function parseWidthCm(text: string, unit: LengthUnit): number {
+function parseWidthCm(text: string, unit: LengthUnit): number {
   const [, number, centimetres, inches] = WIDTH_PATTERN.exec(normalizeDigits(text).trim()) ?? [];
   const isInches = inches !== undefined || (unit === "in" && centimetres === undefined);
   return Number(number?.replace(",", ".")) * CENTIMETRES_PER_UNIT[isInches ? "in" : "cm"];

@@ -8,7 +8,6 @@ import type {
   VerificationLink,
   VerificationRequest,
 } from "@cloche/domain";
-import type { DrawerScreenProps as BaseDrawerScreenProps } from "@react-navigation/drawer";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
 import type { PhotoFile } from "@/domain/device/photo-service.interface";
@@ -102,11 +101,6 @@ export type RootStackParams = {
 export type RootScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
   RootStackParams,
   Name
->;
-
-export type DrawerScreenProps<Name extends keyof DrawerParams> = CompositeScreenProps<
-  BaseDrawerScreenProps<DrawerParams, Name>,
-  StackScreenProps<RootStackParams>
 >;
 
 /** Props of a screen in a feature's stack: `FeatureScreenProps<MenuStackParams, "MenuForm">`. */

@@ -16,7 +16,7 @@ import { type NewReservationRow, reservations } from "./reservations.table";
 
 const HOUR_SECONDS = 3600;
 
-export const BROWSER_LIMIT: RateLimit = {
+const BROWSER_LIMIT: RateLimit = {
   name: "reservations-by-browser",
   maxCount: 3,
   windowSeconds: HOUR_SECONDS,

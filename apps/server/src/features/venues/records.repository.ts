@@ -33,7 +33,7 @@ export async function findDeletedIds(scope: VenueScope, ids: string[]): Promise<
   return rows.map(({ id }) => id);
 }
 
-export async function isDeleted(scope: VenueScope, id: string): Promise<boolean> {
+async function isDeleted(scope: VenueScope, id: string): Promise<boolean> {
   return (await findDeletedIds(scope, [id])).length > 0;
 }
 

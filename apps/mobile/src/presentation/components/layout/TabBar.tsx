@@ -7,7 +7,7 @@ import { CountPill } from "../indicators/CountPill";
 import { Icon } from "../text/Icon";
 import { Text } from "../text/Text";
 
-export interface Tab<Value extends string> {
+interface Tab<Value extends string> {
   value: Value;
   label: string;
   count?: number;
@@ -20,7 +20,7 @@ interface TabBarProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Tabs that the caller controls, for content that is not a page: a form's languages. */
+/** Top tabs inside a screen. The caller holds `value` and renders its content. */
 export function TabBar<Value extends string>({
   tabs,
   value,
