@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { subscribe } from "node:diagnostics_channel";
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { hasPermission, ROLES } from "@cloche/domain";
 import { describe, expect, test } from "vitest";
 import { ApiClient } from "../../../dev/testing/api-client";
@@ -18,13 +18,16 @@ const BAD_VALUES = ["a\0b", "\ud800", 1e308, null, [[{}]]];
 const BAD_PATH_SEGMENTS = ["a%00b", "%ED%A0%80", "..%2F..", "a".repeat(300)];
 
 const registeredRoutes = [];
-subscribe("fastify.initialization", ({ fastify }) => {
+function recordRoutes({ fastify }) {
   fastify.addHook("onRoute", (route) => void registeredRoutes.push(route));
-});
+}
+
+subscribe("fastify.initialization", recordRoutes);
 // Rate limits would refuse requests before they reach the code under test.
 const server = await setUpServer({
   services: { rateLimiter: { consume: async () => {}, refund: async () => {} } },
 });
+unsubscribe("fastify.initialization", recordRoutes);
 const pool = server.services.database.$client;
 
 const routes = registeredRoutes
@@ -75,6 +78,17 @@ test("only the listed routes are public", () => {
   expect(publicNames.sort(), "PUBLIC_ROUTES in test/route-fixtures.ts").toEqual(
     PUBLIC_ROUTES.toSorted(),
   );
+});
+
+test("staff can write through the listed routes only", () => {
+  const staffWriteNames = venueRoutes
+    .filter(({ method, access }) => method !== "GET" && hasPermission("staff", access))
+    .map(({ name }) => name);
+  expect(staffWriteNames.sort()).toEqual([
+    "DELETE /venue/membership",
+    "PUT /products/:id/availability",
+    "PUT /reservations/:id/answer",
+  ]);
 });
 
 test("a route that declares no access stops the start", async () => {
