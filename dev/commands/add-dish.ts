@@ -1,21 +1,21 @@
-import { isIPv6 } from "node:net";
 import type { ModelJob } from "@cloche/domain";
 import { runEntryPoint, StartupError } from "@cloche/server/config";
 import { isAxiosError } from "axios";
 import { addDish } from "../add-dish/add-dish";
 import { parseDishArguments } from "../add-dish/dish-arguments";
-import { readDevelopmentConfig } from "../server/development-config";
+import { formatServerUrl, readDevelopmentConfig } from "../server/development-config";
+
+const QUEUED_LABEL = "queued (after the first start, behind the three demo dishes)";
 
 function getServerUrl(): string {
   const { HOST, PORT } = readDevelopmentConfig();
-  const host = HOST === "0.0.0.0" ? "127.0.0.1" : HOST;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${PORT}`;
+  return formatServerUrl(HOST === "0.0.0.0" ? "127.0.0.1" : HOST, PORT);
 }
 
 function createProgressPrinter(): (job: ModelJob) => void {
   let lastLine = "";
   return ({ progress, stage }) => {
-    const line = `${String(Math.round(progress * 100)).padStart(3)}% ${stage ?? "queued"}`;
+    const line = `${String(Math.round(progress * 100)).padStart(3)}% ${stage ?? QUEUED_LABEL}`;
     if (line !== lastLine) console.log(line);
     lastLine = line;
   };

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:net";
 import pg from "pg";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { runAsAdmin } from "./admin-connection";
 import { getDatabaseUrl, replaceDatabaseName } from "./database-url";
 
@@ -32,6 +32,14 @@ test("a role that cannot create databases gets a one-line fix", async () => {
     /^.*ALTER ROLE .* CREATEDB.*$/,
   );
 });
+
+test.each(["postgres://ann:p#ss@localhost/cloche", "postgres://localhost:5432"])(
+  "DATABASE_URL=%s gets a one-line fix",
+  (databaseUrl) => {
+    vi.stubEnv("DATABASE_URL", databaseUrl);
+    expect(getDatabaseUrl).toThrow(/^DATABASE_URL is not the URL of a database: write .*$/);
+  },
+);
 
 test("another database's URL keeps the password and options", () => {
   expect(

@@ -15,10 +15,13 @@ function getLanAddress(): string {
   return lanInterface?.address ?? "127.0.0.1";
 }
 
+export function formatServerUrl(host: string, port: number): string {
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
 function getDefaultPublicUrl(): string {
   const { HOST, PORT } = readConfig(baseConfigSchema.pick({ HOST: true, PORT: true }), process.env);
-  const host = WILDCARD_HOSTS.includes(HOST) ? getLanAddress() : HOST;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${PORT}`;
+  return formatServerUrl(WILDCARD_HOSTS.includes(HOST) ? getLanAddress() : HOST, PORT);
 }
 
 export function readDevelopmentConfig(): BaseConfig {
