@@ -24,6 +24,7 @@ export { Avatar } from "./indicators/Avatar";
 export { Badge, type BadgeProps } from "./indicators/Badge";
 export { CheckboxIcon, type CheckedState } from "./indicators/CheckboxIcon";
 export { CountPill } from "./indicators/CountPill";
+export { LabeledProgress } from "./indicators/LabeledProgress";
 export { Logo } from "./indicators/Logo";
 export { PlanBadge } from "./indicators/PlanBadge";
 export { ProgressBar } from "./indicators/ProgressBar";

@@ -7,6 +7,6 @@ export { useOpenLegalDocument } from "./useOpenLegalDocument";
 export { usePaywall } from "./usePaywall";
 export { usePermission } from "./usePermission";
 export { useRefreshControl } from "./useRefreshControl";
-export { useSheetTarget } from "./useSheetTarget";
+export { useSheetTarget, type SheetTarget } from "./useSheetTarget";
 export { useSnapshotRefreshControl } from "./useSnapshotRefreshControl";
 export { useUnsavedChangesGuard } from "./useUnsavedChangesGuard";

@@ -4,8 +4,8 @@ import { selectUser } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { ChevronRow, confirmAction, ListRow, ScreenContainer } from "@/presentation/components";
 import type { FeatureScreenProps, SettingsStackParams } from "@/presentation/navigation/routes";
-import { Introduction } from "../auth/Introduction";
-import { useSignOut } from "../profile/useSignOut";
+import { Introduction } from "@/presentation/screens/auth/Introduction";
+import { useSignOut } from "@/presentation/screens/profile/useSignOut";
 
 export function AccountScreen({
   navigation,

@@ -16,8 +16,8 @@ import {
   Text,
   useToast,
 } from "@/presentation/components";
-import { getMemberName } from "../team/member.text";
-import { RenewalNotice } from "../venues/RenewalNotice";
+import { getMemberName } from "@/presentation/screens/team/member.text";
+import { RenewalNotice } from "@/presentation/screens/venues/RenewalNotice";
 import { DeletionForm } from "./DeletionForm";
 
 interface VenueOptionsProps {

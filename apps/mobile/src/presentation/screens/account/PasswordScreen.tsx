@@ -14,8 +14,8 @@ import {
   useToast,
 } from "@/presentation/components";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
-import { NewPasswordField } from "../auth/NewPasswordField";
-import { useVerificationRequest } from "../auth/useVerificationRequest";
+import { NewPasswordField } from "@/presentation/screens/auth/NewPasswordField";
+import { useVerificationRequest } from "@/presentation/screens/auth/useVerificationRequest";
 
 export function PasswordScreen(): ReactElement {
   const dispatch = useAppDispatch();

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/config/theme";
 import { ListRow, ProgressBar, Text } from "@/presentation/components";
+import { formatNumber } from "@/presentation/text/count.text";
 
 interface RankedRowProps {
   /** Starts at 0. */
@@ -32,7 +33,7 @@ export function RankedRow({
       trailing={
         <View style={styles.count}>
           <Text variant="bodyStrong" align="right">
-            {count.toLocaleString("en")}
+            {formatNumber(count)}
           </Text>
           <ProgressBar progress={count / maxCount} label="Compared with the first" />
         </View>

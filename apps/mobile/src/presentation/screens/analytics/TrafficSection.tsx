@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/config/theme";
 import { Badge, ListRow, Text } from "@/presentation/components";
 import { useVenueDate } from "@/presentation/screens/schedules/useVenueDate";
+import { formatNumber } from "@/presentation/text/count.text";
 import { formatChange } from "./analytics.text";
 import { ViewsChart } from "./ViewsChart";
 
@@ -38,7 +39,7 @@ export function TrafficSection({ report }: TrafficSectionProps): ReactElement {
           Menu views
         </Text>
         <View style={styles.total}>
-          <Text variant="display">{report.totals.views.toLocaleString("en")}</Text>
+          <Text variant="display">{formatNumber(report.totals.views)}</Text>
           <ChangeBadge report={report} metric="views" />
           {report.to === today && report.previous.comparableTotals.views > 0 && (
             <Text variant="caption" color="textMuted" style={styles.fill}>
@@ -58,7 +59,7 @@ export function TrafficSection({ report }: TrafficSectionProps): ReactElement {
               <>
                 <ChangeBadge report={report} metric={metric} />
                 <Text variant="bodyStrong" align="right" style={styles.count}>
-                  {report.totals[metric].toLocaleString("en")}
+                  {formatNumber(report.totals[metric])}
                 </Text>
               </>
             }

@@ -1,5 +1,6 @@
 import type { DateRange } from "@cloche/domain";
 import moment from "moment";
+import { formatNumber } from "@/presentation/text/count.text";
 
 export function formatShortDate(date: string): string {
   return moment(date).format("D MMM");
@@ -19,5 +20,5 @@ export function formatHour(hour: number): string {
 export function formatChange(count: number, previousCount: number): string | undefined {
   if (previousCount === 0) return undefined;
   const percent = Math.round((100 * (count - previousCount)) / previousCount);
-  return `${percent < 0 ? "−" : "+"}${Math.abs(percent).toLocaleString("en")}%`;
+  return `${percent < 0 ? "−" : "+"}${formatNumber(Math.abs(percent))}%`;
 }

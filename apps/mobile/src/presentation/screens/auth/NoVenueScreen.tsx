@@ -3,9 +3,9 @@ import { selectUser } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { Button, LoadingState, ScreenContainer, ScreenHeader } from "@/presentation/components";
 import type { RootScreenProps } from "@/presentation/navigation/routes";
-import { CreateVenueForm } from "../venues/CreateVenueForm";
-import { InvitationCard } from "../venues/InvitationCard";
-import { useInvitations } from "../venues/useInvitations";
+import { CreateVenueForm } from "@/presentation/screens/venues/CreateVenueForm";
+import { InvitationCard } from "@/presentation/screens/venues/InvitationCard";
+import { useInvitations } from "@/presentation/screens/venues/useInvitations";
 import { Introduction } from "./Introduction";
 
 /** Offers the user's invitations, or else Create venue. */

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { isRequestFailure } from "@/domain/api/request.error";
 import { EmailField, FormContainer, Text } from "@/presentation/components";
 import type { AuthStackParams, FeatureScreenProps } from "@/presentation/navigation/routes";
-import { LegalLinks } from "../settings/LegalLinks";
+import { LegalLinks } from "@/presentation/screens/settings/LegalLinks";
 import { TEXTS_BY_PURPOSE } from "./auth.text";
 import { Introduction } from "./Introduction";
 import { useVerificationRequest } from "./useVerificationRequest";

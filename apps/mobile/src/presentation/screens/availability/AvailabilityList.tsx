@@ -23,11 +23,11 @@ import {
   useErrorToast,
   useSnapshotRefreshControl,
 } from "@/presentation/hooks";
-import { createProductSearch } from "../menus/product-filter.rules";
-import { flattenTree, listProductIds } from "../menus/tree.rules";
-import { useFilteredTree } from "../menus/useFilteredTree";
-import { useSameNameOffer } from "../product/useSameNameOffer";
-import { useCurrentMinute } from "../schedules/useCurrentMinute";
+import { createProductSearch } from "@/presentation/screens/menus/product-filter.rules";
+import { flattenTree, listProductIds } from "@/presentation/screens/menus/tree.rules";
+import { useFilteredTree } from "@/presentation/screens/menus/useFilteredTree";
+import { useSameNameOffer } from "@/presentation/screens/product/useSameNameOffer";
+import { useCurrentMinute } from "@/presentation/screens/schedules/useCurrentMinute";
 import { AvailabilityRow } from "./AvailabilityRow";
 
 function CategoryHeading({ categoryId }: { categoryId: string }): ReactElement {

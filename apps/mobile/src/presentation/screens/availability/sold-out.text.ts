@@ -1,7 +1,7 @@
 import type { Product } from "@cloche/domain";
-import moment from "moment-timezone";
+import { formatTime } from "@/presentation/screens/schedules/wall-clock";
 
 export function formatSoldOutStatus({ soldOutUntil }: Product, timeZone: string): string {
   if (soldOutUntil === null) return "Sold out";
-  return `Sold out until ${moment.tz(soldOutUntil, timeZone).format("HH:mm")}`;
+  return `Sold out until ${formatTime(soldOutUntil, timeZone)}`;
 }

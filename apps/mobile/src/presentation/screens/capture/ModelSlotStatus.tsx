@@ -8,11 +8,10 @@ import {
 } from "@/application/jobs";
 import type { ModelSlot } from "@/application/media";
 import { useAppDispatch, useAppSelector } from "@/application/store/hooks";
-import { Button, Notice } from "@/presentation/components";
+import { Button, LabeledProgress, Notice } from "@/presentation/components";
 import { useAsyncAction, useDispatchWithToast } from "@/presentation/hooks";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
 import { JOB_ERROR_ADVICE, STAGE_NAMES } from "./capture.text";
-import { LabeledProgress } from "./LabeledProgress";
 import { SubmissionStatus } from "./SubmissionStatus";
 import { useOpenCapture } from "./useOpenCapture";
 

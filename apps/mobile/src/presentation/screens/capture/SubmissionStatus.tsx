@@ -5,11 +5,10 @@ import { useCurrentVenue } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { selectIsOnline, selectTransferProgress } from "@/application/sync";
 import { requiresNewPhotos } from "@/domain/capture/photo-quality.rules";
-import { Notice, type LabeledAction } from "@/presentation/components";
+import { LabeledProgress, Notice, type LabeledAction } from "@/presentation/components";
 import { useDispatchWithToast, usePaywall } from "@/presentation/hooks";
 import { getErrorMessage } from "@/presentation/text/error.text";
 import { ANGLE_NAMES } from "./capture.text";
-import { LabeledProgress } from "./LabeledProgress";
 
 interface SubmissionStatusProps {
   submission: CaptureSubmission;

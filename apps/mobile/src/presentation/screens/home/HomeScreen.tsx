@@ -10,9 +10,9 @@ import {
   Text,
 } from "@/presentation/components";
 import { usePermission, useSnapshotRefreshControl } from "@/presentation/hooks";
-import { AvailabilityList } from "../availability/AvailabilityList";
-import { useMenuNavigation } from "../menus/useMenuNavigation";
-import { InvitationNotice } from "../venues/InvitationNotice";
+import { AvailabilityList } from "@/presentation/screens/availability/AvailabilityList";
+import { useMenuNavigation } from "@/presentation/screens/menus/useMenuNavigation";
+import { InvitationNotice } from "@/presentation/screens/venues/InvitationNotice";
 import { MenuSection } from "./MenuSection";
 import { ReservationsShortcut } from "./ReservationsShortcut";
 import { SetupChecklist } from "./SetupChecklist";

@@ -18,11 +18,11 @@ import {
 } from "@/presentation/components";
 import { useColors, useDisclosure } from "@/presentation/hooks";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
+import { MenuActionSheet } from "@/presentation/screens/menus/MenuActionSheet";
+import { MenuStatusBadge } from "@/presentation/screens/menus/MenuStatusBadge";
+import { useMenuNavigation } from "@/presentation/screens/menus/useMenuNavigation";
+import { formatSchedule } from "@/presentation/screens/schedules/schedule.text";
 import { formatCount, formatProductCount } from "@/presentation/text/count.text";
-import { MenuActionSheet } from "../menus/MenuActionSheet";
-import { MenuStatusBadge } from "../menus/MenuStatusBadge";
-import { useMenuNavigation } from "../menus/useMenuNavigation";
-import { formatSchedule } from "../schedules/schedule.format";
 
 /** A menu's picture is its first product's. */
 function selectMenuThumbnailUrl(state: RootState, menuId: string): string | undefined {

@@ -17,8 +17,8 @@ import {
 } from "@/presentation/components";
 import { useColors, useDisclosure, usePaywall } from "@/presentation/hooks";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
-import { PublishSheet } from "../menus/PublishSheet";
-import { useMenuNavigation } from "../menus/useMenuNavigation";
+import { PublishSheet } from "@/presentation/screens/menus/PublishSheet";
+import { useMenuNavigation } from "@/presentation/screens/menus/useMenuNavigation";
 
 interface SetupStep {
   title: string;

@@ -12,7 +12,7 @@ import { SPACING } from "@/config/theme";
 import { SelectSheet, useToast, type SelectOption } from "@/presentation/components";
 import { useDisclosure, usePaywall } from "@/presentation/hooks";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
-import { useMenuNavigation } from "../menus/useMenuNavigation";
+import { useMenuNavigation } from "@/presentation/screens/menus/useMenuNavigation";
 import { ReservationsShortcut } from "./ReservationsShortcut";
 import { ShortcutTile } from "./ShortcutTile";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useAppSelector } from "@/application/store/hooks";
 import { selectUploadByTarget, type UploadTarget } from "@/application/uploads";
-import { UploadStatus } from "@/presentation/screens/product/media/UploadStatus";
+import { UploadStatus } from "./UploadStatus";
 
 interface ImageUploadStatusProps {
   target: UploadTarget;

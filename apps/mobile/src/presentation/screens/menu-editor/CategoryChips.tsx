@@ -4,7 +4,7 @@ import { selectCategories } from "@/application/categories";
 import { useCurrentVenue } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { Chip, ChipGroup } from "@/presentation/components";
-import { useMenuNavigation } from "../menus/useMenuNavigation";
+import { useMenuNavigation } from "@/presentation/screens/menus/useMenuNavigation";
 import { FLAGGED_SCOPE, type MenuFilter } from "./useMenuFilter";
 
 interface CategoryChipsProps {

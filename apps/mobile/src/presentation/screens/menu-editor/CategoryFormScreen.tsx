@@ -24,7 +24,7 @@ import {
 import { pickChangedFields } from "@/presentation/forms/changed-fields";
 import { useUnsavedChangesGuard } from "@/presentation/hooks";
 import type { FeatureScreenProps, MenuStackParams } from "@/presentation/navigation/routes";
-import { ScheduleRow } from "../schedules/ScheduleRow";
+import { ScheduleRow } from "@/presentation/screens/schedules/ScheduleRow";
 
 const categoryFormSchema = z.object({
   name: createRequiredTextSchema(LIMITS.nameLength, "Enter a name"),

@@ -8,9 +8,9 @@ import { useAppSelector } from "@/application/store/hooks";
 import { MIN_TOUCH_SIZE, SPACING } from "@/config/theme";
 import { CheckboxIcon, Icon, IconButton, Text, Touchable } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
+import { createMoveActions } from "@/presentation/screens/menus/move.actions";
+import { useMenuNavigation } from "@/presentation/screens/menus/useMenuNavigation";
 import { formatProductCount } from "@/presentation/text/count.text";
-import { createMoveActions } from "../menus/move.actions";
-import { useMenuNavigation } from "../menus/useMenuNavigation";
 import { createScheduleBadge } from "./schedule-badge";
 import type { TreeRowProps } from "./tree-row.types";
 

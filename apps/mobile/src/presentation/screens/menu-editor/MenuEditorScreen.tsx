@@ -17,10 +17,10 @@ import {
 import { useDisclosure, usePaywall, useSheetTarget } from "@/presentation/hooks";
 import type { FeatureScreenProps, MenuStackParams } from "@/presentation/navigation/routes";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
-import { MenuActionSheet } from "../menus/MenuActionSheet";
-import { PublishSheet } from "../menus/PublishSheet";
-import { listProductIds } from "../menus/tree.rules";
-import { useMenuNavigation } from "../menus/useMenuNavigation";
+import { MenuActionSheet } from "@/presentation/screens/menus/MenuActionSheet";
+import { PublishSheet } from "@/presentation/screens/menus/PublishSheet";
+import { listProductIds } from "@/presentation/screens/menus/tree.rules";
+import { useMenuNavigation } from "@/presentation/screens/menus/useMenuNavigation";
 import { CategoryActionSheet } from "./CategoryActionSheet";
 import { CategoryChips } from "./CategoryChips";
 import { MenuSummary } from "./MenuSummary";

@@ -12,10 +12,10 @@ import {
   type SheetProps,
 } from "@/presentation/components";
 import { useDisclosure, useDispatchWithToast, useErrorToast } from "@/presentation/hooks";
+import { useCapacityGuard } from "@/presentation/screens/menus/useCapacityGuard";
+import { useSameNameOffer } from "@/presentation/screens/product/useSameNameOffer";
+import { useCurrentMinute } from "@/presentation/screens/schedules/useCurrentMinute";
 import { formatProductCount } from "@/presentation/text/count.text";
-import { useCapacityGuard } from "../menus/useCapacityGuard";
-import { useSameNameOffer } from "../product/useSameNameOffer";
-import { useCurrentMinute } from "../schedules/useCurrentMinute";
 import { MoveProductsSheet } from "./MoveProductsSheet";
 import { PriceChangeSheet } from "./PriceChangeSheet";
 import { PRODUCT_UPDATES } from "./product-updates";

@@ -17,7 +17,7 @@ import {
   Touchable,
 } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
-import { createMoveActions } from "../menus/move.actions";
+import { createMoveActions } from "@/presentation/screens/menus/move.actions";
 import { listProductBadges } from "./product-badges";
 import { ProductPrice } from "./ProductPrice";
 import type { TreeRowProps } from "./tree-row.types";

@@ -1,6 +1,6 @@
 import { isSoldOut, type Media, type Product } from "@cloche/domain";
 import type { BadgeProps } from "@/presentation/components";
-import { formatSoldOutStatus } from "../availability/sold-out.text";
+import { formatSoldOutStatus } from "@/presentation/screens/availability/sold-out.text";
 import { createScheduleBadge } from "./schedule-badge";
 
 const MODEL_BADGES: Record<Media["status"], BadgeProps> = {

@@ -1,6 +1,6 @@
 import { getLocalTime, isScheduleActive, type WeeklyWindow } from "@cloche/domain";
 import type { BadgeProps } from "@/presentation/components";
-import { formatSchedule } from "../schedules/schedule.format";
+import { formatSchedule } from "@/presentation/screens/schedules/schedule.text";
 
 export function createScheduleBadge(
   schedule: WeeklyWindow,

@@ -1,5 +1,5 @@
 import type { CheckedState } from "@/presentation/components";
-import type { MoveOffset } from "../menus/move.actions";
+import type { MoveOffset } from "@/presentation/screens/menus/move.actions";
 
 /** Rows are memoised, so every handler must keep its identity between renders. */
 export interface TreeRowProps {

@@ -5,9 +5,9 @@ import { selectMenuTree, type MenuTree } from "@/application/products";
 import { useCurrentVenue } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import type { FeatureScreenProps, MenuStackParams } from "@/presentation/navigation/routes";
-import { selectMenuReview } from "../menus/menu-review.selectors";
-import { createProductSearch } from "../menus/product-filter.rules";
-import { useFilteredTree } from "../menus/useFilteredTree";
+import { selectMenuReview } from "@/presentation/screens/menus/menu-review.selectors";
+import { createProductSearch } from "@/presentation/screens/menus/product-filter.rules";
+import { useFilteredTree } from "@/presentation/screens/menus/useFilteredTree";
 
 export const FLAGGED_SCOPE = "flagged";
 

@@ -10,14 +10,14 @@ import {
 } from "@/application/products";
 import { useAppStore } from "@/application/store/hooks";
 import { useDispatchWithToast } from "@/presentation/hooks";
-import { moveByOffset, type MoveOffset } from "../menus/move.actions";
+import { moveByOffset, type MoveOffset } from "@/presentation/screens/menus/move.actions";
 import {
   getDropPlacement,
   getDroppedCategoryOrder,
   getOffsetPlacement,
   type ProductPlacement,
   type TreeRow,
-} from "../menus/tree.rules";
+} from "@/presentation/screens/menus/tree.rules";
 
 export interface TreeReordering {
   moveProductByOffset: (productId: string, offset: MoveOffset) => Promise<void>;

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/config/theme";
 import { IconButton, Text } from "@/presentation/components";
-import { formatProductCount } from "@/presentation/text/count.text";
+import { formatNumber, formatProductCount } from "@/presentation/text/count.text";
 
 interface PreviewPagerProps {
   page: PreviewPage;
@@ -16,7 +16,7 @@ export function PreviewPager({ page, onChange }: PreviewPagerProps): ReactElemen
   if (productCount <= PREVIEW_PAGE_SIZE) return null;
   const startIndex = pageIndex * PREVIEW_PAGE_SIZE;
   const endIndex = startIndex + page.snapshot.products.length;
-  const range = [startIndex + 1, endIndex].map((number) => number.toLocaleString("en")).join("–");
+  const range = [startIndex + 1, endIndex].map(formatNumber).join("–");
   return (
     <View style={styles.pager}>
       <IconButton

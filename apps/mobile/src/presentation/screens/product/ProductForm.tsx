@@ -8,7 +8,7 @@ import { FormContainer, Notice, ScreenHeader, TabBar, useToast } from "@/present
 import { useUnsavedChangesGuard } from "@/presentation/hooks";
 import type { MenuStackParams } from "@/presentation/navigation/routes";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
-import { useOpenCapture } from "@/presentation/screens/capture";
+import { useOpenCapture } from "@/presentation/screens/capture/useOpenCapture";
 import { useCapacityGuard } from "@/presentation/screens/menus/useCapacityGuard";
 import { ExclusionNotice } from "./ExclusionNotice";
 import { AvailabilityFields } from "./fields/AvailabilityFields";

@@ -13,9 +13,9 @@ import { SPACING, type Tone } from "@/config/theme";
 import { Badge, Button, IconButton, Text } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
 import { useCurrentMinute } from "@/presentation/screens/schedules/useCurrentMinute";
+import { formatTime } from "@/presentation/screens/schedules/wall-clock";
 import { formatCount } from "@/presentation/text/count.text";
 import { callGuest, mailGuest, textGuest } from "./contact.links";
-import { formatTime } from "./reservation.text";
 import type { AnswerActions } from "./useAnswerFlow";
 
 const STATUS_BADGES: Record<ReservationStatus, { label: string; tone: Tone }> = {

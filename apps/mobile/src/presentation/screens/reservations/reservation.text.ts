@@ -1,5 +1,6 @@
-import { addDays, getLocalDate, getLocalDateTime, type Reservation } from "@cloche/domain";
+import { addDays, getLocalDate, type Reservation } from "@cloche/domain";
 import moment from "moment";
+import { formatTime } from "@/presentation/screens/schedules/wall-clock";
 import { formatCount } from "@/presentation/text/count.text";
 
 /** Returns "Today", "Tomorrow", "Yesterday" or "Sat 9 Jan", with the year if it is another. */
@@ -8,10 +9,6 @@ export function formatDay(date: string, today: string): string {
   if (date === addDays(today, 1)) return "Tomorrow";
   if (date === addDays(today, -1)) return "Yesterday";
   return moment(date).format(moment(date).isSame(today, "year") ? "ddd D MMM" : "ddd D MMM YYYY");
-}
-
-export function formatTime(at: string, timeZone: string): string {
-  return getLocalDateTime(at, timeZone).slice(11);
 }
 
 /** Returns "Tomorrow, 19:30 · 4 guests". */

@@ -3,8 +3,12 @@ import { useAnswerReservationMutation } from "@/application/reservations";
 import { useAppSelector } from "@/application/store/hooks";
 import { selectIsOnline } from "@/application/sync";
 import { useToast } from "@/presentation/components";
-import { useAsyncAction, useErrorToast } from "@/presentation/hooks";
-import { type SheetTarget, useSheetTarget } from "@/presentation/hooks/useSheetTarget";
+import {
+  useAsyncAction,
+  useErrorToast,
+  useSheetTarget,
+  type SheetTarget,
+} from "@/presentation/hooks";
 
 export interface AnswerActions {
   /** Reports its own failure. */

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from "react";
 import { useCurrentVenue } from "@/application/session";
 import { BottomSheet, Button, ChevronRow, Text } from "@/presentation/components";
 import { useDisclosure } from "@/presentation/hooks";
-import { formatSchedule, WEEKDAYS } from "./schedule.format";
+import { formatSchedule, WEEKDAYS } from "./schedule.text";
 import { useCurrentMinute } from "./useCurrentMinute";
 import { DEFAULT_HOURS, WeeklyWindowFields } from "./WeeklyWindowFields";
 

@@ -3,7 +3,7 @@ import moment from "moment";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip, ChipGroup, DateTimeRow, FieldMessage, SwitchRow } from "@/presentation/components";
-import { WEEKDAYS } from "./schedule.format";
+import { WEEKDAYS } from "./schedule.text";
 
 export const DEFAULT_HOURS = { from: "11:00", to: "15:00" };
 const ALL_DAY_HOURS = { from: "00:00", to: "00:00" };

@@ -1,5 +1,5 @@
 import { findExclusionReason, type LocalTime, type VisibilitySubject } from "@cloche/domain";
-import { formatSchedule } from "./schedule.format";
+import { formatSchedule } from "./schedule.text";
 
 /** Returns why guests do not see a product at `localTime`, or `null` if they do. */
 export function describeExclusion(subject: VisibilitySubject, localTime: LocalTime): string | null {

@@ -1,3 +1,4 @@
+import { getLocalDate, parseLocalDateTime } from "@cloche/domain";
 import moment from "moment-timezone";
 
 /** A reading of the venue's clock, in the formats of `DateTimeRow`. */
@@ -6,13 +7,17 @@ export interface WallClock {
   time: string;
 }
 
+/** Returns text such as "22:00". */
+export function formatTime(instant: Date | string, timeZone: string): string {
+  return moment.tz(instant, timeZone).format("HH:mm");
+}
+
 export function toWallClock(instant: Date, timeZone: string): WallClock {
-  const local = moment.tz(instant, timeZone);
-  return { date: local.format("YYYY-MM-DD"), time: local.format("HH:mm") };
+  return { date: getLocalDate(instant, timeZone), time: formatTime(instant, timeZone) };
 }
 
 export function toInstant({ date, time }: WallClock, timeZone: string): Date {
-  return moment.tz(`${date}T${time}`, timeZone).toDate();
+  return parseLocalDateTime(`${date}T${time}`, timeZone);
 }
 
 /** Returns text such as "Fri 8 Jan, 22:00". */

@@ -15,8 +15,8 @@ import {
 import { useDispatchWithToast, usePermission } from "@/presentation/hooks";
 import type { SettingsStackParams } from "@/presentation/navigation/routes";
 import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
+import { useInvitations } from "@/presentation/screens/venues/useInvitations";
 import { formatCount } from "@/presentation/text/count.text";
-import { useInvitations } from "../venues/useInvitations";
 import { AppearanceSection } from "./AppearanceSection";
 import { LegalLinks } from "./LegalLinks";
 

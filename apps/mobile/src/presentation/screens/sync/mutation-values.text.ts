@@ -6,7 +6,7 @@ import {
 } from "@cloche/domain";
 import moment from "moment-timezone";
 import type { Mutation } from "@/application/outbox";
-import { formatSchedule } from "../schedules/schedule.format";
+import { formatSchedule } from "@/presentation/screens/schedules/schedule.text";
 
 /** The request fields that a user enters, in display order. IDs and URLs are left out. */
 const LABELS_BY_FIELD = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { TranslationStatus } from "@/application/translations";
 import { SPACING } from "@/config/theme";
 import { Chip, ChipGroup, ProgressBar, SearchField, Text } from "@/presentation/components";
-import { formatCount } from "@/presentation/text/count.text";
+import { formatCount, formatNumber } from "@/presentation/text/count.text";
 
 export const STATUS_FILTERS = {
   pending: { label: "To do", statuses: ["missing", "outdated"] },
@@ -40,7 +40,7 @@ export function TranslationListHeader({
     <View style={styles.header}>
       <View style={styles.progress}>
         <Text variant="caption" color="textMuted">
-          {`${counts.current.toLocaleString("en")} of ${formatCount(totalCount, "text")} translated`}
+          {`${formatNumber(counts.current)} of ${formatCount(totalCount, "text")} translated`}
         </Text>
         <ProgressBar label="Translated" progress={counts.current / totalCount} />
       </View>
@@ -50,7 +50,7 @@ export function TranslationListHeader({
           <Chip
             key={option.label}
             role="radio"
-            label={`${option.label} · ${countTexts(option).toLocaleString("en")}`}
+            label={`${option.label} · ${formatNumber(countTexts(option))}`}
             isSelected={option === filter}
             onPress={() => onChangeFilter(option)}
           />

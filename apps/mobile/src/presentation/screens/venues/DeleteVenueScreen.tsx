@@ -5,8 +5,8 @@ import { useCurrentVenue } from "@/application/session";
 import { useAppDispatch } from "@/application/store/hooks";
 import { deleteVenue } from "@/application/team";
 import { ErrorState, LoadingState } from "@/presentation/components";
-import { DeletionForm } from "../account/DeletionForm";
-import { Introduction } from "../auth/Introduction";
+import { DeletionForm } from "@/presentation/screens/account/DeletionForm";
+import { Introduction } from "@/presentation/screens/auth/Introduction";
 import { RenewalNotice } from "./RenewalNotice";
 
 export function DeleteVenueScreen(): ReactElement {

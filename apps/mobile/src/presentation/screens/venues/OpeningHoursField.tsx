@@ -3,8 +3,11 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { BottomSheet, Button, IconButton, ListRow, SectionHeader } from "@/presentation/components";
 import { useSheetTarget } from "@/presentation/hooks";
-import { formatSchedule, WEEKDAYS } from "../schedules/schedule.format";
-import { DEFAULT_HOURS, WeeklyWindowFields } from "../schedules/WeeklyWindowFields";
+import { formatSchedule, WEEKDAYS } from "@/presentation/screens/schedules/schedule.text";
+import {
+  DEFAULT_HOURS,
+  WeeklyWindowFields,
+} from "@/presentation/screens/schedules/WeeklyWindowFields";
 
 const EVENING_HOURS = { from: "18:00", to: "23:00" };
 

@@ -7,10 +7,10 @@ import { SPACING } from "@/config/theme";
 import type { PhotoSource } from "@/domain/device/photo-service.interface";
 import { ActionSheet, Button, FieldMessage, SectionHeader } from "@/presentation/components";
 import { useAsyncAction, useDisclosure } from "@/presentation/hooks";
-import { ModelSlotStatus } from "@/presentation/screens/capture";
+import { ModelSlotStatus } from "@/presentation/screens/capture/ModelSlotStatus";
+import { UploadStatus } from "@/presentation/screens/images/UploadStatus";
 import { usePhotoPicker } from "@/presentation/screens/images/usePhotoPicker";
 import { EmptyMediaTile, MediaTile } from "./MediaTile";
-import { UploadStatus } from "./UploadStatus";
 import type { EditorSlot, ProductMedia } from "./useProductMedia";
 
 interface MediaSectionProps {

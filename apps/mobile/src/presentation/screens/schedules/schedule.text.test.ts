@@ -1,4 +1,4 @@
-import { formatSchedule } from "./schedule.format";
+import { formatSchedule } from "./schedule.text";
 
 test.each([
   [[1, 2, 3, 4, 5], "11:00", "15:00", "Mon–Fri 11:00–15:00"],

@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useAppSelector } from "@/application/store/hooks";
 import { selectIsOnline, selectTransferProgress } from "@/application/sync";
 import { retryUpload, type QueuedUpload } from "@/application/uploads";
-import { Notice } from "@/presentation/components";
+import { LabeledProgress, Notice } from "@/presentation/components";
 import { useDispatchWithToast } from "@/presentation/hooks";
-import { LabeledProgress } from "@/presentation/screens/capture/LabeledProgress";
 import { getErrorMessage } from "@/presentation/text/error.text";
 
 interface UploadStatusProps {

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/config/theme";
-import { ProgressBar, Text } from "@/presentation/components";
+import { Text } from "../text/Text";
+import { ProgressBar } from "./ProgressBar";
 
 interface LabeledProgressProps {
   label: string;

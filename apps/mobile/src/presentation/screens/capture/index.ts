@@ -1,2 +1,0 @@
-export { ModelSlotStatus } from "./ModelSlotStatus";
-export { useOpenCapture } from "./useOpenCapture";
