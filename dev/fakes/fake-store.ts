@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   ApiError,
+  DAY_MS,
   isPremiumStatus,
   isSubscriptionSku,
   type Receipt,
@@ -20,7 +21,6 @@ import {
   type FakeStoreEvent,
 } from "./fake-store.api";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const GRACE_PERIOD_MS = 16 * DAY_MS;
 
 interface FakePayment {

@@ -1,8 +1,6 @@
-import type { Receipt, Sku } from "@cloche/domain";
+import { DAY_MS, type Receipt, type Sku } from "@cloche/domain";
 import { redeemReceipt, type Services } from "@cloche/server";
 import { FakeStore } from "../fakes/fake-store";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Gives the demo venue a yearly subscription, a refunded credit pack, and one that it kept. */
 export async function seedBilling(services: Services, venueId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Capture, CaptureAngle } from "@cloche/domain";
+import { type Capture, type CaptureAngle, DAY_MS } from "@cloche/domain";
 import {
   attachPhoto,
   createJob,
@@ -37,7 +37,7 @@ import {
   MAIN_MENU,
 } from "./demo-content/venue";
 
-const CAMPAIGN_DURATION_MS = 21 * 24 * 60 * 60 * 1000;
+const CAMPAIGN_DURATION_MS = 21 * DAY_MS;
 
 type ImageUploader = (bytes: Uint8Array) => Promise<string>;
 

@@ -20,6 +20,7 @@ export * from "./campaign/campaign.rules";
 export * from "./category/category.api";
 export * from "./category/category.entity";
 export * from "./category/category.rules";
+export * from "./common/durations";
 export * from "./common/limits";
 export * from "./common/patch.rules";
 export * from "./common/scalar.schema";

@@ -32,6 +32,9 @@ declare module "fastify" {
   }
 }
 
+/** The options of a route that needs no token. */
+export const PUBLIC_ROUTE = { config: { access: "public" } } as const;
+
 async function authorizeRequest(
   database: Database,
   request: FastifyRequest,

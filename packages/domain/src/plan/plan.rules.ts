@@ -1,3 +1,5 @@
+import { DAY_MS } from "../common/durations";
+
 export const PLANS = ["free", "premium"] as const;
 export const GENERATION_SOURCES = ["allowance", "credit"] as const;
 
@@ -9,7 +11,7 @@ export const FREE_PLAN_LIMITS = { menus: 1, categories: 1, products: 1 } as cons
 export const GENERATIONS_PER_PERIOD = 6;
 export const GENERATION_PERIOD_DAYS = 30;
 
-const GENERATION_PERIOD_MS = GENERATION_PERIOD_DAYS * 24 * 60 * 60 * 1000;
+const GENERATION_PERIOD_MS = GENERATION_PERIOD_DAYS * DAY_MS;
 
 export type LimitedResource = keyof typeof FREE_PLAN_LIMITS;
 

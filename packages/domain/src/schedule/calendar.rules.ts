@@ -1,6 +1,5 @@
 import moment from "moment-timezone";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from "../common/durations";
 
 /** Dates as `YYYY-MM-DD`, both inclusive. */
 export interface DateRange {

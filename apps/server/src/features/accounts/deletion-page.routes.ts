@@ -1,6 +1,7 @@
 import { ApiError, emailSchema, type VenueDecision, venueDecisionSchema } from "@cloche/domain";
 import type { FastifyInstance } from "fastify";
 import { z } from "zod";
+import { PUBLIC_ROUTE } from "../../http/access-control";
 import { getClientAddress } from "../../http/client-address";
 import { toApiError } from "../../http/error-handler";
 import { sendHtmlPage } from "../../http/html-page";
@@ -23,8 +24,6 @@ import {
   renderMailSentPage,
   renderRequestPage,
 } from "./deletion.page";
-
-const PUBLIC_ROUTE = { config: { access: "public" } } as const;
 
 const fieldsSchema = z.record(z.string(), z.string()).catch({});
 

@@ -1,4 +1,4 @@
-import { analyticsApi, ApiError } from "@cloche/domain";
+import { analyticsApi, ApiError, MINUTE_MS } from "@cloche/domain";
 import type { FastifyInstance } from "fastify";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { getClientAddress } from "../../http/client-address";
@@ -9,7 +9,6 @@ import type { PublishedVenueCache } from "../guest/published-venue.cache";
 import { isCountable, recordEvents } from "./events.service";
 
 const MAX_BATCH_BYTES = 32 * 1024;
-const MINUTE_MS = 60_000;
 
 /** Counts events in each process's memory, so that not even a digest of an address is stored. */
 export const ADDRESS_LIMIT: RateLimit = {

@@ -1,11 +1,10 @@
 import { ApiError, VERIFICATION, verificationLinkSchema } from "@cloche/domain";
 import type { FastifyInstance } from "fastify";
+import { PUBLIC_ROUTE } from "../../http/access-control";
 import { sendHtmlPage } from "../../http/html-page";
 import type { Services } from "../../services";
 import { listStoreLinks } from "./app-links.config";
 import { INCOMPLETE_LINK_PAGE, renderOpenAppPage } from "./open-app.page";
-
-const PUBLIC_ROUTE = { config: { access: "public" } } as const;
 
 export function registerAppLinkRoutes(app: FastifyInstance, { appLinks }: Services): void {
   const { IOS_APP_ID, ANDROID_APP_ID, ANDROID_CERTIFICATE_SHA256 } = appLinks;

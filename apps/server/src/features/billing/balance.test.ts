@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { CREDITS_BY_SKU, GENERATIONS_PER_PERIOD, jobApi } from "@cloche/domain";
+import { CREDITS_BY_SKU, DAY_MS, GENERATIONS_PER_PERIOD, jobApi } from "@cloche/domain";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CAPTURE_PHOTO } from "../../test/photos";
 import { setUpServer } from "../../test/set-up-server";
 import { runModelJob } from "../jobs/model.jobs";
-import { advanceClock, DAY_MS, listHistory, redeemReceipt } from "./test/billing-steps";
+import { advanceClock, listHistory, redeemReceipt } from "./test/billing-steps";
 
 const PERIOD_MS = 30 * DAY_MS;
 

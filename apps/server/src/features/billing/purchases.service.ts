@@ -1,4 +1,10 @@
-import type { Receipt, Redemption, Store, SubscriptionStatus } from "@cloche/domain";
+import {
+  DAY_MS,
+  type Receipt,
+  type Redemption,
+  type Store,
+  type SubscriptionStatus,
+} from "@cloche/domain";
 import { eq } from "drizzle-orm";
 import type { Services } from "../../services";
 import { writeVenue } from "../venues/venue-scope";
@@ -27,7 +33,7 @@ const REDEMPTION_STATUSES: Record<SubscriptionStatus, Redemption["status"]> = {
 };
 
 /** Google refunds a replacement that has not been acknowledged within three days. */
-const REPLACEMENT_TIMEOUT_MS = 3 * 24 * 60 * 60 * 1000;
+const REPLACEMENT_TIMEOUT_MS = 3 * DAY_MS;
 
 /** Ending a subscription before its replacement is recorded would unpublish the venue's menus. */
 function isAwaitingReplacement({ isReplaced, expiresAt }: StoreSubscription, now: Date): boolean {

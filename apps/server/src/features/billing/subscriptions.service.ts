@@ -1,4 +1,4 @@
-import { isPremiumStatus, type Store } from "@cloche/domain";
+import { HOUR_MS, isPremiumStatus, type Store } from "@cloche/domain";
 import { and, desc, eq, inArray, lte } from "drizzle-orm";
 import type { Queryable } from "../../infrastructure/database";
 import type { VenueScope, VenueWrite } from "../venues/venue-scope";
@@ -8,7 +8,6 @@ import type { StoreCheck } from "./purchase-ledger.service";
 import type { StoreSubscription } from "./store-verifier";
 import { type SubscriptionRow, subscriptions } from "./subscriptions.table";
 
-const HOUR_MS = 60 * 60 * 1000;
 const CHECK_INTERVAL_MS = 24 * HOUR_MS;
 const WARNING_PERIOD_MS = 7 * 24 * HOUR_MS;
 

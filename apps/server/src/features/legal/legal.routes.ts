@@ -1,6 +1,7 @@
 import { LEGAL_PATHS } from "@cloche/domain";
 import escapeHtml from "escape-html";
 import type { FastifyInstance } from "fastify";
+import { PUBLIC_ROUTE } from "../../http/access-control";
 import { type HtmlPage, sendHtmlPage } from "../../http/html-page";
 import type { Services } from "../../services";
 import { LEGAL_TEXTS, type LegalText } from "./legal.text";
@@ -16,7 +17,7 @@ export function registerLegalRoutes(app: FastifyInstance, { legalUrls }: Service
   for (const document of ["terms", "privacy"] as const) {
     const url = legalUrls[document];
     const page = renderPage(LEGAL_TEXTS[document]);
-    app.get(LEGAL_PATHS[document], { config: { access: "public" } }, (_request, reply) =>
+    app.get(LEGAL_PATHS[document], PUBLIC_ROUTE, (_request, reply) =>
       url ? reply.redirect(url) : sendHtmlPage(reply, page),
     );
   }

@@ -1,9 +1,8 @@
-import { billingApi } from "@cloche/domain";
+import { billingApi, DAY_MS } from "@cloche/domain";
 import { fastify } from "fastify";
 import jsonwebtoken from "jsonwebtoken";
 import { afterAll, afterEach, expect, test } from "vitest";
 import {
-  DAY_MS,
   listHistory,
   redeemReceipt,
   waitUntilIdle,

@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { billingApi } from "@cloche/domain";
+import { billingApi, DAY_MS } from "@cloche/domain";
 import { auth } from "@googleapis/androidpublisher";
 import { fastify } from "fastify";
 import { afterAll, afterEach, describe, expect, test } from "vitest";
 import {
-  DAY_MS,
   listHistory,
   redeemReceipt,
   waitUntilIdle,

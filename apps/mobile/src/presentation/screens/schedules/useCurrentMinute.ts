@@ -1,6 +1,6 @@
+import { MINUTE_MS } from "@cloche/domain";
 import { useMemo, useSyncExternalStore } from "react";
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 5000;
 
 function subscribeToClock(onTick: () => void): () => void {

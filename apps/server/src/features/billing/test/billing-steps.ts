@@ -1,7 +1,5 @@
-import { billingApi } from "@cloche/domain";
+import { billingApi, DAY_MS } from "@cloche/domain";
 import { expect } from "vitest";
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function redeemReceipt(venue, receipt) {
   return venue.owner.call(billingApi.redeemReceipt, { body: receipt });
