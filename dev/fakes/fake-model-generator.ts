@@ -9,14 +9,14 @@ import type {
 import { createFakeModel } from "./fake-model";
 
 /** "crash" makes every attempt reject. */
-export type FakeOutcome = "ready" | "crash" | JobErrorCode;
+export type FakeJobResult = "ready" | "crash" | JobErrorCode;
 
 const POLLS_UNTIL_FINISHED = 2;
 
 /** Holds each job at half progress until it has been polled twice or `finishJob` is called. */
 export class FakeModelGenerator implements ModelGenerator {
-  readonly #outcomeEvents = new EventEmitter();
-  readonly #outcomesByJobId = new Map<string, FakeOutcome>();
+  readonly #resultEvents = new EventEmitter();
+  readonly #resultsByJobId = new Map<string, FakeJobResult>();
   readonly #pollCountsByJobId = new Map<string, number>();
   readonly #nextErrorsByVenueId = new Map<string, JobErrorCode>();
 
@@ -25,20 +25,20 @@ export class FakeModelGenerator implements ModelGenerator {
     onProgress: ProgressListener,
   ): Promise<GenerationResult> {
     onProgress("shape", 0.5);
-    if (!this.hasOutcome(jobId)) await once(this.#outcomeEvents, jobId);
-    const outcome = this.#outcomesByJobId.get(jobId) ?? "ready";
-    if (outcome === "crash") throw new Error(`Job ${jobId} crashed on request`);
-    if (outcome !== "ready") return { error: outcome };
+    if (!this.hasResult(jobId)) await once(this.#resultEvents, jobId);
+    const result = this.#resultsByJobId.get(jobId) ?? "ready";
+    if (result === "crash") throw new Error(`Job ${jobId} crashed on request`);
+    if (result !== "ready") return { error: result };
     return { model: await createFakeModel(photos.oblique, capture.dishWidthCm !== null) };
   }
 
-  hasOutcome(jobId: string): boolean {
-    return this.#outcomesByJobId.has(jobId);
+  hasResult(jobId: string): boolean {
+    return this.#resultsByJobId.has(jobId);
   }
 
-  finishJob(jobId: string, outcome: FakeOutcome = "ready"): void {
-    this.#outcomesByJobId.set(jobId, outcome);
-    this.#outcomeEvents.emit(jobId);
+  finishJob(jobId: string, result: FakeJobResult = "ready"): void {
+    this.#resultsByJobId.set(jobId, result);
+    this.#resultEvents.emit(jobId);
   }
 
   /** The venue's next job to reach its second poll fails with `error`. */
@@ -49,7 +49,7 @@ export class FakeModelGenerator implements ModelGenerator {
   recordPoll(venueId: string, jobId: string): void {
     const pollCount = (this.#pollCountsByJobId.get(jobId) ?? 0) + 1;
     this.#pollCountsByJobId.set(jobId, pollCount);
-    if (pollCount < POLLS_UNTIL_FINISHED || this.hasOutcome(jobId)) return;
+    if (pollCount < POLLS_UNTIL_FINISHED || this.hasResult(jobId)) return;
     this.finishJob(jobId, this.#nextErrorsByVenueId.get(venueId));
     this.#nextErrorsByVenueId.delete(venueId);
   }

@@ -26,7 +26,7 @@ export function registerJobPollHooks(
 ): void {
   app.addHook("preHandler", async (request) => {
     const jobId = getPolledJobId(request);
-    if (jobId && modelGenerator.hasOutcome(jobId))
+    if (jobId && modelGenerator.hasResult(jobId))
       await waitUntilJobFinished(services.database, jobId);
   });
   app.addHook("preSerialization", async (request, reply) => {

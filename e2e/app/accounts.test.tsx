@@ -16,7 +16,7 @@ import {
   pressControls,
   pressText,
   typeText,
-  waitUntilGone,
+  waitUntilRemoved,
 } from "./test/screen-steps";
 import { startDevice } from "./test/test-device";
 import { controlApi, createTestVenue } from "./test/test-venue";
@@ -148,7 +148,7 @@ describe("Settings", () => {
     await pressControls("Decline Harbour Bar");
     await pressAlertButton("Decline");
 
-    await waitUntilGone("Harbour Bar");
+    await waitUntilRemoved("Harbour Bar");
     expect((await otherVenue.owner.call(teamApi.listMembers)).members).toHaveLength(3);
   });
 
@@ -241,7 +241,7 @@ describe("Team", () => {
     await pressControls(email, "Revoke invitation");
     await pressAlertButton("Revoke");
 
-    await waitUntilGone(email);
+    await waitUntilRemoved(email);
     expect((await venue.owner.call(teamApi.listMembers)).members).toHaveLength(3);
   });
 

@@ -152,8 +152,8 @@ describe("a store account that pays for one venue", () => {
 
   test("cannot move its subscription to a second one by changing the period", async () => {
     const device = await switchToSecondVenue();
-    const outcome = await device.dispatch(changeSubscriptionPeriod("premium_yearly"));
-    expect(outcome).toEqual({ status: "not_subscriber" });
+    const result = await device.dispatch(changeSubscriptionPeriod("premium_yearly"));
+    expect(result).toEqual({ status: "not_subscriber" });
   });
 
   test("is told its name on Restore", async () => {

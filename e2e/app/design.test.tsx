@@ -15,7 +15,7 @@ import {
   startPreviewPage,
   waitForPreviewText,
 } from "./test/preview-steps";
-import { pressControls, pressText, typeText, waitUntilGone } from "./test/screen-steps";
+import { pressControls, pressText, typeText, waitUntilRemoved } from "./test/screen-steps";
 import { createTestVenue } from "./test/test-venue";
 
 const MARKUP = `</script><img src=x onerror="alert(1)">'); throw 1; //\\`;
@@ -79,7 +79,7 @@ async function readServerMenu(menuId = menu.id) {
 async function saveAndReadMenu(label = "Save") {
   await pressControls(label);
   await app.waitUntil(({ outbox, uploads }) => outbox.length + uploads.length > 0);
-  await waitUntilGone(label);
+  await waitUntilRemoved(label);
   return readServerMenu();
 }
 
@@ -253,7 +253,7 @@ describe("Campaigns", () => {
     await typeText("Title", "Happy hour");
     await pressControls("Leads to", "Mains");
     await choosePhoto("Image");
-    await waitUntilGone("None");
+    await waitUntilRemoved("None");
     await pickDateTime("End date", "2999-07-01T00:00:00Z");
     await pickDateTime("End time", "2999-07-01T18:30:00Z");
 

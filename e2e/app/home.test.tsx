@@ -15,7 +15,7 @@ import {
   pressControls,
   pressText,
   typeText,
-  waitUntilGone,
+  waitUntilRemoved,
 } from "./test/screen-steps";
 import { createTestVenue } from "./test/test-venue";
 
@@ -92,7 +92,7 @@ describe("Sign-in", () => {
   test("accepts a known address typed with capitals and a trailing space", async () => {
     await submitCredentials("Chef@Example.com ", "secret");
 
-    await waitUntilGone("Welcome to Cloche");
+    await waitUntilRemoved("Welcome to Cloche");
     expect(await app.tokenStore.getToken()).toBe(FAKE_TOKEN);
   });
 
@@ -290,7 +290,7 @@ describe("Availability", () => {
     await screen.findByText("Not sent: guests still see this dish");
     app.goOnline();
 
-    await waitUntilGone(/^Not sent/);
+    await waitUntilRemoved(/^Not sent/);
     const { products } = await venue.getSnapshot(menu.id);
     expect(products).toMatchObject([{ soldOut: true, soldOutUntil: null }]);
   });
@@ -315,7 +315,7 @@ describe("Availability", () => {
 
     await typeText("Search all menus", "brulee");
 
-    await waitUntilGone("Risotto");
+    await waitUntilRemoved("Risotto");
     expect(screen.getByText("Crème brûlée")).toBeOnTheScreen();
   });
 

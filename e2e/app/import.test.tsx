@@ -115,8 +115,8 @@ test("a product that the menu already has starts unticked", async () => {
 
 test("a retry after a lost reply imports once", async () => {
   await readLinkFromHome("/drinks");
-  const loseReply = (_request, send) => send().then(() => createErrorResponse(504));
-  app.network.intercept(interceptMatching("POST /import/confirm", loseReply, 1));
+  const replaceResponseWith504 = (_request, send) => send().then(() => createErrorResponse(504));
+  app.network.intercept(interceptMatching("POST /import/confirm", replaceResponseWith504, 1));
   await pressText("Import 2 items");
   await screen.findByText(/Try again/);
   expect((await confirmReview("2 items")).products).toHaveLength(2);

@@ -2,7 +2,7 @@ import { jobApi } from "@cloche/domain";
 import { screen } from "@testing-library/react-native";
 import { takeThreePhotos } from "./test/capture-steps";
 import { launchApp } from "./test/launch-app";
-import { pressControls, pressText, typeText, waitUntilGone } from "./test/screen-steps";
+import { pressControls, pressText, typeText, waitUntilRemoved } from "./test/screen-steps";
 import { createTestVenue } from "./test/test-venue";
 
 test("an owner signs in, adds a dish, captures it, publishes and shows a table's QR code", async () => {
@@ -23,7 +23,7 @@ test("an owner signs in, adds a dish, captures it, publishes and shows a table's
   await pressControls("Create 3D model");
   await screen.findByText("View in 3D");
   await pressControls("Save");
-  await waitUntilGone("View in 3D");
+  await waitUntilRemoved("View in 3D");
 
   await pressControls("Publish", "Publish now");
   await pressText("Get QR codes");

@@ -8,7 +8,7 @@ import * as productBadges from "@/presentation/screens/menu-editor/product-badge
 import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
 import { createErrorResponse, interceptMatching } from "./test/fake-network";
 import { launchApp } from "./test/launch-app";
-import { pressControls, pressText, typeText, waitUntilGone } from "./test/screen-steps";
+import { pressControls, pressText, typeText, waitUntilRemoved } from "./test/screen-steps";
 import { createTestVenue } from "./test/test-venue";
 
 let venue, menu, mains, risotto, app;
@@ -77,7 +77,7 @@ test("Acceptance check 9: a category renamed offline reaches a second device", a
   app.goOnline();
 
   expect(await secondDevice.screen.findByLabelText("Actions for From the grill")).toBeTruthy();
-  await waitUntilGone("Offline – changes will sync");
+  await waitUntilRemoved("Offline – changes will sync");
 });
 
 test("flagged products are confirmed together, without their placeholder price", async () => {
@@ -92,7 +92,7 @@ test("flagged products are confirmed together, without their placeholder price",
     "Confirm without a price",
   );
 
-  await waitUntilGone("To review");
+  await waitUntilRemoved("To review");
   expect((await readServerProducts()).Tart).toMatchObject({ flagged: false, price: null });
 });
 
@@ -117,7 +117,7 @@ describe("the Menu editor", () => {
 
   test("finds a product inside a collapsed category", async () => {
     await pressControls("Collapse all");
-    await waitUntilGone("Steak");
+    await waitUntilRemoved("Steak");
 
     await typeText("Search this menu", "ste");
 
@@ -128,7 +128,7 @@ describe("the Menu editor", () => {
   test("searches unsent names", async () => {
     app.goOffline();
     await typeText("Search this menu", "ste");
-    await waitUntilGone("Risotto");
+    await waitUntilRemoved("Risotto");
 
     await act(() => app.dispatch(saveProduct(risotto.id, { names: { en: "Stew" } })));
 

@@ -7,7 +7,7 @@ import { findAlert, pressAlertButton } from "@/presentation/test/alert.support";
 import { createErrorResponse } from "./test/fake-network";
 import { launchApp } from "./test/launch-app";
 import { getSamplePhotoPath } from "./test/node-photo-service";
-import { pressControls, pressText, waitUntilGone } from "./test/screen-steps";
+import { pressControls, pressText, waitUntilRemoved } from "./test/screen-steps";
 import { createTestVenue } from "./test/test-venue";
 
 let venue, menu, product, app;
@@ -58,7 +58,7 @@ async function readServerMenu(menuId = menu.id) {
 
 async function saveAndReadMenu() {
   await pressControls("Save");
-  await waitUntilGone("Save");
+  await waitUntilRemoved("Save");
   return readServerMenu();
 }
 
@@ -230,7 +230,7 @@ describe("an existing product", () => {
     await openRisotto();
     await pressControls("Allergens", "Milk", "Done", "Save");
     await pressAlertButton("Apply there too");
-    await waitUntilGone("Save");
+    await waitUntilRemoved("Save");
 
     expect((await readServerMenu(lunch.menu.id)).products[0].allergens).toEqual(["milk"]);
   });
@@ -242,7 +242,7 @@ describe("an existing product", () => {
     await pressControls("Sold out", "Save");
     expect((await findAlert()).title).toBe("“Risotto” is also on Lunch");
     await pressAlertButton("Apply there too");
-    await waitUntilGone("Save");
+    await waitUntilRemoved("Save");
 
     expect((await readServerMenu(lunch.menu.id)).products[0].soldOut).toBe(true);
   });

@@ -12,7 +12,7 @@ import {
   pressControls,
   pressText,
   typeText,
-  waitUntilGone,
+  waitUntilRemoved,
 } from "./test/screen-steps";
 import { createTestVenue } from "./test/test-venue";
 
@@ -43,7 +43,7 @@ describe("Reservations", () => {
       .reservations;
   }
 
-  async function acceptAsColleague() {
+  async function acceptAsManager() {
     const [{ id }] = await listReservations("new");
     await venue.manager.call(reservationApi.answerReservation, {
       params: { id },
@@ -103,7 +103,7 @@ describe("Reservations", () => {
 
   test("a colleague's answer to a guest without an e-mail address is marked as unsent", async () => {
     await openRequest({ contact: "+49 30 23125 401" });
-    await acceptAsColleague();
+    await acceptAsManager();
     await pressControls("Accepted");
     expect(await screen.findByText(/^No e-mail was sent/)).toBeTruthy();
   });
@@ -111,7 +111,7 @@ describe("Reservations", () => {
   test("answering after a colleague says so", async () => {
     await openRequest();
     await pressControls("Decline Ada");
-    await acceptAsColleague();
+    await acceptAsManager();
     await pressControls("Decline request");
     expect(await screen.findByText("This request was already answered or cancelled.")).toBeTruthy();
   });
@@ -155,7 +155,7 @@ describe("Analytics", () => {
     const drinks = await venue.createMenu({ name: "Drinks", published: true });
     await openReport({ type: "view" }, { type: "view", menuId: drinks.id, lang: "fr" });
     await pressControls("All menus", "Drinks");
-    await waitUntilGone("German");
+    await waitUntilRemoved("German");
     expect(await screen.findByText("100% of views")).toBeTruthy();
   });
 

@@ -4,7 +4,7 @@ import { ApiClient } from "../../dev/testing/api-client";
 import { startTestServer } from "../../dev/testing/start-test-server";
 import { launchApp } from "./test/launch-app";
 import { openLink } from "./test/open-link";
-import { openDrawerEntry, pressControls, typeText, waitUntilGone } from "./test/screen-steps";
+import { openDrawerEntry, pressControls, typeText, waitUntilRemoved } from "./test/screen-steps";
 import { startSmtpInbox } from "./test/smtp-inbox";
 
 const OWNER_EMAIL = "owner@example.com";
@@ -89,7 +89,7 @@ test("a stranger creates a venue, pays, invites the team, lapses and returns wit
   // On a second phone, the invited member signs up with the mailed link.
   const staffApp = await launchApp();
   openLink((await requestSignUpMail(STAFF_EMAIL)).link);
-  await waitUntilGone("Check your e-mail");
+  await waitUntilRemoved("Check your e-mail");
   await completeSignUp("Waiter");
   await pressControls("Join Morning Glory");
   await screen.findByText("Shakshuka");

@@ -15,21 +15,21 @@ function getPhotoPath(angle: CaptureAngle): string {
   return join(getSampleDishDirectory("pancakes"), `${angle}.jpg`);
 }
 
-/** With `jobOutcome`, the venue's product has a model that is ready or failed with its `error`. */
+/** With `jobResult`, the venue's product has a model that is ready or failed with its `error`. */
 function createLogin(
   options: TestVenueOptions = {},
-  jobOutcome?: { error?: JobErrorCode },
+  jobResult?: { error?: JobErrorCode },
 ): Scene["login"] {
   return async (serverUrl) => {
     const venue = await createTestVenue(serverUrl, options);
     const { product } = await venue.createMenuTree({ names: { en: PRODUCT_NAME } });
-    if (jobOutcome) {
+    if (jobResult) {
       const id = randomUUID();
       const { url } = await venue.owner.uploadImage(await readFile(getPhotoPath("oblique")));
       await venue.owner.call(jobApi.createJob, {
         body: { id, productId: product.id, photoUrls: [url, url, url] },
       });
-      await venue.owner.call(controlApi.finishJob, { params: { id }, body: jobOutcome });
+      await venue.owner.call(controlApi.finishJob, { params: { id }, body: jobResult });
     }
     return venue.logins.owner.token;
   };

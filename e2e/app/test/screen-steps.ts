@@ -14,7 +14,7 @@ export async function typeText(label: string, text: string) {
 }
 
 /** Compares counts, because Jest takes seconds to print an element for each failed attempt. */
-export function waitUntilGone(text: string | RegExp) {
+export function waitUntilRemoved(text: string | RegExp) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 

@@ -9,12 +9,12 @@ const IMAGE_URL =
  * `mapText` replaces each text that a venue writes.
  */
 export function createPreviewOptions(design = {}, mapText = (text) => text) {
-  const translate = (text) => ({ en: mapText(text) });
-  const category = { id: "mains", names: translate("Mains"), schedule: null };
+  const createTranslations = (text) => ({ en: mapText(text) });
+  const category = { id: "mains", names: createTranslations("Mains"), schedule: null };
   const products = [
     {
       names: { en: mapText("Mushroom risotto"), de: mapText("Steinpilzrahmrisotto") },
-      descriptions: translate("Porcini, chanterelles and Parmesan."),
+      descriptions: createTranslations("Porcini, chanterelles and Parmesan."),
       portion: mapText("320 g"),
       price: "18.50",
       discountPct: 20,
@@ -24,12 +24,12 @@ export function createPreviewOptions(design = {}, mapText = (text) => text) {
       chefPick: true,
     },
     {
-      names: translate("Lemonade"),
-      variants: [{ id: randomUUID(), names: translate("Glass"), price: "4.00" }],
+      names: createTranslations("Lemonade"),
+      variants: [{ id: randomUUID(), names: createTranslations("Glass"), price: "4.00" }],
       soldOut: true,
       vegan: true,
     },
-    { names: translate("Negroni"), price: "11.00", containsAlcohol: true },
+    { names: createTranslations("Negroni"), price: "11.00", containsAlcohol: true },
   ].map((fields, position) => ({
     ...createEmptyProduct({
       id: `product-${position}`,

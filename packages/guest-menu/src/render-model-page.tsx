@@ -17,12 +17,12 @@ export type ModelPageMessage = "loaded" | "failed";
 const PAGE_CSS = "html,body,model-viewer{width:100%;height:100%;margin:0;background:none}";
 
 const PAGE_SCRIPT = `
-const post = (message) => window.ReactNativeWebView.postMessage(message);
+const postStatus = (message) => window.ReactNativeWebView.postMessage(message);
 const viewer = document.querySelector("model-viewer");
-viewer.addEventListener("load", () => post("loaded"));
-viewer.addEventListener("error", () => post("failed"));
-if (!document.createElement("canvas").getContext("webgl2")) post("failed");
-else import(${JSON.stringify(VIEWER_URL)}).catch(() => post("failed"));`;
+viewer.addEventListener("load", () => postStatus("loaded"));
+viewer.addEventListener("error", () => postStatus("failed"));
+if (!document.createElement("canvas").getContext("webgl2")) postStatus("failed");
+else import(${JSON.stringify(VIEWER_URL)}).catch(() => postStatus("failed"));`;
 
 /**
  * Returns a transparent page with one rotatable model, for the app's WebView. Its `baseUrl` must

@@ -24,13 +24,13 @@ function readIdempotencyKey(request: FastifyRequest, venueId: string): Idempoten
   return { venueId, key, operation };
 }
 
-async function findEarlierWrite(
+async function findStoredWrite(
   transaction: Transaction,
   { venueId, key, operation }: IdempotencyKey,
 ): Promise<{ response: unknown } | undefined> {
   // The lock makes a simultaneous replay wait for the first request's commit.
   await lockVenue(transaction, venueId);
-  const [earlierWrite] = await transaction
+  const [storedWrite] = await transaction
     .select({ response: idempotencyKeys.response })
     .from(idempotencyKeys)
     .where(
@@ -40,7 +40,7 @@ async function findEarlierWrite(
         eq(idempotencyKeys.operation, operation),
       ),
     );
-  return earlierWrite;
+  return storedWrite;
 }
 
 /**
@@ -59,8 +59,8 @@ export function registerVenueWrite<E extends Endpoint & { access: Permission }>(
     const idempotencyKey = readIdempotencyKey(call.request, venueId);
 
     const { response, revision } = await runTransaction(services.database, async (transaction) => {
-      const earlierWrite = idempotencyKey && (await findEarlierWrite(transaction, idempotencyKey));
-      if (earlierWrite) return { response: earlierWrite.response, revision: null };
+      const storedWrite = idempotencyKey && (await findStoredWrite(transaction, idempotencyKey));
+      if (storedWrite) return { response: storedWrite.response, revision: null };
 
       const write = await beginVenueWrite(services, transaction, venueId);
       const response = await handleWrite(write, call);

@@ -9,7 +9,7 @@ const STORAGE_KEY = "filters";
 /** Each is the name of a checkbox, and of a `data-` attribute on the products that suit it. */
 const DIETS = ["vegan", "gluten-free"];
 
-/** The names of the ticked checkboxes: diets and allergens to avoid. */
+/** The names of the checked inputs: diets and allergens to avoid. */
 let activeFilters: string[] = [];
 
 function findCheckboxes(): HTMLInputElement[] {
@@ -44,8 +44,8 @@ export function startFilters(): void {
   activeFilters = (readStoredValue("sessionStorage", STORAGE_KEY) as string[] | null) ?? [];
   addPageListener("pageRendered", renderFilters);
   delegateEvent("change", "#filters", () => {
-    const ticked = findCheckboxes().filter(({ checked }) => checked);
-    setFilters(ticked.map(({ name }) => name));
+    const checkedInputs = findCheckboxes().filter(({ checked }) => checked);
+    setFilters(checkedInputs.map(({ name }) => name));
   });
   delegateEvent("click", "#clear-filters", () => {
     setFilters([]);

@@ -15,17 +15,17 @@ export function isLoadingPage(): boolean {
 
 /** Returns the page at `url`, or undefined if it equals the current one. */
 async function fetchPage(url: URL, controller: AbortController): Promise<Document | undefined> {
-  const abort = (): void => {
+  const abortRequest = (): void => {
     controller.abort();
   };
-  let timeout = setTimeout(abort, HEADERS_TIMEOUT_MS);
+  let timeout = setTimeout(abortRequest, HEADERS_TIMEOUT_MS);
   try {
     const response = await fetch(url, {
       headers: { "If-None-Match": document.body.dataset.etag ?? "" },
       signal: controller.signal,
     });
     clearTimeout(timeout);
-    timeout = setTimeout(abort, BODY_TIMEOUT_MS);
+    timeout = setTimeout(abortRequest, BODY_TIMEOUT_MS);
     if (response.status >= 500) throw new Error(`HTTP status ${String(response.status)}`);
     const serverDate = response.headers.get("Date");
     if (serverDate) setCurrentTime(Date.parse(serverDate));

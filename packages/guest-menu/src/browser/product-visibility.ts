@@ -24,9 +24,10 @@ function filterProducts(): void {
   for (const category of findElements(".category")) {
     let productCount = 0;
     for (const product of findElements(".product", category)) {
-      const isShown = !isAgeRestricted(product) && matchesFilters(product) && matchesQuery(product);
-      product.toggleAttribute("hidden", !isShown);
-      if (isShown) productCount++;
+      const isVisible =
+        !isAgeRestricted(product) && matchesFilters(product) && matchesQuery(product);
+      product.toggleAttribute("hidden", !isVisible);
+      if (isVisible) productCount++;
     }
     category.toggleAttribute("hidden", productCount === 0);
     category.style.setProperty("--product-count", String(productCount));

@@ -32,7 +32,7 @@ function getNames(product: HTMLElement): Pick<ShortlistEntry, "name" | "venueNam
   return { name, venueName: product.dataset.venueName ?? name };
 }
 
-function getShownEntries(): ShortlistEntry[] {
+function getVisibleEntries(): ShortlistEntry[] {
   return entries.filter(({ id, isAgeGated }) => {
     const product = findProduct(id);
     return product ? !isAgeRestricted(product) : !isAgeGated || isAgeConfirmed();
@@ -95,7 +95,7 @@ function createRow(entry: ShortlistEntry): HTMLElement {
 
 /** Updates the floating button, the marks in the menu and the product view's toggle. */
 function renderIndicators(): void {
-  const totalCount = getShownEntries().reduce((sum, { quantity }) => sum + quantity, 0);
+  const totalCount = getVisibleEntries().reduce((sum, { quantity }) => sum + quantity, 0);
   findElement("#shortlist-button")?.toggleAttribute(
     "hidden",
     totalCount === 0 || !findElement("#shortlist"),
@@ -112,7 +112,7 @@ function renderIndicators(): void {
 }
 
 function renderShortlist(): void {
-  findElement("#shortlist-rows")?.replaceChildren(...getShownEntries().map(createRow));
+  findElement("#shortlist-rows")?.replaceChildren(...getVisibleEntries().map(createRow));
   renderIndicators();
 }
 

@@ -12,7 +12,7 @@ function recordReachability(isReachable: boolean): AppThunk {
   };
 }
 
-/** Runs `request`, and records what its outcome says about the connection and the session. */
+/** Runs `request`, and records what its result says about the connection and the session. */
 export function trackRequest<Result>(request: () => Promise<Result>): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const { sessionId } = getState().session;

@@ -7,6 +7,6 @@ export {
   buyProduct,
   changeSubscriptionPeriod,
   restorePurchases,
-  type PurchaseOutcome,
+  type PurchaseFlowResult,
 } from "./purchases.thunks";
 export { refreshBilling } from "./receipts.thunks";

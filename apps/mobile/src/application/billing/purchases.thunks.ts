@@ -15,7 +15,7 @@ import type { Entitlement, PurchaseResult } from "@/domain/billing/billing.inter
 import { createStoreError } from "@/domain/billing/store.error";
 import { redeemReceipt, redeemUnfinishedPurchases, redemptionRequested } from "./receipts.thunks";
 
-export type PurchaseOutcome =
+export type PurchaseFlowResult =
   | Exclude<PurchaseResult, { status: "purchased" }>
   /** `unconfirmed`: the store has charged, and the server has yet to grant. */
   | { status: "granted" | "unconfirmed" | "premium_required" | "nothing_to_restore" }
@@ -32,7 +32,7 @@ function isGrantedTo({ status, venue }: Redemption, venueId: string): boolean {
 function redeemEntitlement(
   entitlement: Entitlement,
   venueId: string,
-): AppThunk<Promise<PurchaseOutcome | undefined>> {
+): AppThunk<Promise<PurchaseFlowResult | undefined>> {
   return async (dispatch) => {
     if (entitlement.plan === "free") return undefined;
     const { status, venue } = await dispatch(redeemReceipt(entitlement.receipt));
@@ -44,7 +44,10 @@ function redeemEntitlement(
 }
 
 /** Resolves to the reason not to charge for `sku`, if there is one. */
-function checkPurchase(sku: Sku, venueId: string): AppThunk<Promise<PurchaseOutcome | undefined>> {
+function checkPurchase(
+  sku: Sku,
+  venueId: string,
+): AppThunk<Promise<PurchaseFlowResult | undefined>> {
   return async (dispatch, getState, { billing }) => {
     // The overview is refused to a user who is no longer an owner.
     const [{ stores }] = await Promise.all([
@@ -61,7 +64,7 @@ function checkPurchase(sku: Sku, venueId: string): AppThunk<Promise<PurchaseOutc
   };
 }
 
-function confirmPurchase(receipt: Receipt, venueId: string): AppThunk<Promise<PurchaseOutcome>> {
+function confirmPurchase(receipt: Receipt, venueId: string): AppThunk<Promise<PurchaseFlowResult>> {
   return async (dispatch) => {
     try {
       const redemption = await dispatch(redeemReceipt(receipt));
@@ -81,11 +84,11 @@ function confirmPurchase(receipt: Receipt, venueId: string): AppThunk<Promise<Pu
 }
 
 /** Buys `sku` for the current venue. */
-export function buyProduct(sku: Sku): AppThunk<Promise<PurchaseOutcome>> {
+export function buyProduct(sku: Sku): AppThunk<Promise<PurchaseFlowResult>> {
   return async (dispatch, getState, { billing }) => {
     const venueId = selectCurrentVenueId(getState());
-    const outcome = await dispatch(checkPurchase(sku, venueId));
-    if (outcome) return outcome;
+    const checkResult = await dispatch(checkPurchase(sku, venueId));
+    if (checkResult) return checkResult;
     const result = await billing.purchase(sku, venueId);
     if (result.status !== "purchased") return result;
     return dispatch(confirmPurchase(result.receipt, venueId));
@@ -93,12 +96,14 @@ export function buyProduct(sku: Sku): AppThunk<Promise<PurchaseOutcome>> {
 }
 
 /** Replaces the current venue's Google Play subscription with one for `sku`. */
-export function changeSubscriptionPeriod(sku: SubscriptionSku): AppThunk<Promise<PurchaseOutcome>> {
+export function changeSubscriptionPeriod(
+  sku: SubscriptionSku,
+): AppThunk<Promise<PurchaseFlowResult>> {
   return async (dispatch, getState, { billing }) => {
     const venueId = selectCurrentVenueId(getState());
     const entitlement = await billing.entitlement();
-    const outcome = await dispatch(redeemEntitlement(entitlement, venueId));
-    if (entitlement.plan === "free" || outcome?.status !== "granted") {
+    const redemptionResult = await dispatch(redeemEntitlement(entitlement, venueId));
+    if (entitlement.plan === "free" || redemptionResult?.status !== "granted") {
       return { status: "not_subscriber" };
     }
     const result = await billing.purchase(sku, venueId, entitlement.receipt);
@@ -107,13 +112,13 @@ export function changeSubscriptionPeriod(sku: SubscriptionSku): AppThunk<Promise
   };
 }
 
-export function restorePurchases(): AppThunk<Promise<PurchaseOutcome>> {
+export function restorePurchases(): AppThunk<Promise<PurchaseFlowResult>> {
   return async (dispatch, getState, { billing }) => {
     const venueId = selectCurrentVenueId(getState());
     const entitlement = await billing.restore();
     const redemptions = await dispatch(redeemUnfinishedPurchases());
-    const outcome = await dispatch(redeemEntitlement(entitlement, venueId));
+    const redemptionResult = await dispatch(redeemEntitlement(entitlement, venueId));
     const hasGrant = redemptions.some((redemption) => isGrantedTo(redemption, venueId));
-    return outcome ?? { status: hasGrant ? "granted" : "nothing_to_restore" };
+    return redemptionResult ?? { status: hasGrant ? "granted" : "nothing_to_restore" };
   };
 }

@@ -24,7 +24,7 @@ export interface QueueWorker<Item extends QueueItem> {
   itemFailed: (payload: ItemFailure) => UnknownAction;
 }
 
-type SendOutcome = "finished" | "deferred";
+type SendResult = "finished" | "deferred";
 
 const isDeviceChange = isAnyOf(networkChanged, reachabilityChanged, foregroundChanged);
 
@@ -36,7 +36,7 @@ function shouldEndBackoff(action: UnknownAction): boolean {
 function attemptItem<Item extends QueueItem>(
   worker: QueueWorker<Item>,
   item: Item,
-): AppThunk<Promise<SendOutcome>> {
+): AppThunk<Promise<SendResult>> {
   return async (dispatch, _getState, { crashReporter }) => {
     try {
       await dispatch(worker.send(item));
@@ -75,12 +75,12 @@ export async function runQueue<Item extends QueueItem>(
     await waitUntil(listener, (state) => selectSendable(state) !== undefined);
     const item = selectSendable(listener.getState());
     if (!item) continue;
-    const outcome = await listener.pause(dispatch(attemptItem(worker, item)));
-    // Sending is idempotent, so an outcome that is not saved only costs a repeated request.
+    const result = await listener.pause(dispatch(attemptItem(worker, item)));
+    // Sending is idempotent, so a result that is not saved only costs a repeated request.
     dispatch(saveQueues()).catch((error: unknown) => {
       extra.crashReporter.reportError(error);
     });
-    failureCount = outcome === "deferred" ? failureCount + 1 : 0;
+    failureCount = result === "deferred" ? failureCount + 1 : 0;
     if (failureCount > 0) {
       await listener.condition(shouldEndBackoff, getBackoffMs(extra.timing, failureCount));
     }

@@ -9,7 +9,7 @@ type DispatchWithToast = (
   successMessage?: string,
 ) => Promise<boolean>;
 
-/** For a one-tap action: displays its outcome in a toast, and resolves to whether it succeeded. */
+/** For a one-tap action: displays its result in a toast, and resolves to whether it succeeded. */
 export function useDispatchWithToast(): DispatchWithToast {
   const dispatch = useAppDispatch();
   const showToast = useToast();

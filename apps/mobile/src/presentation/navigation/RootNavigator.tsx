@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { selectCurrentVenue, selectSessionId } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { NoVenueScreen } from "@/presentation/screens/auth/NoVenueScreen";
-import { VerificationScreen } from "@/presentation/screens/auth/VerificationScreen";
+import { VerifyEmailScreen } from "@/presentation/screens/auth/VerifyEmailScreen";
 import { PaywallScreen } from "@/presentation/screens/paywall/PaywallScreen";
 import { FailedMutationsScreen } from "@/presentation/screens/sync/FailedMutationsScreen";
 import { DrawerNavigator } from "./DrawerNavigator";
@@ -57,7 +57,7 @@ export function RootNavigator(): ReactElement {
         {isSignedIn && (
           <Stack.Screen name="SettingsStack" component={SettingsStack} options={NESTED} />
         )}
-        <Stack.Screen name="Verification" component={VerificationScreen} options={{ title: "" }} />
+        <Stack.Screen name="Verification" component={VerifyEmailScreen} options={{ title: "" }} />
       </Stack.Group>
     </Stack.Navigator>
   );

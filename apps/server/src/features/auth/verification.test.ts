@@ -9,7 +9,7 @@ import { createSession } from "./sessions.service";
 
 const PASSWORD = "a new password";
 const OWNER_ADDRESS = "192.0.2.1";
-const STRANGER_ADDRESS = "192.0.2.2";
+const OTHER_CLIENT_ADDRESS = "192.0.2.2";
 const SUBJECTS = { sign_in: /^Sign in/, sign_up: /^Confirm/, reset_password: /^Reset/ };
 const FINGERPRINT = Array(32).fill("AB").join(":");
 
@@ -102,7 +102,7 @@ describe("a mailed link", () => {
 
   test("still works when a stranger has reached the address's mail limit", async () => {
     for (let count = 0; count < 5; count++)
-      await postJson("/auth/magic", { email }, STRANGER_ADDRESS);
+      await postJson("/auth/magic", { email }, OTHER_CLIENT_ADDRESS);
     expect((await postJson("/auth/magic", { email })).statusCode).toBe(429);
     const { token } = await waitForMail(server, email);
     expect(await verifyEmail({ token })).toHaveProperty("token");

@@ -8,7 +8,7 @@ import { eq, inArray, type SQL } from "drizzle-orm";
 import { menus } from "../menus/menus.table";
 import { deleteProducts } from "../products/products.service";
 import { products } from "../products/products.table";
-import { assertPlanHasRoom, assertWithinLimit } from "../venues/limits.service";
+import { assertPlanCapacity, assertWithinLimit } from "../venues/limits.service";
 import { compactPositions, reorderRecords } from "../venues/positions.repository";
 import {
   countRecords,
@@ -37,7 +37,7 @@ async function createCategory(
   patch: CategoryPatch,
 ): Promise<Category> {
   const { id: menuId, venueId } = await getRecord(write, menus, requireField(patch, "menuId"));
-  await assertPlanHasRoom(write, "categories");
+  await assertPlanCapacity(write, "categories");
   const position = await countRecords(write, categories, eq(categories.menuId, menuId));
   assertWithinLimit("categoriesPerMenu", position + 1);
 

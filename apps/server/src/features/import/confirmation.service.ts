@@ -20,7 +20,7 @@ import { categories } from "../categories/categories.table";
 import { saveMenu } from "../menus/menus.service";
 import { menus } from "../menus/menus.table";
 import { findProductRows, insertProducts } from "../products/products.repository";
-import { assertMenuHasRoom, updateProducts } from "../products/products.service";
+import { assertMenuCapacity, updateProducts } from "../products/products.service";
 import { products } from "../products/products.table";
 import { assertPremium, assertWithinLimit } from "../venues/limits.service";
 import { findRecord, getRecord, inVenue } from "../venues/records.repository";
@@ -131,7 +131,7 @@ async function createProducts(
       if (imageUrl) photoCopies.push({ mediaId: randomUUID(), productId: product.id, imageUrl });
     }
   });
-  await assertMenuHasRoom(write, menuId, created.length);
+  await assertMenuCapacity(write, menuId, created.length);
   await insertProducts(write, menuId, created);
   await enqueuePhotoCopies(write, photoCopies);
 }

@@ -36,8 +36,8 @@ async function setUpCapture(venueFields = {}) {
     getJob,
     sendJob: (fields?) => venue.owner.send(jobApi.createJob, { body: createBody(fields) }),
     createJob: (fields?) => venue.owner.call(jobApi.createJob, { body: createBody(fields) }),
-    finishJob: (job, outcome?) => {
-      server.modelGenerator.finishJob(job.id, outcome);
+    finishJob: (job, result?) => {
+      server.modelGenerator.finishJob(job.id, result);
       return getJob(job);
     },
     attachPhoto: () =>

@@ -5,7 +5,7 @@ import { deleteCategories } from "../categories/categories.service";
 import { categories } from "../categories/categories.table";
 import { createDesign } from "../designs/designs.service";
 import { redirectTables } from "../tables/tables.service";
-import { assertPlanHasRoom, assertPremium, assertWithinLimit } from "../venues/limits.service";
+import { assertPlanCapacity, assertPremium, assertWithinLimit } from "../venues/limits.service";
 import { compactPositions } from "../venues/positions.repository";
 import {
   deleteRecords,
@@ -31,8 +31,8 @@ export async function listMenus(scope: VenueScope): Promise<Menu[]> {
 }
 
 /** Returns the venue's menus, or rejects if it cannot have one more. */
-export async function listMenusWithRoom(write: VenueWrite): Promise<Menu[]> {
-  await assertPlanHasRoom(write, "menus");
+export async function listMenusForInsert(write: VenueWrite): Promise<Menu[]> {
+  await assertPlanCapacity(write, "menus");
   const existingMenus = await listMenus(write);
   assertWithinLimit("menusPerVenue", existingMenus.length + 1);
   return existingMenus;
@@ -41,7 +41,7 @@ export async function listMenusWithRoom(write: VenueWrite): Promise<Menu[]> {
 /** A new menu starts with the first menu's design and languages. */
 async function createMenu(write: VenueWrite, id: string, patch: MenuPatch): Promise<Menu> {
   requireField(patch, "name");
-  const existingMenus = await listMenusWithRoom(write);
+  const existingMenus = await listMenusForInsert(write);
   const [firstMenu] = existingMenus;
   const emptyMenu = createEmptyMenu({
     id,

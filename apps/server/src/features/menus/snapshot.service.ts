@@ -14,7 +14,7 @@ import { insertProducts, listProducts } from "../products/products.repository";
 import { products } from "../products/products.table";
 import { findUndeletedRecord, getRecord, selectIds } from "../venues/records.repository";
 import type { VenueScope, VenueWrite } from "../venues/venue-scope";
-import { listMenusWithRoom, toMenu } from "./menus.service";
+import { listMenusForInsert, toMenu } from "./menus.service";
 import { menus } from "./menus.table";
 
 function isMediaOfMenu(scope: VenueScope, menuId: string): SQL {
@@ -60,7 +60,7 @@ export async function duplicateMenu(
   const source = await readMenuSnapshot(write, sourceId);
   if (await findUndeletedRecord(write, menus, id))
     throw new ApiError("conflict", `Menu ${id} already exists`);
-  const { length: position } = await listMenusWithRoom(write);
+  const { length: position } = await listMenusForInsert(write);
   // A free venue that has room for a menu has none to copy, so the contents need no plan check.
   const copy = duplicateMenuSnapshot(source, { id, name, position });
 

@@ -14,7 +14,7 @@ import { getOnlyRow } from "../../infrastructure/database";
 import { type CategoryRow, categories } from "../categories/categories.table";
 import { deleteMedia, insertMediaCopies, listMedia } from "../media/media.service";
 import { media } from "../media/media.table";
-import { assertPlanHasRoom, assertWithinLimit } from "../venues/limits.service";
+import { assertPlanCapacity, assertWithinLimit } from "../venues/limits.service";
 import { compactPositions, reorderRecords } from "../venues/positions.repository";
 import {
   countRecords,
@@ -40,7 +40,7 @@ function patchProduct(write: VenueWrite, product: Product, patch: ProductPatch):
   return patchedProduct;
 }
 
-export async function assertMenuHasRoom(
+export async function assertMenuCapacity(
   write: VenueWrite,
   menuId: string,
   addedCount: number,
@@ -57,7 +57,7 @@ async function moveProducts(
 ): Promise<ProductRow[]> {
   const sourceCategoryIds = rows.map((row) => row.categoryId).filter((id) => id !== categoryId);
   if (sourceCategoryIds.length === 0) return rows;
-  await assertMenuHasRoom(write, menuId, rows.filter((row) => row.menuId !== menuId).length);
+  await assertMenuCapacity(write, menuId, rows.filter((row) => row.menuId !== menuId).length);
 
   let position = await countRecords(write, products, eq(products.categoryId, categoryId));
   const movedRows = rows.map((row) =>
@@ -95,8 +95,8 @@ async function createProduct(write: VenueWrite, id: string, patch: ProductPatch)
     categories,
     requireField(patch, "categoryId"),
   );
-  await assertPlanHasRoom(write, "products");
-  await assertMenuHasRoom(write, menuId, 1);
+  await assertPlanCapacity(write, "products");
+  await assertMenuCapacity(write, menuId, 1);
 
   const position = await countRecords(write, products, eq(products.categoryId, categoryId));
   const emptyProduct = createEmptyProduct({
@@ -149,8 +149,8 @@ export async function duplicateProduct(
   const source = await getRecord(write, products, sourceId);
   if (await findUndeletedRecord(write, products, id))
     throw new ApiError("conflict", `Product ${id} already exists`);
-  await assertPlanHasRoom(write, "products");
-  await assertMenuHasRoom(write, source.menuId, 1);
+  await assertPlanCapacity(write, "products");
+  await assertMenuCapacity(write, source.menuId, 1);
 
   await write.transaction
     .update(products)

@@ -19,8 +19,8 @@ export function assertPremium(venue: Pick<VenueRow, "plan">, feature: PremiumFea
   throw new ApiError("premium_required", `The free plan does not cover "${feature}"`, { feature });
 }
 
-/** Rejects if the venue's plan has no room for one more record of `resource`. */
-export async function assertPlanHasRoom(
+/** Rejects if one more record of `resource` would exceed the limit of the venue's plan. */
+export async function assertPlanCapacity(
   write: VenueWrite,
   resource: LimitedResource,
 ): Promise<void> {

@@ -27,7 +27,7 @@ export function DishWidthFields({
 }: DishWidthFieldsProps): ReactElement {
   const [width, unit] = useWatch({ control, name: ["width", "unit"] });
   const [presetCm, setPresetCm] = useState<number>();
-  const isPresetShown = presetCm !== undefined && formatWidth(presetCm, unit) === width;
+  const isPresetSelected = presetCm !== undefined && formatWidth(presetCm, unit) === width;
 
   function selectPreset(widthCm: number): void {
     setPresetCm(widthCm);
@@ -37,7 +37,7 @@ export function DishWidthFields({
   /** A preset is converted. A typed number stays, because the user is naming its unit. */
   function selectUnit(nextUnit: LengthUnit): void {
     setValue("unit", nextUnit);
-    if (isPresetShown) setValue("width", formatWidth(presetCm, nextUnit));
+    if (isPresetSelected) setValue("width", formatWidth(presetCm, nextUnit));
   }
 
   return (
@@ -62,7 +62,7 @@ export function DishWidthFields({
             key={label}
             role="radio"
             label={label}
-            isSelected={isPresetShown && widthCm === presetCm}
+            isSelected={isPresetSelected && widthCm === presetCm}
             onPress={() => selectPreset(widthCm)}
           />
         ))}

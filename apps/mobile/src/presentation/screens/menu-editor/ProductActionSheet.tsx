@@ -55,7 +55,7 @@ export function ProductActionSheet({
 
   async function applyAction(
     action: BulkAction,
-    outcome: string,
+    resultText: string,
     targets = products,
   ): Promise<boolean> {
     const thunk = applyBulkAction(
@@ -64,7 +64,7 @@ export function ProductActionSheet({
     );
     const isSaved = await dispatchWithToast(
       thunk,
-      `${formatProductCount(targets.length)} ${outcome}`,
+      `${formatProductCount(targets.length)} ${resultText}`,
     );
     if (isSaved) onApplied();
     return isSaved;
@@ -86,10 +86,10 @@ export function ProductActionSheet({
   }
 
   const actions = PRODUCT_UPDATES.flatMap(
-    ({ patch, outcome, appliesTo, ...display }): SheetAction[] => {
+    ({ patch, resultText, appliesTo, ...display }): SheetAction[] => {
       const targets = products.filter((product) => appliesTo(product, now));
       async function applyUpdate(): Promise<void> {
-        const isSaved = await applyAction({ type: "update", patch }, outcome, targets);
+        const isSaved = await applyAction({ type: "update", patch }, resultText, targets);
         const { soldOut } = patch;
         if (!isSaved || soldOut === undefined) return;
         await offerChange(targets, { soldOut }).catch(showError);

@@ -7,7 +7,7 @@ export interface ProductUpdate {
   icon: IconName;
   patch: Extract<BulkAction, { type: "update" }>["patch"];
   /** Completes "3 items ...". */
-  outcome: string;
+  resultText: string;
   /** Whether `patch` would change `product`. */
   appliesTo: (product: Product, now: Date) => boolean;
 }
@@ -19,49 +19,49 @@ export const PRODUCT_UPDATES: ProductUpdate[] = [
     subtitle: "Puts withheld items on the guest menu",
     icon: "checkmark-done-outline",
     patch: { flagged: false },
-    outcome: "confirmed",
+    resultText: "confirmed",
     appliesTo: ({ flagged }) => flagged,
   },
   {
     label: "Mark sold out",
     icon: "close-circle-outline",
     patch: { soldOut: true },
-    outcome: "marked sold out",
+    resultText: "marked sold out",
     appliesTo: (product, now) => !isSoldOut(product, now),
   },
   {
     label: "Mark in stock",
     icon: "checkmark-circle-outline",
     patch: { soldOut: false },
-    outcome: "back in stock",
+    resultText: "back in stock",
     appliesTo: isSoldOut,
   },
   {
     label: "Hide from guests",
     icon: "eye-off-outline",
     patch: { hidden: true },
-    outcome: "hidden",
+    resultText: "hidden",
     appliesTo: ({ hidden }) => !hidden,
   },
   {
     label: "Show to guests",
     icon: "eye-outline",
     patch: { hidden: false },
-    outcome: "no longer hidden",
+    resultText: "no longer hidden",
     appliesTo: ({ hidden }) => hidden,
   },
   {
     label: "Mark as alcohol",
     icon: "wine-outline",
     patch: { containsAlcohol: true },
-    outcome: "marked as alcohol",
+    resultText: "marked as alcohol",
     appliesTo: ({ containsAlcohol }) => !containsAlcohol,
   },
   {
     label: "Mark as alcohol-free",
     icon: "water-outline",
     patch: { containsAlcohol: false },
-    outcome: "marked as alcohol-free",
+    resultText: "marked as alcohol-free",
     appliesTo: ({ containsAlcohol }) => containsAlcohol,
   },
 ];

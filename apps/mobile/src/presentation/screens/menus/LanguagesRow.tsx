@@ -17,7 +17,7 @@ export function LanguagesRow({ value, onChange }: LanguagesRowProps): ReactEleme
   const { defaultLang } = useCurrentVenue();
   const sheet = useDisclosure();
   const languages = getMenuLanguages({ languages: value }, defaultLang);
-  // The saved languages lead the list. A row does not move when it is ticked.
+  // The saved languages lead the list. A row does not move when it is checked.
   const [orderedLanguages] = useState([...new Set([...languages, ...SORTED_LANGUAGES])]);
   const options = orderedLanguages.map((language) => ({
     value: language,

@@ -29,9 +29,9 @@ export function flattenTree(tree: MenuTree, collapsedIds?: ReadonlySet<string>):
 
 /** Keeps the products in `productIds`, and the categories that have one of them. */
 export function filterTree(tree: MenuTree, productIds: readonly string[]): MenuTree {
-  const keptIds = new Set(productIds);
+  const includedIds = new Set(productIds);
   return tree
-    .map((node) => ({ ...node, productIds: node.productIds.filter((id) => keptIds.has(id)) }))
+    .map((node) => ({ ...node, productIds: node.productIds.filter((id) => includedIds.has(id)) }))
     .filter((node) => node.productIds.length > 0);
 }
 

@@ -6,7 +6,7 @@ import {
   type Store,
   type SubscriptionSku,
 } from "@cloche/domain";
-import type { PurchaseOutcome } from "@/application/billing";
+import type { PurchaseFlowResult } from "@/application/billing";
 import type { Tone } from "@/config/theme";
 import type { StoreProduct } from "@/domain/billing/billing.interface";
 import { formatCount } from "@/presentation/text/count.text";
@@ -16,7 +16,7 @@ const SUBSCRIPTION_TEXTS: Record<SubscriptionSku, { title: string; period: strin
   premium_monthly: { title: "Premium, monthly", period: "month" },
 };
 
-export interface OutcomeNotice {
+export interface PurchaseNotice {
   tone: Tone;
   message: string;
 }
@@ -40,9 +40,12 @@ function describeOtherVenue(venueName: string | null, account: string): string {
     : `Your ${account} already pays for Premium at “${venueName}”, and can hold only one subscription. For this venue, use another ${account}, or ask another owner to subscribe.`;
 }
 
-export function describeOutcome(outcome: PurchaseOutcome, store: Store): OutcomeNotice | null {
+export function describePurchaseResult(
+  result: PurchaseFlowResult,
+  store: Store,
+): PurchaseNotice | null {
   const account = `${STORE_NAMES[store]} account`;
-  switch (outcome.status) {
+  switch (result.status) {
     case "granted":
     case "cancelled":
       return null;
@@ -82,6 +85,6 @@ export function describeOutcome(outcome: PurchaseOutcome, store: Store): Outcome
     case "nothing_to_restore":
       return { tone: "neutral", message: `Your ${account} has no purchases to restore.` };
     case "other_venue":
-      return { tone: "warning", message: describeOtherVenue(outcome.venueName, account) };
+      return { tone: "warning", message: describeOtherVenue(result.venueName, account) };
   }
 }

@@ -4,7 +4,7 @@ import {
   buyProduct,
   changeSubscriptionPeriod,
   restorePurchases,
-  type PurchaseOutcome,
+  type PurchaseFlowResult,
 } from "@/application/billing";
 import { useServices } from "@/application/services/useServices";
 import { useAppDispatch, useAppSelector } from "@/application/store/hooks";
@@ -12,7 +12,7 @@ import type { AppThunk } from "@/application/store/store";
 import { selectIsOnline } from "@/application/sync";
 import { useToast } from "@/presentation/components";
 import { useAsyncAction } from "@/presentation/hooks";
-import { describeOutcome, type OutcomeNotice } from "./billing.text";
+import { describePurchaseResult, type PurchaseNotice } from "./billing.text";
 
 export interface PurchaseFlow {
   buy: (sku: Sku) => Promise<void>;
@@ -21,7 +21,7 @@ export interface PurchaseFlow {
   isPending: boolean;
   isDisabled: boolean;
   /** Why the last attempt granted nothing. */
-  notice: OutcomeNotice | null;
+  notice: PurchaseNotice | null;
 }
 
 /** Runs one purchase or restoration at a time. */
@@ -30,14 +30,14 @@ export function usePurchaseFlow(): PurchaseFlow {
   const showToast = useToast();
   const { store } = useServices().billing;
   const isOnline = useAppSelector(selectIsOnline);
-  const [notice, setNotice] = useState<OutcomeNotice | null>(null);
+  const [notice, setNotice] = useState<PurchaseNotice | null>(null);
 
   const { run, isPending, errorMessage } = useAsyncAction(
-    async (thunk: AppThunk<Promise<PurchaseOutcome>>, successMessage?: string) => {
+    async (thunk: AppThunk<Promise<PurchaseFlowResult>>, successMessage?: string) => {
       setNotice(null);
-      const outcome = await dispatch(thunk);
-      setNotice(describeOutcome(outcome, store));
-      if (outcome.status === "granted" && successMessage) showToast(successMessage);
+      const result = await dispatch(thunk);
+      setNotice(describePurchaseResult(result, store));
+      if (result.status === "granted" && successMessage) showToast(successMessage);
     },
   );
 

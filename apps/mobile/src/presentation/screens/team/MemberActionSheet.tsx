@@ -51,13 +51,13 @@ export function MemberActionSheet({ member, ...sheetProps }: MemberActionSheetPr
   const isInvited = member.status === "invited";
   const params = { id: member.id };
 
-  function reportOutcome(request: Promise<unknown>, successMessage: string): Promise<void> {
+  function reportResult(request: Promise<unknown>, successMessage: string): Promise<void> {
     return request.then(() => showToast(successMessage), showError);
   }
 
   async function selectRole(role: Role): Promise<void> {
     if (role === member.role || !(await confirmRoleChange(name, role, isSelf))) return;
-    await reportOutcome(changeRole({ params, body: { role } }).unwrap(), "Role changed");
+    await reportResult(changeRole({ params, body: { role } }).unwrap(), "Role changed");
   }
 
   async function confirmRemoval(): Promise<void> {
@@ -69,7 +69,7 @@ export function MemberActionSheet({ member, ...sheetProps }: MemberActionSheetPr
     });
     if (!isConfirmed) return;
     const successMessage = isInvited ? "Invitation revoked" : `${name} was removed`;
-    await reportOutcome(removeMember({ params }).unwrap(), successMessage);
+    await reportResult(removeMember({ params }).unwrap(), successMessage);
   }
 
   const actions: SheetAction[] = [
@@ -85,7 +85,7 @@ export function MemberActionSheet({ member, ...sheetProps }: MemberActionSheetPr
     actions.unshift({
       label: "Resend invitation",
       icon: "mail-outline",
-      onPress: () => reportOutcome(resendInvitation({ params }).unwrap(), "Invitation sent again"),
+      onPress: () => reportResult(resendInvitation({ params }).unwrap(), "Invitation sent again"),
     });
   }
 

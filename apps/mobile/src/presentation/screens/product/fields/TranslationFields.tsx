@@ -16,7 +16,7 @@ interface TranslationFieldsProps {
   outdatedTranslations?: OutdatedTranslations;
 }
 
-interface TranslatableText {
+interface TranslationField {
   /** The text's key in `OutdatedTranslations`. */
   key: string;
   name: FieldPath<ProductFormValues>;
@@ -24,11 +24,11 @@ interface TranslatableText {
   defaultText: string | undefined;
 }
 
-function listTranslatableTexts(
+function listTranslationFields(
   values: ProductFormValues,
   language: Language,
   defaultLang: Language,
-): TranslatableText[] {
+): TranslationField[] {
   const variants = values.pricing === "variants" ? values.variants : [];
   return [
     {
@@ -49,7 +49,7 @@ function listTranslatableTexts(
       label: "Portion",
       defaultText: values.portion,
     },
-    ...variants.map(({ id, names }, index): TranslatableText => ({
+    ...variants.map(({ id, names }, index): TranslationField => ({
       key: id,
       name: `variants.${index}.names.${language}`,
       label: `Size ${index + 1}`,
@@ -67,7 +67,7 @@ export function TranslationFields({
   const defaultLanguageName = LANGUAGE_NAMES[defaultLang].english;
   return (
     <>
-      {listTranslatableTexts(getValues(), language, defaultLang).map(
+      {listTranslationFields(getValues(), language, defaultLang).map(
         ({ key, name, label, defaultText }) => (
           <View key={key}>
             <TextField

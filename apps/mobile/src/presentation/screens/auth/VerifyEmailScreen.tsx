@@ -27,7 +27,7 @@ function SignedInNotice(): ReactElement | null {
 }
 
 /** Completes a sign-in, sign-up or reset, with the token of a mailed link or a typed code. */
-export function VerificationScreen({ route }: RootScreenProps<"Verification">): ReactElement {
+export function VerifyEmailScreen({ route }: RootScreenProps<"Verification">): ReactElement {
   const { params } = route;
   const dispatch = useAppDispatch();
   const dispatchWithToast = useDispatchWithToast();
