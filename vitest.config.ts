@@ -9,6 +9,7 @@ export default defineConfig({
     maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000, interval: 100 } },
     unstubEnvs: true,
     projects: [
       { extends: true, test: { name: "pipeline", include: [PIPELINE_TEST] } },

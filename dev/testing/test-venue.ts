@@ -1,13 +1,23 @@
 import { randomUUID } from "node:crypto";
 import {
+  type Campaign,
+  campaignApi,
   type Category,
   categoryApi,
+  type Design,
+  designApi,
   type EndpointInput,
+  HOUR_MS,
+  type Media,
+  mediaApi,
   type Menu,
   menuApi,
   type MenuSnapshot,
   type Product,
   productApi,
+  type Reservation,
+  reservationApi,
+  type ReservationListName,
   type Table,
   tableApi,
   type UserVenue,
@@ -19,6 +29,8 @@ import type { TestVenueAccounts } from "./control.api";
 type MenuFields = EndpointInput<typeof menuApi.putMenu>["body"];
 type CategoryFields = EndpointInput<typeof categoryApi.putCategory>["body"];
 type ProductFields = EndpointInput<typeof productApi.putProduct>["body"];
+type CampaignFields = EndpointInput<typeof campaignApi.putCampaign>["body"];
+type DesignFields = EndpointInput<typeof designApi.updateDesign>["body"];
 
 /** A venue that one test has to itself: a client for each role, and shortcuts that use the owner's. */
 export class TestVenue implements TestVenueAccounts {
@@ -55,6 +67,25 @@ export class TestVenue implements TestVenueAccounts {
     return this.owner.call(productApi.putProduct, { params: { id: randomUUID() }, body });
   }
 
+  updateProduct(id: string, body: ProductFields): Promise<Product> {
+    return this.owner.call(productApi.putProduct, { params: { id }, body });
+  }
+
+  attachPhoto(productId: string, url: string): Promise<Media> {
+    const body = { productId, url };
+    return this.owner.call(mediaApi.attachPhoto, { params: { id: randomUUID() }, body });
+  }
+
+  updateDesign(id: string, body: DesignFields): Promise<Design> {
+    return this.owner.call(designApi.updateDesign, { params: { id }, body });
+  }
+
+  createCampaign(menuId: string, fields?: CampaignFields): Promise<Campaign> {
+    const endsAt = new Date(Date.now() + HOUR_MS).toISOString();
+    const body = { menuId, title: "Happy hour", endsAt, ...fields };
+    return this.owner.call(campaignApi.putCampaign, { params: { id: randomUUID() }, body });
+  }
+
   createTable(menuId: string | null, label = "1"): Promise<Table> {
     return this.owner.call(tableApi.putTable, {
       params: { id: randomUUID() },
@@ -74,6 +105,11 @@ export class TestVenue implements TestVenueAccounts {
 
   getSnapshot(menuId: string): Promise<MenuSnapshot> {
     return this.owner.call(menuApi.getMenu, { params: { id: menuId } });
+  }
+
+  async listReservations(list: ReservationListName = "new"): Promise<Reservation[]> {
+    const page = await this.owner.call(reservationApi.listReservations, { query: { list } });
+    return page.reservations;
   }
 
   async getVenue(): Promise<UserVenue | undefined> {

@@ -1,4 +1,4 @@
-import { campaignApi, designApi, mediaApi, productApi } from "@cloche/domain";
+import { designApi } from "@cloche/domain";
 import { GUEST_STYLES } from "@cloche/guest-menu";
 import { fireEvent, screen } from "@testing-library/react-native";
 import moment from "moment-timezone";
@@ -28,13 +28,8 @@ async function seedMenu(productFields = {}, menuFields = {}, venueFields = {}) {
 }
 
 function seedCampaign(fields = {}) {
-  const body = {
-    menuId: menu.id,
-    title: "Truffle week",
-    endsAt: "2999-01-01T00:00:00Z",
-    ...fields,
-  };
-  return venue.owner.call(campaignApi.putCampaign, { params: { id: randomUUID() }, body });
+  const endsAt = "2999-01-01T00:00:00Z";
+  return venue.createCampaign(menu.id, { title: "Truffle week", endsAt, ...fields });
 }
 
 function uploadImage() {
@@ -156,8 +151,7 @@ describe("Preview", () => {
     await seedMenu({}, {}, { plan: "free" });
     const [cover, photo] = await Promise.all([uploadImage(), uploadImage()]);
     await updateServerDesign({ layout: "cards", coverUrl: cover.url });
-    const body = { productId: product.id, url: photo.url };
-    await venue.owner.call(mediaApi.attachPhoto, { params: { id: randomUUID() }, body });
+    await venue.attachPhoto(product.id, photo.url);
     await openMenuEditor();
     app.goOffline();
     await openPreview();
@@ -338,7 +332,7 @@ describe("Translations", () => {
   test("confirms a translation that is older than its default text", async () => {
     await seedMenu({ names: { en: "Rice", de: "Reis" } }, { languages });
     const body = { names: { en: "Steamed rice" } };
-    await venue.owner.call(productApi.putProduct, { params: { id: product.id }, body });
+    await venue.updateProduct(product.id, body);
     await openScreen("Translations");
     await pressControls("Out of date · 1", "Still correct");
     const [saved] = (await saveAndReadMenu("Save 1 translation")).products;

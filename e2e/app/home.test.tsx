@@ -11,6 +11,7 @@ import { FAKE_TOKEN, FakeAccounts } from "../../dev/mobile/fakes/fake-accounts";
 import { createErrorResponse, interceptMatching } from "./test/fake-network";
 import { launchApp } from "./test/launch-app";
 import {
+  createFirstProduct,
   openDrawerEntry,
   pressControls,
   pressText,
@@ -115,17 +116,8 @@ describe("Home", () => {
   test("leads a new venue from the empty state to its first product", async () => {
     await launchAs("owner");
 
-    await pressControls("Create menu");
-    await typeText("Name", "Brunch");
-    await pressControls("Save", "Add item");
-    await screen.findByText("New category");
-    await typeText("Name", "Eggs");
-    await pressControls("Save");
-    await typeText("Price", "9,50");
-    await typeText("Name", "Shakshuka");
-    await pressControls("Save");
+    await createFirstProduct();
 
-    await screen.findByLabelText("Actions for Shakshuka");
     expect(await readServerMenu(selectMenus(app.state)[0].id)).toMatchObject({
       menu: { name: "Brunch" },
       categories: [{ names: { en: "Eggs" } }],

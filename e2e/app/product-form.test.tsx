@@ -1,4 +1,4 @@
-import { getLocalTime, mediaApi, productApi } from "@cloche/domain";
+import { getLocalTime, productApi } from "@cloche/domain";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
@@ -19,13 +19,8 @@ async function seedRisotto(productFields = {}, menuFields = {}) {
 
 async function seedPhotos(count) {
   const { url } = await venue.owner.uploadImage(readFileSync(getSamplePhotoPath()));
-  const ids = Array.from({ length: count }, () => randomUUID());
-  for (const id of ids) {
-    await venue.owner.call(mediaApi.attachPhoto, {
-      params: { id },
-      body: { productId: product.id, url },
-    });
-  }
+  const ids = [];
+  while (ids.length < count) ids.push((await venue.attachPhoto(product.id, url)).id);
   return ids;
 }
 

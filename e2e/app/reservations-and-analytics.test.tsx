@@ -38,13 +38,8 @@ describe("Reservations", () => {
     return app;
   }
 
-  async function listReservations(list) {
-    return (await venue.owner.call(reservationApi.listReservations, { query: { list } }))
-      .reservations;
-  }
-
   async function acceptAsManager() {
-    const [{ id }] = await listReservations("new");
+    const [{ id }] = await venue.listReservations("new");
     await venue.manager.call(reservationApi.answerReservation, {
       params: { id },
       body: { status: "accepted" },
@@ -88,7 +83,7 @@ describe("Reservations", () => {
     await typeText("Message (optional)", "21:00 is free");
     await pressControls("Decline request");
     await screen.findByText("Request declined. Ada gets an e-mail.");
-    expect(await listReservations("declined")).toMatchObject([{ message: "21:00 is free" }]);
+    expect(await venue.listReservations("declined")).toMatchObject([{ message: "21:00 is free" }]);
   });
 
   test("a guest without an e-mail address is told by a prefilled text message", async () => {

@@ -1,4 +1,4 @@
-import { designApi, tableApi } from "@cloche/domain";
+import { tableApi } from "@cloche/domain";
 import { screen, waitFor } from "@testing-library/react-native";
 import { strFromU8, strToU8, unzipSync } from "fflate";
 import { execFileSync } from "node:child_process";
@@ -30,10 +30,7 @@ async function addLogo({ app, venue, menu }) {
   const create = { width: 400, height: 100, channels: 3, background: "green" };
   const bytes = await sharp({ create }).png().toBuffer();
   const { url } = await venue.owner.uploadImage(bytes);
-  await venue.owner.call(designApi.updateDesign, {
-    params: { id: menu.designId },
-    body: { logoUrl: url },
-  });
+  await venue.updateDesign(menu.designId, { logoUrl: url });
   app.photos.readCachedImage = async () => `data:image/png;base64,${bytes.toString("base64")}`;
   await app.dispatch(refreshSnapshot());
 }

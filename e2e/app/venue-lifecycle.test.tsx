@@ -4,7 +4,13 @@ import { ApiClient } from "../../dev/testing/api-client";
 import { startTestServer } from "../../dev/testing/start-test-server";
 import { launchApp } from "./test/launch-app";
 import { openLink } from "./test/open-link";
-import { openDrawerEntry, pressControls, typeText, waitUntilRemoved } from "./test/screen-steps";
+import {
+  createFirstProduct,
+  openDrawerEntry,
+  pressControls,
+  typeText,
+  waitUntilRemoved,
+} from "./test/screen-steps";
 import { startSmtpInbox } from "./test/smtp-inbox";
 
 const OWNER_EMAIL = "owner@example.com";
@@ -38,19 +44,6 @@ async function completeSignUp(displayName) {
   await typeText("Your name", displayName);
   await typeText("Password", PASSWORD);
   await pressControls("Create account");
-}
-
-async function createFirstProduct() {
-  await pressControls("Create menu");
-  await typeText("Name", "Brunch");
-  await pressControls("Save", "Add item");
-  await screen.findByText("New category");
-  await typeText("Name", "Eggs");
-  await pressControls("Save");
-  await typeText("Price", "9,50");
-  await typeText("Name", "Shakshuka");
-  await pressControls("Save");
-  await screen.findByLabelText("Actions for Shakshuka");
 }
 
 async function closeApp(app) {

@@ -1,15 +1,13 @@
-import { designApi } from "@cloche/domain";
 import { describe, expect, test } from "vitest";
 import { SMALL_PHOTO } from "../../apps/server/src/test/photos";
 import {
   getProduct,
   listProductNames,
   openProduct,
-  POLL_OPTIONS,
   recordRequests,
   setUpBrowser,
 } from "./test/guest-browser";
-import { addCampaign, addMenu, addPhoto, LONG_MENU, setUpGuestServer } from "./test/guest-server";
+import { addMenu, addPhoto, LONG_MENU, setUpGuestServer } from "./test/guest-server";
 
 const { server, publishMenu } = await setUpGuestServer();
 const openPage = await setUpBrowser();
@@ -61,18 +59,12 @@ describe("menu", () => {
   test("the category navigation follows the scroll", async () => {
     const page = await openPage(longMenu.url);
     await getProduct(page, "Mains 2").evaluate((element) => element.scrollIntoView());
-    await expect
-      .poll(() => page.locator(".categories [aria-current]").textContent(), POLL_OPTIONS)
-      .toBe("Mains");
+    await expect.poll(() => page.locator(".categories [aria-current]").textContent()).toBe("Mains");
   });
 
   test("a banner leads to its category", async () => {
     const { venue, menu, categories, url } = await publishMenu(LONG_MENU);
-    await addCampaign(venue, {
-      menuId: menu.id,
-      title: "Game season",
-      categoryId: categories[1].id,
-    });
+    await venue.createCampaign(menu.id, { title: "Game season", categoryId: categories[1].id });
     const page = await openPage(url);
     await page.getByRole("link", { name: "Game season" }).click();
     const { y } = await page.getByRole("heading", { name: "Mains", exact: true }).boundingBox();
@@ -84,7 +76,7 @@ describe("menu", () => {
     const { venue, menu, products, url } = await publishMenu({ Mains: ["Risotto"] });
     const photo = await addPhoto(venue, products[0], SMALL_PHOTO);
     const body = { coverUrl: photo.url, logoUrl: photo.url, darkBgUrl: photo.url };
-    await venue.owner.call(designApi.updateDesign, { params: { id: menu.id }, body });
+    await venue.updateDesign(menu.id, body);
     const page = await openPage(null, { colorScheme: "dark" });
     const urls = recordRequests(page);
     await page.goto(url);
@@ -111,7 +103,7 @@ describe("product view", () => {
     const { venue, menu, products, url } = await publishMenu({ Mains: ["Risotto"] });
     await addPhoto(venue, products[0], SMALL_PHOTO);
     const body = { layout: "cards" };
-    await venue.owner.call(designApi.updateDesign, { params: { id: menu.id }, body });
+    await venue.updateDesign(menu.id, body);
     const page = await openPage(url);
     const dialog = await openProduct(page, "Risotto");
     expect(await dialog.locator("figure").getAttribute("style")).toContain(
@@ -136,7 +128,7 @@ describe("product view", () => {
       .getByRole("dialog", { name: "Rice bowl" })
       .getByRole("button", { name: "Close" })
       .click();
-    await expect.poll(() => listProductNames(otherPage), POLL_OPTIONS).toHaveLength(3);
+    await expect.poll(() => listProductNames(otherPage)).toHaveLength(3);
   });
 
   test("Enter opens it, and Escape returns the focus to the product", async () => {
@@ -173,9 +165,7 @@ describe("product view", () => {
     const page = await openPage(dinner.url, { javaScriptEnabled: false });
     await page.getByRole("link", { name: "Rice crêpe" }).click();
     await page.waitForURL(/dish=/);
-    await expect
-      .poll(() => page.getByText("Allergens not declared").isVisible(), POLL_OPTIONS)
-      .toBe(true);
+    await expect.poll(() => page.getByText("Allergens not declared").isVisible()).toBe(true);
   });
 });
 
@@ -218,7 +208,7 @@ describe("search and filters", () => {
     const page = await openPage(dinner.url);
     await selectFilter(page, "Vegan");
     await page.getByRole("link", { name: linkName }).click();
-    await expect.poll(() => listProductNames(page), POLL_OPTIONS).toEqual([expected]);
+    await expect.poll(() => listProductNames(page)).toEqual([expected]);
   });
 });
 
@@ -231,7 +221,7 @@ describe("languages", () => {
   test("one tap switches to a right-to-left layout", async () => {
     const page = await openPage(dinner.url);
     await page.getByRole("link", { name: "العربية" }).click();
-    await expect.poll(() => page.locator("html").getAttribute("dir"), POLL_OPTIONS).toBe("rtl");
+    await expect.poll(() => page.locator("html").getAttribute("dir")).toBe("rtl");
   });
 
   test("the next visit keeps the chosen language", async () => {
@@ -239,7 +229,7 @@ describe("languages", () => {
     await page.getByRole("link", { name: "Deutsch" }).click();
     await page.waitForURL(/lang=de/);
     await page.goto(dinner.url);
-    await expect.poll(() => listProductNames(page), POLL_OPTIONS).toContain("Pilzrisotto");
+    await expect.poll(() => listProductNames(page)).toContain("Pilzrisotto");
   });
 
   test("the shortlist survives a reload and names products in the venue's language", async () => {
@@ -257,8 +247,7 @@ describe("languages", () => {
 describe("age gate", async () => {
   const negroni = { names: { en: "Negroni" }, containsAlcohol: true };
   const bar = await publishMenu({ Soft: ["Lemonade"], Cocktails: [negroni] }, { ageGate: true });
-  await addCampaign(bar.venue, {
-    menuId: bar.menu.id,
+  await bar.venue.createCampaign(bar.menu.id, {
     title: "Happy hour",
     categoryId: bar.categories[1].id,
   });
@@ -292,7 +281,7 @@ describe("age gate", async () => {
 
   test("after No, a menu with only alcohol has no banner and refers to the staff", async () => {
     const { venue, menu, url } = await publishMenu({ Cocktails: [negroni] }, { ageGate: true });
-    await addCampaign(venue, { menuId: menu.id, title: "Happy hour" });
+    await venue.createCampaign(menu.id, { title: "Happy hour" });
     const page = await openPage(url);
     await answerPrompt(page, "No");
     const text = await page.getByRole("main").innerText();

@@ -6,17 +6,10 @@ import {
   getProduct,
   listProductNames,
   openProduct,
-  POLL_OPTIONS,
   recordRequests,
   setUpBrowser,
 } from "./test/guest-browser";
-import {
-  addCampaign,
-  addPhoto,
-  LONG_MENU,
-  setUpGuestServer,
-  updateProduct,
-} from "./test/guest-server";
+import { addPhoto, LONG_MENU, setUpGuestServer } from "./test/guest-server";
 
 const { server, publishMenu } = await setUpGuestServer();
 const openPage = await setUpBrowser();
@@ -43,12 +36,10 @@ test("Acceptance check 6: staff mark a product sold out, and the next 5-second p
   });
   // The server's cache follows within one second.
   await expect
-    .poll(async () => (await server.app.inject(`/m/${venue.slug}`)).body, POLL_OPTIONS)
+    .poll(async () => (await server.app.inject(`/m/${venue.slug}`)).body)
     .toContain("Sold out");
   await page.clock.runFor(5_000);
-  await expect
-    .poll(() => getProduct(page, "Risotto").getByText("Sold out").isVisible(), POLL_OPTIONS)
-    .toBe(true);
+  await expect.poll(() => getProduct(page, "Risotto").getByText("Sold out").isVisible()).toBe(true);
 });
 
 test("a hidden page does not poll", async () => {
@@ -69,7 +60,7 @@ test("a product that disappears above the viewport does not move the visible one
   await product.hover();
   const { y: expectedY } = await product.boundingBox();
 
-  await updateProduct(venue, products[0], { hidden: true });
+  await venue.updateProduct(products[0].id, { hidden: true });
   await expectAfterPolling(page, () => listProductNames(page)).not.toContain("Starters 1");
   expect((await product.boundingBox()).y).toBeCloseTo(expectedY, -1);
 });
@@ -78,7 +69,7 @@ test("an open product view shows a new price and allergen", async () => {
   const { venue, products, url } = await publishMenu(SHORT_MENU);
   const page = await openPage(url);
   const dialog = await openProduct(page, "Risotto");
-  await updateProduct(venue, products[0], { price: "12.50", allergens: ["peanuts"] });
+  await venue.updateProduct(products[0].id, { price: "12.50", allergens: ["peanuts"] });
   await expectAfterPolling(page, () => dialog.innerText()).toMatch(/€12\.50.*Peanuts/s);
 });
 
@@ -86,7 +77,7 @@ test("an open product view closes when its product leaves the menu", async () =>
   const { venue, products, url } = await publishMenu(SHORT_MENU);
   const page = await openPage(url);
   await openProduct(page, "Risotto");
-  await updateProduct(venue, products[0], { hidden: true });
+  await venue.updateProduct(products[0].id, { hidden: true });
   await expectAfterPolling(page, () => page.getByRole("dialog").count()).toBe(0);
 });
 
@@ -96,7 +87,7 @@ test("the shortlist marks a product that has left the menu", async () => {
   await (await openProduct(page, "Risotto")).getByText("Add to my list").click();
   await page.keyboard.press("Escape");
   await page.getByRole("button", { name: "My list 1" }).click();
-  await updateProduct(venue, products[0], { hidden: true });
+  await venue.updateProduct(products[0].id, { hidden: true });
   await expectAfterPolling(page, () => page.getByRole("dialog").innerText()).toContain(
     "isn’t on the menu right now",
   );
@@ -106,7 +97,7 @@ test("an update keeps the typed search and its focus", async () => {
   const { venue, products, url } = await publishMenu(SHORT_MENU);
   const page = await openPage(url);
   await page.getByRole("searchbox").fill("las");
-  await updateProduct(venue, products[1], { names: { en: "Lasagne verde" } });
+  await venue.updateProduct(products[1].id, { names: { en: "Lasagne verde" } });
   await expectAfterPolling(page, () => listProductNames(page)).toEqual(["Lasagne verde"]);
   expect(await page.locator(":focus").inputValue()).toBe("las");
 });
@@ -121,7 +112,7 @@ test("the notice of an unpublished menu becomes a working menu on publication", 
 
 test("a banner counts down and vanishes at endsAt without a connection", async () => {
   const { venue, menu, url } = await publishMenu(SHORT_MENU);
-  const { endsAt } = await addCampaign(venue, { menuId: menu.id, title: "Happy hour" });
+  const { endsAt } = await venue.createCampaign(menu.id, { title: "Happy hour" });
   const page = await openPausedPage(url, Date.parse(endsAt) - 3_000);
   await page.context().setOffline(true);
   await page.clock.runFor(1_000);
@@ -181,7 +172,7 @@ test("a failed language switch keeps the page and offers Retry", async () => {
 
   await page.context().setOffline(false);
   await page.getByRole("button", { name: "Retry" }).click();
-  await expect.poll(() => listProductNames(page), POLL_OPTIONS).toContain("Pilzrisotto");
+  await expect.poll(() => listProductNames(page)).toContain("Pilzrisotto");
 });
 
 test("a slow language switch holds although a product was opened meanwhile", async () => {
@@ -193,5 +184,5 @@ test("a slow language switch holds although a product was opened meanwhile", asy
   await openProduct(page, "Risotto");
   await (await heldRoute).continue();
   await page.getByRole("button", { name: "Schließen" }).click();
-  await expect.poll(() => page.url(), POLL_OPTIONS).toMatch(/lang=de$/);
+  await expect.poll(() => page.url()).toMatch(/lang=de$/);
 });

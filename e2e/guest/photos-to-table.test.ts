@@ -3,7 +3,7 @@ import { readCaptureDirectory } from "../../dev/reconstruction/capture-directory
 import { getSampleDishDirectory } from "../../dev/sample-dishes/sample-dishes";
 import { createDevelopmentGenerator } from "../../dev/server/development-generator";
 import { SOFTWARE_WEBGL_ARGUMENTS } from "../../dev/testing/launch-chromium";
-import { openProduct, POLL_OPTIONS, setUpBrowser } from "./test/guest-browser";
+import { openProduct, setUpBrowser } from "./test/guest-browser";
 import { setUpGuestServer } from "./test/guest-server";
 import {
   capturePixels,
@@ -41,7 +41,7 @@ test(
     await openProduct(page, "Margherita");
     const viewer = await waitForViewer(page);
     await expect
-      .poll(async () => getPixelShare(await capturePixels(viewer), isTomatoRed), POLL_OPTIONS)
+      .poll(async () => getPixelShare(await capturePixels(viewer), isTomatoRed))
       .toBeGreaterThan(0.02);
     const initialPixels = await capturePixels(viewer);
     expect(getPixelShare(initialPixels, isBasilGreen)).toBeGreaterThan(0.002);
@@ -50,8 +50,6 @@ test(
       sourcePosition: { x: 140, y: 160 },
       targetPosition: { x: 240, y: 160 },
     });
-    await expect
-      .poll(() => measureChangedShare(viewer, initialPixels), POLL_OPTIONS)
-      .toBeGreaterThan(0.03);
+    await expect.poll(() => measureChangedShare(viewer, initialPixels)).toBeGreaterThan(0.03);
   },
 );

@@ -71,9 +71,7 @@ describe("an image that the page cannot load", () => {
   const dataUrl = createPreviewOptions().snapshot.design.coverUrl;
 
   async function answerImageRequest(page) {
-    await expect
-      .poll(() => listMessages(page), { timeout: 20_000 })
-      .toContainEqual({ type: "imageRequested", url });
+    await expect.poll(() => listMessages(page)).toContainEqual({ type: "imageRequested", url });
     await page.evaluate(createAddImageScript(url, dataUrl));
   }
 

@@ -5,10 +5,9 @@ import {
   expectAfterPolling,
   listProductNames,
   openProduct,
-  POLL_OPTIONS,
   setUpBrowser,
 } from "./test/guest-browser";
-import { setUpGuestServer, updateProduct } from "./test/guest-server";
+import { setUpGuestServer } from "./test/guest-server";
 
 const { server, publishMenu } = await setUpGuestServer();
 const openPage = await setUpBrowser();
@@ -41,18 +40,13 @@ describe("reservations", () => {
     return page.getByRole("heading", { name }).waitFor();
   }
 
-  async function listReservations(venue, list = "new") {
-    return (await venue.staff.call(reservationApi.listReservations, { query: { list } }))
-      .reservations;
-  }
-
   test("a request from a table's item view has that table and the venue's time", async () => {
     const { venue, menu } = await publishMenu(MENU, {}, { timeZone: "Africa/Lagos" });
     const table = await venue.createTable(menu.id);
     const page = await openPage(table.url, { timezoneId: "Asia/Tokyo" });
     await (await fillForm(page, {}, await openProduct(page, "Risotto"))).click();
     await waitForStatus(page);
-    expect(await listReservations(venue)).toMatchObject([
+    expect(await venue.listReservations()).toMatchObject([
       { tableId: table.id, at: `${VALID_VALUES.Date}T18:30:00.000Z` },
     ]);
   });
@@ -66,7 +60,7 @@ describe("reservations", () => {
     };
     const { page, venue, products, submitButton } = await openFilledForm(values);
     await submitButton.click();
-    await updateProduct(venue, products[0], { names: { en: "Paella" } });
+    await venue.updateProduct(products[0].id, { names: { en: "Paella" } });
     await expectAfterPolling(page, () => listProductNames(page)).toContain("Paella");
 
     expect(await page.locator('[aria-invalid="true"] + .error').allTextContents()).toEqual([
@@ -93,7 +87,7 @@ describe("reservations", () => {
     expect(await page.getByText("outside the opening hours").isVisible()).toBe(true);
     await submitButton.click();
     await waitForStatus(page);
-    expect(await listReservations(venue)).toHaveLength(1);
+    expect(await venue.listReservations()).toHaveLength(1);
   });
 
   test("a double tap sends one request", async () => {
@@ -118,14 +112,14 @@ describe("reservations", () => {
     await page.getByText("That wasn’t sent").waitFor();
     await submitButton.click();
     await waitForStatus(page);
-    expect(await listReservations(venue)).toHaveLength(1);
+    expect(await venue.listReservations()).toHaveLength(1);
   });
 
   test("the open status page shows the answer", async () => {
     const { page, venue, submitButton } = await openFilledForm();
     await submitButton.click();
     await waitForStatus(page);
-    const [{ id }] = await listReservations(venue);
+    const [{ id }] = await venue.listReservations();
     await venue.staff.call(reservationApi.answerReservation, {
       params: { id },
       body: { status: "accepted" },
@@ -141,7 +135,7 @@ describe("reservations", () => {
     await page.getByText("Cancel my request").click();
     await page.getByRole("button", { name: "Yes" }).click();
     await waitForStatus(page, "Cancelled");
-    expect(await listReservations(venue, "declined")).toMatchObject([{ status: "cancelled" }]);
+    expect(await venue.listReservations("declined")).toMatchObject([{ status: "cancelled" }]);
   });
 
   test("a venue that has switched reservations off offers no form", async () => {
@@ -186,7 +180,7 @@ describe("events", () => {
   test("a visit with polls and a language switch is one view", async () => {
     const { page, collectEvents } = await openMenu({ languages: ["en", "de"] });
     await page.getByRole("link", { name: "Deutsch" }).click();
-    await expect.poll(() => page.getAttribute("html", "lang"), POLL_OPTIONS).toBe("de");
+    await expect.poll(() => page.getAttribute("html", "lang")).toBe("de");
     expect(await collectEvents("view")).toHaveLength(1);
   });
 

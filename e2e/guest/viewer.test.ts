@@ -4,7 +4,7 @@ import { devices } from "playwright-core";
 import { describe, expect, test } from "vitest";
 import { CAPTURE_PHOTO } from "../../apps/server/src/test/photos";
 import { SOFTWARE_WEBGL_ARGUMENTS } from "../../dev/testing/launch-chromium";
-import { openProduct, POLL_OPTIONS, recordRequests, setUpBrowser } from "./test/guest-browser";
+import { openProduct, recordRequests, setUpBrowser } from "./test/guest-browser";
 import { setUpGuestServer } from "./test/guest-server";
 import { generateModel, waitForViewer } from "./test/model-viewing";
 
@@ -86,12 +86,8 @@ test("the keyboard rotates and zooms the model", async () => {
   const getOrbit = () => viewer.evaluate((element) => element.getCameraOrbit());
   const initialOrbit = await getOrbit();
   for (const key of ["Tab", "ArrowLeft", "PageDown"]) await page.keyboard.press(key);
-  await expect
-    .poll(async () => (await getOrbit()).theta, POLL_OPTIONS)
-    .not.toBeCloseTo(initialOrbit.theta);
-  await expect
-    .poll(async () => (await getOrbit()).radius, POLL_OPTIONS)
-    .not.toBeCloseTo(initialOrbit.radius);
+  await expect.poll(async () => (await getOrbit()).theta).not.toBeCloseTo(initialOrbit.theta);
+  await expect.poll(async () => (await getOrbit()).radius).not.toBeCloseTo(initialOrbit.radius);
 });
 
 describe("the poster stays", () => {
@@ -126,7 +122,7 @@ describe("AR", () => {
     await getLaunchUrl(ANDROID, "Risotto");
     const query = getRangeEndingOn(addDays(getLocalDate(new Date(), "UTC"), 1), 3);
     await expect
-      .poll(() => venue.owner.call(analyticsApi.getReport, { query }), POLL_OPTIONS)
+      .poll(() => venue.owner.call(analyticsApi.getReport, { query }))
       .toSatisfy(({ totals }) => totals.modelViews > 0 && totals.arViews > 0);
   });
 
@@ -161,9 +157,7 @@ describe("AR", () => {
     await openProduct(page, "Risotto");
     await waitForViewer(page);
     await page.getByRole("button", { name: "View on your table" }).click();
-    await expect
-      .poll(() => page.evaluate(() => window.sessionMode), POLL_OPTIONS)
-      .toBe("immersive-ar");
+    await expect.poll(() => page.evaluate(() => window.sessionMode)).toBe("immersive-ar");
   });
 
   test("a model without a measured width can be resized", async () => {
@@ -184,5 +178,5 @@ test("the app's model page reports that the model has loaded", async () => {
     window.ReactNativeWebView = { postMessage: (message) => (window.lastMessage = message) };
   });
   await page.goto(`${server.services.publicUrl}/model-page`);
-  await expect.poll(() => page.evaluate(() => window.lastMessage), POLL_OPTIONS).toBe("loaded");
+  await expect.poll(() => page.evaluate(() => window.lastMessage)).toBe("loaded");
 });

@@ -1,4 +1,3 @@
-import { productApi } from "@cloche/domain";
 import type { Page } from "playwright-core";
 import { createTestVenue } from "../../testing/start-test-server";
 import type { Scene, SceneContext } from "../scene";
@@ -54,7 +53,7 @@ async function signInToPartlyTranslatedVenue(serverUrl: string): Promise<string>
     { languages: ["en", "de", "fr", "ar"], nameTranslations: { de: "Abendkarte" } },
   );
   const body = { names: { en: "Wild mushroom risotto" } };
-  await venue.owner.call(productApi.putProduct, { params: { id: product.id }, body });
+  await venue.updateProduct(product.id, body);
   return venue.logins.owner.token;
 }
 

@@ -27,3 +27,17 @@ export async function openDrawerEntry(title: string) {
   if (!entry) throw new Error(`The drawer has no entry "${title}"`);
   fireEvent.press(entry);
 }
+
+/** From an empty Home, creates the menu Brunch, its category Eggs and Shakshuka at 9.50. */
+export async function createFirstProduct() {
+  await pressControls("Create menu");
+  await typeText("Name", "Brunch");
+  await pressControls("Save", "Add item");
+  await screen.findByText("New category");
+  await typeText("Name", "Eggs");
+  await pressControls("Save");
+  await typeText("Price", "9,50");
+  await typeText("Name", "Shakshuka");
+  await pressControls("Save");
+  await screen.findByLabelText("Actions for Shakshuka");
+}

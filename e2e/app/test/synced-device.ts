@@ -1,4 +1,3 @@
-import { menuApi } from "@cloche/domain";
 import { startDevice, type TestDeviceOptions } from "./test-device";
 import { createTestVenue } from "./test-venue";
 
@@ -7,7 +6,6 @@ export async function setUpSyncedDevice(options?: TestDeviceOptions) {
   const venue = await createTestVenue();
   const { menu, category, product } = await venue.createMenuTree();
   const device = await startDevice(venue.logins.owner, options);
-  const getServerProduct = async () =>
-    (await venue.manager.call(menuApi.getMenu, { params: { id: menu.id } })).products[0];
+  const getServerProduct = async () => (await venue.getSnapshot(menu.id)).products[0];
   return { venue, menu, category, product, device, getServerProduct };
 }

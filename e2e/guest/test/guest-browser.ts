@@ -4,8 +4,6 @@ import { launchChromium } from "../../../dev/testing/launch-chromium";
 /** Not localhost, so pages get no secure context, like a phone on the venue's LAN. */
 export const GUEST_HOSTNAME = "menu.cloche.test";
 
-export const POLL_OPTIONS = { timeout: 30_000, interval: 100 };
-
 const PHONE = {
   viewport: { width: 390, height: 844 },
   isMobile: true,
@@ -94,5 +92,5 @@ export function expectAfterPolling(page, getValue) {
   return expect.poll(async () => {
     await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
     return getValue();
-  }, POLL_OPTIONS);
+  });
 }

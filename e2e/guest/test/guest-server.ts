@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-import { campaignApi, mediaApi, productApi } from "@cloche/domain";
 import { setUpServer } from "../../../apps/server/src/test/set-up-server";
 import { GUEST_HOSTNAME } from "./guest-browser";
 
@@ -19,19 +17,9 @@ export async function addMenu(venue, productsByCategory, menuFields = {}) {
   return { menu, categories, products };
 }
 
-export function updateProduct(venue, { id }, body) {
-  return venue.owner.call(productApi.putProduct, { params: { id }, body });
-}
-
-export function addCampaign(venue, fields) {
-  const body = { endsAt: new Date(Date.now() + 3_600_000).toISOString(), ...fields };
-  return venue.owner.call(campaignApi.putCampaign, { params: { id: randomUUID() }, body });
-}
-
 export async function addPhoto(venue, product, bytes) {
   const { url } = await venue.owner.uploadImage(bytes);
-  const body = { productId: product.id, url };
-  return venue.owner.call(mediaApi.attachPhoto, { params: { id: randomUUID() }, body });
+  return venue.attachPhoto(product.id, url);
 }
 
 /** Call once at the top of a test file. `publishMenu` gives each test a venue of its own. */

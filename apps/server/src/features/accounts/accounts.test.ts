@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import {
   accountApi,
   billingApi,
-  designApi,
   MANAGE_SUBSCRIPTION_URLS,
   sessionApi,
   venueApi,
@@ -65,14 +64,14 @@ describe("deleting a venue", () => {
   test("deletes its files", async () => {
     const { url } = await venue.owner.uploadImage(SMALL_PHOTO);
     const { id } = await venue.createMenu();
-    await venue.owner.call(designApi.updateDesign, { params: { id }, body: { logoUrl: url } });
+    await venue.updateDesign(id, { logoUrl: url });
     const hasFile = async () =>
       (await server.services.storage.readFile(url.split("/media/")[1])) !== null;
     expect(await hasFile()).toBe(true);
     // In the past, the job's delay has already ended.
     server.clock.setTime(new Date(Date.now() - 600_000).toISOString());
     await venue.owner.call(venueApi.deleteVenue);
-    await expect.poll(hasFile, { timeout: 30_000 }).toBe(false);
+    await expect.poll(hasFile).toBe(false);
   });
 
   test("stops its codes", async () => {

@@ -1,6 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
-import { campaignApi, menuApi, tableApi } from "@cloche/domain";
+import { menuApi, tableApi } from "@cloche/domain";
 import { eq } from "drizzle-orm";
 import pg from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
@@ -13,7 +12,6 @@ import { venues } from "../venues/venues.table";
 const server = await setUpServer();
 
 const BREAKFAST = { days: [0, 1, 2, 3, 4, 5, 6], from: "07:00", to: "11:00" };
-const REFRESH = { timeout: 20_000 };
 
 const getPage = (url, headers = {}) => server.app.inject({ url, headers });
 
@@ -72,7 +70,7 @@ describe("menu selection", () => {
     await getPage(`/t/${table.code}`);
     const body = { menuId: (await publishMenu(venue, "Negroni")).menu.id };
     await venue.owner.call(tableApi.putTable, { params: { id: table.id }, body });
-    await expect.poll(() => getContent(`/t/${table.code}`), REFRESH).toContain("Negroni");
+    await expect.poll(() => getContent(`/t/${table.code}`)).toContain("Negroni");
   });
 
   test("a menu with nothing on gives way to one that has, and its tab says when it is served", async () => {
@@ -154,7 +152,7 @@ describe("notices", () => {
       params: { id: menu.id },
       body: { published: false },
     });
-    await expect.poll(() => getContent(url), REFRESH).toContain("The menu isn’t available");
+    await expect.poll(() => getContent(url)).toContain("The menu isn’t available");
   });
 
   test("an expired plan shows the venue's name and no product", async () => {
@@ -169,7 +167,7 @@ describe("notices", () => {
     const { venue, url } = await createPublishedVenue();
     await getPage(url);
     await server.services.database.delete(venues).where(eq(venues.id, venue.id));
-    await expect.poll(async () => (await getPage(url)).statusCode, REFRESH).toBe(404);
+    await expect.poll(async () => (await getPage(url)).statusCode).toBe(404);
   });
 });
 
@@ -194,10 +192,10 @@ describe("cache", () => {
   test("a page expires at a campaign's endsAt", async () => {
     server.clock.setTime("2027-01-08T17:59:59Z");
     const { venue, menu, url } = await createPublishedVenue();
-    const body = { menuId: menu.id, title: "Happy hour", endsAt: "2027-01-08T18:00:00Z" };
-    await venue.owner.call(campaignApi.putCampaign, { params: { id: randomUUID() }, body });
+    const endsAt = "2027-01-08T18:00:00Z";
+    await venue.createCampaign(menu.id, { title: "Happy hour", endsAt });
     expect(await getContent(url)).toContain("Happy hour");
-    server.clock.setTime(body.endsAt);
+    server.clock.setTime(endsAt);
     expect(await getContent(url)).not.toContain("Happy hour");
   });
 
@@ -205,9 +203,7 @@ describe("cache", () => {
     const { venue, menu, url } = await createPublishedVenue();
     const { etag } = (await getPage(url)).headers;
     const unlisted = await publishMenu(venue, "Negroni", { unlisted: true });
-    await expect
-      .poll(() => getContent(`${url}?menu=${unlisted.menu.id}`), REFRESH)
-      .toContain("Negroni");
+    await expect.poll(() => getContent(`${url}?menu=${unlisted.menu.id}`)).toContain("Negroni");
     expect((await getPage(`${url}?menu=${menu.id}`, { "if-none-match": etag })).statusCode).toBe(
       304,
     );

@@ -138,7 +138,7 @@ describe("the photo copy", () => {
     const { products } = await venue.getSnapshot(body.menuId);
     await server.startWorker();
     await expect
-      .poll(async () => (await venue.getSnapshot(body.menuId)).media, { timeout: 30_000 })
+      .poll(async () => (await venue.getSnapshot(body.menuId)).media)
       .toMatchObject([{ productId: products[2]?.id, url: expect.stringContaining(server.url) }]);
   });
 

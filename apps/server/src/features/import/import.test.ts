@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { IMPORT_LIMITS, importApi, mediaApi } from "@cloche/domain";
+import { IMPORT_LIMITS, importApi } from "@cloche/domain";
 import { afterAll, describe, expect, it } from "vitest";
 import { startLoopbackSite } from "../../../../../dev/testing/loopback-site";
 import { SMALL_PHOTO } from "../../test/photos";
@@ -100,10 +100,7 @@ describe("a published Cloche menu", () => {
         { published: true, ageGate },
       );
       const { url } = await venue.owner.uploadImage(SMALL_PHOTO);
-      await venue.owner.call(mediaApi.attachPhoto, {
-        params: { id: randomUUID() },
-        body: { productId: product.id, url },
-      });
+      await venue.attachPhoto(product.id, url);
       await venue.createProduct(category.id, {
         names: { en: "Lobster" },
         price: null,

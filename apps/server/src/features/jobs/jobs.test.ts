@@ -10,8 +10,6 @@ import { uploads } from "../uploads/uploads.table";
 import { generationLedger } from "./ledger.table";
 import { runModelJob } from "./model.jobs";
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 const server = await setUpServer({ services: { logger: createLogger("silent") } });
 const { database } = server.services;
 await server.startWorker({ pollingIntervalMs: 50, maintenanceIntervalSeconds: 1 });
@@ -151,7 +149,7 @@ describe("running", () => {
     vi.spyOn(server.modelGenerator, "recordPoll").mockReturnValue();
     const job = await createJob();
     await expect
-      .poll(() => getJob(job), POLL_OPTIONS)
+      .poll(() => getJob(job))
       .toMatchObject({ status: "processing", stage: "shape", progress: 0.5 });
   });
 
@@ -173,7 +171,7 @@ describe("running", () => {
   test("the worker's result raises the venue's revision", async () => {
     const { venue, createJob, finishJob, getMedia } = await setUpCapture();
     const job = await createJob();
-    await expect.poll(getMedia, POLL_OPTIONS).toMatchObject([{ status: "processing" }]);
+    await expect.poll(getMedia).toMatchObject([{ status: "processing" }]);
     const { revision } = await venue.getVenue();
     await finishJob(job);
     expect(await venue.getVenue()).toMatchObject({ revision: revision + 1 });
@@ -185,9 +183,7 @@ describe("running", () => {
     const id = randomUUID();
     generateModel.mockReturnValue(new Promise(() => {}));
     const job = await createJob({ id });
-    await expect
-      .poll(() => generateModel.mock.calls.map(([{ jobId }]) => jobId), POLL_OPTIONS)
-      .toContain(id);
+    await expect.poll(() => generateModel.mock.calls.map(([{ jobId }]) => jobId)).toContain(id);
     generateModel.mockRestore();
 
     await database.execute(
@@ -206,7 +202,7 @@ describe("running", () => {
       runModelJob(server.services, reference),
       finishJob(job),
     ]);
-    await expect.poll(() => getQueueState(job.id), POLL_OPTIONS).toBe("completed");
+    await expect.poll(() => getQueueState(job.id)).toBe("completed");
     expect(
       await database.$count(uploads, and(eq(uploads.venueId, venue.id), eq(uploads.kind, "model"))),
     ).toBe(1);
@@ -279,12 +275,12 @@ test.each([
   async (_, endpoint, getId) => {
     const { venue, menu, createJob, sendJob, getMedia } = await setUpCapture();
     const job = await createJob();
-    await expect.poll(getMedia, POLL_OPTIONS).toMatchObject([{ status: "processing" }]);
+    await expect.poll(getMedia).toMatchObject([{ status: "processing" }]);
     const directoriesBefore = await readdir(server.storageDirectory);
 
     await venue.owner.call(endpoint, { params: { id: getId({ job, menu }) } });
     server.modelGenerator.finishJob(job.id);
-    await expect.poll(() => getQueueState(job.id), POLL_OPTIONS).toBe("completed");
+    await expect.poll(() => getQueueState(job.id)).toBe("completed");
 
     expect((await sendJob({ id: job.id })).status).toBe(410);
     expect(await venue.getVenue()).toMatchObject({ genUsed: 0 });

@@ -14,8 +14,6 @@ import { ADDRESS_LIMIT } from "./requests.service";
 import { reservationErasureQueue } from "./reservations.queue";
 import { reservations } from "./reservations.table";
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 const server = await setUpServer();
 const { database, queue } = server.services;
 await server.startWorker();
@@ -174,9 +172,7 @@ describe("an answer", () => {
   test("is mailed in the guest's language, with the message and the private link", async () => {
     const reservation = await createReservation({ lang: "de" });
     await sendAnswer(reservation, { status: "declined", message: "Um 21 Uhr?" });
-    await expect
-      .poll(() => server.mailer.getMessages(reservation.contact), POLL_OPTIONS)
-      .toHaveLength(1);
+    await expect.poll(() => server.mailer.getMessages(reservation.contact)).toHaveLength(1);
     const [{ text }] = server.mailer.getMessages(reservation.contact);
     expect(text).toMatch(/Uhrzeit: 19:30.*Um 21 Uhr\?/s);
     expect(text).toContain(reservation.statusUrl);
@@ -278,6 +274,6 @@ test("a reservation is erased 90 days after the visit, and not before", async ()
     queue.enqueue(transaction, reservationErasureQueue, {}),
   );
 
-  await expect.poll(async () => (await openStatusPage(earlier)).status, POLL_OPTIONS).toBe(404);
+  await expect.poll(async () => (await openStatusPage(earlier)).status).toBe(404);
   expect((await openStatusPage(later)).status).toBe(200);
 });

@@ -24,5 +24,5 @@ export async function waitUntilIdle(server) {
     );
     return rowCount;
   };
-  await expect.poll(countJobs, { timeout: 30_000, interval: 20 }).toBe(0);
+  await expect.poll(countJobs, { interval: 20 }).toBe(0);
 }
