@@ -1,4 +1,4 @@
-import { SHARPNESS_CROP_FRACTION, SHARPNESS_SAMPLE_SIZE_PX } from "@cloche/domain";
+import { getSharpnessCrop, SHARPNESS_SAMPLE_SIZE_PX } from "@cloche/domain";
 import path from "node:path";
 import sharp from "sharp";
 import type {
@@ -30,9 +30,7 @@ export class NodePhotoService implements PhotoService {
   }
 
   readSharpnessSample({ uri, width, height }: LocalPhoto) {
-    const sidePx = Math.round(Math.min(width, height) * SHARPNESS_CROP_FRACTION);
-    const left = Math.floor((width - sidePx) / 2);
-    const top = Math.floor((height - sidePx) / 2);
+    const { left, top, sidePx } = getSharpnessCrop(width, height);
     return sharp(uri)
       .extract({ left, top, width: sidePx, height: sidePx })
       .resize(SHARPNESS_SAMPLE_SIZE_PX)

@@ -13,7 +13,7 @@ export const DEFAULT_DISH_WIDTH_CM = 26;
 export const MIN_CAPTURE_SHORT_SIDE_PX = 1024;
 
 /** Sharpness is measured on a centred square of this fraction of the photo's short side. */
-export const SHARPNESS_CROP_FRACTION = 0.7;
+const SHARPNESS_CROP_FRACTION = 0.7;
 /** The side to which that square is resized. */
 export const SHARPNESS_SAMPLE_SIZE_PX = 256;
 /**
@@ -54,4 +54,13 @@ export function measureSharpness(rgba: Uint8Array, sizePx: number): number {
     return Math.max(0, fineVariance - NOISE_VARIANCE) / (coarseVariance + NOISE_VARIANCE);
   });
   return 100 * Math.min(...ratios);
+}
+
+/** Returns the centred square of a photo in which its sharpness is measured. */
+export function getSharpnessCrop(
+  width: number,
+  height: number,
+): { left: number; top: number; sidePx: number } {
+  const sidePx = Math.ceil(Math.min(width, height) * SHARPNESS_CROP_FRACTION);
+  return { left: Math.floor((width - sidePx) / 2), top: Math.floor((height - sidePx) / 2), sidePx };
 }

@@ -39,3 +39,8 @@ export function normalizeSearchText(text: string): string {
       String.fromCharCode(letter.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
     );
 }
+
+/** Returns the normalized words of `query`. A match contains all of them. */
+export function splitQueryWords(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}

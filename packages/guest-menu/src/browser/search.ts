@@ -1,5 +1,5 @@
 import { delegateEvent, findElement, findElements } from "./dom";
-import { normalizeSearchText } from "./normalize-search-text";
+import { normalizeSearchText, splitQueryWords } from "./normalize-search-text";
 import { addPageListener, emitPageEvent } from "./page-events";
 
 const SEARCHED_SELECTOR = "h3, .description, .variants li > :first-child, .badges span";
@@ -24,7 +24,7 @@ export function getQuery(): string {
 
 /** Returns a test for products that contain every word of `query`, in any order. */
 export function createQueryMatcher(query: string): (product: HTMLElement) => boolean {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const words = splitQueryWords(query);
   return (product) => words.every((word) => getSearchText(product).includes(word));
 }
 

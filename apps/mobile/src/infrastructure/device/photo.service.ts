@@ -1,8 +1,4 @@
-import {
-  capturePhotoSchema,
-  SHARPNESS_CROP_FRACTION,
-  SHARPNESS_SAMPLE_SIZE_PX,
-} from "@cloche/domain";
+import { capturePhotoSchema, getSharpnessCrop, SHARPNESS_SAMPLE_SIZE_PX } from "@cloche/domain";
 import { File } from "expo-file-system";
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
@@ -66,14 +62,9 @@ async function pickPhoto(source: PhotoSource, format?: PhotoFormat): Promise<Loc
 }
 
 async function readSharpnessSample({ uri, width, height }: LocalPhoto): Promise<Uint8Array> {
-  const sidePx = Math.round(Math.min(width, height) * SHARPNESS_CROP_FRACTION);
+  const { left, top, sidePx } = getSharpnessCrop(width, height);
   const sample = await ImageManipulator.manipulate(uri)
-    .crop({
-      originX: Math.floor((width - sidePx) / 2),
-      originY: Math.floor((height - sidePx) / 2),
-      width: sidePx,
-      height: sidePx,
-    })
+    .crop({ originX: left, originY: top, width: sidePx, height: sidePx })
     // Android's bilinear filter aliases beyond a factor of two, which would measure as detail.
     .resize({ width: SHARPNESS_SAMPLE_SIZE_PX * 2 })
     .resize({ width: SHARPNESS_SAMPLE_SIZE_PX, height: SHARPNESS_SAMPLE_SIZE_PX })

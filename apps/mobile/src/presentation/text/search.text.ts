@@ -1,8 +1,8 @@
-import { normalizeSearchText } from "@cloche/guest-menu/search";
+import { normalizeSearchText, splitQueryWords } from "@cloche/guest-menu/search";
 
 /** Returns a test for text that contains every word of `query`, ignoring case and accents. */
 export function createSearchMatcher(query: string): (text: string) => boolean {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const words = splitQueryWords(query);
   if (words.length === 0) return () => true;
   return (text) => {
     const normalizedText = normalizeSearchText(text);

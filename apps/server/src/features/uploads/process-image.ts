@@ -1,8 +1,8 @@
 import {
   ApiError,
+  getSharpnessCrop,
   LIMITS,
   measureSharpness,
-  SHARPNESS_CROP_FRACTION,
   SHARPNESS_SAMPLE_SIZE_PX,
 } from "@cloche/domain";
 import sharp, { type OutputInfo, type Sharp } from "sharp";
@@ -53,8 +53,7 @@ function openPixels({ data, info: { width, height, channels } }: Pixels): Sharp 
 
 async function measurePixelSharpness(pixels: Pixels): Promise<number> {
   const { width, height } = pixels.info;
-  const sidePx = Math.ceil(Math.min(width, height) * SHARPNESS_CROP_FRACTION);
-  const [left, top] = [Math.floor((width - sidePx) / 2), Math.floor((height - sidePx) / 2)];
+  const { left, top, sidePx } = getSharpnessCrop(width, height);
   const sample = await openPixels(pixels)
     .extract({ left, top, width: sidePx, height: sidePx })
     .resize(SHARPNESS_SAMPLE_SIZE_PX, SHARPNESS_SAMPLE_SIZE_PX)
