@@ -62,7 +62,7 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
   let openRun: TextRun | null = null;
 
   function addRun(text: string, imageUrl: string | null, presentation: Presentation): TextRun {
-    const { style, prominence, roleHint, isLink, depth } = presentation;
+    const { style, prominence, roleHint, isControl, depth } = presentation;
     // A blank line separates products, except below a title.
     const isSeparated = followsBlankLine && runs.at(-1)?.prominence === 0;
     const lineDepth = isSeparated ? boundaryDepth - BLANK_LINE_DEPTH : boundaryDepth;
@@ -72,7 +72,7 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
       style,
       prominence,
       roleHint,
-      isLink,
+      isControl,
       depth,
       panelLabel,
       startsLine,

@@ -57,6 +57,20 @@ describe("layouts", () => {
       "<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>",
       "<button>TITLE <span>3 items</span></button><div>PRODUCTS</div>",
     ],
+    [
+      "an unknown currency after the amount",
+      '<div><h3>NAME</h3><p>DESCRIPTION</p><p class="price">PRICE KM</p></div>',
+    ],
+    [
+      "an unknown currency before the amount",
+      '<div><h3>NAME</h3><p>DESCRIPTION</p><p class="price">QPRICE</p></div>',
+    ],
+    ["the last dot of a leader before the price", "<p><b>NAME</b> .PRICE<br>DESCRIPTION</p>"],
+    [
+      "plain numbers and serving counts",
+      "<h3>NAME NUMBER</h3><p>DESCRIPTION</p>",
+      "<h2>TITLE</h2><p>each dish serves 2</p>PRODUCTS",
+    ],
     ["one line for each product", "<p>NAME – DESCRIPTION $PRICE</p>"],
   ])("reads %s", (_layout, productTemplate, categoryTemplate?: string) => {
     expect(parsePage(renderMenu(productTemplate, categoryTemplate)).categories).toMatchObject(
@@ -133,6 +147,25 @@ describe("layouts", () => {
     });
   });
 
+  it("learns a list of sizes that the products repeat", () => {
+    const html = renderMenu("<div><p>NAME</p><ul><li>Snack $PRICE<li>Bucket $40</ul></div>");
+    expect(parsePage(html).categories[0]?.items[0]).toMatchObject({
+      name: "Tomato soup",
+      variants: [
+        { name: "Snack", price: "6.50" },
+        { name: "Bucket", price: "40.00" },
+      ],
+    });
+  });
+
+  it("keeps a lowercase name whose classes differ from the others", () => {
+    const html = renderMenu('<h5 class="name">NAME <span>€PRICE</span></h5>').replace(
+      'class="name">Garlic',
+      'class="name vegan">garlic',
+    );
+    expect(summarizeDraft(parsePage(html))).toContain("To begin: garlic bread 4.00");
+  });
+
   it.each(['lang="XX"', 'data-lang-panel="XX"', 'class="lang-XX"'])(
     "reads only the page's language among siblings marked %s",
     (attribute) => {
@@ -152,50 +185,6 @@ describe("layouts", () => {
     expect(category?.items).toMatchObject(
       names.map((name) => ({ name, price: "0.00", flagged: true })),
     );
-  });
-});
-
-describe("categories", () => {
-  const renderProducts = (attributes: string, ...names: string[]) =>
-    names.map((name) => `<div ${attributes}><b>${name}</b> $3</div>`).join("");
-  const expectedLines = [
-    "Warm: Coffee 3.00",
-    "Warm: Tea 3.00",
-    "Chilled: Cola 3.00",
-    "Chilled: Juice 3.00",
-  ];
-
-  it("come from the tabs that show them", () => {
-    const html = `<nav><a href="#a">Warm</a><a href="#b">Chilled</a></nav>
-      <div id="a">${renderProducts("", "Coffee", "Tea")}</div><div id="b">${renderProducts("", "Cola", "Juice")}</div>`;
-    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
-  });
-
-  it("come from filter buttons over one list", () => {
-    const products = ["Coffee", "Cola", "Tea", "Juice"].map((name, index) =>
-      renderProducts(`data-category="c${index % 2}"`, name),
-    );
-    const html = `<button data-filter="c0">Warm</button><button data-filter="c1">Chilled</button><div>${products.join("")}</div>`;
-    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
-  });
-
-  it("give a price in their introduction to every product", () => {
-    const sides = ["Fries", "Rice", "Slaw"].map((name) => `<div><h3>${name}</h3></div>`).join("");
-    const html = `<section><h2>Sides</h2><p>Choose one<br><b>$4</b></p><div>${sides}</div></section>
-      <section>${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}</section>`;
-    expect(summarizeDraft(parsePage(html)).slice(0, 3)).toEqual([
-      "Sides: Fries 4.00",
-      "Sides: Rice 4.00",
-      "Sides: Slaw 4.00",
-    ]);
-  });
-
-  it("give their price to products without one", () => {
-    const html = `${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}<h2>Sides $4</h2><div><div><h3>Fries</h3></div><div><h3>Rice</h3></div></div>`;
-    expect(summarizeDraft(parsePage(html)).slice(-2)).toEqual([
-      "Sides: Fries 4.00",
-      "Sides: Rice 4.00",
-    ]);
   });
 });
 

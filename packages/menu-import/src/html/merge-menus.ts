@@ -29,13 +29,20 @@ function fillFromMarkup(
   markup: readonly ParsedCategory[],
 ): ParsedCategory[] {
   const shownByName = groupBy(listProducts(markup), getProductKey);
-  const headings = new Map(markup.map(({ name, products }) => [products[0], name]));
+  const shownCategories = new Map(
+    markup.flatMap((category) => category.products.map((product) => [product, category])),
+  );
   const categories: ParsedCategory[] = [];
+  const startedCategories = new Set<ParsedCategory>();
   for (const section of structured) {
     let categoryName = section.name;
     for (const product of section.products) {
       const shown = shownByName.get(getProductKey(product))?.shift();
-      if (markup.length > 1 || !categoryName) categoryName = headings.get(shown) || categoryName;
+      const shownCategory = shown && shownCategories.get(shown);
+      if (shownCategory && !startedCategories.has(shownCategory)) {
+        startedCategories.add(shownCategory);
+        if (markup.length > 1 || !categoryName) categoryName = shownCategory.name || categoryName;
+      }
       appendProduct(categories, categoryName, shown ? mergeProducts(product, shown) : product);
     }
   }

@@ -71,6 +71,13 @@ describe("structured data", () => {
     expect(draft.categories[0]?.items[0]?.price).toBe("6.00");
   });
 
+  it("takes a subcategory from the markup even if its first name differs there", async () => {
+    const names = ["Tomato", "Onion", "Fish", "Gazpacho from Seville", "Cucumber"];
+    const data = renderJsonLd(...names.map((name) => ({ name, offers: { price: 6 } })));
+    const markup = `${CARDS}<h2>Chilled</h2><div><h3>Gazpacho</h3>$6</div><div><h3>Cucumber</h3>$6</div>`;
+    expect(summarizeDraft(await parsePage(data + markup))).toContain("Chilled: Cucumber 6.00");
+  });
+
   it("is combined across scripts without repeats", async () => {
     const tomato = { name: "Tomato", offers: { price: 6 } };
     const html =
@@ -160,6 +167,19 @@ describe("embedded data", () => {
     ).toEqual(EXPECTED_LINES);
   });
 
+  it("leaves out the options in a flat list of products", async () => {
+    const data = {
+      items: [...items, { id: 4, name: "Rye bread", price: 1 }],
+      sections: [{ name: "Soups", itemIds: [1, 2, 3] }],
+      modifierGroups: [{ name: "Bread", options: [{ id: 4 }] }],
+    };
+    expect(
+      summarizeDraft(
+        await parsePage(`<script type="application/json">${JSON.stringify(data)}</script>`),
+      ),
+    ).toEqual(EXPECTED_LINES);
+  });
+
   it("is read from a literal without running its script", async () => {
     const script = `throw new Error(); const menu = { Soups: [{ name: 'Tomato', price: 6 }, { name: 'Onion', price: 7 }, { name: 'Fish', price: 9 },] };`;
     expect(summarizeDraft(await parsePage(`<script>${script}</script>`))).toEqual(EXPECTED_LINES);
@@ -226,6 +246,18 @@ it.each([
   [
     "the page numbers of a pictured menu",
     `<h1>Grill menu</h1>${[1, 2, 3, 4, 5, 6].map((number) => `<p>Page ${number} / 6`).join("")}`,
+    "no_items",
+  ],
+  [
+    "a directory of venues",
+    ["Burger Bar", "Pizza Yard", "Beer Hall"]
+      .map((name, index) => `<div><h3>${name}</h3><p>${index + 2} miles away</p>$4.50</div>`)
+      .join(""),
+    "no_items",
+  ],
+  [
+    "buttons that search for a cuisine",
+    `<h1>Food</h1>${"Pizza Burger Sushi Curry Tacos Salad Ramen Pasta".replace(/\w+/g, "<button>$&</button>")}`,
     "no_items",
   ],
   ["deep nesting", "<div>".repeat(IMPORT_LIMITS.nestingDepth + 1), "too_large"],

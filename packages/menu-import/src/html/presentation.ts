@@ -5,7 +5,7 @@ import type { ClassHints } from "./class-hints";
 /** How an element shows its text. Like elements under like ancestors share one object. */
 export interface Presentation extends Pick<
   TextRun,
-  "style" | "prominence" | "roleHint" | "isLink" | "depth"
+  "style" | "prominence" | "roleHint" | "isControl" | "depth"
 > {
   /** A `formatting` element changes only how text looks, and adds no level to the tree. */
   display: "none" | "formatting" | "inline" | "block";
@@ -20,8 +20,8 @@ export interface Presentation extends Pick<
 interface Traits {
   /** Font declarations, or a table cell's column. */
   variation: string;
-  /** A link that leaves the page, a `span` that only formats, or a container of several blocks. */
-  kind: "" | "link" | "formatting" | "container";
+  /** A button or a link that leaves the page, a `span` that only formats, or a container of blocks. */
+  kind: "" | "control" | "formatting" | "container";
 }
 
 function createTagSet(tags: string): Set<string> {
@@ -52,7 +52,7 @@ export function createRootPresentation(elements: readonly Element[]): Presentati
     selector: "",
     prominence: 0,
     roleHint: null,
-    isLink: false,
+    isControl: false,
     depth: 0,
     isInContent: hasCardFooters,
     children: new Map(),
@@ -69,7 +69,8 @@ function getKind({ name, attribs, children }: Element): Traits["kind"] {
     if (child.name === "br" && isPlainSpan) return "formatting";
     if (child.name !== "br" && ++blockCount > 1) return "container";
   }
-  return name === "a" && !attribs.href?.startsWith("#") ? "link" : "";
+  const leavesPage = name === "a" && !attribs.href?.startsWith("#");
+  return leavesPage || name === "button" ? "control" : "";
 }
 
 function getVariation({ name, attribs }: Element, siblingIndex: number): string {
@@ -119,7 +120,7 @@ function createPresentation(
     selector,
     prominence,
     roleHint,
-    isLink: parent.isLink || kind === "link",
+    isControl: parent.isControl || kind === "control",
     depth,
     isInContent: parent.isInContent || CONTENT_TAGS.has(tag),
     children: new Map(),

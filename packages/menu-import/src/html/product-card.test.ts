@@ -34,6 +34,7 @@ describe("a product's price", () => {
     ],
     ["no currency symbol, unlike the others", "9", { price: "9.00" }],
     ["a surcharge before it", "With bread for $1 more! $9", { price: "9.00", variants: [] }],
+    ["allergen numbers before it", "<span>3,11</span> $9", { price: "9.00", variants: [] }],
     ["a thousands point", "$12.500", { price: "12500.00" }],
     ["a thousands space", "12 990,-", { price: "12990.00" }],
     ["a market price", "Market price", { price: null, marketPrice: true, flagged: false }],

@@ -37,6 +37,17 @@ function isPriceList(entries: readonly NamedPriceGroup[], profiles: StyleProfile
   return getRatio(entries, isRepeated) > 0.5;
 }
 
+/** Whether two names are marked up as products of one list, even if a class such as a diet differs. */
+function isSiblingEntry(left: Entry, right: Entry): boolean {
+  return (
+    left.name.roleHint === "name" &&
+    right.name.roleHint === "name" &&
+    left.name.depth === right.name.depth &&
+    left.name.prominence === right.name.prominence &&
+    left.group?.first.style === right.group?.first.style
+  );
+}
+
 /** Whether `entry` is a heading or a remark that states a price, as in "Sides, $4 each". */
 function isPricedRemark(
   { name, group }: Entry,
@@ -50,6 +61,7 @@ function isPricedRemark(
     profile.distinctRatio <= 0.5 || (next?.name.roleHint === "name" && !name.roleHint);
   if (isOption && next && !next.group && next.name.style !== name.style) return true;
   if (profile.nameRatio > 0.5 && profile.nameCount > 2) return false;
+  if (next && isSiblingEntry({ name, group }, next)) return false;
   const sentenceScore = getSentenceScore(splitNameAndDescription(name.text)[0]);
   if (sentenceScore >= (profile.nameCount > 5 ? 4 : 1)) return true;
   if (!next || next.name.index - group.last.index > 3) return false;

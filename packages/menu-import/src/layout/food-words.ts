@@ -32,7 +32,8 @@ export const FOOD_WORD = new RegExp(
 
     kuřecí sýr omáčk poli?[eé]vk brambor hovězí vepřov pierogi zupa kurczak frytki ziemnia sałat
     csirke sajt leves burgony sült \\b(?:juha|supa)\\b [čcç]i?orb[aă] piletin pileć kobasic ćevap
-    pljeskav kr[ou]mpir \\bpui\\b cartofi brânz köfte tavuk peynir dürüm \\bpide\\b kahve çay
+    pljeskav odrezak \\briba\\b
+    kr[ou]mpir \\bpui\\b cartofi brânz köfte tavuk peynir dürüm \\bpide\\b kahve çay
 
     ayam nasi goreng \\bikan \\bsate\\b bakso \\bkopi\\b \\bteh\\b adobo
     cơm phở trà sữa bánh bún lẩu gà bò \\bheo\\b tôm thịt sườn xào nướng chiên

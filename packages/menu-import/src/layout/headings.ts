@@ -1,6 +1,7 @@
-import { createCounter, findMaxBy, splitBefore } from "../collections";
+import { createCounter, findMaxBy } from "../collections";
 import type { Card } from "./cards";
 import type { StyleProfiles } from "./style-profiles";
+import { findTabLabels, isInControlRow } from "./tab-labels";
 import { getCommonDepth, HEADING_PROMINENCE, type Token } from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
 import { CATEGORY_WORD } from "./vocabulary";
@@ -8,10 +9,26 @@ import { CATEGORY_WORD } from "./vocabulary";
 const MIN_HEADING_SCORE = 1.5;
 /** Enough for text in a style that heads other categories. */
 const MIN_REPEATED_HEADING_SCORE = 0.5;
-/** Seven words or more before any bracket. */
-const LONG_PHRASE = /^(?:[^ (]+ ){6}[^(]/;
+/** Seven words or more before any bracket. The letters of "S T A R T E R S" are not words. */
+const LONG_PHRASE = /^(?!\S \S \S )(?:[^ (]+ ){6}[^(]/;
 const MAX_HEADING_DISTANCE = 30;
 const COLUMN_TITLE = /^(?:items?|name|dish|description|n[or]\.?|gericht|beschreibung|zutaten)$/i;
+
+interface HeadingCandidate {
+  token: Token;
+  score: number;
+}
+
+/** Removes a subtitle that most headings share, such as "Our selection", as it names no category. */
+function removeSharedSubtitles(candidateLists: HeadingCandidate[][]): HeadingCandidate[][] {
+  const sectionCount = candidateLists.filter((candidates) => candidates.length > 0).length;
+  const countText = createCounter(candidateLists.flat().map(({ token }) => token.text));
+  const maxCount = Math.max(2, sectionCount * 0.6);
+  return candidateLists.map((candidates) => {
+    const distinct = candidates.filter(({ token }) => countText(token.text) <= maxCount);
+    return distinct.length > 0 ? distinct : candidates;
+  });
+}
 
 /** Finds the category heading, if there is one, between each card and the card before it. */
 export function findHeadings(
@@ -52,7 +69,7 @@ export function findHeadings(
     );
   }
 
-  const candidateLists = cards.map((card, index) => {
+  function listCandidates(card: Card, index: number): HeadingCandidate[] {
     const previous = cards[index - 1];
     return tokens
       .slice(Math.max((previous?.end ?? -1) + 1, card.start - MAX_HEADING_DISTANCE), card.start)
@@ -64,7 +81,23 @@ export function findHeadings(
       )
       .map((token) => ({ token, score: scoreHeading(token, card, previous) }))
       .filter(({ score }) => score >= MIN_REPEATED_HEADING_SCORE);
-  });
+  }
+
+  const candidateLists = removeSharedSubtitles(cards.map(listCandidates));
+  const ownCandidateLists = candidateLists.map((candidates) =>
+    candidates.filter(({ token }) => !isInControlRow(tokens, token)),
+  );
+  return new Map([
+    ...selectHeadings(tokens, cards, ownCandidateLists),
+    ...findTabLabels(tokens, cards, selectHeadings(tokens, cards, candidateLists)),
+  ]);
+}
+
+function selectHeadings(
+  tokens: readonly Token[],
+  cards: readonly Card[],
+  candidateLists: readonly HeadingCandidate[][],
+): Map<Card, Token> {
   const strongest = candidateLists.map((candidates) =>
     findMaxBy(
       candidates.filter(({ score }) => score >= MIN_HEADING_SCORE).reverse(),
@@ -75,9 +108,11 @@ export function findHeadings(
 
   const headings = new Map<Card, Token>();
   cards.forEach((card, index) => {
+    const headsOtherCategory = ({ style }: Token): boolean =>
+      countHeadings(style) > (style === strongest[index]?.token.style ? 1 : 0);
     // Of nested headings the innermost names the category, unless it reads like a remark.
     const innermost = candidateLists[index]?.findLast(({ token, score }) =>
-      countHeadings(token.style) > 1 && tokens[token.index + 1]?.kind !== "price"
+      headsOtherCategory(token) && tokens[token.index + 1]?.kind !== "price"
         ? getSentenceScore(token.text) < 2 && !LONG_PHRASE.test(token.text)
         : score >=
             (token.roleHint === "heading" || token.roleHint === "name" ? MIN_HEADING_SCORE : 4) &&
@@ -86,34 +121,7 @@ export function findHeadings(
     const heading = innermost ?? strongest[index];
     if (heading) headings.set(card, heading.token);
   });
-  distributeTabLabels(tokens, cards, headings);
   return headings;
-}
-
-/** Where a heading ends a row of labels, and as many panels follow, gives each panel its label. */
-function distributeTabLabels(
-  tokens: readonly Token[],
-  cards: readonly Card[],
-  headings: Map<Card, Token>,
-): void {
-  for (const section of splitBefore(cards, (card) => headings.has(card))) {
-    const heading = section[0] && headings.get(section[0]);
-    if (!heading) continue;
-    let start = heading.index;
-    let end = heading.index + 1;
-    while (tokens[start - 1]?.style === heading.style && end - start < MAX_HEADING_DISTANCE)
-      start--;
-    while (tokens[end]?.style === heading.style && end - start < MAX_HEADING_DISTANCE) end++;
-    const depths = section
-      .slice(1)
-      .map((card, index) => getCommonDepth(tokens, section[index]?.end ?? 0, card.start));
-    const panelDepth = Math.min(...depths);
-    const panelStarts = section.filter(
-      (_card, index) => index === 0 || depths[index - 1] === panelDepth,
-    );
-    if (panelStarts.length !== end - start || panelStarts.length === section.length) continue;
-    panelStarts.forEach((card, index) => headings.set(card, tokens[start + index] ?? heading));
-  }
 }
 
 function continuesHeading(tokens: readonly Token[], token: Token): boolean {

@@ -3,11 +3,14 @@ import { createCounter, groupBy, splitBefore } from "../collections";
 import { removeNumberSeries } from "./number-series";
 import { scanPrices, type PriceMatch, type ScannedRun } from "./scan-prices";
 import { findListHeight, getBoundaryDepth, type TextRun } from "./text-run";
+import { addUnknownCurrencyPrices } from "./unknown-currency";
 import { isSizeText } from "./vocabulary";
 
 const SYMBOL_ONLY = new RegExp(`^(?:${CURRENCY_SYMBOL_PATTERN})\\.?$`, "i");
 const MAX_SYMBOL_LENGTH = 7;
 const MIN_BARE_SECTION_LENGTH = 6;
+/** Two of the 14 allergen numbers, such as `3,11`, look like a price with cents. */
+const ALLERGEN_NUMBERS = /^\d{1,2},1[1-4]$/;
 const PRICE_LIST_SEPARATOR = /^ ?[/|] ?$/;
 
 function isCurrencySymbol(text: string): boolean {
@@ -78,6 +81,12 @@ function findBarePriceTags(pricedRuns: readonly ScannedRun[]): ScannedRun[] {
   });
 }
 
+/** Whether words surround `match`, as in "vodka, 18.21 bitters". */
+function isInsideSentence(text: string, { start, end }: PriceMatch): boolean {
+  const nextWord = /^ (\p{Ll}{3,})/u.exec(text.slice(end))?.[1];
+  return !!nextWord && !isSizeText(nextWord) && !isSizeText(text.slice(0, start));
+}
+
 /** Removes the matches that are not written the way this document writes its prices. */
 function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
   const allMatches = pricedRuns.flatMap(({ matches }) => matches);
@@ -85,6 +94,7 @@ function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
   const countSymbol = createCounter(allMatches.map((match) => match.currencySymbol.toLowerCase()));
   const usesCurrency = countEvidence("currency") > allMatches.length * 0.4;
   const usesBareNumbers = !usesCurrency && countEvidence("bare") > allMatches.length * 0.2;
+  const hasFewCents = countEvidence("cents") < allMatches.length * 0.3;
   const bareNumberRuns = new Set(
     usesBareNumbers || countEvidence("bare") === 0
       ? []
@@ -111,7 +121,13 @@ function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
       )
         return false;
       if (match.evidence === "bare") return usesBareNumbers || bareNumberRuns.has(scannedRun);
-      return !usesCurrency || (match.end === run.text.length && !match.amountText?.startsWith("0"));
+      if (!usesCurrency) return !hasFewCents || !isInsideSentence(run.text, match);
+      const amountText = match.amountText ?? "";
+      return (
+        match.end === run.text.length &&
+        !amountText.startsWith("0") &&
+        !ALLERGEN_NUMBERS.test(amountText)
+      );
     });
   });
 }
@@ -165,6 +181,7 @@ export function locatePrices(sourceRuns: readonly TextRun[]): ScannedRun[] {
     index,
     matches: scanPrices(run.text, runs[index + 1]?.text),
   }));
+  addUnknownCurrencyPrices(scannedRuns);
   const pricedRuns = scannedRuns.filter(({ matches }) => matches.length > 0);
   removeNumberSeries(runs, pricedRuns);
   removeUnconventionalPrices(pricedRuns);

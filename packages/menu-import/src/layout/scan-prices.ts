@@ -25,7 +25,7 @@ const NUMBER = new RegExp(
     /\d{1,3}(?: \d\d0)+(?:,\d\d)?(?=[.,] ?[-–]| ?[^\d\s.,/|])/, // 2 500 Ft
     /(?<=^\D{0,3})(?:\d \d{3}|\d{2,3} \d00)(?:,\d\d)?(?![\d.])/, // 1 295, where no name precedes it
     /\d+(?:[.,']\d+)*(?:k(?![\wč]))?/, // 1.234,50 or 25k
-    /(?<=[ $£€]|^)\.\d\d/, // .75
+    /(?<=[ $£€]|^)\.\d\d(?![.,]?\d)/, // .75, but not the last dot of a leader
   ]
     .map((pattern) => pattern.source)
     .join("|"),
@@ -37,6 +37,7 @@ const SYMBOL_AFTER = new RegExp(`(?:[.,][-–]+)? ?${SYMBOL}|[.,] ?[-–]+`, "iy
 const UNMARKED_NUMBER = / ?\d[\d.,]*(?:$| ?[/|])/y;
 const TIME_RANGE =
   /(?:[01]?\d|2[0-3])[.:][03]0 ?(?:[-–—]|bis|to|tot|till|à|a) ?(?:[01]?\d|2[0-4])[.:][03]0/;
+const SERVING_COUNT_PREFIX = /(?:\(for|serves|feeds) $/i;
 const DATE = /\b(?:19[1-9]|20[0-3])[1-9]\b|\b20[12]0\b/;
 /** After a number without a currency, these end the price. */
 const PRICE_END = new RegExp(
@@ -93,6 +94,7 @@ function classifyNumber(
   const isBare =
     /^[1-9]\d{0,5}(?:[.,]\d)?$/.test(amountText) &&
     !/(?:\(|\d[, ] ?)$/.test(text.slice(Math.max(0, start - 3), start)) &&
+    !SERVING_COUNT_PREFIX.test(textBefore) &&
     !/^1\/[2-4](?!\d)/.test(text.slice(start, start + 4)) &&
     !DATE.test(text) &&
     matchAt(PRICE_END, text, end);

@@ -24,6 +24,8 @@ export interface NamedPriceGroup {
 }
 
 const MAX_CANDIDATES_PER_SIDE = 12;
+/** An amount that remains in a text token was rejected as a product's price. */
+const SURCHARGE_AMOUNT = /[$£€] ?\d[\d.,]*$/;
 const ROLE_HINT_SCORES: Record<RoleHint, number> = {
   name: 1.5,
   heading: -1,
@@ -32,6 +34,11 @@ const ROLE_HINT_SCORES: Record<RoleHint, number> = {
   badge: -3,
   control: -3,
 };
+
+/** Whether `next` is a heading that ends the section of `token`. */
+function isHeadingAfter(token: Token, next: Token | undefined): boolean {
+  return !!next && next.prominence - token.prominence >= HEADING_PROMINENCE;
+}
 
 /** Lists the text around `group` that is no nearer, in the tree, to a neighbouring price. */
 function listCandidates(
@@ -51,6 +58,7 @@ function listCandidates(
     isInCard &&= getBoundaryDepth(tokens, index + 1) > cardDepth;
     const token = tokens[index];
     if (token?.kind !== "text") continue;
+    if (!isInCard && isHeadingAfter(token, candidates[0]?.token)) break;
     candidates.unshift({ token, isInCard, offset: -candidates.length - 1, score: 0 });
     if (candidates.length === MAX_CANDIDATES_PER_SIDE) break;
   }
@@ -84,6 +92,7 @@ function scoreAppearance({ token, isInCard }: Candidate): number {
     Math.min(2, token.prominence * 1.5) +
     (token.roleHint ? ROLE_HINT_SCORES[token.roleHint] : 0) +
     (isUppercase(name) ? 0.5 : 0) +
+    (SURCHARGE_AMOUNT.test(name) ? -3 : 0) +
     (isInCard ? 1.5 : 0) -
     getSentenceScore(name) * (token.prominence > 0 || token.roleHint === "name" ? 0.4 : 1)
   );

@@ -22,7 +22,7 @@ export interface TextRun {
   /** 0 for body text, `BOLD_PROMINENCE` for bold, `HEADING_PROMINENCE` to 3 for headings. */
   prominence: number;
   roleHint: RoleHint | null;
-  isLink: boolean;
+  isControl: boolean;
   startsLine: boolean;
   /** Depth of the run's element in the document tree. */
   depth: number;

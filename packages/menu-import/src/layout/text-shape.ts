@@ -4,7 +4,7 @@ import { CONTINUATION } from "./vocabulary";
 const UPPERCASE_LETTER = /\p{Lu}/u;
 const LOWERCASE_LETTER = /\p{Ll}/u;
 const NAME_SEPARATOR =
-  /(?: [-–—|•]|[:–—]|-(?= )| \/(?<=[A-Z] \/)(?= [a-z]))\s*| (?=\([^)]*,[^)]*,)/;
+  /(?: [-–—|•]|[:–—]|-(?= )| \/(?<=[A-Z] \/)(?= [a-z]))\s*| (?=\((?:[^)]*,[^)]*,|[^)]{45}))/;
 const OPEN_BRACKET = /\([^)]*$/;
 const UPPERCASE_NAME = /^([^\p{Ll}]*\p{Lu}{3}[^\p{Ll}( ]*) (?=\p{Lu}?\p{Ll}{2})/u;
 
@@ -21,6 +21,7 @@ export function getSentenceScore(text: string): number {
     (LOWERCASE_LETTER.test(text.charAt(0)) ? 1.5 : 0) +
     (".!。".includes(text.charAt(text.length - 1)) ? 1 : 0) +
     (text.endsWith("?") ? 2 : 0) +
+    (text.endsWith(")") && !text.includes("(") ? 2 : 0) +
     (CONTINUATION.test(text) ? 1.5 : 0)
   );
 }

@@ -1,13 +1,13 @@
-import { groupBy } from "../collections";
 import type { ParsedPrice } from "../parsed-menu";
 import { locatePrices } from "./locate-prices";
 import { HEADING_PROMINENCE, type TextRun, type Token } from "./text-run";
+import { findUnknownSizes } from "./unknown-sizes";
 import { CONTROL_TEXT, isPriceQualifier, isSizeText } from "./vocabulary";
 
 /** Product numbers (`12a.`, `#4`, `A1`) and allergen codes (`(a, g)`, `1,3,7`). */
 const CODE =
   /^(?:(?:#|N[or]\.? ?)?[A-Z]{0,2}-?\d{1,3} ?[a-f]?[.):]?|\(?\w{1,2}(?: ?, ?\w{1,2})+\)?|\((?![SML]\))\w{1,2}\))$/;
-const LEADERS = /(?:[._…·] ?){2,}|…/g;
+const LEADERS = /(?:[._…·] ?){2,}|…|-{3,}/g;
 const QUANTITY = /^\d[,.]\d+ ?l$/i;
 const ALPHANUMERIC = /[\p{L}\p{N}]/u;
 
@@ -26,21 +26,6 @@ function isSizeWordTitle(
   if (kind !== "size" || !startsLine || /\d/.test(text) || isPriceQualifier(text)) return false;
   const nextKind = tokens[index + 1]?.kind;
   return tokens[index - 1]?.kind !== "size" && nextKind !== "size" && nextKind !== "price";
-}
-
-/** Finds the unknown words that repeatedly continue a list of sizes: `Cup $3`, then `Bucket $9`. */
-function findUnknownSizes(tokens: readonly Token[]): Token[] {
-  const labels = tokens.filter(
-    ({ kind, index, style }) =>
-      kind === "text" &&
-      tokens[index - 2]?.kind === "size" &&
-      tokens[index - 2]?.style === style &&
-      tokens[index - 1]?.kind === "price" &&
-      tokens[index + 1]?.kind === "price",
-  );
-  return [...groupBy(labels, (label) => label.text).values()]
-    .filter((sameText) => sameText.length > 2)
-    .flat();
 }
 
 /** Splits `runs` into text, size, price and image tokens, and drops numbering and decoration. */
@@ -62,7 +47,7 @@ export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
       style: run.style,
       prominence: run.prominence,
       roleHint: run.roleHint,
-      isLink: run.isLink,
+      isControl: run.isControl,
       depth: run.depth,
       panelLabel: run.panelLabel,
     });

@@ -80,7 +80,7 @@ function isDishList(tokens: readonly Token[], sameStyle: readonly Token[]): bool
 /** Finds the names in a menu that shows no prices: the repeated style that reads most like dishes. */
 export function findUnpricedMenuNames(tokens: readonly Token[]): Token[] {
   const texts = tokens.filter(
-    (token) => token.kind === "text" && !token.isLink && (token.roleHint ?? "name") === "name",
+    (token) => token.kind === "text" && !token.isControl && (token.roleHint ?? "name") === "name",
   );
   const candidates = [...groupBy(texts, (token) => token.style).values()].filter((sameStyle) =>
     isDishList(tokens, sameStyle),

@@ -5,7 +5,7 @@ export function joinAlternatives(words: string): string {
 }
 
 const UNITS = joinAlternatives(`
-  fl oz ounces? lbs? kg gr? grs grams? ml cl dl lt? ltr lit(?:er|re|ro)s? cc cm inch(?:es)?
+  fl oz ounces? lbs? kg gr? grs grams? ml cl dl lt? ltr lit(?:er|re|ro)s? vol cc cm inch(?:es)?
   pcs? pieces? pièces? pz pzas? uds? st stk stück stuks? ks szt db adet шт гр? мл л 個 本 人前
 `);
 
@@ -27,9 +27,12 @@ const PRICE_QUALIFIERS = joinAlternatives(`
   fiyat цена ab desde dès vanaf od for or à_partir_de a_partir_de starting_at la le 税込 税抜 税別
 `);
 
-/** Matches, with `lastIndex` set, a unit that makes the number before it a quantity. */
+/**
+ * Matches, with `lastIndex` set, a unit that makes the number before it a quantity. In `150/50 g`,
+ * the weights of a dish and its side share one unit.
+ */
 export const UNIT_SUFFIX = new RegExp(
-  ` ?(?:[%"”″°]|(?:${UNITS}|k?cal|min|[ap]\\.?m|uhr|h|km|vol|abv)(?!\\p{L}))`,
+  ` ?(?:[%"”″°]|(?:${UNITS}|k?cal|min|[ap]\\.?m|uhr|h|km|abv|(?:/\\d+)+ ?(?:gr?|гр?))(?!\\p{L}))`,
   "iuy",
 );
 
@@ -68,7 +71,7 @@ export const MARKET_PRICE = new RegExp(
 
 /** Text before an amount that makes it a surcharge or a fee. */
 export const SURCHARGE_PREFIX = new RegExp(
-  `[+＋] ?$|プラス|(?:^|[ (*])(?:${joinAlternatives(`
+  `[+＋] ?$|プラス|(?:\\([^)]*|\\. )extra (?!large)[^.)]*$|(?:^|[ (*])(?:${joinAlternatives(`
     add(?!_to_(?:cart|bag|basket|order)) substitute additional surcharge upgrade suppl[eé]ment suppl suplemento aufpreis zzgl
     minimum min\\._order orders?_(?:over|above) delivery_(?:fee|charge) shipping corkage
     gift_(?:card|certificate|voucher)s? (?:sub)?total mindestbestellwert liefer\\S+ livraison
@@ -79,7 +82,7 @@ export const SURCHARGE_PREFIX = new RegExp(
 
 /** Text after an amount that makes it a surcharge, a discount or a recurring charge. */
 export const SURCHARGE_SUFFIX = new RegExp(
-  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis|out of 5|stars)(?:$|[.,!)])|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
+  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis|out of 5|stars)(?:$|[.,!)])|(?:delivery|service) (?:charge|fee)|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
     mo month yr year night user seat hour monat jahr nacht mois nuit mes mês año noche
   `)})\\b)`,
   "i",

@@ -1,7 +1,8 @@
 import { IMPORT_LIMITS } from "@cloche/domain";
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 import { parseMenu } from "../parse-menu";
 import { createPdf, type PdfText } from "../test/create-pdf";
+import { summarizeDraft } from "../test/summarize-draft";
 
 const STARTERS = {
   name: "Starters",
@@ -80,6 +81,95 @@ it("joins a price whose digits are in two fonts", async () => {
     { text: "1", x: 234.4, y: 130, isBold: true },
   ]);
   expect(categories[0]?.items[0]).toMatchObject({ price: "16.50", variants: [] });
+});
+
+it("reads two columns section by section when their headings span both", async () => {
+  const layOutSection = (name: string, top: number) => [
+    ...layOutCategory({ ...STARTERS, name }, 50, top),
+    ...layOutCategory(GRILL, 320, top).slice(1),
+  ];
+  const items = [...STARTERS.items, ...GRILL.items];
+  expect(
+    await parsePages([...layOutSection("Weekdays", 100), ...layOutSection("Weekends", 250)]),
+  ).toMatchObject({
+    categories: [
+      { name: "Weekdays", items },
+      { name: "Weekends", items },
+    ],
+  });
+});
+
+it("keeps the prices of a full-width section below two columns with their names", async () => {
+  const wideSection = layOutCategory(STARTERS, 50, 300)
+    .slice(1)
+    .map((text) => (text.x > 50 ? { ...text, x: 510 } : text));
+  const draft = await parsePages([
+    ...layOutCategory(STARTERS, 50, 100),
+    ...layOutCategory(GRILL, 320, 100),
+    { text: "Served until midnight", x: 200, y: 280, size: 16, isBold: true },
+    ...wideSection,
+  ]);
+  expect(draft.categories.at(-1)?.items).toMatchObject(STARTERS.items);
+});
+
+it("reads a price whose digits are drawn out of order", async () => {
+  const { categories } = await parsePages([
+    ...layOutCategory(STARTERS, 50, 100).map((text) =>
+      text.text === "6,50 €" ? { ...text, text: "6, 0 €" } : text,
+    ),
+    { text: "5", x: 248, y: 130 },
+  ]);
+  expect(categories).toMatchObject([STARTERS]);
+});
+
+describe("a menu priced in plain numbers", () => {
+  const names = [
+    "Tomato soup",
+    "Garlic bread",
+    "Fish cakes",
+    "Rib-eye steak",
+    "Half chicken",
+    "Sea bream",
+    "Lamb chops",
+  ];
+  const prices = [6, 4, 9, 27, 16, 21, 24];
+  const menu = [
+    { text: "Kitchen", x: 50, y: 70, size: 16 },
+    ...names.flatMap((text, index) => [
+      { text, x: 50, y: 100 + index * 40, isBold: true },
+      { text: String(prices[index]), x: 240, y: 100 + index * 40 },
+    ]),
+  ];
+
+  it.each([
+    ["a page number", [{ text: "12", x: 290, y: 800 }]],
+    [
+      "the numbers on photos",
+      [31, 45, 38].map((number, index) => ({
+        text: String(number),
+        x: 400,
+        y: 120 + index * 80,
+        size: 20,
+      })),
+    ],
+    ["the weights of a dish and its side", [{ text: "150/50 g", x: 160, y: 100 }]],
+  ])("does not take %s for a price", async (_kind, texts) => {
+    const draft = await parsePages([...menu, ...texts]);
+    expect(draft.categories[0]?.items).toMatchObject(
+      names.map((name, index) => ({ name, price: `${prices[index]}.00`, variants: [] })),
+    );
+  });
+
+  it("does not take a name from above a heading", async () => {
+    const draft = await parsePages([
+      ...menu,
+      { text: "Side Salad", x: 50, y: 380, isBold: true },
+      { text: "Cellar", x: 50, y: 420, size: 16 },
+      { text: "cava, brut, catalonia", x: 50, y: 450, isBold: true },
+      { text: "10", x: 240, y: 450 },
+    ]);
+    expect(summarizeDraft(draft)).toContain("Cellar: cava, brut, catalonia 10.00");
+  });
 });
 
 it("names variants after the sizes above their columns", async () => {

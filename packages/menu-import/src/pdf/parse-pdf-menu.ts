@@ -5,7 +5,9 @@ import { extractMenu } from "../layout/extract-menu";
 import type { TextRun } from "../layout/text-run";
 import { MenuImportError } from "../menu-import-error";
 import { readPdfText, type TextBox } from "./read-pdf-text";
-import { orderLines, type TextLine } from "./reading-order";
+import { orderLines } from "./reading-order";
+import { removeCaptionNumbers, removeDetachedNumbers } from "./stray-numbers";
+import { getStyle, type TextLine } from "./text-lines";
 
 /** A scan may still carry a page number or a watermark as text. */
 const MIN_TEXT_LAYER_LENGTH = 20;
@@ -23,10 +25,10 @@ function createRuns(lines: readonly TextLine[]): TextRun[] {
     line.map((box, index) => ({
       text: box.text.replace(/\s+/g, " ").trim(),
       imageUrl: null,
-      style: `${box.fontName} ${box.fontSize}`,
+      style: getStyle(box),
       prominence: Math.max(0, (box.fontSize / bodySize - 1) * PROMINENCE_PER_SIZE_RATIO),
       roleHint: null,
-      isLink: false,
+      isControl: false,
       startsLine: index === 0,
       depth: 1,
       boundaryDepth: index === 0 ? 1 : 1.5,
@@ -44,7 +46,8 @@ export async function parsePdfMenu(
   if (countCharacters(pages.flat()) < MIN_TEXT_LAYER_LENGTH) {
     throw new MenuImportError("scanned_pdf", "The PDF has no text layer");
   }
-  const categories = extractMenu(createRuns(pages.flatMap(orderLines)), true);
+  const lines = removeDetachedNumbers(removeCaptionNumbers(pages).flatMap(orderLines));
+  const categories = extractMenu(createRuns(lines), true);
   const draft = createDraft(categories, { languageTag, venueCurrency: options.venueCurrency });
   if (draft.categories.length === 0)
     throw new MenuImportError("no_items", "The PDF lists no products");

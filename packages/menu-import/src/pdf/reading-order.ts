@@ -1,55 +1,17 @@
 import { findMaxBy, splitBefore } from "../collections";
 import type { TextBox } from "./read-pdf-text";
+import {
+  endsWithNumber,
+  groupIntoLines,
+  hasWords,
+  isProductNumber,
+  type TextLine,
+} from "./text-lines";
 
-/** Boxes on one baseline, from left to right. */
-export type TextLine = TextBox[];
-
-// Gaps and offsets are in multiples of the font size.
-const BASELINE_TOLERANCE = 0.4;
-const MIN_WORD_GAP = 0.12;
-const MAX_WORD_GAP = 0.9;
 /** The share of lines, such as titles and footers, that may run across a gutter. */
 const MAX_CROSSING_RATIO = 0.3;
 const GUTTER_STEP_COUNT = 100;
 const MIN_HEADING_SCALE = 1.3;
-
-function continuesBox(previous: TextBox, box: TextBox, gap: number): boolean {
-  const hasSameFont = previous.fontName === box.fontName;
-  const hasSameSize = previous.fontSize === box.fontSize;
-  if (hasSameFont) return gap < (hasSameSize ? MAX_WORD_GAP : MIN_WORD_GAP);
-  // A PDF editor sets retyped characters, such as part of a price, in a new copy of the font.
-  return (
-    hasSameSize && gap < MIN_WORD_GAP && /\S$/.test(previous.text) && /^[\d.,a-z]/.test(box.text)
-  );
-}
-
-/** Joins the letters and words that a PDF positions one by one. */
-function joinAdjacentBoxes(boxes: readonly TextBox[]): TextLine {
-  const line: TextLine = [];
-  for (const box of boxes.toSorted((a, b) => a.left - b.left)) {
-    const previous = line.at(-1);
-    const gap = previous ? (box.left - previous.right) / box.fontSize : Infinity;
-    // Outlines and shadows draw the same text twice.
-    if (previous?.text.endsWith(box.text) && Math.abs(box.right - previous.right) < 1) continue;
-    if (previous && continuesBox(previous, box, gap)) {
-      previous.text += gap > MIN_WORD_GAP ? ` ${box.text}` : box.text;
-      previous.right = box.right;
-    } else line.push({ ...box });
-  }
-  return line;
-}
-
-function groupIntoLines(boxes: readonly TextBox[]): TextLine[] {
-  const lines: TextBox[][] = [];
-  for (const box of boxes.toSorted((a, b) => a.y - b.y)) {
-    const line = lines.at(-1);
-    const first = line?.[0];
-    if (first && box.y - first.y < Math.min(box.fontSize, first.fontSize) * BASELINE_TOLERANCE)
-      line.push(box);
-    else lines.push([box]);
-  }
-  return lines.map(joinAdjacentBoxes);
-}
 
 /** A column has both names and prices, unlike either side of the gap between names and prices. */
 function isColumn(boxes: readonly TextBox[], pageHasPrices: boolean): boolean {
@@ -59,14 +21,6 @@ function isColumn(boxes: readonly TextBox[], pageHasPrices: boolean): boolean {
     wordCount >= Math.max(3, priceCount * 0.4) &&
     (!pageHasPrices || priceCount >= Math.max(2, wordCount * 0.1))
   );
-}
-
-function hasWords(box: TextBox): boolean {
-  return /\p{L}{4}|\p{Lo}{2}/u.test(box.text);
-}
-
-function endsWithNumber(box: TextBox): boolean {
-  return /\d\D{0,4}$/.test(box.text.slice(-6));
 }
 
 /** Returns the x coordinate that divides `boxes` into two columns and crosses the fewest of them. */
@@ -108,6 +62,35 @@ function splitIntoSections(lines: readonly TextLine[]): TextLine[][] {
   return splitBefore(lines, (line) => headingLines.has(line));
 }
 
+/**
+ * Splits two columns into sections if their headings span both: all are in the left column, and the
+ * right one leaves a gap beside each.
+ */
+function splitAtSharedHeadings(band: readonly TextBox[], gutter: number): TextBox[][] {
+  const rightColumn = band.filter((box) => box.left >= gutter);
+  const maxFontSize = findMaxBy(rightColumn, (box) => box.fontSize)?.fontSize ?? Infinity;
+  const isHeading = (box: TextBox): boolean => box.fontSize > maxFontSize * 1.15 && hasWords(box);
+  const hasGap = ({ y, fontSize }: TextBox): boolean =>
+    rightColumn.every((box) => Math.abs(box.y - y) > fontSize * 0.75);
+  const sharesHeadings = band.filter(isHeading).every(hasGap);
+  return splitBefore(band, (box) => sharesHeadings && isHeading(box));
+}
+
+/** Splits `boxes` at `gutter`, keeping with the left column the prices before the right one's words. */
+function splitColumns(boxes: readonly TextBox[], gutter: number): TextBox[][] {
+  const rightWords = boxes
+    .filter((box) => box.left >= gutter && hasWords(box))
+    .sort((a, b) => a.left - b.left);
+  // The lower quartile, as a centred title can start further left than the column does.
+  const columnStart = rightWords[Math.floor(rightWords.length / 4)]?.left ?? Infinity;
+  const isLeftPrice = (box: TextBox): boolean =>
+    box.right < columnStart &&
+    !hasWords(box) &&
+    !rightWords.some((name) => isProductNumber(box, name));
+  const isLeft = (box: TextBox): boolean => box.left < gutter || isLeftPrice(box);
+  return [boxes.filter(isLeft), boxes.filter((box) => !isLeft(box))];
+}
+
 /** Orders a page's text as it is read: down each column, between the lines that span the columns. */
 export function orderLines(pageBoxes: readonly TextBox[]): TextLine[] {
   const lines = groupIntoLines(pageBoxes);
@@ -123,10 +106,10 @@ export function orderLines(pageBoxes: readonly TextBox[]): TextLine[] {
   const orderedLines: TextLine[] = [];
   let band: TextBox[] = [];
   const flushBand = (): void => {
-    orderedLines.push(
-      ...orderLines(band.filter((box) => box.left < gutter)),
-      ...orderLines(band.filter((box) => box.left >= gutter)),
+    const columns = splitAtSharedHeadings(band, gutter).flatMap((section) =>
+      splitColumns(section, gutter),
     );
+    orderedLines.push(...columns.flatMap(orderLines));
     band = [];
   };
   for (const line of lines) {

@@ -89,12 +89,20 @@ function findImageUrl(object: JsonObject): string | null {
   return getImageUrl(object[keys.find((key) => LARGE_IMAGE_KEY.test(key)) ?? keys[0] ?? ""]);
 }
 
+function listOptionIds(modifierGroups: unknown): string[] {
+  return listObjects(modifierGroups)
+    .flatMap((group) => Object.values(group).flatMap((value) => listObjects(value)))
+    .map((option) => getPlainText(option.id))
+    .filter(Boolean);
+}
+
 /** Finds products, as objects with a name and a price, anywhere in an application's data. */
 export function extractEmbeddedMenu(documents: readonly unknown[]): ParsedCategory[] {
   const foundProducts: FoundProduct[] = [];
   /** Names by their object's ID, and by the IDs that their object lists. */
   const namesById = new Map<string, string>();
   const namesByMemberId = new Map<string, string>();
+  const optionIds = new Set<string>();
   let currencySymbol = "";
 
   function visitValue(value: unknown, parentName: string, parentKey: string, depth: number): void {
@@ -115,8 +123,9 @@ export function extractEmbeddedMenu(documents: readonly unknown[]): ParsedCatego
         if (name && Array.isArray(child) && /ids$/i.test(key)) {
           for (const id of child) namesByMemberId.set(getPlainText(id), name);
         }
-        if (typeof child === "object" && !MODIFIERS_KEY.test(key))
-          visitValue(child, listName, key, depth + 1);
+        if (typeof child !== "object") continue;
+        if (MODIFIERS_KEY.test(key)) listOptionIds(child).forEach((id) => optionIds.add(id));
+        else visitValue(child, listName, key, depth + 1);
       }
     }
   }
@@ -138,8 +147,12 @@ export function extractEmbeddedMenu(documents: readonly unknown[]): ParsedCatego
     price.currencySymbol = currencySymbol;
     if (usesCents) price.amountText = (Number(price.amountText) / 100).toFixed(2);
   }
+  // A flat list of products can include their options, which no category lists.
+  const menuProducts = foundProducts.filter(
+    (found) => !optionIds.has(getPlainText(found.source.id)) || getCategoryName(found) !== "",
+  );
   // Application state often holds a product twice: under its category and in a flat list.
-  return [...groupBy(foundProducts, getCategoryName)].map(([name, members]) => ({
+  return [...groupBy(menuProducts, getCategoryName)].map(([name, members]) => ({
     name,
     products: [
       ...new Map(

@@ -1,0 +1,83 @@
+import { describe, expect, it } from "vitest";
+import { parsePage, renderMenu } from "../test/render-menu";
+import { summarizeDraft } from "../test/summarize-draft";
+
+function getCategoryNames(html: string) {
+  return parsePage(html).categories.map(({ name }) => name);
+}
+
+describe("categories", () => {
+  const renderProducts = (attributes: string, ...names: string[]) =>
+    names.map((name) => `<div ${attributes}><b>${name}</b> $3</div>`).join("");
+  const expectedLines = [
+    "Warm: Coffee 3.00",
+    "Warm: Tea 3.00",
+    "Chilled: Cola 3.00",
+    "Chilled: Juice 3.00",
+  ];
+
+  it("come from the tabs that show them", () => {
+    const html = `<nav><a href="#a">Warm</a><a href="#b">Chilled</a></nav>
+      <div id="a">${renderProducts("", "Coffee", "Tea")}</div><div id="b">${renderProducts("", "Cola", "Juice")}</div>`;
+    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
+  });
+
+  it("come from filter buttons over one list", () => {
+    const products = ["Coffee", "Cola", "Tea", "Juice"].map((name, index) =>
+      renderProducts(`data-category="c${index % 2}"`, name),
+    );
+    const html = `<button data-filter="c0">Warm</button><button data-filter="c1">Chilled</button><div>${products.join("")}</div>`;
+    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
+  });
+
+  it("give a price in their introduction to every product", () => {
+    const sides = ["Fries", "Rice", "Slaw"].map((name) => `<div><h3>${name}</h3></div>`).join("");
+    const html = `<section><h2>Sides</h2><p>Choose one<br><b>$4</b></p><div>${sides}</div></section>
+      <section>${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}</section>`;
+    expect(summarizeDraft(parsePage(html)).slice(0, 3)).toEqual([
+      "Sides: Fries 4.00",
+      "Sides: Rice 4.00",
+      "Sides: Slaw 4.00",
+    ]);
+  });
+
+  it("give their price to products without one", () => {
+    const html = `${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}<h2>Sides $4</h2><div><div><h3>Fries</h3></div><div><h3>Rice</h3></div></div>`;
+    expect(summarizeDraft(parsePage(html)).slice(-2)).toEqual([
+      "Sides: Fries 4.00",
+      "Sides: Rice 4.00",
+    ]);
+  });
+
+  it("are not named after a subtitle that they all share", () => {
+    const titles = ["Warm", "Chilled", "Frozen"];
+    const sections = titles.map(
+      (title) =>
+        `<h2>${title}</h2><h3>Our selection</h3><div>${renderProducts("", `${title} coffee`, `${title} tea`)}</div>`,
+    );
+    expect(getCategoryNames(sections.join(""))).toEqual(titles);
+  });
+
+  it("are not named after one of several filter links", () => {
+    const links = ["All", "Drinks", "Cakes"].map((label) => `<a href="?${label}">${label}</a>`);
+    const html = `<h2>Counter</h2><div class="title">${links.join("")}</div><div>${renderProducts("", "Coffee", "Tea", "Brownie")}</div>`;
+    expect(getCategoryNames(html)).toEqual(["Counter"]);
+  });
+
+  it("take the text in the style of another heading over a caption", () => {
+    const html = renderMenu(
+      "<tr><td>NAME<td>$PRICE",
+      "<table><tr><th>TITLE PRODUCTS</table>",
+    ).replace("</table><table>", "</table><table><caption>Please note</caption>");
+    expect(getCategoryNames(html)).toEqual(["To begin", "From the grill"]);
+  });
+
+  it("come from letter-spaced headings", () => {
+    const titles = ["M o r n i n g s", "E v e n i n g s"];
+    const sections = titles.map(
+      (title, index) =>
+        `<h4>${title}</h4>${renderProducts("", `Coffee ${"AB"[index]}`, `Tea ${"AB"[index]}`)}`,
+    );
+    expect(getCategoryNames(`<h3>Our drinks</h3>${sections.join("")}`)).toEqual(titles);
+  });
+});
