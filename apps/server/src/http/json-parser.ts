@@ -14,7 +14,7 @@ const JSON_LIMITS = {
   propertiesPerObject: 1000,
 };
 
-const MIN_LARGE_BODY_LENGTH = 256 * 1024;
+const MIN_LARGE_BODY_LENGTH = 16 * 1024;
 
 type JsonMeasure = keyof typeof JSON_LIMITS;
 
