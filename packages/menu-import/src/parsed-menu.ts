@@ -26,6 +26,13 @@ export function listProducts(categories: readonly ParsedCategory[]): ParsedProdu
   return categories.flatMap((category) => category.products);
 }
 
+export function countPriced(categories: readonly ParsedCategory[]): number {
+  return categories.reduce(
+    (count, { products }) => count + products.filter(({ prices }) => prices.length > 0).length,
+    0,
+  );
+}
+
 /** Appends `product` to the last category if that is named `categoryName`, else to a new one. */
 export function appendProduct(
   categories: ParsedCategory[],

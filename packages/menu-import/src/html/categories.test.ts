@@ -72,6 +72,30 @@ describe("categories", () => {
     expect(getCategoryNames(html)).toEqual(["To begin", "From the grill"]);
   });
 
+  it("are not named after plain text beside their heading", () => {
+    const html = renderMenu(
+      "<div><h3>NAME</h3>$PRICE</div>",
+      '<div class="category-heading"><h2>TITLE</h2><span>3 choices</span></div><div>PRODUCTS</div>',
+    );
+    expect(getCategoryNames(html)).toEqual(["To begin", "From the grill"]);
+  });
+
+  it("come from a heading inside their first product's element", () => {
+    const html = renderMenu(
+      "<div><div><h4>NAME</h4>$PRICE</div></div>",
+      "<h3>TITLE</h3>PRODUCTS",
+    ).replace(/(<h3>.*?<\/h3>)<div>/g, "<div>$1");
+    expect(getCategoryNames(html)).toEqual(["To begin", "From the grill"]);
+  });
+
+  it("come from a label on each product of one list", () => {
+    const products = ["Coffee", "Cola", "Tea", "Juice"].map(
+      (name, index) =>
+        `<div><p class="product-category">${index % 2 ? "Chilled" : "Warm"}</p><h3>${name}</h3>$3</div>`,
+    );
+    expect(summarizeDraft(parsePage(products.join("")))).toEqual(expectedLines);
+  });
+
   it("come from letter-spaced headings", () => {
     const titles = ["M o r n i n g s", "E v e n i n g s"];
     const sections = titles.map(

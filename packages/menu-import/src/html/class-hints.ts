@@ -16,7 +16,10 @@ const ROLE_PATTERNS: [RoleHint, RegExp][] = [
   ["price", /(?:price|preis|prix|precio|preco|prezzo|prijs|pris|cena|cost|amount)(?: |$)/],
   ["description", /(?:\bdes|desc|descr|description|ingredients?|note|excerpt)(?: |$)/],
   ["badge", /(?:badge|\btags?|_tags?|ribbon|allergens?|rating|eyebrow|kicker)(?: |$)/],
-  ["heading", /(?:section|category|categorie|cat|group)[-_]*(?:title|name|heading)(?: |$)/],
+  [
+    "heading",
+    /(?:section|category|categorie|cat|group)[-_]*(?:title|name|heading)(?: |$)|[-_]category$/,
+  ],
   ["name", /(?<!sub[-_]?)(?:name|title|titel|titre|titulo|nombre|nome|naam|nazev)(?: |$)/],
   ["control", /(?:\bbtn|\bbutton)(?: |$)/],
 ];

@@ -176,6 +176,48 @@ describe("layouts", () => {
     },
   );
 
+  it("leaves out the products that the page's navigation features", () => {
+    const header =
+      "<header><ul><li><h3>Pepperoni pizza</h3>$15<li><h3>Cheese pizza</h3>$12</ul></header>";
+    const html = header + renderMenu("<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>");
+    expect(parsePage(html).categories).toMatchObject(EXPECTED_CATEGORIES);
+  });
+
+  it("reads a name that is only a quantity", () => {
+    const html = renderMenu('<div><p class="title">NAME</p><p>DESCRIPTION</p>$PRICE</div>').replace(
+      "Calamari",
+      "20 pieces",
+    );
+    expect(summarizeDraft(parsePage(html))).toContain("To begin: 20 pieces 9.00");
+  });
+
+  it.each([
+    ["a number with decimals", "fried, with 18.21 bitters"],
+    ["an extra charge", "Fried. Extra dip: 1.50"],
+    ["a delivery charge", "fried, with a $2 delivery charge"],
+  ])("does not read %s in a description as a price", (_kind, description) => {
+    const html = renderMenu("<h3>NAME NUMBER</h3><p>DESCRIPTION</p>").replace(
+      "fried, with lemon and aioli",
+      () => description,
+    );
+    expect(parsePage(html).categories[0]?.items.at(-1)).toMatchObject({
+      name: "Calamari",
+      description,
+      price: "9.00",
+    });
+  });
+
+  it("reads a menu without prices in two card designs", () => {
+    const renderCards = (design: string, names: string[]) =>
+      names.map((name) => `<div class="${design}"><h3>${name}</h3></div>`).join("");
+    const dishes = ["Beef", "Lamb", "Fish", "Tofu"].flatMap((name) => [
+      `${name} curry`,
+      `${name} pie`,
+    ]);
+    const html = `<h2>Mains</h2>${renderCards("wide", dishes)}<h2>Drinks</h2>${renderCards("tall", ["Espresso", "Mocha", "Green tea"])}`;
+    expect(parsePage(html).categories.map(({ items }) => items.length)).toEqual([8, 3]);
+  });
+
   it("flags every product of a menu without prices", () => {
     const names = ["Beef", "Lamb", "Fish", "Tofu"].flatMap((name) => [
       `${name} curry`,

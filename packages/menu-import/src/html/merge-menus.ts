@@ -2,6 +2,7 @@ import { getNameKey } from "@cloche/domain";
 import { groupBy } from "../collections";
 import {
   appendProduct,
+  countPriced,
   listProducts,
   type ParsedCategory,
   type ParsedProduct,
@@ -60,7 +61,8 @@ export function mergeMenus(
   const isSubset =
     shownNames.size > describedByName.size &&
     [...describedByName.keys()].every((name) => shownNames.has(name));
-  if (!isSubset && described.length > shownNames.size * MIN_COVERAGE)
+  const lacksPrices = countPriced(structured) < countPriced(markup) / 2;
+  if (!isSubset && !lacksPrices && described.length > shownNames.size * MIN_COVERAGE)
     return fillFromMarkup(structured, markup);
 
   return markup.map(({ name, products }) => ({

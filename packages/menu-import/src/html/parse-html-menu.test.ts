@@ -78,6 +78,11 @@ describe("structured data", () => {
     expect(summarizeDraft(await parsePage(data + markup))).toContain("Chilled: Cucumber 6.00");
   });
 
+  it("gives way to the markup when it has no prices", async () => {
+    const data = renderJsonLd({ name: "Tomate" }, { name: "Oignon" }, { name: "Poisson" });
+    expect(summarizeDraft(await parsePage(data + CARDS))).toEqual(EXPECTED_LINES);
+  });
+
   it("is combined across scripts without repeats", async () => {
     const tomato = { name: "Tomato", offers: { price: 6 } };
     const html =

@@ -5,7 +5,7 @@ import { extractMenu } from "../layout/extract-menu";
 import { HEADING_PROMINENCE, type TextRun } from "../layout/text-run";
 import { CATEGORY_WORD, MENU_WORD, OTHER_PAGE_TITLE } from "../layout/vocabulary";
 import { MenuImportError } from "../menu-import-error";
-import type { ParsedCategory } from "../parsed-menu";
+import { countPriced, type ParsedCategory } from "../parsed-menu";
 import { extractEmbeddedMenu } from "../structured/embedded-data";
 import { readMicrodata } from "../structured/microdata";
 import { extractSchemaOrgMenu } from "../structured/schema-org";
@@ -29,13 +29,6 @@ export interface HtmlMenuOptions {
 const SPARSE_MARKUP_PRODUCT_COUNT = 15;
 /** A page with scripts and less text than this is built by them. */
 const SCRIPTED_PAGE_TEXT_LENGTH = 200;
-
-function countPriced(categories: readonly ParsedCategory[]): number {
-  return categories.reduce(
-    (count, { products }) => count + products.filter(({ prices }) => prices.length > 0).length,
-    0,
-  );
-}
 
 function selectMenu(
   { root, elements }: HtmlDocument,

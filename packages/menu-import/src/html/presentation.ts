@@ -13,6 +13,7 @@ export interface Presentation extends Pick<
   selector: string;
   /** Whether a `footer` here belongs to a section or card, not to the page. */
   isInContent: boolean;
+  isInPageHeader: boolean;
   children: Map<string, Presentation>;
 }
 
@@ -41,6 +42,7 @@ const TAG_PROMINENCE = new Map([
   ...["caption", "legend", "summary", "lh"].map((tag) => [tag, 2.4] as const),
   ...["b", "strong", "th", "dt", "big"].map((tag) => [tag, BOLD_PROMINENCE] as const),
 ]);
+const MAX_PAGE_HEADER_DEPTH = 4;
 const FONT_DECLARATION = /(?:font-size|font-weight|font-style|(?<!-)color) ?:[^;]+|line-through/g;
 const BOLD_DECLARATION = /font-weight ?: ?(?:bold|[6-9]00)/;
 
@@ -55,6 +57,7 @@ export function createRootPresentation(elements: readonly Element[]): Presentati
     isControl: false,
     depth: 0,
     isInContent: hasCardFooters,
+    isInPageHeader: false,
     children: new Map(),
   };
 }
@@ -86,6 +89,8 @@ function getDisplay(
   { kind, variation }: Traits,
 ): Presentation["display"] {
   if (SKIPPED_TAGS.has(tag) || (tag === "footer" && !parent.isInContent)) return "none";
+  // A list in the page's header is navigation, even if it features a few products.
+  if (tag === "ul" && parent.isInPageHeader) return "none";
   if (hints.isIgnored && tag !== "body") return "none";
   if (variation.includes("line-through")) return "none";
   if (kind === "formatting") return kind;
@@ -104,6 +109,7 @@ function createPresentation(
   const prominence = tag === "small" ? 0 : Math.max(parent.prominence, ownProminence);
   // A hint describes one piece of text, so it does not pass through a container of several.
   const roleHint = kind === "container" ? null : (hints.roleHint ?? parent.roleHint);
+  const isInContent = parent.isInContent || CONTENT_TAGS.has(tag);
   let { style, selector, depth } = parent;
   if (kind === "formatting") {
     const format = ` ${tag === "b" ? "strong" : tag}${hints.sharedNames}${variation}`;
@@ -122,7 +128,10 @@ function createPresentation(
     roleHint,
     isControl: parent.isControl || kind === "control",
     depth,
-    isInContent: parent.isInContent || CONTENT_TAGS.has(tag),
+    isInContent,
+    isInPageHeader:
+      !isInContent &&
+      (parent.isInPageHeader || (tag === "header" && depth <= MAX_PAGE_HEADER_DEPTH)),
     children: new Map(),
   };
 }

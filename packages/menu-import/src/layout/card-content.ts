@@ -1,4 +1,4 @@
-import { createCounter, findMaxBy } from "../collections";
+import { createCounter, findMaxBy, getRatio } from "../collections";
 import type { Card } from "./cards";
 import { getCommonDepth, HEADING_PROMINENCE, type Token } from "./text-run";
 import { splitNameAndDescription } from "./text-shape";
@@ -59,6 +59,21 @@ export function getCardText(
   if (description) return { name: fullName, description };
   const [name, inlineDescription] = splitNameAndDescription(fullName);
   return { name, description: inlineDescription };
+}
+
+/** Returns the category that each card states, or an empty list unless most cards state one. */
+export function findStatedCategories(
+  tokens: readonly Token[],
+  cards: readonly Card[],
+): (string | undefined)[] {
+  const names = cards.map(
+    ({ start, end, name }) =>
+      tokens
+        .slice(start, end + 1)
+        .find((token) => token.kind === "text" && token.roleHint === "heading" && token !== name)
+        ?.text,
+  );
+  return getRatio(names, Boolean) > 0.8 && new Set(names).size <= cards.length / 2 ? names : [];
 }
 
 /** Finds each card's photo: inside the card, or else next to it if most cards have one there. */

@@ -1,7 +1,7 @@
 import { groupBy } from "../collections";
 import { isMenu } from "../is-menu";
 import { appendProduct, listProducts, type ParsedCategory, type ParsedPrice } from "../parsed-menu";
-import { findPhotoUrls, getCardText } from "./card-content";
+import { findPhotoUrls, findStatedCategories, getCardText } from "./card-content";
 import { createCards, type Card } from "./cards";
 import { findEntries } from "./entries";
 import { findHeadings, getHeadingText } from "./headings";
@@ -37,6 +37,9 @@ function createCategories(
   const photoUrls = findPhotoUrls(tokens, cards);
   const panelCount = new Set(cards.map((card) => card.name.panelLabel).filter(Boolean)).size;
   const prefersPanels = panelCount > headings.size;
+  const headingTextCount = new Set([...headings.values()].map(({ text }) => text)).size;
+  const statedCategories =
+    Math.max(panelCount, headingTextCount) > 1 ? [] : findStatedCategories(tokens, cards);
   const categories: ParsedCategory[] = [];
   let categoryName = "";
   let categoryPrices: ParsedPrice[] = [];
@@ -59,15 +62,15 @@ function createCategories(
     if (heading || sizes.length > 1) columnLabels = sizes.map((token) => token.text);
 
     const endIndex = next ? (headings.get(next)?.index ?? next.start) : card.end + 2;
-    appendProduct(categories, categoryName, {
+    appendProduct(categories, statedCategories[index] ?? categoryName, {
       ...getCardText(tokens, card, endIndex),
       prices:
         card.prices.length > 0 ? applyColumnLabels(card.prices, columnLabels) : categoryPrices,
       imageUrl: photoUrls[index] ?? null,
     });
   });
-  if (!prefersPanels) return categories;
-  // Filter buttons select from one list, in which a category's products need not be adjacent.
+  if (!prefersPanels && statedCategories.length === 0) return categories;
+  // In one list that filter buttons or labels divide, a category's products need not be adjacent.
   return [...groupBy(categories, (category) => category.name)].map(([name, parts]) => ({
     name,
     products: listProducts(parts),

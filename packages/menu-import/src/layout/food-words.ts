@@ -11,7 +11,7 @@ export const FOOD_WORD = new RegExp(
     lager \\bale\\b \\bipa\\b stout pilsner cider duck crab lobster oyster sausage waffle pancake \\bpie\\b
     shake smoothie toast bagel muffin donut brownie croissant omelet \\bwings\\b \\bribs\\b nugget
 
-    masala paneer tikka tandoor \\bnaan \\bdosa samosa bir[iy]+ani \\bdal\\b lassi\\b k[ae]ba[bp] shawarma
+    mutton masala paneer tikka tandoor \\bnaan \\bdosa samosa bir[iy]+ani \\bdal\\b lassi\\b k[ae]ba[bp] shawarma
     falafel hummus gyros souvlaki tofu ramen udon sashimi tempura teriyaki gyoza dumpling kimchi mango
 
     mozzarella spaghetti margherita capricciosa calzone carbonara lasagn ravioli risotto gnocchi

@@ -106,20 +106,26 @@ function selectHeadings(
   );
   const countHeadings = createCounter(strongest.map((candidate) => candidate?.token.style));
 
+  /** Of nested headings the innermost names the category, unless it reads like a remark. */
+  function canBeInnermost({ token, score }: HeadingCandidate, outer: Token | undefined): boolean {
+    const headsOtherCategory = countHeadings(token.style) > (token.style === outer?.style ? 1 : 0);
+    if (headsOtherCategory && tokens[token.index + 1]?.kind !== "price")
+      return getSentenceScore(token.text) < 2 && !LONG_PHRASE.test(token.text);
+    // Plain text beside a heading, such as a product count, inherits the hint of their parent.
+    const inheritsHint =
+      token.prominence === 0 && !!outer?.prominence && token.roleHint === outer.roleHint;
+    const hasHint = (token.roleHint === "heading" || token.roleHint === "name") && !inheritsHint;
+    return score >= (hasHint ? MIN_HEADING_SCORE : 4) && getSentenceScore(token.text) < 0.5;
+  }
+
   const headings = new Map<Card, Token>();
   cards.forEach((card, index) => {
-    const headsOtherCategory = ({ style }: Token): boolean =>
-      countHeadings(style) > (style === strongest[index]?.token.style ? 1 : 0);
-    // Of nested headings the innermost names the category, unless it reads like a remark.
-    const innermost = candidateLists[index]?.findLast(({ token, score }) =>
-      headsOtherCategory(token) && tokens[token.index + 1]?.kind !== "price"
-        ? getSentenceScore(token.text) < 2 && !LONG_PHRASE.test(token.text)
-        : score >=
-            (token.roleHint === "heading" || token.roleHint === "name" ? MIN_HEADING_SCORE : 4) &&
-          getSentenceScore(token.text) < 0.5,
+    const outer = strongest[index]?.token;
+    const innermost = candidateLists[index]?.findLast((candidate) =>
+      canBeInnermost(candidate, outer),
     );
-    const heading = innermost ?? strongest[index];
-    if (heading) headings.set(card, heading.token);
+    const heading = innermost?.token ?? outer;
+    if (heading) headings.set(card, heading);
   });
   return headings;
 }

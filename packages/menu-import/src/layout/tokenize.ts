@@ -1,3 +1,4 @@
+import { getRatio, groupBy } from "../collections";
 import type { ParsedPrice } from "../parsed-menu";
 import { locatePrices } from "./locate-prices";
 import { HEADING_PROMINENCE, type TextRun, type Token } from "./text-run";
@@ -7,7 +8,7 @@ import { CONTROL_TEXT, isPriceQualifier, isSizeText } from "./vocabulary";
 /** Product numbers (`12a.`, `#4`, `A1`) and allergen codes (`(a, g)`, `1,3,7`). */
 const CODE =
   /^(?:(?:#|N[or]\.? ?)?[A-Z]{0,2}-?\d{1,3} ?[a-f]?[.):]?|\(?\w{1,2}(?: ?, ?\w{1,2})+\)?|\((?![SML]\))\w{1,2}\))$/;
-const LEADERS = /(?:[._…·] ?){2,}|…|-{3,}/g;
+const LEADERS = /(?:[._…·] ?){2,}|…/g;
 const QUANTITY = /^\d[,.]\d+ ?l$/i;
 const ALPHANUMERIC = /[\p{L}\p{N}]/u;
 
@@ -26,6 +27,15 @@ function isSizeWordTitle(
   if (kind !== "size" || !startsLine || /\d/.test(text) || isPriceQualifier(text)) return false;
   const nextKind = tokens[index + 1]?.kind;
   return tokens[index - 1]?.kind !== "size" && nextKind !== "size" && nextKind !== "price";
+}
+
+/** Finds the sizes that are marked up like most product names, as "20 pieces" is under "Wings". */
+function findSizesUsedAsNames(tokens: readonly Token[]): Token[] {
+  const names = tokens.filter(({ roleHint, startsLine }) => roleHint === "name" && startsLine);
+  return [...groupBy(names, ({ style }) => style).values()]
+    .filter((sameStyle) => getRatio(sameStyle, ({ kind }) => kind === "text") > 0.7)
+    .flat()
+    .filter(({ kind, style, index }) => kind === "size" && tokens[index - 1]?.style !== style);
 }
 
 /** Splits `runs` into text, size, price and image tokens, and drops numbering and decoration. */
@@ -77,6 +87,7 @@ export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
   for (const token of tokens) {
     if (isSizeWordTitle(tokens, token)) token.kind = "text";
   }
+  for (const token of findSizesUsedAsNames(tokens)) token.kind = "text";
   for (const token of findUnknownSizes(tokens)) token.kind = "size";
   return tokens;
 }

@@ -1,7 +1,7 @@
 import { findMaxBy, getRatio, groupBy } from "../collections";
 import { FOOD_WORD } from "./food-words";
 import type { StyleProfiles } from "./style-profiles";
-import type { Token } from "./text-run";
+import { HEADING_PROMINENCE, type Token } from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
 import { CATEGORY_WORD } from "./vocabulary";
 
@@ -77,19 +77,32 @@ function isDishList(tokens: readonly Token[], sameStyle: readonly Token[]): bool
   );
 }
 
+/** Whether `sameStyle` holds more dishes, at the heading level of `names` but in another card design. */
+function continuesDishList([name]: readonly Token[], sameStyle: readonly Token[]): boolean {
+  const isDish = ({ text, prominence }: Token): boolean =>
+    prominence >= HEADING_PROMINENCE &&
+    prominence === name?.prominence &&
+    FOOD_WORD.test(text) &&
+    !CATEGORY_WORD.test(text);
+  return sameStyle.length > 2 && getRatio(sameStyle.slice(0, SAMPLE_SIZE), isDish) > 0.7;
+}
+
 /** Finds the names in a menu that shows no prices: the repeated style that reads most like dishes. */
 export function findUnpricedMenuNames(tokens: readonly Token[]): Token[] {
   const texts = tokens.filter(
     (token) => token.kind === "text" && !token.isControl && (token.roleHint ?? "name") === "name",
   );
-  const candidates = [...groupBy(texts, (token) => token.style).values()].filter((sameStyle) =>
-    isDishList(tokens, sameStyle),
-  );
+  const styleGroups = [...groupBy(texts, (token) => token.style).values()];
+  const candidates = styleGroups.filter((sameStyle) => isDishList(tokens, sameStyle));
   const best = findMaxBy(candidates, (sameStyle) => {
     const isEmphasized = sameStyle.some(
       (token) => token.prominence > 0 || token.roleHint === "name",
     );
     return sameStyle.length * (isEmphasized ? 2 : 1);
   });
-  return best ?? [];
+  if (!best) return [];
+  return styleGroups
+    .filter((sameStyle) => sameStyle === best || continuesDishList(best, sameStyle))
+    .flat()
+    .sort((left, right) => left.index - right.index);
 }

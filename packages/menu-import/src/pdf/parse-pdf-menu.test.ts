@@ -160,6 +160,29 @@ describe("a menu priced in plain numbers", () => {
     );
   });
 
+  it.each([
+    ["a surcharge above it", ["Substitute Fries $2", "House Salad"]],
+    ["the end of a bracket below it", ["House Salad", "(with ham or", "Shrimp)"]],
+    [
+      "a remark above it",
+      [
+        "(Served with Rice)",
+        "House Salad (our own mixed leaves tossed in a warm honey dressing with toasted walnuts and herbs)",
+      ],
+    ],
+  ])("does not name a product after %s", async (_kind, lines) => {
+    const draft = await parsePages([
+      ...menu,
+      ...[...lines, "10"].map((text, index) => ({
+        text,
+        x: 50,
+        y: 380 + index * 12,
+        isBold: true,
+      })),
+    ]);
+    expect(summarizeDraft(draft)).toContain("Kitchen: House Salad 10.00");
+  });
+
   it("does not take a name from above a heading", async () => {
     const draft = await parsePages([
       ...menu,
