@@ -44,7 +44,7 @@ export { SwitchRow } from "./rows/SwitchRow";
 export { ActionSheet, type SheetAction } from "./sheets/ActionSheet";
 export { BottomSheet, type SheetProps } from "./sheets/BottomSheet";
 export { MultiSelectSheet } from "./sheets/MultiSelectSheet";
-export type { SelectOption } from "./sheets/OptionList";
+export type { SelectOption } from "./sheets/OptionSheet";
 export { SelectSheet } from "./sheets/SelectSheet";
 export { Icon, type IconName } from "./text/Icon";
 export { SectionHeader } from "./text/SectionHeader";

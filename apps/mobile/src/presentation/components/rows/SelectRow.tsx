@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useDisclosure } from "@/presentation/hooks/useDisclosure";
-import type { SelectOption } from "../sheets/OptionList";
+import type { SelectOption } from "../sheets/OptionSheet";
 import { SelectSheet } from "../sheets/SelectSheet";
 import { ChevronRow } from "./ChevronRow";
 import type { RowContentProps } from "./ListRow";

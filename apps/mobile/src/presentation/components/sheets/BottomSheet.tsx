@@ -25,7 +25,7 @@ export interface SheetProps {
 
 interface BottomSheetProps extends SheetProps {
   title: string;
-  /** "scroll" pads and scrolls `children`; "fill" is for children that hold their own list. */
+  /** "scroll" fits, pads and scrolls `children`; "fill" takes the full height, for a FlashList. */
   layout?: "scroll" | "fill";
   /** Pinned under the content. */
   footer?: ReactNode;
@@ -55,6 +55,7 @@ function SheetPanel({
       onAccessibilityEscape={onClose}
       style={[
         styles.panel,
+        layout === "fill" && styles.fullHeight,
         {
           backgroundColor: colors.background,
           marginTop: insets.top + SPACING.xl,
@@ -122,6 +123,7 @@ export function BottomSheet({ isOpen, onDismiss, ...panelProps }: BottomSheetPro
 const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: "flex-end" },
   panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  fullHeight: { flex: 1 },
   header: {
     flexDirection: "row",
     alignItems: "center",

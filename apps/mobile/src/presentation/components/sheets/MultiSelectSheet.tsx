@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Button } from "../buttons/Button";
 import { CheckboxRow } from "../rows/CheckboxRow";
-import { BottomSheet, type SheetProps } from "./BottomSheet";
-import { OptionList, type SelectOption } from "./OptionList";
+import type { SheetProps } from "./BottomSheet";
+import { OptionSheet, type SelectOption } from "./OptionSheet";
 
 interface MultiSelectSheetProps<Value> extends SheetProps {
   title: string;
@@ -23,23 +23,19 @@ export function MultiSelectSheet<Value>({
   }
 
   return (
-    <BottomSheet
-      layout="fill"
+    <OptionSheet
       footer={<Button label="Done" onPress={sheetProps.onClose} />}
+      options={options}
+      renderOption={(option) => (
+        <CheckboxRow
+          title={option.label}
+          subtitle={option.subtitle}
+          disabled={option.disabled}
+          value={values.includes(option.value)}
+          onChange={(isChecked) => setChecked(option.value, isChecked)}
+        />
+      )}
       {...sheetProps}
-    >
-      <OptionList
-        options={options}
-        renderOption={(option) => (
-          <CheckboxRow
-            title={option.label}
-            subtitle={option.subtitle}
-            disabled={option.disabled}
-            value={values.includes(option.value)}
-            onChange={(isChecked) => setChecked(option.value, isChecked)}
-          />
-        )}
-      />
-    </BottomSheet>
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { RadioRow } from "../rows/RadioRow";
-import { BottomSheet, type SheetProps } from "./BottomSheet";
-import { OptionList, type SelectOption } from "./OptionList";
+import type { SheetProps } from "./BottomSheet";
+import { OptionSheet, type SelectOption } from "./OptionSheet";
 
 interface SelectSheetProps<Value> extends SheetProps {
   title: string;
@@ -18,22 +18,21 @@ export function SelectSheet<Value>({
   ...sheetProps
 }: SelectSheetProps<Value>): ReactElement {
   return (
-    <BottomSheet layout="fill" {...sheetProps}>
-      <OptionList
-        options={options}
-        renderOption={(option) => (
-          <RadioRow
-            title={option.label}
-            subtitle={option.subtitle}
-            disabled={option.disabled}
-            isSelected={option.value === value}
-            onPress={() => {
-              sheetProps.onClose();
-              onSelect(option.value);
-            }}
-          />
-        )}
-      />
-    </BottomSheet>
+    <OptionSheet
+      options={options}
+      renderOption={(option) => (
+        <RadioRow
+          title={option.label}
+          subtitle={option.subtitle}
+          disabled={option.disabled}
+          isSelected={option.value === value}
+          onPress={() => {
+            sheetProps.onClose();
+            onSelect(option.value);
+          }}
+        />
+      )}
+      {...sheetProps}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { formatPrice, type Product } from "@cloche/domain";
+import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useCurrentVenue } from "@/application/session";
 import { SPACING } from "@/config/theme";
 import {
@@ -76,9 +77,10 @@ export function PriceChangeSheet({
         />
       }
     >
-      <FlatList
+      <FlashList
         data={changes}
         renderItem={({ item }) => <PriceChangeRow change={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
