@@ -6,11 +6,14 @@ import { captureScene, type CaptureOptions } from "../screenshots/capture-scene"
 import { exportApp } from "../screenshots/export-app";
 import { REGULAR_PHONE, SMALL_PHONE } from "../screenshots/phones";
 import { loadScenes, type Scene } from "../screenshots/scene";
+import { serveExport } from "../screenshots/serve-export";
 import { launchChromium } from "../testing/launch-chromium";
 import { startTestServer } from "../testing/start-test-server";
 
 const USAGE =
   "Usage: npm run screenshots -- <output-directory> [name-prefix...] [--small] [--large-text]";
+/** A scene spends much of its time waiting for animations. */
+const CONCURRENT_SCENE_COUNT = 3;
 
 /** A scene that fails sets the exit code, and the remaining scenes still run. */
 async function captureScenes(
@@ -19,15 +22,21 @@ async function captureScenes(
 ): Promise<void> {
   const server = await startTestServer({ seedsDemo: true });
   const browser = await launchChromium();
-  for (const scene of scenes) {
-    try {
-      await captureScene(browser, scene, { ...options, serverUrl: server.url });
-      console.log(scene.name);
-    } catch (error) {
-      console.error(`${scene.name} failed: ${String(error)}`);
-      process.exitCode = 1;
+  const sceneQueue = scenes.values();
+
+  async function drainQueue(): Promise<void> {
+    for (const scene of sceneQueue) {
+      try {
+        await captureScene(browser, scene, { ...options, serverUrl: server.url });
+        console.log(scene.name);
+      } catch (error) {
+        console.error(`${scene.name} failed: ${String(error)}`);
+        process.exitCode = 1;
+      }
     }
   }
+
+  await Promise.all(Array.from({ length: CONCURRENT_SCENE_COUNT }, drainQueue));
   await browser.close();
   await server.stop();
 }
@@ -55,7 +64,7 @@ try {
   if (scenes.some(({ path }) => !path)) await exportApp(exportDirectory);
   await captureScenes(scenes, {
     outputDirectory,
-    exportDirectory,
+    servedExport: await serveExport(exportDirectory),
     phone: flags.small ? SMALL_PHONE : REGULAR_PHONE,
     hasLargeText: flags["large-text"],
   });

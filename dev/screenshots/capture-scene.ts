@@ -8,7 +8,7 @@ import type { Scene } from "./scene";
 import { waitForImages } from "./scene-steps";
 
 const LARGE_TEXT_SCALE = 1.5;
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 60_000;
 /** Covers the animations that the app runs in JavaScript, which Playwright cannot finish early. */
 const ANIMATION_DURATION_MS = 600;
 
@@ -62,7 +62,8 @@ export async function captureScene(
     hasTouch: true,
   });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  page.on("pageerror", (error) => console.error(`${scene.name}: uncaught ${error.stack}`));
+  const pageErrors: Error[] = [];
+  page.on("pageerror", (error) => pageErrors.push(error));
   try {
     await openScene(page, scene, options);
     for (const colorScheme of ["light", "dark"] as const) {
@@ -71,6 +72,7 @@ export async function captureScene(
       await waitForImages(page);
       await page.screenshot({ path: `${pathPrefix}-${colorScheme}.png` });
     }
+    if (pageErrors[0]) throw new Error(`Uncaught in the page: ${pageErrors[0].stack}`);
   } catch (error) {
     await page.screenshot({ path: `${pathPrefix}-failed.png` });
     throw error;

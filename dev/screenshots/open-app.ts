@@ -1,8 +1,7 @@
-import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
-import { join } from "node:path";
 import type { Page } from "playwright-core";
 import type { Phone } from "./phones";
+import type { ServedExport } from "./serve-export";
 
 const FONT_URL = new URL(
   import.meta.resolve("@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2"),
@@ -22,7 +21,7 @@ const PHONE_STYLES = `
 
 export interface AppPageOptions {
   serverUrl: string;
-  exportDirectory: string;
+  servedExport: ServedExport;
   phone: Phone;
 }
 
@@ -30,17 +29,18 @@ export interface AppPageOptions {
 export async function openApp(
   page: Page,
   token: string | null,
-  { serverUrl, exportDirectory, phone }: AppPageOptions,
+  { serverUrl, servedExport, phone }: AppPageOptions,
 ): Promise<void> {
-  function getFilePath({ pathname }: URL): string {
-    return join(exportDirectory, decodeURIComponent(pathname));
+  function decodePath({ pathname }: URL): string {
+    return decodeURIComponent(pathname);
   }
 
   const devTools = await page.context().newCDPSession(page);
   await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: phone.insets });
   await page.route(
-    (url) => existsSync(getFilePath(url)),
-    (route) => route.fulfill({ path: getFilePath(new URL(route.request().url())) }),
+    (url) => servedExport.paths.has(decodePath(url)),
+    (route) =>
+      route.continue({ url: servedExport.url + decodePath(new URL(route.request().url())) }),
   );
   await page.goto(`${serverUrl}/index.html?token=${encodeURIComponent(token ?? "")}`);
   await page.addStyleTag({ content: PHONE_STYLES });

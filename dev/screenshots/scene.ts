@@ -7,7 +7,7 @@ export interface SceneContext {
   serverUrl: string;
 }
 
-/** One screen in one state. All scenes share a database, so none may change the demo venue. */
+/** One screen in one state. Scenes run concurrently, so none may change the demo venue. */
 export interface Scene {
   /** The start of the file names. */
   name: string;

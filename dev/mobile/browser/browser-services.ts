@@ -33,7 +33,7 @@ export function createBrowserServices(serverUrl: string): AppServices {
     accounts: createServerAccounts(api),
     api,
     billing: new FakeBilling(api, new FakeKeyValueStorage()),
-    crashReporter: { reportError },
+    crashReporter: { reportError: (error) => reportError(error) },
     documents: new FakeDocumentService(),
     fileStorage: new FakeFileStorage(),
     foregroundMonitor: new FakeMonitor(true),

@@ -32,8 +32,8 @@ async function createMenuPage(client: ApiClient): Promise<string> {
   return html;
 }
 
-/** Creates a venue with a small menu, and serves an edited export of it as /edited.csv. */
-async function signInToVenueWithMenu(serverUrl: string): Promise<string> {
+/** Creates a venue with a small menu, and serves an edited export of it at `csvPath`. */
+async function signInToVenueWithMenu(serverUrl: string, csvPath?: string): Promise<string> {
   const venue = await createTestVenue(serverUrl, { name: "Café Almendra" });
   const { menu, category } = await venue.createMenuTree({}, { languages: ["en", "de"] });
   await venue.createProduct(category.id, {
@@ -42,12 +42,14 @@ async function signInToVenueWithMenu(serverUrl: string): Promise<string> {
   });
   await venue.createProduct(category.id, { names: { en: "Sea bream" }, price: "21.00" });
   await venue.createProduct(category.id, { names: { en: "Green salad" }, price: "5.00" });
-  const { csv } = await venue.owner.call(importApi.exportCsv, { params: { id: menu.id } });
-  resources["/edited.csv"] = csv
-    .replace("10.00", "12.50")
-    .replace("6.50", "7")
-    .replace("Suppe", "Tomatensuppe")
-    .replace("21.00", "tbc");
+  if (csvPath) {
+    const { csv } = await venue.owner.call(importApi.exportCsv, { params: { id: menu.id } });
+    resources[csvPath] = csv
+      .replace("10.00", "12.50")
+      .replace("6.50", "7")
+      .replace("Suppe", "Tomatensuppe")
+      .replace("21.00", "tbc");
+  }
   resources["/dinner-menu"] ??= await createMenuPage(venue.owner);
   return venue.logins.owner.token;
 }
@@ -83,7 +85,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "import-review-csv",
-    login,
+    login: (serverUrl) => signInToVenueWithMenu(serverUrl, "/edited.csv"),
     prepare: ({ page }) => readLink(page, "/edited.csv", "Written in"),
   },
 ];
