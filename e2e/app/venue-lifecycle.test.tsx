@@ -53,7 +53,7 @@ async function closeApp(app) {
   await app.kill();
 }
 
-test("a stranger creates a venue, pays, invites the team, lapses and returns with nothing lost", async () => {
+test("a new user creates a venue, pays, invites the team, and renews after expiry with nothing lost", async () => {
   // The owner signs up with the mailed code.
   const ownerApp = await launchApp();
   await typeText("Code", (await requestSignUpMail(OWNER_EMAIL)).code);

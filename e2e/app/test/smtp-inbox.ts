@@ -1,7 +1,6 @@
-import { once } from "node:events";
 import { text } from "node:stream/consumers";
 import { waitFor } from "@testing-library/react-native";
-import { SMTPServer } from "smtp-server";
+import { startLoopbackSmtp } from "../../../dev/testing/loopback-smtp";
 import { parseMail } from "../../../dev/testing/parse-mail";
 
 /** Undoes as much of quoted-printable as an ASCII mail uses. */
@@ -12,15 +11,12 @@ function decodeMessage(source: string) {
 /** Starts a real SMTP server on loopback that keeps what it receives. */
 export async function startSmtpInbox() {
   const messages = [];
-  const server = new SMTPServer({
-    disabledCommands: ["AUTH", "STARTTLS"],
-    disableReverseLookup: true,
+  const server = await startLoopbackSmtp({
     async onData(stream, { envelope }, done) {
       messages.push({ to: envelope.rcptTo[0].address, source: decodeMessage(await text(stream)) });
       done();
     },
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
 
   function waitForMail(recipient: string, subject: string) {
     return waitFor(() => {
@@ -32,9 +28,5 @@ export async function startSmtpInbox() {
     });
   }
 
-  return {
-    url: `smtp://127.0.0.1:${server.server.address().port}`,
-    waitForMail,
-    close: () => new Promise((resolve) => server.close(resolve)),
-  };
+  return { ...server, waitForMail };
 }

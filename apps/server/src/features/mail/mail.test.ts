@@ -1,8 +1,7 @@
-import { once } from "node:events";
 import { text } from "node:stream/consumers";
 import { sql } from "drizzle-orm";
-import { SMTPServer } from "smtp-server";
 import { afterAll, expect, test } from "vitest";
+import { startLoopbackSmtp } from "../../../../../dev/testing/loopback-smtp";
 import { runTransaction } from "../../infrastructure/database";
 import { createLogger } from "../../infrastructure/logger";
 import { createSmtpMailer } from "../../infrastructure/mailer";
@@ -10,13 +9,9 @@ import { setUpServer } from "../../test/set-up-server";
 import { enqueueMail } from "./mail.queue";
 import { renderMail } from "./mail.template";
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 const messagesByRecipient = new Map();
 const recipientsToRefuseOnce = new Set();
-const smtpServer = new SMTPServer({
-  disabledCommands: ["AUTH", "STARTTLS"],
-  disableReverseLookup: true,
+const smtpServer = await startLoopbackSmtp({
   onRcptTo({ address }, _session, done) {
     done(
       recipientsToRefuseOnce.delete(address)
@@ -30,13 +25,9 @@ const smtpServer = new SMTPServer({
     done();
   },
 });
-await once(smtpServer.listen(0, "127.0.0.1"), "listening");
 afterAll(() => smtpServer.close());
 
-const mailer = createSmtpMailer(
-  `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-  "Cloche <cloche@example.com>",
-);
+const mailer = createSmtpMailer(smtpServer.url, "Cloche <cloche@example.com>");
 const server = await setUpServer({ services: { mailer, logger: createLogger("silent") } });
 const { database, queue } = server.services;
 await server.startWorker();
@@ -50,7 +41,7 @@ function sendMail(to, subject = "Welcome") {
 test("a mail arrives as text and as HTML", async () => {
   await sendMail("both@example.com");
   await expect
-    .poll(() => messagesByRecipient.get("both@example.com"), POLL_OPTIONS)
+    .poll(() => messagesByRecipient.get("both@example.com"))
     .toMatch(/text\/plain.*Hello.*text\/html.*<p/s);
 });
 
@@ -61,7 +52,7 @@ test("a refused mail is retried", async () => {
     await database.execute(sql`update pgboss.job set start_after = now() where state = 'retry'`);
     return messagesByRecipient.has("retry@example.com");
   }
-  await expect.poll(skipRetryDelay, POLL_OPTIONS).toBe(true);
+  await expect.poll(skipRetryDelay).toBe(true);
   expect(recipientsToRefuseOnce.size).toBe(0);
 });
 
@@ -83,7 +74,7 @@ test("a rolled-back transaction queues no mail", async () => {
 
 test("a line break in a subject adds no header", async () => {
   await sendMail("subject@example.com", "Hi\r\nBcc: other@example.com");
-  await expect.poll(() => messagesByRecipient.has("subject@example.com"), POLL_OPTIONS).toBe(true);
+  await expect.poll(() => messagesByRecipient.has("subject@example.com")).toBe(true);
   expect(messagesByRecipient.get("subject@example.com")).toMatch(
     /^Subject: Hi Bcc: other@example.com/m,
   );
