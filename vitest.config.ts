@@ -1,7 +1,11 @@
 import { defineConfig } from "vitest/config";
 
-/** Reconstruction holds gigabytes of memory, so its test keeps a process of its own. */
-const PIPELINE_TEST = "e2e/guest/photos-to-table.test.ts";
+const ISOLATED_TESTS = [
+  // Reconstruction holds gigabytes of memory.
+  "e2e/guest/photos-to-table.test.ts",
+  // The compression budget belongs to the process.
+  "apps/server/src/features/guest/compressed-body.test.ts",
+];
 
 export default defineConfig({
   test: {
@@ -12,13 +16,13 @@ export default defineConfig({
     expect: { poll: { timeout: 30_000, interval: 100 } },
     unstubEnvs: true,
     projects: [
-      { extends: true, test: { name: "pipeline", include: [PIPELINE_TEST] } },
+      { extends: true, test: { name: "isolated", include: ISOLATED_TESTS } },
       {
         extends: true,
         test: {
           name: "node",
           include: ["{apps/server,packages,dev,e2e}/**/*.test.{ts,tsx}"],
-          exclude: [PIPELINE_TEST],
+          exclude: ISOLATED_TESTS,
           // No test mocks a module, so a worker imports the server and Playwright only once.
           isolate: false,
         },
