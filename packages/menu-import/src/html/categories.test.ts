@@ -96,8 +96,16 @@ describe("categories", () => {
     expect(summarizeDraft(parsePage(products.join("")))).toEqual(expectedLines);
   });
 
+  it("are not named after the column title below their heading", () => {
+    const html = renderMenu(
+      "<tr><td>NAME<td>$PRICE",
+      "<table><tr><th>Choice<th>300 g PRODUCTS</table>",
+    );
+    expect(getCategoryNames(`<h2>Kitchen</h2>${html}`)[0]).toBe("Kitchen");
+  });
+
   it("come from letter-spaced headings", () => {
-    const titles = ["M o r n i n g s", "E v e n i n g s"];
+    const titles = ["m o r n i n g s", "e v e n i n g s"];
     const sections = titles.map(
       (title, index) =>
         `<h4>${title}</h4>${renderProducts("", `Coffee ${"AB"[index]}`, `Tea ${"AB"[index]}`)}`,

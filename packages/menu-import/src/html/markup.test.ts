@@ -66,11 +66,6 @@ describe("layouts", () => {
       '<div><h3>NAME</h3><p>DESCRIPTION</p><p class="price">QPRICE</p></div>',
     ],
     ["the last dot of a leader before the price", "<p><b>NAME</b> .PRICE<br>DESCRIPTION</p>"],
-    [
-      "plain numbers and serving counts",
-      "<h3>NAME NUMBER</h3><p>DESCRIPTION</p>",
-      "<h2>TITLE</h2><p>each dish serves 2</p>PRODUCTS",
-    ],
     ["one line for each product", "<p>NAME – DESCRIPTION $PRICE</p>"],
   ])("reads %s", (_layout, productTemplate, categoryTemplate?: string) => {
     expect(parsePage(renderMenu(productTemplate, categoryTemplate)).categories).toMatchObject(
@@ -193,18 +188,13 @@ describe("layouts", () => {
 
   it.each([
     ["a number with decimals", "fried, with 18.21 bitters"],
+    ["a serving count", "fried in a pan (for 2)"],
     ["an extra charge", "Fried. Extra dip: 1.50"],
     ["a delivery charge", "fried, with a $2 delivery charge"],
-  ])("does not read %s in a description as a price", (_kind, description) => {
-    const html = renderMenu("<h3>NAME NUMBER</h3><p>DESCRIPTION</p>").replace(
-      "fried, with lemon and aioli",
-      () => description,
-    );
-    expect(parsePage(html).categories[0]?.items.at(-1)).toMatchObject({
-      name: "Calamari",
-      description,
-      price: "9.00",
-    });
+  ])("does not read %s as the price of a product without one", (_kind, description) => {
+    const menu = renderMenu("<h3>NAME <i>NUMBER</i></h3><p>DESCRIPTION</p>", "PRODUCTS");
+    const [category] = parsePage(`${menu}<h3>Squid</h3><p>${description}</p>${menu}`).categories;
+    expect(category?.items[6]).toMatchObject({ name: "Squid", flagged: true });
   });
 
   it("reads a menu without prices in two card designs", () => {
@@ -216,6 +206,11 @@ describe("layouts", () => {
     ]);
     const html = `<h2>Mains</h2>${renderCards("wide", dishes)}<h2>Drinks</h2>${renderCards("tall", ["Espresso", "Mocha", "Green tea"])}`;
     expect(parsePage(html).categories.map(({ items }) => items.length)).toEqual([8, 3]);
+  });
+
+  it("keeps the products of a menu that prices only half of them", () => {
+    const html = renderMenu("<div><h3>NAME</h3>$PRICE</div><div><h3>NAME buffet</h3></div>");
+    expect(summarizeDraft(parsePage(html))).toContain("To begin: Garlic bread buffet 0.00");
   });
 
   it("flags every product of a menu without prices", () => {

@@ -37,6 +37,11 @@ describe("a product's price", () => {
     ["allergen numbers before it", "<span>3,11</span> $9", { price: "9.00", variants: [] }],
     ["a thousands point", "$12.500", { price: "12500.00" }],
     ["a thousands space", "12 990,-", { price: "12990.00" }],
+    [
+      "thousands spaces and one currency symbol",
+      "3 680 / 2 780 $",
+      { variants: [{ price: "3680.00" }, { price: "2780.00" }] },
+    ],
     ["a market price", "Market price", { price: null, marketPrice: true, flagged: false }],
     ["an unparseable amount", "$9.5.0", { price: "0.00", flagged: true }],
   ])("is read with %s", (_kind, text, expected) => {

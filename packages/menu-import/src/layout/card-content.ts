@@ -61,10 +61,14 @@ export function getCardText(
   return { name, description: inlineDescription };
 }
 
-/** Returns the category that each card states, or an empty list unless most cards state one. */
+/**
+ * Returns the category that each card states, or an empty list unless most cards state one and the
+ * categories outnumber the page's `sectionCount`.
+ */
 export function findStatedCategories(
   tokens: readonly Token[],
   cards: readonly Card[],
+  sectionCount: number,
 ): (string | undefined)[] {
   const names = cards.map(
     ({ start, end, name }) =>
@@ -73,7 +77,9 @@ export function findStatedCategories(
         .find((token) => token.kind === "text" && token.roleHint === "heading" && token !== name)
         ?.text,
   );
-  return getRatio(names, Boolean) > 0.8 && new Set(names).size <= cards.length / 2 ? names : [];
+  const categoryCount = new Set(names).size;
+  const dividesMenu = categoryCount > sectionCount && categoryCount <= cards.length / 2;
+  return dividesMenu && getRatio(names, Boolean) > 0.8 ? names : [];
 }
 
 /** Finds each card's photo: inside the card, or else next to it if most cards have one there. */

@@ -38,8 +38,11 @@ function createCategories(
   const panelCount = new Set(cards.map((card) => card.name.panelLabel).filter(Boolean)).size;
   const prefersPanels = panelCount > headings.size;
   const headingTextCount = new Set([...headings.values()].map(({ text }) => text)).size;
-  const statedCategories =
-    Math.max(panelCount, headingTextCount) > 1 ? [] : findStatedCategories(tokens, cards);
+  const statedCategories = findStatedCategories(
+    tokens,
+    cards,
+    Math.max(panelCount, headingTextCount),
+  );
   const categories: ParsedCategory[] = [];
   let categoryName = "";
   let categoryPrices: ParsedPrice[] = [];

@@ -108,8 +108,11 @@ function selectHeadings(
 
   /** Of nested headings the innermost names the category, unless it reads like a remark. */
   function canBeInnermost({ token, score }: HeadingCandidate, outer: Token | undefined): boolean {
-    const headsOtherCategory = countHeadings(token.style) > (token.style === outer?.style ? 1 : 0);
-    if (headsOtherCategory && tokens[token.index + 1]?.kind !== "price")
+    const next = tokens[token.index + 1];
+    const mayBeColumnTitle = next?.kind === "size" || next?.style === token.style;
+    // The style must head another category, or two for a possible column title.
+    const minCount = token.style === outer?.style || mayBeColumnTitle ? 2 : 1;
+    if (countHeadings(token.style) >= minCount && next?.kind !== "price")
       return getSentenceScore(token.text) < 2 && !LONG_PHRASE.test(token.text);
     // Plain text beside a heading, such as a product count, inherits the hint of their parent.
     const inheritsHint =

@@ -92,7 +92,7 @@ function classifyNumber(
   if (isPartOfCode || matchAt(UNIT_SUFFIX, text, end)) return null;
   if (hasCents) return TIME_RANGE.test(text) ? null : { ...match, evidence: "cents" };
   const isBare =
-    /^[1-9]\d{0,5}(?:[.,]\d)?$/.test(amountText) &&
+    /^[1-9]\d{0,5}(?:[.,]\d| \d{3})?$/.test(amountText) &&
     !/(?:\(|\d[, ] ?)$/.test(text.slice(Math.max(0, start - 3), start)) &&
     !SERVING_COUNT_PREFIX.test(textBefore) &&
     !/^1\/[2-4](?!\d)/.test(text.slice(start, start + 4)) &&

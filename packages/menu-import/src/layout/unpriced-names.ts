@@ -25,6 +25,13 @@ function findListEnd(tokens: readonly Token[], name: Token | undefined, directio
   return end;
 }
 
+/** Returns the share of its style that must be priced names for `token` to be a name too. */
+function getMinNameRatio(token: Token, nameDepths: ReadonlyMap<string, number>): number {
+  if (token.prominence >= HEADING_PROMINENCE && token.depth === nameDepths.get(token.style))
+    return 0.4;
+  return token.prominence > 0 ? 0.6 : 0.8;
+}
+
 /** Finds the names without a price in a priced menu: text presented exactly like the priced names. */
 export function findUnpricedSiblings(
   tokens: readonly Token[],
@@ -32,6 +39,7 @@ export function findUnpricedSiblings(
   profiles: StyleProfiles,
 ): Token[] {
   const nameSet = new Set(names);
+  const nameDepths = new Map(names.map(({ style, depth }) => [style, depth]));
   const start = findListEnd(tokens, names[0], -1) - MAX_DISTANCE_FROM_PRICED_NAMES;
   const end = findListEnd(tokens, names.at(-1), 1) + MAX_DISTANCE_FROM_PRICED_NAMES;
   return tokens.filter((token) => {
@@ -54,7 +62,7 @@ export function findUnpricedSiblings(
     return (
       token.index >= start &&
       token.index <= end &&
-      profile.nameRatio > (token.prominence > 0 ? 0.6 : 0.8) &&
+      profile.nameRatio > getMinNameRatio(token, nameDepths) &&
       getSentenceScore(token.text) < 1 &&
       !isHeading
     );

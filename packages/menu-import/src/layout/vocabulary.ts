@@ -82,7 +82,7 @@ export const SURCHARGE_PREFIX = new RegExp(
 
 /** Text after an amount that makes it a surcharge, a discount or a recurring charge. */
 export const SURCHARGE_SUFFIX = new RegExp(
-  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis|out of 5|stars)(?:$|[.,!)])|(?:delivery|service) (?:charge|fee)|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
+  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis|zuschlag|out of 5|stars)(?:$|[.,!)])|(?:delivery|service) (?:charge|fee)|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
     mo month yr year night user seat hour monat jahr nacht mois nuit mes mês año noche
   `)})\\b)`,
   "i",

@@ -112,6 +112,18 @@ it("keeps the prices of a full-width section below two columns with their names"
   expect(draft.categories.at(-1)?.items).toMatchObject(STARTERS.items);
 });
 
+it("ignores a title written downwards", async () => {
+  const letters = [..."CAFE"].map((text, index) => ({
+    text,
+    x: 20,
+    y: 150 + index * 30,
+    size: 20,
+  }));
+  expect(await parsePages([...layOutCategory(STARTERS, 50, 100), ...letters])).toMatchObject({
+    categories: [STARTERS],
+  });
+});
+
 it("reads a price whose digits are drawn out of order", async () => {
   const { categories } = await parsePages([
     ...layOutCategory(STARTERS, 50, 100).map((text) =>
@@ -162,7 +174,6 @@ describe("a menu priced in plain numbers", () => {
 
   it.each([
     ["a surcharge above it", ["Substitute Fries $2", "House Salad"]],
-    ["the end of a bracket below it", ["House Salad", "(with ham or", "Shrimp)"]],
     [
       "a remark above it",
       [

@@ -6,7 +6,7 @@ import type { TextRun } from "../layout/text-run";
 import { MenuImportError } from "../menu-import-error";
 import { readPdfText, type TextBox } from "./read-pdf-text";
 import { orderLines } from "./reading-order";
-import { removeCaptionNumbers, removeDetachedNumbers } from "./stray-numbers";
+import { removeCaptionNumbers, removeDetachedNumbers, removeVerticalTitles } from "./stray-text";
 import { getStyle, type TextLine } from "./text-lines";
 
 /** A scan may still carry a page number or a watermark as text. */
@@ -46,7 +46,8 @@ export async function parsePdfMenu(
   if (countCharacters(pages.flat()) < MIN_TEXT_LAYER_LENGTH) {
     throw new MenuImportError("scanned_pdf", "The PDF has no text layer");
   }
-  const lines = removeDetachedNumbers(removeCaptionNumbers(pages).flatMap(orderLines));
+  const menuPages = removeCaptionNumbers(pages).map(removeVerticalTitles);
+  const lines = removeDetachedNumbers(menuPages.flatMap(orderLines));
   const categories = extractMenu(createRuns(lines), true);
   const draft = createDraft(categories, { languageTag, venueCurrency: options.venueCurrency });
   if (draft.categories.length === 0)

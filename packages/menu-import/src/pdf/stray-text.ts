@@ -3,6 +3,8 @@ import type { TextBox } from "./read-pdf-text";
 import { endsWithNumber, getStyle, groupIntoLines, hasWords, type TextLine } from "./text-lines";
 
 const MIN_CAPTION_COUNT = 3;
+/** More than the sizes S, M and L. */
+const MIN_TITLE_LETTER_COUNT = 4;
 /** How far a price may stand below its product's text, in multiples of the font size. */
 const MAX_PRICE_SPACING = 3.5;
 
@@ -24,6 +26,18 @@ export function removeCaptionNumbers(pages: readonly TextBox[][]): TextBox[][] {
     [...groupBy(lines.flat(), getStyle).values()].filter(isCaptionStyle).flat(),
   );
   return pageLines.map((page) => page.flat().filter((box) => !captions.has(box)));
+}
+
+/** Removes titles that are written downwards: different single letters at one left edge. */
+export function removeVerticalTitles(page: readonly TextBox[]): TextBox[] {
+  const columns = groupBy(
+    page.filter(({ text }) => /^[A-Z]$/.test(text)),
+    ({ left, fontSize }) => Math.round(left / fontSize),
+  );
+  const isTitle = (letters: readonly TextBox[]): boolean =>
+    new Set(letters.map(({ text }) => text)).size >= MIN_TITLE_LETTER_COUNT;
+  const titleLetters = new Set([...columns.values()].filter(isTitle).flat());
+  return page.filter((box) => !titleLetters.has(box));
 }
 
 function isDirectlyBelow([box]: TextLine, [boxAbove]: TextLine): boolean {
