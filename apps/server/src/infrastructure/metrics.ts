@@ -80,9 +80,9 @@ export function registerQueueMetrics(registry: Registry, database: Database): At
   const durations = new Histogram({
     name: "cloche_job_attempt_duration_seconds",
     help: "The time that an attempt at a queued job took",
-    labelNames: ["queue", "outcome"],
+    labelNames: ["queue", "status"],
     buckets: ATTEMPT_BUCKETS_SECONDS,
     registers: [registry],
   });
-  return (queue, outcome, durationMs) => durations.observe({ queue, outcome }, durationMs / 1000);
+  return (queue, status, durationMs) => durations.observe({ queue, status }, durationMs / 1000);
 }

@@ -8,7 +8,7 @@ import { enqueueDueJobs } from "./queue-schedule";
 
 export type AttemptListener = (
   queueName: string,
-  outcome: "completed" | "failed",
+  status: "completed" | "failed",
   durationMs: number,
 ) => void;
 

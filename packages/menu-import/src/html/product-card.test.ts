@@ -81,7 +81,7 @@ describe("a product's photo", () => {
   it.each([
     ["kept if it is a JPEG file", "soup.jpg", "https://example.com/menu/soup.jpg"],
     ["dropped if it may be an icon", "vegan.png", null],
-  ])("that every product shares is %s", (_outcome, source, expected) => {
+  ])("that every product shares is %s", (_title, source, expected) => {
     const html = renderMenu(`<div><img src="${source}"><h3>NAME</h3>$PRICE</div>`).repeat(2);
     expect(parsePage(html).categories[0]?.items[0]?.imageUrl).toBe(expected);
   });

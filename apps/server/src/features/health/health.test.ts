@@ -72,7 +72,7 @@ describe("metrics", () => {
     await server.startWorker({ onAttemptEnd });
     await expect
       .poll(readMetrics, { timeout: 30_000 })
-      .toContain('_count{queue="mail",outcome="completed"} 1');
+      .toContain('_count{queue="mail",status="completed"} 1');
   });
 });
 
