@@ -69,6 +69,14 @@ describe("Reservations", () => {
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   });
 
+  test("with reservations off, the empty list opens the venue's settings", async () => {
+    venue = await createTestVenue({ acceptsReservations: false });
+    await launchApp(venue.logins.manager);
+    await openDrawerEntry("Reservations");
+    await pressControls("Open venue settings");
+    expect(await screen.findByText("Take reservations")).toBeOnTheScreen();
+  });
+
   test("an accepted request counts towards its day's covers", async () => {
     await openRequest();
     await pressControls("Accept Ada");

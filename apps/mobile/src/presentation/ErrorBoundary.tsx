@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from "react";
 import type { CrashReporter } from "@/domain/device/crash-reporter.interface";
-import { ErrorState } from "./components";
+import { FailureScreen } from "./FailureScreen";
 
 interface ErrorBoundaryProps {
   crashReporter: CrashReporter;
@@ -27,8 +27,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     const { error } = this.state;
     if (!error) return this.props.children;
     return (
-      <ErrorState
+      <FailureScreen
         title="Couldn't show this screen"
+        message="Everything you saved is kept."
         error={error}
         onRetry={() => this.setState({ error: null })}
       />

@@ -4,7 +4,7 @@ import { useServices } from "@/application/services/useServices";
 import type { Application } from "@/application/start-application";
 import { useAppSelector } from "@/application/store/hooks";
 import { selectIsRestored } from "@/application/sync";
-import { ErrorState } from "./components";
+import { FailureScreen } from "./FailureScreen";
 
 interface RestoreGateProps {
   application: Application;
@@ -34,8 +34,9 @@ export function RestoreGate({ application, children }: RestoreGateProps): ReactN
   if (isRestored) return children;
   if (!restoreError) return null;
   return (
-    <ErrorState
+    <FailureScreen
       title="Couldn't open your saved changes"
+      message="If this keeps happening, restart your phone. Reinstalling Cloche deletes unsent changes."
       error={restoreError}
       onRetry={() => application.retryRestore().catch(setRestoreError)}
     />

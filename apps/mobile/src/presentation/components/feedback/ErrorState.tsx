@@ -7,17 +7,24 @@ import { EmptyState } from "./EmptyState";
 interface ErrorStateProps {
   title: string;
   error: unknown;
+  /** Replaces the standard message for `error`. */
+  message?: string;
   onRetry: PressHandler;
 }
 
-export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  title,
+  error,
+  message = getErrorMessage(error),
+  onRetry,
+}: ErrorStateProps): ReactElement {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <EmptyState
         icon="alert-circle-outline"
         tone="danger"
         title={title}
-        message={getErrorMessage(error)}
+        message={message}
         action={{ label: "Try again", onPress: onRetry }}
       />
     </ScrollView>

@@ -64,7 +64,7 @@ export function UndeclaredAllergensScreen({
   }
 
   return (
-    <ScreenContainer layout="fill">
+    <ScreenContainer layout={products.length === 0 ? "scroll" : "fill"}>
       <ScreenHeader title="Undeclared allergens" />
       {products.length === 0 ? (
         <EmptyState

@@ -43,7 +43,7 @@ export function TrafficSection({ report }: TrafficSectionProps): ReactElement {
           <ChangeBadge report={report} metric="views" />
           {report.to === today && report.previous.comparableTotals.views > 0 && (
             <Text variant="caption" color="textMuted" style={styles.fill}>
-              change up to yesterday
+              on the period before, not counting today
             </Text>
           )}
         </View>

@@ -2,7 +2,7 @@ import { getLocalizedText, getNextServiceDayStart, isSoldOut, type Product } fro
 import { FlashList } from "@shopify/flash-list";
 import * as Haptics from "expo-haptics";
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
 import { selectCategoryById } from "@/application/categories";
 import { selectMenuById, selectMenuIds } from "@/application/menus";
@@ -37,7 +37,7 @@ function CategoryHeading({ categoryId }: { categoryId: string }): ReactElement {
     (state) => category && selectMenuById(state, category.menuId)?.name,
   );
   return (
-    <Text variant="heading" role="heading" style={styles.heading}>
+    <Text variant="heading" role="heading" numberOfLines={2} style={styles.heading}>
       {category && getLocalizedText(category.names, defaultLang)}
       <Text variant="label" color="textMuted">{`  ${menuName ?? ""}`}</Text>
     </Text>
@@ -87,11 +87,13 @@ export function AvailabilityList(): ReactElement {
 
   if (listProductIds(tree).length === 0) {
     return (
-      <EmptyState
-        icon="restaurant-outline"
-        title="No items yet"
-        message="Once a menu has items, mark them sold out here with one tap."
-      />
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          icon="restaurant-outline"
+          title="No items yet"
+          message="Once a menu has items, mark them sold out here with one tap."
+        />
+      </ScrollView>
     );
   }
   return (
@@ -165,5 +167,6 @@ export function AvailabilityList(): ReactElement {
 const styles = StyleSheet.create({
   search: { marginHorizontal: SPACING.screen, marginTop: SPACING.sm, marginBottom: SPACING.xs },
   list: { paddingHorizontal: SPACING.screen },
+  emptyContent: { flexGrow: 1 },
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
 });

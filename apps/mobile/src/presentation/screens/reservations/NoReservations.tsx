@@ -6,6 +6,8 @@ import { useCurrentVenue } from "@/application/session";
 import { useAppSelector } from "@/application/store/hooks";
 import { SPACING } from "@/config/theme";
 import { EmptyState } from "@/presentation/components";
+import { usePermission } from "@/presentation/hooks";
+import { useAppNavigation } from "@/presentation/navigation/useAppNavigation";
 
 const TEXTS: Record<ReservationListName, { title: string; message: string }> = {
   new: {
@@ -26,6 +28,24 @@ const TEXTS: Record<ReservationListName, { title: string; message: string }> = {
   },
 };
 
+function ReservationsDisabled(): ReactElement {
+  const navigation = useAppNavigation();
+  const canEditVenue = usePermission("venue:write");
+  const settingsAction = {
+    label: "Open venue settings",
+    onPress: () => navigation.navigate("SettingsStack", { screen: "VenueSettings" }),
+  };
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      tone="neutral"
+      title="Reservations are off"
+      message="Guests can request a table once an owner or manager turns on “Take reservations”."
+      action={canEditVenue ? settingsAction : undefined}
+    />
+  );
+}
+
 export function NoReservations({ list }: { list: ReservationListName }): ReactElement {
   const { url, acceptsReservations } = useCurrentVenue();
   const hasPublishedMenu = useAppSelector(selectMenus).some(({ published }) => published);
@@ -35,11 +55,15 @@ export function NoReservations({ list }: { list: ReservationListName }): ReactEl
   };
   return (
     <View style={styles.container}>
-      <EmptyState
-        icon="calendar-outline"
-        {...TEXTS[list]}
-        action={list === "new" && hasPublishedMenu && acceptsReservations ? shareAction : undefined}
-      />
+      {list === "new" && !acceptsReservations ? (
+        <ReservationsDisabled />
+      ) : (
+        <EmptyState
+          icon="calendar-outline"
+          {...TEXTS[list]}
+          action={list === "new" && hasPublishedMenu ? shareAction : undefined}
+        />
+      )}
     </View>
   );
 }

@@ -72,7 +72,7 @@ export function CodeExporter({ fileTitle, codes, children }: CodeExporterProps):
 
   if (!displayedCard) {
     return (
-      <ScreenContainer layout="fill">
+      <ScreenContainer>
         {children}
         <EmptyState
           icon="cloud-upload-outline"
