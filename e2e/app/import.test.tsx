@@ -1,5 +1,6 @@
 import { menuApi } from "@cloche/domain";
 import { screen, waitFor } from "@testing-library/react-native";
+import { findAlert } from "@/presentation/test/alert.support";
 import { startLoopbackSite } from "../../dev/testing/loopback-site";
 import { createErrorResponse, interceptMatching } from "./test/fake-network";
 import { launchApp } from "./test/launch-app";
@@ -73,6 +74,13 @@ test("the ticked products are written with the user's edits", async () => {
     { names: { en: "Margherita" }, price: "9.50" },
     { names: { en: "Catch of the day" }, price: "0.00", flagged: true },
   ]);
+});
+
+test("leaving the review asks before it discards a typed menu name", async () => {
+  await readLinkFromHome("/food-menu");
+  await typeText("Menu name", "Lunch");
+  await pressControls("Back");
+  expect((await findAlert()).title).toBe("Discard your changes?");
 });
 
 test("an ambiguous price is asked about and not sent", async () => {

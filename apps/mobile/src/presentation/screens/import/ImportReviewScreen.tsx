@@ -59,13 +59,16 @@ export function ImportReviewScreen({
   const [ids] = useState(() => ({ confirmation: createId(), newMenu: createId() }));
   const [drafts, setDrafts] = useState([draft]);
   const [edits, setEdits] = useState<ReviewEdits>({});
-  const [settings, setSettings] = useState<ImportSettings>(() => ({
+  const [initialSettings] = useState<ImportSettings>(() => ({
     menuId: route.params.menuId ?? findExportedMenuId(store.getState(), draft) ?? null,
     newMenuName: "Menu",
     language: draft.language ?? defaultLang,
   }));
+  const [settings, setSettings] = useState(initialSettings);
   const { menuId, newMenuName, language } = settings;
-  const { closeScreen } = useUnsavedChangesGuard(Object.keys(edits).length > 0);
+  const { closeScreen } = useUnsavedChangesGuard(
+    Object.keys(edits).length > 0 || settings !== initialSettings || drafts.length > 1,
+  );
 
   const menu = useAppSelector((state) => (menuId ? selectMenuSnapshot(state, menuId) : undefined));
   const context = useMemo(
