@@ -4,6 +4,7 @@ import { addScaledVector, getDistance, getDotProduct, normalizeVector } from "..
 import { blurImage } from "../grid/blur-grid";
 import { sampleColor, sampleFloat } from "../grid/sample-grid";
 import type { FloatImage, RgbImage } from "../image/raster";
+import { measureWidth } from "../mesh/scale-mesh";
 import { getBounds, getVector, type UnwrappedMesh } from "../mesh/triangle-mesh";
 import { interpolateAttribute, rasterizeMesh } from "./rasterize";
 
@@ -20,7 +21,8 @@ const AMBIENT_LIGHT = 0.9;
 const DIRECT_LIGHT = 0.17;
 const SHADOW_SIZE_PX = 128;
 const SHADOW_BLUR_PX = 2.5;
-const SHADOW_SCALE = 0.92;
+/** Light reaches under raised parts: one width up, their shadow is this much smaller. */
+const SHADOW_SHRINK_FACTOR = 4;
 const SHADOW_OPACITY = 0.3;
 
 function createPosterCamera({ positions }: UnwrappedMesh): Camera {
@@ -40,9 +42,11 @@ function createPosterCamera({ positions }: UnwrappedMesh): Camera {
 
 /** Returns the opacity of the shadow that a broad light overhead casts on the table. */
 function renderShadow(mesh: UnwrappedMesh, camera: Camera): FloatImage {
-  const positions = mesh.positions.map((value, index) =>
-    index % 3 === 1 ? 0 : SHADOW_SCALE * value,
-  );
+  const width = measureWidth(mesh.positions);
+  const positions = mesh.positions.map((value, index) => {
+    const height = mesh.positions[index - (index % 3) + 1]!;
+    return index % 3 === 1 ? 0 : value / SHADOW_SHRINK_FACTOR ** (height / width);
+  });
   const { depth } = rasterizeMesh(
     { ...mesh, positions },
     resizeCamera(camera, SHADOW_SIZE_PX, SHADOW_SIZE_PX),
