@@ -1,4 +1,4 @@
-import { productApi } from "@cloche/domain";
+import { menuApi, productApi } from "@cloche/domain";
 import { randomUUID } from "node:crypto";
 import { readdirSync, writeFileSync } from "node:fs";
 import { saveCategory } from "@/application/categories";
@@ -71,14 +71,15 @@ describe("a mutation made offline", () => {
   });
 
   it("resumes after a 401 when the same user signs in", async () => {
-    const { device, venue, getServerProduct } = await setUpOfflineMutation();
+    const { device, venue, menu } = await setUpOfflineMutation();
     const { userId, email } = venue.logins.owner;
     await venue.owner.call(controlApi.revokeSessions, { params: { id: userId } });
     device.goOnline();
     await device.waitUntil(selectIsSessionExpired);
     await device.dispatch(signInWithPassword({ email, password: venue.password }));
     await device.waitUntilSynced();
-    expect((await getServerProduct()).price).toBe("12.50");
+    const { products } = await venue.manager.call(menuApi.getMenu, { params: { id: menu.id } });
+    expect(products[0].price).toBe("12.50");
   });
 
   it("is neither shown to nor sent by another user", async () => {
