@@ -74,7 +74,7 @@ function createRow(entry: ShortlistEntry): HTMLElement {
       entry.quantity += step;
       quantity.textContent = formatCount(entry.quantity);
       if (entry.quantity === 0) {
-        button.parentElement?.remove();
+        button.closest("li")?.remove();
         findElement("#shortlist button")?.focus();
       }
       saveEntries(entries);
@@ -87,9 +87,7 @@ function createRow(entry: ShortlistEntry): HTMLElement {
     "li",
     unavailability ? { class: "is-unavailable" } : {},
     names,
-    decrease,
-    quantity,
-    increase,
+    createElement("div", { class: "stepper" }, decrease, quantity, increase),
   );
 }
 

@@ -6,6 +6,9 @@ import type { GuestVenue, PageContext } from "../page/page-context";
 import { createTimetable } from "../page/schedule-text";
 import { Icon } from "./Icon";
 
+/** At the full title size, a longer venue name pushes the menu off a small screen. */
+const MAX_FULL_SIZE_NAME_LENGTH = 32;
+
 interface MastheadProps {
   context: PageContext;
   venue: GuestVenue;
@@ -35,6 +38,7 @@ function OpeningHours({ context, venue }: MastheadProps): VNode {
 
 export function Masthead({ context, venue, action }: MastheadProps): VNode {
   const { design, assets } = context;
+  const isNameLong = venue.name.length > MAX_FULL_SIZE_NAME_LENGTH;
   return (
     <header class="masthead" id="masthead">
       {design.coverUrl && (
@@ -49,7 +53,7 @@ export function Masthead({ context, venue, action }: MastheadProps): VNode {
         {design.logoUrl && (
           <img class="logo" src={assets.getMediaUrl(design.logoUrl, "narrow")} alt="" />
         )}
-        <h1 lang={venue.defaultLang}>
+        <h1 class={isNameLong ? "is-long" : undefined} lang={venue.defaultLang}>
           <bdi>{venue.name}</bdi>
         </h1>
         {(venue.address || venue.phone) && (

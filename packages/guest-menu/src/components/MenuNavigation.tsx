@@ -33,7 +33,9 @@ export function MenuNavigation({ context, categories }: MenuNavigationProps): VN
         <nav class="categories scroller" aria-label={page.categories}>
           {categories.map(({ id, names, isAgeGated }) => (
             <a id={`link-${id}`} href={`#${id}`} hidden={isAgeGated}>
-              <VenueText context={context} translations={names} />
+              <span>
+                <VenueText context={context} translations={names} />
+              </span>
             </a>
           ))}
         </nav>

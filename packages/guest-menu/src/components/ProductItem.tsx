@@ -33,7 +33,14 @@ function Photo({ context: { assets, design }, product }: ProductProps): VNode | 
   if (!media) return null;
   const isWide = design.layout === "cards" && media.kind === "photo";
   const url = isWide ? assets.getMediaUrl(media.url, "wide") : assets.getMediaUrl(media.thumbUrl);
-  return <img class="photo" loading="lazy" alt="" src={url} />;
+  return (
+    <img
+      class={media.kind === "model" ? "photo is-poster" : "photo"}
+      loading="lazy"
+      alt=""
+      src={url}
+    />
+  );
 }
 
 /** The `data-` attributes are all that the browser script knows about a product. */

@@ -24,6 +24,10 @@
   h1 {
     margin-bottom: 0.375rem;
     font-size: clamp(1.9rem, 10vw, 3rem);
+
+    &.is-long {
+      font-size: clamp(1.125rem, 6.5vw, 2rem);
+    }
   }
 }
 

@@ -14,6 +14,7 @@ nav.scroller > :not(svg) {
   flex: none;
   place-content: center;
   min-width: 2.75rem;
+  max-width: 100%;
   min-height: 2.75rem;
   padding: 0 0.75rem;
 }
@@ -45,6 +46,8 @@ nav.scroller > :not(svg) {
 
   &.scroller > * {
     flex-grow: 1;
+    max-width: 70%;
+    padding-block: 0.25rem;
     border-radius: inherit;
   }
 
@@ -124,6 +127,12 @@ nav.scroller > :not(svg) {
   align-self: stretch;
   color: var(--muted);
   font-size: 0.9375rem;
+
+  span {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
 
   [aria-current] {
     box-shadow: inset 0 -2px var(--accent);

@@ -55,6 +55,12 @@
   flex: none;
   background: var(--tint);
 
+  /* A model's poster is a square on a transparent background, and a crop would cut the dish. */
+  &.is-poster {
+    padding: 0.25rem;
+    object-fit: contain;
+  }
+
   /* Rendered only for an image that failed to load, where it covers the browser's icon. */
   &::after {
     content: "";
@@ -100,6 +106,7 @@
 .price {
   display: flex;
   flex: 1 0 auto;
+  flex-wrap: wrap;
   gap: 0 0.375rem;
   align-items: baseline;
   max-width: 100%;

@@ -127,13 +127,20 @@ html:has(dialog[open]) {
 
 .shortlist li {
   display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem;
   align-items: center;
   padding: 0.625rem 0;
   border-top: 1px solid var(--line);
 
   p {
-    flex: 1;
-    padding-inline-end: 0.5rem;
+    flex: 1 1 8rem;
+    min-width: 0;
+  }
+
+  .stepper {
+    display: flex;
+    align-items: center;
   }
 
   strong {

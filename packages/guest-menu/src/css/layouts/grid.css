@@ -20,12 +20,8 @@
       gap: 0.25rem;
       justify-items: var(--text-align, start);
 
-      .price {
-        flex-wrap: wrap;
-
-        &::before {
-          content: none;
-        }
+      .price::before {
+        content: none;
       }
     }
 
