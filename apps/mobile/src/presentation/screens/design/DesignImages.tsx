@@ -55,7 +55,7 @@ function ImageTile({
             <Icon name="add" size={24} color="primary" />
           </View>
         )}
-        <Text variant="small" align="center">
+        <Text variant="small" align="center" numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </Text>
       </Touchable>

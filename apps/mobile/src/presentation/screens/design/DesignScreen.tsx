@@ -87,7 +87,7 @@ function DesignEditor({ snapshot }: { snapshot: MenuSnapshot }): ReactElement {
   return (
     <ScreenContainer layout="fill" footer={footer}>
       <ScreenHeader
-        title={`Design of ${snapshot.menu.name}`}
+        title={`Design: ${snapshot.menu.name}`}
         actions={[
           {
             label: isExpanded ? "Show the controls" : "Enlarge the preview",

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { selectMenuIds } from "@/application/menus";
 import { useCurrentVenue } from "@/application/session";
+import { useAppSelector } from "@/application/store/hooks";
 import { SPACING } from "@/config/theme";
 import {
   PlanBadge,
@@ -40,6 +42,7 @@ function EditorHome(): ReactElement {
   const venue = useCurrentVenue();
   const refreshControl = useSnapshotRefreshControl();
   const { openNewMenu } = useMenuNavigation();
+  const hasMenus = useAppSelector((state) => selectMenuIds(state).length > 0);
   return (
     <ScreenContainer refreshControl={refreshControl}>
       <ScreenHeader
@@ -54,8 +57,10 @@ function EditorHome(): ReactElement {
         <PlanBadge plan={venue.plan} />
       </View>
       <SnapshotGate>
-        <Shortcuts />
+        {hasMenus && <Shortcuts />}
         <MenuSection />
+        {/* Above the empty state, they would push "Create menu" off a small screen. */}
+        {!hasMenus && <Shortcuts />}
         <SetupChecklist />
       </SnapshotGate>
     </ScreenContainer>

@@ -52,7 +52,7 @@ function Preview({ snapshot, params }: PreviewProps): ReactElement {
   const notice = getNotice();
   return (
     <ScreenContainer layout="fill">
-      <ScreenHeader title={`Preview of ${menu.name}`} />
+      <ScreenHeader title={`Preview: ${menu.name}`} />
       <MenuPreview
         savedSnapshot={snapshot}
         draft={draft}

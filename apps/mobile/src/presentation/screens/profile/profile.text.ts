@@ -56,7 +56,7 @@ export function describeHistoryEntry(entry: BillingHistoryEntry): HistoryEntryTe
   const credits = `${creditChange > 0 ? "+" : "−"}${formatCount(Math.abs(creditChange), "credit")}`;
 
   if (entry.type === "generation") {
-    const allowance = kind === "charge" ? "−1 from plan" : "+1 to plan";
+    const allowance = kind === "charge" ? "−1 model" : "+1 model";
     return {
       title: `${prefix}3D model${entry.productName ? ` of ${entry.productName}` : ""}`,
       amounts: [entry.source === "credit" ? credits : allowance],
