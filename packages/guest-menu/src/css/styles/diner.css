@@ -56,7 +56,7 @@
 .category h2 {
   width: fit-content;
   margin-inline: auto;
-  padding: 0.5rem 2.25rem;
+  padding: 0.5rem min(2.25rem, 9vw);
   background: var(--brand);
   clip-path: polygon(0 0, 100% 0, calc(100% - 1rem) 50%, 100% 100%, 0 100%, 1rem 50%);
   color: var(--on-brand);
