@@ -23,13 +23,11 @@ const eventSchema = z.enum([
   "reverse_refund",
 ]);
 
-const orderSchema = receiptSchema
-  .omit({ token: true })
-  .extend({
-    venueId: idSchema,
-    isPending: z.boolean().optional(),
-    replacedToken: z.string().optional(),
-  });
+const orderSchema = receiptSchema.omit({ token: true }).extend({
+  venueId: idSchema,
+  isPending: z.boolean().optional(),
+  replacedToken: z.string().optional(),
+});
 
 export type FakeStoreEvent = z.infer<typeof eventSchema>;
 export type FakeOrder = z.infer<typeof orderSchema>;

@@ -25,16 +25,14 @@ export async function chargeGeneration(
     });
   }
 
-  await write.transaction
-    .insert(generationLedger)
-    .values({
-      venueId: venue.id,
-      jobId,
-      kind: "charge",
-      source,
-      periodStart: period.startsAt,
-      createdAt: now,
-    });
+  await write.transaction.insert(generationLedger).values({
+    venueId: venue.id,
+    jobId,
+    kind: "charge",
+    source,
+    periodStart: period.startsAt,
+    createdAt: now,
+  });
   await updateVenueRow(
     write,
     source === "allowance"
