@@ -15,7 +15,7 @@ const WIDTH_M = 0.24;
 vi.setConfig({ testTimeout: 300_000, hookTimeout: 300_000 });
 
 const views = mapPhotos(renderViews(CAKE_ON_PLATE), (view) => scaleView(view, WIDTH_M));
-const pool = createTaskPool(1);
+const pool = await createTaskPool(1);
 afterAll(() => pool.close());
 
 describe("the model of a cake on a plate", () => {

@@ -40,7 +40,7 @@ export async function createReconstructor(options: {
   segmentationModelPath: string;
 }): Promise<Reconstructor> {
   const segmenter = await createSegmenter(options.segmentationModelPath);
-  const pool = createTaskPool();
+  const pool = await createTaskPool();
   return {
     async reconstructDish({ photos, capture }, onProgress) {
       const onStage = (stage: JobStage): void => onProgress?.(stage, STAGE_START_PROGRESS[stage]);

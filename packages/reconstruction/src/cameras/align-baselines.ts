@@ -1,5 +1,6 @@
 import { median } from "d3-array";
 import { FRONT, OBLIQUE, TOP } from "../calibration/calibration";
+import { createCamera } from "../geometry/camera";
 import { addScaledVector, getDistance, subtractVectors } from "../geometry/vector";
 import type { Scene, TargetIndex, Track } from "./scene";
 import { triangulateTrack } from "./triangulate-track";
@@ -30,5 +31,5 @@ export function alignBaselines(scene: Scene, tracks: Track[]): Scene {
     subtractVectors(front.position, oblique.position),
     median(ratios)!,
   );
-  return { ...scene, cameras: [{ ...front, position }, oblique, top] };
+  return { ...scene, cameras: [createCamera({ ...front, position }), oblique, top] };
 }

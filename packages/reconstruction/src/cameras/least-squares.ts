@@ -29,14 +29,16 @@ function getNormalEquations<State>(
   state: State,
   lossScale: number,
 ): { hessian: Matrix; descent: Matrix } {
-  const residuals = getResiduals(state);
+  const residuals = new Float64Array(getResiduals(state));
   const weights = residuals.map((residual) => 1 / Math.sqrt(1 + (residual / lossScale) ** 2));
   const weightedResiduals = residuals.map((residual, row) => residual * weights[row]!);
   const columns = Array.from({ length: parameterCount }, (_, parameter) => {
     const step = new Array<number>(parameterCount).fill(0).with(parameter, DIFFERENCE_STEP);
-    return getResiduals(applyStep(state, step)).map(
-      (residual, row) => (weights[row]! * (residual - residuals[row]!)) / DIFFERENCE_STEP,
-    );
+    const column = new Float64Array(getResiduals(applyStep(state, step)));
+    for (let row = 0; row < column.length; row++) {
+      column[row] = (weights[row]! * (column[row]! - residuals[row]!)) / DIFFERENCE_STEP;
+    }
+    return column;
   });
   return {
     hessian: new Matrix(columns.map((a) => columns.map((b) => sumProducts(a, b)))),

@@ -1,5 +1,5 @@
 import { quat, vec3 } from "gl-matrix";
-import type { Camera } from "../geometry/camera";
+import { createCamera, type Camera } from "../geometry/camera";
 import {
   addScaledVector,
   addVectors,
@@ -10,13 +10,13 @@ import {
 } from "../geometry/vector";
 
 function mapCameraVectors(camera: Camera, rotateVector: (vector: Vector3) => Vector3): Camera {
-  return {
+  return createCamera({
     ...camera,
     position: rotateVector(camera.position),
     right: rotateVector(camera.right),
     down: rotateVector(camera.down),
     forward: rotateVector(camera.forward),
-  };
+  });
 }
 
 /** Rotates `camera` about the origin. `rotationVector` is the axis times the angle in radians. */
@@ -30,17 +30,17 @@ export function orbitCamera(camera: Camera, rotationVector: Vector3): Camera {
 }
 
 export function translateCamera(camera: Camera, offset: Vector3): Camera {
-  return { ...camera, position: addVectors(camera.position, offset) };
+  return createCamera({ ...camera, position: addVectors(camera.position, offset) });
 }
 
 /** Scales the focal length and the depth of the origin, so that the dish keeps its image size. */
 export function dollyZoomCamera(camera: Camera, scale: number): Camera {
   const originDepth = -getDotProduct(camera.position, camera.forward);
-  return {
+  return createCamera({
     ...camera,
     focalLengthPx: camera.focalLengthPx * scale,
     position: addScaledVector(camera.position, camera.forward, originDepth * (1 - scale)),
-  };
+  });
 }
 
 /** Returns the camera that stands relative to `newReference` as `camera` does to `reference`. */

@@ -31,6 +31,15 @@ export interface CameraAngles {
 /** Pixel coordinates, and the distance along the optical axis (negative behind the camera). */
 export type Projection = [x: number, y: number, depth: number];
 
+/**
+ * Gives every camera the same V8 hidden class. Each object spread makes a new one, and a function
+ * that has received more than four reads their fields several times slower.
+ */
+export function createCamera(fields: Camera): Camera {
+  const { width, height, focalLengthPx, position, right, down, forward } = fields;
+  return { width, height, focalLengthPx, position, right, down, forward };
+}
+
 export function getCameraAxes({ azimuthRad, elevationRad, rollRad }: CameraAngles): CameraAxes {
   const origin: Vector3 = [0, 0, 0];
   const right: Vector3 = [Math.cos(rollRad), -Math.sin(rollRad), 0];
@@ -87,5 +96,6 @@ export function intersectLevelPlane(
 
 /** Returns the camera of the same photo resampled to `width` x `height`. */
 export function resizeCamera(camera: Camera, width: number, height: number): Camera {
-  return { ...camera, width, height, focalLengthPx: (camera.focalLengthPx * width) / camera.width };
+  const focalLengthPx = (camera.focalLengthPx * width) / camera.width;
+  return createCamera({ ...camera, width, height, focalLengthPx });
 }

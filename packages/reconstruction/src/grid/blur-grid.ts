@@ -1,35 +1,45 @@
 import { createFloatImage, type FloatImage } from "../image/raster";
+import { correlateLine } from "./correlate-line";
 import type { Volume } from "./volume";
 
 const KERNEL_RADIUS_SIGMAS = 2.5;
 
-/** Gaussian blur, in place, along the axis of `length` samples that lie `stride` apart. */
-export function blurAxis(data: Float32Array, length: number, stride: number, sigma: number): void {
+function createKernel(sigma: number): Float64Array {
   const radius = Math.ceil(KERNEL_RADIUS_SIGMAS * sigma);
-  const kernel = Float64Array.from({ length: 2 * radius + 1 }, (_, index) =>
+  return Float64Array.from({ length: 2 * radius + 1 }, (_, index) =>
     Math.exp(-0.5 * ((index - radius) / sigma) ** 2),
   );
+}
+
+/** Gaussian blur, in place, along the axis of `length` samples that lie `stride` apart. */
+export function blurAxis(data: Float32Array, length: number, stride: number, sigma: number): void {
+  const kernel = createKernel(sigma);
+  const radius = kernel.length >> 1;
   const scale = 1 / kernel.reduce((sum, weight) => sum + weight);
   const line = new Float32Array(length + 2 * radius);
-  for (let lineIndex = 0; lineIndex < data.length / length; lineIndex++) {
-    const start = Math.floor(lineIndex / stride) * stride * length + (lineIndex % stride);
-    // Most of a volume is constant, and a blur changes only what is near a change.
-    let firstChange = length;
-    let lastChange = -1;
-    line[radius] = data[start]!;
-    for (let index = 1; index < length; index++) {
-      line[radius + index] = data[start + stride * index]!;
-      if (line[radius + index] === line[radius + index - 1]) continue;
-      firstChange = Math.min(firstChange, index);
-      lastChange = index;
-    }
-    if (lastChange < 0) continue;
-    line.fill(line[radius], 0, radius).fill(line[radius + length - 1]!, radius + length);
-    const end = Math.min(length, lastChange + radius);
-    for (let index = Math.max(0, firstChange - radius); index < end; index++) {
-      let sum = 0;
-      for (let tap = 0; tap < kernel.length; tap++) sum += kernel[tap]! * line[index + tap]!;
-      data[start + stride * index] = scale * sum;
+  const sums = new Float64Array(length);
+  for (let block = 0; block < data.length; block += stride * length) {
+    for (let start = block; start < block + stride; start++) {
+      // Most of a volume is constant, and a blur changes only what is near a change.
+      const firstValue = data[start]!;
+      const lastValue = data[start + stride * (length - 1)]!;
+      let firstChange = 1;
+      while (firstChange < length && data[start + stride * firstChange] === firstValue)
+        firstChange++;
+      if (firstChange === length) continue;
+      let lastChange = length - 1;
+      while (data[start + stride * (lastChange - 1)] === lastValue) lastChange--;
+
+      line.fill(firstValue, 0, radius + firstChange).fill(lastValue, radius + lastChange);
+      for (let index = firstChange; index < lastChange; index++) {
+        line[radius + index] = data[start + stride * index]!;
+      }
+      const first = Math.max(0, firstChange - radius);
+      const count = Math.min(length, lastChange + radius) - first;
+      correlateLine(line, first, kernel, sums.fill(0), count);
+      for (let index = 0; index < count; index++) {
+        data[start + stride * (first + index)] = scale * sums[index]!;
+      }
     }
   }
 }

@@ -53,20 +53,53 @@ export function computeAffinities(
   return { width, right, down };
 }
 
-/** Sets `product` to the system's matrix times `vector`. */
+/** Sets `product` to the system's matrix times `vector`, and returns its dot product with `vector`. */
 function multiplySystem(
   { width, right, down }: Affinities,
   diagonal: Float64Array,
   vector: Float64Array,
   product: Float64Array,
-): void {
-  for (let pixel = 0; pixel < vector.length; pixel++)
-    product[pixel] = diagonal[pixel]! * vector[pixel]!;
-  for (let pixel = 0; pixel < vector.length - width; pixel++) {
-    product[pixel]! -= right[pixel]! * vector[pixel + 1]! + down[pixel]! * vector[pixel + width]!;
-    product[pixel + 1]! -= right[pixel]! * vector[pixel]!;
-    product[pixel + width]! -= down[pixel]! * vector[pixel]!;
+): number {
+  let dotProduct = 0;
+  for (let pixel = 0; pixel < vector.length; pixel++) {
+    const above = pixel - width;
+    const below = pixel + width;
+    let sum = diagonal[pixel]! * vector[pixel]!;
+    if (above >= 0) sum -= down[above]! * vector[above]!;
+    if (pixel > 0) sum -= right[pixel - 1]! * vector[pixel - 1]!;
+    if (below < vector.length)
+      sum -= right[pixel]! * vector[pixel + 1]! + down[pixel]! * vector[below]!;
+    dotProduct += vector[pixel]! * sum;
+    product[pixel] = sum;
   }
+  return dotProduct;
+}
+
+/** Sets `result` to `base + scale * offset`. */
+function addScaledArray(
+  result: Float64Array,
+  base: Float64Array,
+  offset: Float64Array,
+  scale: number,
+): void {
+  for (let pixel = 0; pixel < result.length; pixel++) {
+    result[pixel] = base[pixel]! + scale * offset[pixel]!;
+  }
+}
+
+/** Sets `result` to `residual / diagonal`, and returns its dot product with `residual`. */
+function preconditionResidual(
+  residual: Float64Array,
+  diagonal: Float64Array,
+  result: Float64Array,
+): number {
+  let dotProduct = 0;
+  for (let pixel = 0; pixel < result.length; pixel++) {
+    const value = residual[pixel]! / diagonal[pixel]!;
+    dotProduct += residual[pixel]! * value;
+    result[pixel] = value;
+  }
+  return dotProduct;
 }
 
 /**
@@ -94,25 +127,14 @@ export function interpolateGuided(
   const product = new Float64Array(values.length);
   multiplySystem(affinities, diagonal, values, product);
   const residual = product.map((value, pixel) => weightedSums[pixel]! - value);
-  const direction = residual.map((value, pixel) => value / diagonal[pixel]!);
-  let error = residual.reduce((sum, value, pixel) => sum + value * direction[pixel]!, 0);
+  const direction = new Float64Array(values.length);
+  let error = preconditionResidual(residual, diagonal, direction);
   for (let iteration = 0; iteration < iterationCount && error > Number.EPSILON; iteration++) {
-    multiplySystem(affinities, diagonal, direction, product);
-    let curvature = 0;
-    for (let pixel = 0; pixel < values.length; pixel++)
-      curvature += direction[pixel]! * product[pixel]!;
-    const step = error / curvature;
-    let nextError = 0;
-    for (let pixel = 0; pixel < values.length; pixel++) {
-      values[pixel]! += step * direction[pixel]!;
-      residual[pixel]! -= step * product[pixel]!;
-      product[pixel] = residual[pixel]! / diagonal[pixel]!;
-      nextError += residual[pixel]! * product[pixel]!;
-    }
-    const momentum = nextError / error;
-    for (let pixel = 0; pixel < values.length; pixel++) {
-      direction[pixel] = product[pixel]! + momentum * direction[pixel]!;
-    }
+    const step = error / multiplySystem(affinities, diagonal, direction, product);
+    addScaledArray(values, values, direction, step);
+    addScaledArray(residual, residual, product, -step);
+    const nextError = preconditionResidual(residual, diagonal, product);
+    addScaledArray(direction, product, direction, nextError / error);
     error = nextError;
   }
   return new Float32Array(values);

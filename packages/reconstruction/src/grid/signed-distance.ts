@@ -1,6 +1,6 @@
 import { createFloatImage, type FloatImage } from "../image/raster";
 
-/** Finite, so that two unreached pixels can be subtracted. */
+/** Finite, so that a raster with no outline still has finite distances. */
 const UNREACHED_SQUARED_PX = 1e9;
 
 /** Felzenszwalb and Huttenlocher's lower envelope of parabolas, in place, along one axis. */
@@ -13,6 +13,7 @@ function transformAxis(squares: Float64Array, length: number, stride: number): v
     let count = 0;
     for (let index = 0; index < length; index++) {
       line[index] = squares[start + index * stride]!;
+      if (line[index] === UNREACHED_SQUARED_PX) continue;
       let boundary = -Infinity;
       for (; count > 0; count--) {
         const apex = apexes[count - 1]!;
@@ -22,6 +23,7 @@ function transformAxis(squares: Float64Array, length: number, stride: number): v
       apexes[count] = index;
       boundaries[count++] = boundary;
     }
+    if (count === 0) continue;
     boundaries[count] = Infinity;
     for (let index = 0, segment = 0; index < length; index++) {
       while (boundaries[segment + 1]! < index) segment++;

@@ -29,6 +29,11 @@ export function createFloatImage(width: number, height: number): FloatImage {
   return { width, height, data: new Float32Array(new SharedArrayBuffer(byteLength)) };
 }
 
+/** Returns a raster of the same size. Unlike a spread, it keeps V8's hidden class: see `createCamera`. */
+export function replaceData<Data>({ width, height }: Raster<unknown>, data: Data): Raster<Data> {
+  return { width, height, data };
+}
+
 /** Pixel coordinates outside the image are outside the mask. */
 export function isInsideMask({ width, height, data }: Mask, x: number, y: number): boolean {
   return x >= 0 && y >= 0 && x < width && y < height && data[(y | 0) * width + (x | 0)] === 1;

@@ -62,28 +62,36 @@ function rasterizeTriangle(
   }
 }
 
-export function rasterizeMesh({ positions, indices }: TriangleMesh, camera: Camera): Fragments {
+/** Rasterises `rowCount` rows of the camera's image, from `firstRow`. */
+export function rasterizeMesh(
+  { positions, indices }: TriangleMesh,
+  camera: Camera,
+  firstRow: number = 0,
+  rowCount: number = camera.height,
+): Fragments {
   const projected = new Float32Array(positions.length);
   for (let vertex = 0; vertex < positions.length / 3; vertex++) {
     projected.set(projectPoint(camera, getVector(positions, vertex)), 3 * vertex);
+    projected[3 * vertex + 1]! -= firstRow;
   }
-  return rasterizeTriangles({ positions: projected, indices }, camera.width, camera.height);
+  return rasterizeTriangles({ positions: projected, indices }, camera.width, rowCount);
 }
 
 /** Returns a vertex attribute of `size` components at every pixel; 0 where nothing covers it. */
 export function interpolateAttribute(
-  { vertices, weights }: Fragments,
+  { depth, vertices, weights }: Fragments,
   attribute: Float32Array,
   size: number,
 ): Float32Array {
-  const values = new Float32Array((vertices.length / 3) * size);
-  for (let pixel = 0; pixel < vertices.length / 3; pixel++) {
+  const pixelCount = depth.data.length;
+  const values = new Float32Array(pixelCount * size);
+  for (let pixel = 0; pixel < pixelCount; pixel++) {
+    if (depth.data[pixel] === Infinity) continue;
     for (let corner = 3 * pixel; corner < 3 * pixel + 3; corner++) {
       const weight = weights[corner]!;
-      if (weight === 0) continue;
+      const offset = size * vertices[corner]!;
       for (let component = 0; component < size; component++) {
-        values[size * pixel + component]! +=
-          weight * attribute[size * vertices[corner]! + component]!;
+        values[size * pixel + component]! += weight * attribute[offset + component]!;
       }
     }
   }

@@ -1,4 +1,4 @@
-import type { FloatImage, Mask, Raster } from "../image/raster";
+import { replaceData, type FloatImage, type Mask, type Raster } from "../image/raster";
 
 /** A 4-connected region of a mask. */
 export interface Component {
@@ -7,34 +7,46 @@ export interface Component {
   touchesBorder: boolean;
 }
 
-/** Returns the connected regions whose pixels equal `value`. */
-export function findComponents({ width, data }: Mask, value: 0 | 1): Component[] {
-  const components: Component[] = [];
-  const isVisited = new Uint8Array(data.length);
-  const queue = new Int32Array(data.length);
-  let queueLength = 0;
+const NEIGHBOR_XS = Int8Array.of(-1, 1, 0, 0);
+const NEIGHBOR_YS = Int8Array.of(0, 0, -1, 1);
+/** Neither of a mask's values. */
+const VISITED = 2;
 
-  function enqueuePixel(pixel: number): void {
-    if (data[pixel] !== value || isVisited[pixel] === 1) return;
-    isVisited[pixel] = 1;
-    queue[queueLength++] = pixel;
-  }
-
-  for (let seed = 0; seed < data.length; seed++) {
-    const start = queueLength;
-    let touchesBorder = false;
-    enqueuePixel(seed);
-    for (let head = start; head < queueLength; head++) {
-      const pixel = queue[head]!;
-      const x = pixel % width;
-      if (x > 0) enqueuePixel(pixel - 1);
-      if (x < width - 1) enqueuePixel(pixel + 1);
-      if (pixel >= width) enqueuePixel(pixel - width);
-      if (pixel + width < data.length) enqueuePixel(pixel + width);
-      touchesBorder ||= x === 0 || x === width - 1 || pixel < width || pixel + width >= data.length;
+/** Marks the region around `seed` as `VISITED`, and lists its pixels at the start of `queue`. */
+function visitComponent({ width, data }: Mask, seed: number, queue: Int32Array): Component {
+  const value = data[seed]!;
+  let touchesBorder = false;
+  let queueLength = 1;
+  queue[0] = seed;
+  data[seed] = VISITED;
+  for (let head = 0; head < queueLength; head++) {
+    const pixel = queue[head]!;
+    const x = pixel % width;
+    for (let side = 0; side < 4; side++) {
+      const neighborX = x + NEIGHBOR_XS[side]!;
+      const neighbor = pixel + NEIGHBOR_XS[side]! + NEIGHBOR_YS[side]! * width;
+      if (neighborX < 0 || neighborX >= width || neighbor < 0 || neighbor >= data.length) {
+        touchesBorder = true;
+      } else if (data[neighbor] === value) {
+        data[neighbor] = VISITED;
+        queue[queueLength++] = neighbor;
+      }
     }
-    if (queueLength > start)
-      components.push({ pixels: queue.subarray(start, queueLength), touchesBorder });
+  }
+  return { pixels: queue.subarray(0, queueLength), touchesBorder };
+}
+
+/** Returns the connected regions whose pixels equal `value`. */
+export function findComponents(mask: Mask, value: 0 | 1): Component[] {
+  const components: Component[] = [];
+  const remaining = replaceData(mask, new Uint8Array(mask.data));
+  let queue = new Int32Array(mask.data.length);
+  let seed = remaining.data.indexOf(value);
+  while (seed >= 0) {
+    const component = visitComponent(remaining, seed, queue);
+    components.push(component);
+    queue = queue.subarray(component.pixels.length);
+    seed = remaining.data.indexOf(value, seed);
   }
   return components;
 }

@@ -2,7 +2,7 @@ import { polygonArea, polygonLength } from "d3-polygon";
 import { getMaskHull } from "../geometry/convex-polygon";
 import { sampleFloat } from "../grid/sample-grid";
 import { computeSignedDistance } from "../grid/signed-distance";
-import type { FloatImage, Mask, Raster } from "../image/raster";
+import { replaceData, type FloatImage, type Mask, type Raster } from "../image/raster";
 
 /** Coarse measurements use a grid with cells of this side. */
 export const CELL_SIZE_PX = 4;
@@ -21,7 +21,7 @@ export function downsampleToCells(raster: Raster<Uint8Array>): Raster<Uint8Array
 /** Returns the distance to the mask's outline on the coarse grid, in cells, positive inside. */
 export function computeCellDistances(mask: Mask): FloatImage {
   const cells = downsampleToCells(mask);
-  return computeSignedDistance({ ...cells, data: new Float32Array(cells.data) });
+  return computeSignedDistance(replaceData(cells, new Float32Array(cells.data)));
 }
 
 /** Interpolates the coarse grid `cells` at the row-major index `pixel` of `mask`. */
@@ -39,11 +39,13 @@ export function filterMask(mask: Mask, predicate: (pixel: number) => boolean): M
   for (let pixel = 0; pixel < data.length; pixel++) {
     if (mask.data[pixel] === 1 && predicate(pixel)) data[pixel] = 1;
   }
-  return { ...mask, data };
+  return replaceData(mask, data);
 }
 
-export function countMaskPixels({ data }: Mask): number {
-  return data.reduce((count, value) => count + value, 0);
+export function countMaskPixels({ width, height, data }: Mask): number {
+  let count = 0;
+  for (let pixel = 0; pixel < width * height; pixel++) count += data[pixel]!;
+  return count;
 }
 
 /** Returns the length of the mask's contact with the edges of the frame. */

@@ -1,5 +1,5 @@
 import type { SegmentedPhoto } from "../calibration/calibration";
-import type { Mask } from "../image/raster";
+import { replaceData, type Mask } from "../image/raster";
 import type { TaskPool } from "../workers/task-pool";
 import { countBorderPixels, countMaskPixels, measureSolidity } from "./measure-mask";
 import type { Segmenter } from "./segmenter";
@@ -21,7 +21,7 @@ export async function recoverVessel(
 ): Promise<Mask | null> {
   const matte = await segmenter.segment(await pool.run("inpaintMask", photo));
   const data = matte.data.map((value, pixel) => (photo.mask.data[pixel] === 1 ? 255 : value));
-  const mask = await pool.run("extractDishMask", { matte: { ...matte, data }, isTopView });
+  const mask = await pool.run("extractDishMask", { matte: replaceData(matte, data), isTopView });
   const isVessel =
     countMaskPixels(mask) > MIN_AREA_RATIO * countMaskPixels(photo.mask) &&
     countBorderPixels(mask) === 0 &&

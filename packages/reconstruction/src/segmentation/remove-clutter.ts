@@ -1,6 +1,6 @@
 import { greatest, max, range } from "d3-array";
 import { computeSignedDistance } from "../grid/signed-distance";
-import type { FloatImage, Mask } from "../image/raster";
+import { replaceData, type FloatImage, type Mask } from "../image/raster";
 import { findComponents, getMeanValue, paintComponent, type Component } from "./find-components";
 import { computeCellDistances, filterMask, sampleCells } from "./measure-mask";
 import type { Matte } from "./segmenter";
@@ -21,7 +21,7 @@ const MIN_CORE_CELL_COUNT = 8;
 /** Returns the regions that remain after eroding by `radius` cells. */
 function findCores(depths: FloatImage, radius: number): Component[] {
   const data = new Uint8Array(depths.data.map((depth) => Number(depth > radius)));
-  return findComponents({ ...depths, data }, 1).filter(
+  return findComponents(replaceData(depths, data), 1).filter(
     ({ pixels }) => pixels.length >= MIN_CORE_CELL_COUNT,
   );
 }
@@ -53,7 +53,7 @@ export function removeClutter(mask: Mask, matte: Matte, isTopView: boolean): voi
   const dishCore = greatest(findCores(depths, neckRadius), (core) => getCentralArea(depths, core));
   if (dishCore === undefined) return;
 
-  const coreCoverage = { ...depths, data: new Float32Array(depths.data.length) };
+  const coreCoverage = replaceData(depths, new Float32Array(depths.data.length));
   paintComponent(coreCoverage, dishCore, 1);
   const coreDistances = computeSignedDistance(coreCoverage);
   // In cells beyond the body of the dish, which is its core dilated again.

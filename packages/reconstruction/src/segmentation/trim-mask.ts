@@ -5,7 +5,7 @@ import { projectPoint } from "../geometry/camera";
 import { getHalfPlanes, getMaskHull, getPolygonDistance } from "../geometry/convex-polygon";
 import type { Vector2, Vector3 } from "../geometry/vector";
 import { sampleFloat } from "../grid/sample-grid";
-import type { FloatImage, Mask } from "../image/raster";
+import { replaceData, type FloatImage, type Mask } from "../image/raster";
 import { extractDishMask } from "./extract-dish-mask";
 import { findComponents } from "./find-components";
 import { growLabels, UNKNOWN_LABEL } from "./grow-labels";
@@ -111,7 +111,10 @@ export function trimMask(task: MaskTrimmingTask): Mask | null {
   }
   growLabels(image, labels);
   return extractDishMask({
-    matte: { ...mask, data: labels.map((label) => 255 * label) },
+    matte: replaceData(
+      mask,
+      labels.map((label) => 255 * label),
+    ),
     isTopView: false,
   });
 }

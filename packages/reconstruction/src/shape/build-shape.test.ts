@@ -16,7 +16,7 @@ import { traceRay } from "./trace-ray";
 
 vi.setConfig({ testTimeout: 180_000 });
 
-const pool = createTaskPool(1);
+const pool = await createTaskPool(1);
 afterAll(() => pool.close());
 
 /** Returns a function that finds the surface of the shape that outlines and colours alone give. */

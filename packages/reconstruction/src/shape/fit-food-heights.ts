@@ -8,7 +8,7 @@ import {
 } from "../grid/interpolate-guided";
 import { clamp } from "../grid/sample-grid";
 import { BLOCKED, EMPTY, FILLED, spreadPixels } from "../grid/spread-pixels";
-import type { FloatImage } from "../image/raster";
+import { replaceData, type FloatImage } from "../image/raster";
 import { findPixel } from "../stereo/frame-view";
 import type { RaySample, Survey } from "./survey-top-view";
 
@@ -81,7 +81,7 @@ function guessHeights({ samples }: Survey, labels: FloatImage, rimHeight: number
     heights[pixel] = isFood && measured ? measured.position[1] : (vesselHeight ?? rimHeight);
     if (isFood) states[pixel] = measured ? FILLED : EMPTY;
   }
-  spreadPixels({ ...labels, data: states }, (source, target) => {
+  spreadPixels(replaceData(labels, states), (source, target) => {
     heights[target] = heights[source]!;
   });
   return heights;
@@ -124,5 +124,5 @@ export function fitFoodHeights(survey: Survey, labels: FloatImage, rimHeight: nu
     if (classes[sample.pixel] === 1)
       data[sample.pixel] = clampHeight(sample, heights[sample.pixel]!);
   }
-  return { ...labels, data };
+  return replaceData(labels, data);
 }

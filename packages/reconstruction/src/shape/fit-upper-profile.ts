@@ -103,7 +103,8 @@ function computeRingCosts(
       const bareSupport = BARE_SUPPORT * smoothStep(BARE_TOLERANCE_WIDTHS, 0, Math.abs(gap));
       const support =
         smoothStep(SUPPORT_TOLERANCE_WIDTHS, 0, Math.abs(gap)) + bareFraction * bareSupport;
-      const piercing = PIERCING_PENALTY * smoothStep(...PIERCING_DEPTHS_WIDTHS, gap);
+      const piercing =
+        PIERCING_PENALTY * smoothStep(PIERCING_DEPTHS_WIDTHS[0], PIERCING_DEPTHS_WIDTHS[1], gap);
       cost += ((piercing - support) * circumferenceFraction) / SECTOR_COUNT;
     }
     return cost;

@@ -8,7 +8,7 @@ import {
   type Observations,
 } from "../grid/interpolate-guided";
 import { smoothStep } from "../grid/sample-grid";
-import type { FloatImage } from "../image/raster";
+import { replaceData, type FloatImage } from "../image/raster";
 import { findComponents } from "../segmentation/find-components";
 import type { Survey } from "./survey-top-view";
 import { FOOD_CLEARANCE_WIDTHS, voteByColor } from "./vote-by-color";
@@ -59,10 +59,13 @@ export function labelFood(survey: Survey): FloatImage {
   );
   const votes = interpolateGuided(affinities, observations, colorVotes, SOLVER_ITERATION_COUNT);
   const labels = blurImage(
-    { ...survey.view.silhouette, data: votes.map(Math.sign) },
+    replaceData(survey.view.silhouette, votes.map(Math.sign)),
     LABEL_BLUR_PX,
   );
-  const foodMask = { ...labels, data: Uint8Array.from(labels.data, (label) => Number(label > 0)) };
+  const foodMask = replaceData(
+    labels,
+    Uint8Array.from(labels.data, (label) => Number(label > 0)),
+  );
   for (const { pixels } of findComponents(foodMask, 1)) {
     const isSpeck =
       pixels.length < MAX_SPECK_FRACTION * survey.samples.length &&

@@ -1,7 +1,7 @@
 import { min, range } from "d3-array";
 import { intersectLevelPlane, type Camera } from "../geometry/camera";
 import { clamp } from "../grid/sample-grid";
-import type { FloatImage } from "../image/raster";
+import { replaceData, type FloatImage } from "../image/raster";
 import { rasterizeTriangles } from "../render/rasterize";
 import { createGroundGrid, getGridCoordinate, GRID_SIZE_CELLS } from "./ground-grid";
 
@@ -24,7 +24,13 @@ const SHOULDER_FRACTIONS = range(1, 0.55, -0.06);
 export function projectHeights(camera: Camera, heights: FloatImage): FloatImage {
   const fractions = -camera.forward[1] < MIN_OVERHEAD_SINE ? SHOULDER_FRACTIONS : [1];
   const depthMaps = fractions.map((fraction) =>
-    renderFromAbove(camera, { ...heights, data: heights.data.map((height) => fraction * height) }),
+    renderFromAbove(
+      camera,
+      replaceData(
+        heights,
+        heights.data.map((height) => fraction * height),
+      ),
+    ),
   );
   const tops = createGroundGrid(
     (_x, _z, cell) => CEILING_WIDTHS - min(depthMaps, ({ data }) => data[cell])!,

@@ -1,6 +1,7 @@
 import { sum } from "d3-array";
 import { computeAffinities } from "../grid/interpolate-guided";
 import { computeSignedDistance } from "../grid/signed-distance";
+import { replaceData } from "../image/raster";
 import { findComponents } from "../segmentation/find-components";
 import { createColorHistogram, getPixelBin } from "./color-histogram";
 import type { RaySample, Survey } from "./survey-top-view";
@@ -41,11 +42,11 @@ function reviseRaisedRegions({ view, samples }: Survey, votes: Float32Array): Fl
   const isPlain = votes.map((vote, pixel) =>
     Number(vote < 0 && Math.min(right[pixel]!, down[pixel]!) > MIN_REGION_SIMILARITY),
   );
-  const edgeDistance = computeSignedDistance({ ...view.silhouette, data: isPlain });
-  const cores = {
-    ...edgeDistance,
-    data: new Uint8Array(edgeDistance.data.map((distance) => Number(distance > WINDOW_REACH_PX))),
-  };
+  const edgeDistance = computeSignedDistance(replaceData(view.silhouette, isPlain));
+  const cores = replaceData(
+    edgeDistance,
+    new Uint8Array(edgeDistance.data.map((distance) => Number(distance > WINDOW_REACH_PX))),
+  );
   const evidence = new Int8Array(votes.length);
   for (const sample of samples)
     evidence[sample.pixel] = Number(isFoodExample(sample)) - Number(isVesselExample(sample));
@@ -56,7 +57,7 @@ function reviseRaisedRegions({ view, samples }: Survey, votes: Float32Array): Fl
     if (sum(pixels, (pixel) => evidence[pixel]) < minCount) continue;
     for (const pixel of pixels) isRaised[pixel] = 1;
   }
-  const raisedDistance = computeSignedDistance({ ...cores, data: isRaised }).data;
+  const raisedDistance = computeSignedDistance(replaceData(cores, isRaised)).data;
   return votes.map((vote, pixel) => (raisedDistance[pixel]! > -WINDOW_REACH_PX - 1 ? 1 : vote));
 }
 

@@ -1,6 +1,12 @@
 import { max } from "d3-array";
 import type { CalibratedView } from "../calibration/calibration";
-import { getRayDirection, projectPoint, resizeCamera, type Camera } from "../geometry/camera";
+import {
+  createCamera,
+  getRayDirection,
+  projectPoint,
+  resizeCamera,
+  type Camera,
+} from "../geometry/camera";
 import { applyHomography, getTransferHomography } from "../geometry/homography";
 import {
   addVectors,
@@ -60,7 +66,7 @@ function aimCamera({ camera, mask }: CalibratedView): Camera {
   );
   const getSize = (axis: Vector3): number =>
     (Math.ceil((focalLengthPx * getExtent(axis)) / FRAME_MULTIPLE_PX) + 1) * FRAME_MULTIPLE_PX;
-  return {
+  return createCamera({
     ...camera,
     width: getSize(right),
     height: getSize(down),
@@ -68,7 +74,7 @@ function aimCamera({ camera, mask }: CalibratedView): Camera {
     right,
     down,
     forward,
-  };
+  });
 }
 
 export function frameView(photo: CalibratedView): FramedView {

@@ -81,8 +81,7 @@ export class PatchMatcher {
       weightSum += weights[sample]!;
     }
     for (let sample = 0; sample < SAMPLE_COUNT; sample++) weights[sample]! /= weightSum;
-    this.variance =
-      this.loadChannel(center, 0) + this.loadChannel(center, 1) + this.loadChannel(center, 2);
+    this.variance = this.loadDeviations(center);
     this.x = (pixel % width) + 0.5;
     this.y = Math.floor(pixel / width) + 0.5;
     this.ray = getRayDirection(this.reference.camera, this.x, this.y);
@@ -107,21 +106,37 @@ export class PatchMatcher {
     );
   }
 
-  /** Fills one channel of `deviations`, and returns its variance. */
-  private loadChannel(center: number, channel: number): number {
+  /** Fills `deviations`, and returns the sum of the channels' variances. */
+  private loadDeviations(center: number): number {
     const { weights, deviations, sampleOffsets } = this;
     const { data } = this.reference.image;
-    let mean = 0;
-    let variance = 0;
+    let meanRed = 0;
+    let meanGreen = 0;
+    let meanBlue = 0;
     for (let sample = 0; sample < SAMPLE_COUNT; sample++) {
-      mean += weights[sample]! * data[center + sampleOffsets[sample]! + channel]!;
+      const index = center + sampleOffsets[sample]!;
+      const weight = weights[sample]!;
+      meanRed += weight * data[index]!;
+      meanGreen += weight * data[index + 1]!;
+      meanBlue += weight * data[index + 2]!;
     }
+    let redVariance = 0;
+    let greenVariance = 0;
+    let blueVariance = 0;
     for (let sample = 0; sample < SAMPLE_COUNT; sample++) {
-      const deviation = data[center + sampleOffsets[sample]! + channel]! - mean;
-      deviations[3 * sample + channel] = weights[sample]! * deviation;
-      variance += weights[sample]! * deviation * deviation;
+      const index = center + sampleOffsets[sample]!;
+      const weight = weights[sample]!;
+      const red = data[index]! - meanRed;
+      const green = data[index + 1]! - meanGreen;
+      const blue = data[index + 2]! - meanBlue;
+      deviations[3 * sample] = weight * red;
+      deviations[3 * sample + 1] = weight * green;
+      deviations[3 * sample + 2] = weight * blue;
+      redVariance += weight * red * red;
+      greenVariance += weight * green * green;
+      blueVariance += weight * blue * blue;
     }
-    return variance;
+    return redVariance + greenVariance + blueVariance;
   }
 
   private correlatePatch(inverseDepth: number, slopeX: number, slopeY: number): number {

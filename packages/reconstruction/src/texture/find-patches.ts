@@ -70,24 +70,55 @@ function listMatrices(target: Surfel, source: Surfel): Patch["matrix"][] {
 }
 
 /**
- * A good patch lands on well-photographed surface, repeats the colours that are known, and has no
- * highlight: its darkest channel stays near `typicalWhiteness`.
+ * Returns a cost of 0 or more. A good patch lands on well-photographed surface, repeats the colours
+ * that are known, and has no highlight: its darkest channel stays near `typicalWhiteness`.
  */
-function scorePatch(patch: Patch, probes: PaintedSurfel[], typicalWhiteness: number): number {
-  let score = 0;
-  for (const { surfel, paint } of probes) {
-    const transferred = transferSurfel(patch, surfel);
-    const visibility = getVisibility(patch.projector, transferred, PROBE_DEPTH_TOLERANCE_WIDTHS);
-    const color = getProjectedColor(patch.projector, transferred.position);
-    const glare = Math.max(
-      0,
-      Math.min(color[0], color[1], color[2]) - typicalWhiteness - GLARE_MARGIN_LEVELS,
-    );
-    score +=
-      ((1 - paint.quality / 2) * Math.sqrt(visibility)) / (1 + glare / COLOR_TOLERANCE_LEVELS);
-    score -= paint.quality * Math.min(1, getDistance(paint.color, color) / COLOR_TOLERANCE_LEVELS);
+function getProbeCost(
+  patch: Patch,
+  { surfel, paint }: PaintedSurfel,
+  typicalWhiteness: number,
+): number {
+  const transferred = transferSurfel(patch, surfel);
+  const visibility = getVisibility(patch.projector, transferred, PROBE_DEPTH_TOLERANCE_WIDTHS);
+  const color = getProjectedColor(patch.projector, transferred.position);
+  const glare = Math.max(
+    0,
+    Math.min(color[0], color[1], color[2]) - typicalWhiteness - GLARE_MARGIN_LEVELS,
+  );
+  const clarity = Math.sqrt(visibility) / (1 + glare / COLOR_TOLERANCE_LEVELS);
+  const mismatch = Math.min(1, getDistance(paint.color, color) / COLOR_TOLERANCE_LEVELS);
+  return (1 - paint.quality / 2) * (1 - clarity) + paint.quality * mismatch;
+}
+
+/** Returns the candidate with the lowest total cost. Most are ruled out after a few probes. */
+function choosePatch(candidates: Patch[], probes: PaintedSurfel[]): Patch {
+  const whiteness = median(candidates, ({ projector, source }) =>
+    Math.min(...getProjectedColor(projector, source.position)),
+  )!;
+  let best = { patch: candidates[0]!, cost: Infinity };
+  for (const patch of candidates) {
+    let cost = 0;
+    for (const probe of probes) {
+      cost += getProbeCost(patch, probe, whiteness);
+      if (cost >= best.cost) break;
+    }
+    if (cost < best.cost) best = { patch, cost };
   }
-  return score;
+  return best.patch;
+}
+
+/** As `items.filter(predicate).slice(0, count)`, without testing the items after those. */
+function selectFirst<Item>(
+  items: Item[],
+  count: number,
+  predicate: (item: Item) => boolean,
+): Item[] {
+  const selected: Item[] = [];
+  for (const item of items) {
+    if (predicate(item)) selected.push(item);
+    if (selected.length === count) break;
+  }
+  return selected;
 }
 
 /** Covers the surfels that `paints` shows poorly with overlapping patches. */
@@ -120,26 +151,24 @@ export function findPatches(
     if (centers.some((center) => getDistance(center, lifted) < PATCH_SPACING_WIDTHS)) continue;
     centers.push(lifted);
     const targetInset = getInset(target);
-    const candidates = sources
-      .filter(
-        ({ source, inset }) =>
-          Math.abs(inset - targetInset) <
-            MAX_RIM_INSET_DIFFERENCE_WIDTHS + Math.min(inset, targetInset) &&
-          Math.abs(source.position[1] - target.position[1]) < MAX_HEIGHT_DIFFERENCE_WIDTHS &&
-          Math.abs(source.normal[1] - target.normal[1]) < MAX_NORMAL_Y_DIFFERENCE,
-      )
-      .slice(0, CANDIDATE_COUNT)
-      .flatMap(({ source, projector }) =>
-        listMatrices(target, source).map((matrix) => ({ target, source, projector, matrix })),
-      );
+    const candidates = selectFirst(
+      sources,
+      CANDIDATE_COUNT,
+      ({ source, inset }) =>
+        Math.abs(inset - targetInset) <
+          MAX_RIM_INSET_DIFFERENCE_WIDTHS + Math.min(inset, targetInset) &&
+        Math.abs(source.position[1] - target.position[1]) < MAX_HEIGHT_DIFFERENCE_WIDTHS &&
+        Math.abs(source.normal[1] - target.normal[1]) < MAX_NORMAL_Y_DIFFERENCE,
+    ).flatMap(({ source, projector }) =>
+      listMatrices(target, source).map((matrix) => ({ target, source, projector, matrix })),
+    );
     if (candidates.length === 0) continue;
-    const probes = painted
-      .filter((other) => getDistance(other.lifted, lifted) < PATCH_RADIUS_WIDTHS)
-      .slice(0, PROBE_COUNT);
-    const whiteness = median(candidates, ({ projector, source }) =>
-      Math.min(...getProjectedColor(projector, source.position)),
-    )!;
-    patches.push(greatest(candidates, (patch) => scorePatch(patch, probes, whiteness))!);
+    const probes = selectFirst(
+      painted,
+      PROBE_COUNT,
+      (other) => getDistance(other.lifted, lifted) < PATCH_RADIUS_WIDTHS,
+    );
+    patches.push(choosePatch(candidates, probes));
   }
   return patches;
 }

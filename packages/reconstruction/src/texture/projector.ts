@@ -99,12 +99,12 @@ export function getDirectness({ view }: Projector, surfel: Surfel): number {
 /** Returns how well the photo shows a surfel: 0 if it is hidden, and 1 if it faces the camera. */
 export function getVisibility(
   { view, depth, trust }: Projector,
-  { position, normal }: Surfel,
+  surfel: Surfel,
   depthTolerance: number = DEPTH_TOLERANCE_WIDTHS,
 ): number {
-  const facing = getFacingCosine(view, { position, normal });
+  const facing = getFacingCosine(view, surfel);
   if (facing <= MIN_FACING_COSINE) return 0;
-  const projection = projectPoint(view.camera, position);
+  const projection = projectPoint(view.camera, surfel.position);
   const nearestDepth =
     depth.data[(projection[1] | 0) * depth.width + (projection[0] | 0)] ?? Infinity;
   return (

@@ -17,9 +17,10 @@ export interface TaskPool {
 /** No stage splits into more tasks than this, and each thread costs memory. */
 const MAX_THREAD_COUNT = 6;
 
-export function createTaskPool(
+/** Resolves once the threads have loaded their code, and rejects if they cannot. */
+export async function createTaskPool(
   threadCount: number = Math.min(availableParallelism(), MAX_THREAD_COUNT),
-): TaskPool {
+): Promise<TaskPool> {
   // The worker file is beside this module: TypeScript in the source tree, JavaScript in a bundle.
   const extension = path.extname(import.meta.url);
   const piscina = new Piscina({
@@ -29,8 +30,10 @@ export function createTaskPool(
     minThreads: threadCount,
     maxThreads: threadCount,
   });
-  return {
+  const pool: TaskPool = {
     run: (name, input) => piscina.run({ name, input }),
     close: () => piscina.destroy(),
   };
+  await Promise.all(piscina.threads.map(() => pool.run("confirmReady", undefined)));
+  return pool;
 }

@@ -11,7 +11,8 @@ export { trackSeeds } from "../features/track-seeds";
 export { buildMesh } from "../mesh/build-mesh";
 export { unwrapMesh } from "../mesh/unwrap-mesh";
 export { measureAgreement } from "../quality/measure-agreement";
-export { renderPoster } from "../render/render-poster";
+export { renderShadow } from "../render/render-shadow";
+export { shadeRows } from "../render/shade-rows";
 export { extractDishMask } from "../segmentation/extract-dish-mask";
 export { inpaintMask } from "../segmentation/inpaint-mask";
 export { trimMask } from "../segmentation/trim-mask";
@@ -23,3 +24,8 @@ export { bakeRows } from "../texture/bake-rows";
 export { padCharts } from "../texture/pad-charts";
 export { planTexture } from "../texture/plan-texture";
 export { createProjector } from "../texture/projector";
+
+/** A thread that can answer has loaded every task. */
+export function confirmReady(): true {
+  return true;
+}

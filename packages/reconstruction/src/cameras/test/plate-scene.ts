@@ -12,7 +12,7 @@ import { TARGET_INDICES, type Scene, type TargetIndex, type Track } from "../sce
 // A plate of unit width, with its rim at y = 0 and a dome of food on it.
 export const TABLE_HEIGHT = -0.1;
 export const FOOD_RADIUS = 0.25;
-export const ELEVATIONS_DEG: PerPhoto<number> = [15, 48, 86];
+const ELEVATIONS_DEG: PerPhoto<number> = [15, 48, 86];
 export const FOCAL_LENGTH_35MM = 26;
 
 export function createCameras(azimuthsDeg: PerPhoto<number> = [0, 0, 0]): PerPhoto<Camera> {
