@@ -1,5 +1,7 @@
+import { type Language, matchLanguage } from "@cloche/domain";
 import { QUERY_PARAMETERS } from "@cloche/guest-menu";
 import type { FastifyRequest } from "fastify";
+import { LRUCache } from "lru-cache";
 import Negotiator from "negotiator";
 import type { VenueAddress } from "./published-venue.repository";
 
@@ -11,11 +13,22 @@ export interface GuestRoute {
 export interface GuestRequest {
   address: VenueAddress;
   language: string | undefined;
+  /** The supported languages of `Accept-Language`, in order of preference. */
+  browserLanguages: Language[];
   menuId: string | undefined;
   productId: string | undefined;
   ifNoneMatch: string | undefined;
   negotiator: Negotiator;
 }
+
+/** Browsers send few distinct headers, and parsing one is a large part of a poll's cost. */
+const languagesByHeader = new LRUCache<string, Language[]>({
+  max: 1000,
+  memoMethod: (header) =>
+    new Negotiator({ headers: { "accept-language": header } })
+      .languages()
+      .flatMap((tag) => matchLanguage(tag) ?? []),
+});
 
 /** Reads the request without a schema: a value that matches nothing is ignored, never an error. */
 export function parseGuestRequest(
@@ -29,6 +42,7 @@ export function parseGuestRequest(
   return {
     address: { kind, value: request.params[kind].toLowerCase() },
     language: getParameter(QUERY_PARAMETERS.language),
+    browserLanguages: languagesByHeader.memo(request.headers["accept-language"] ?? ""),
     menuId: getParameter(QUERY_PARAMETERS.menuId),
     productId: getParameter(QUERY_PARAMETERS.productId),
     ifNoneMatch: request.headers["if-none-match"],

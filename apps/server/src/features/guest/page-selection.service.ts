@@ -3,10 +3,10 @@ import { getPageExpiry, listCategories, type MenuTab } from "@cloche/guest-menu"
 import type { GuestRequest } from "./guest-request";
 import type { PublishedVenue } from "./published-venue.repository";
 
-/** Which of a venue's menus have a product on, from `startsAt` until `expiresAt`. */
+/** Which of a venue's menus have a product on, from `startMs` until `expiryMs`. */
 interface ServingPeriod {
-  startsAt: Date;
-  expiresAt: Date;
+  startMs: number;
+  expiryMs: number;
   tabs: MenuTab[];
 }
 
@@ -24,13 +24,14 @@ const periodByVenue = new WeakMap<PublishedVenue, ServingPeriod>();
 
 function getServingPeriod(published: PublishedVenue, now: Date): ServingPeriod {
   const cachedPeriod = periodByVenue.get(published);
-  if (cachedPeriod && cachedPeriod.startsAt <= now && now < cachedPeriod.expiresAt)
+  const nowMs = now.getTime();
+  if (cachedPeriod && cachedPeriod.startMs <= nowMs && nowMs < cachedPeriod.expiryMs)
     return cachedPeriod;
 
   const { snapshots, venue } = published;
   const period = {
-    startsAt: now,
-    expiresAt: getPageExpiry(snapshots, now, venue.timeZone),
+    startMs: nowMs,
+    expiryMs: getPageExpiry(snapshots, now, venue.timeZone).getTime(),
     tabs: snapshots.map((snapshot) => ({
       snapshot,
       isServed: listCategories(snapshot, now, venue.timeZone).length > 0,
@@ -40,7 +41,7 @@ function getServingPeriod(published: PublishedVenue, now: Date): ServingPeriod {
   return period;
 }
 
-type LanguageRequest = Pick<GuestRequest, "language" | "negotiator">;
+type LanguageRequest = Pick<GuestRequest, "language" | "browserLanguages">;
 
 function findRequestedLanguage({ language }: LanguageRequest): Language | undefined {
   return language ? matchLanguage(language) : undefined;
@@ -51,10 +52,9 @@ function findRequestedLanguage({ language }: LanguageRequest): Language | undefi
  * guest still gets the interface and the allergens.
  */
 function selectBrowserLanguage(
-  { negotiator }: LanguageRequest,
+  { browserLanguages }: LanguageRequest,
   menuLanguages: Language[],
 ): Language {
-  const browserLanguages = negotiator.languages().flatMap((tag) => matchLanguage(tag) ?? []);
   const translatedLanguage = browserLanguages.find((language) => menuLanguages.includes(language));
   return translatedLanguage ?? browserLanguages[0] ?? menuLanguages[0] ?? "en";
 }
@@ -74,9 +74,9 @@ export function selectPage(
   const { address } = request;
   const productMenuId = menuIdByProductId.get(request.productId ?? "");
   const tableMenuId = address.kind === "code" ? menuIdByTableCode.get(address.value) : undefined;
-  const requestedMenuIds = [productMenuId, request.menuId, tableMenuId];
+  const requestedMenuIds = [productMenuId, request.menuId, tableMenuId].filter(Boolean);
 
-  const { tabs, expiresAt } = getServingPeriod(published, now);
+  const { tabs, expiryMs } = getServingPeriod(published, now);
   const menuTabs = tabs.filter(
     ({ snapshot: { menu } }) => !menu.unlisted || requestedMenuIds.includes(menu.id),
   );
@@ -98,7 +98,7 @@ export function selectPage(
   const cacheKey = [
     snapshot.menu.id,
     venue.revision,
-    expiresAt.getTime(),
+    expiryMs,
     language,
     extraLanguage,
     productId,
