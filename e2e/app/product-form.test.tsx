@@ -299,3 +299,12 @@ test("the undeclared list declares a product in place", async () => {
 
   expect((await readServerMenu()).products[0].allergens).toEqual([]);
 });
+
+test("closing a sheet with a changed schedule asks first", async () => {
+  await openNewProduct();
+
+  await pressControls("Schedule", "Saturday", "Close");
+  await pressAlertButton("Keep editing");
+
+  expect(screen.getByLabelText("Set schedule")).toBeOnTheScreen();
+});

@@ -46,6 +46,7 @@ export { BottomSheet, type SheetProps } from "./sheets/BottomSheet";
 export { MultiSelectSheet } from "./sheets/MultiSelectSheet";
 export type { SelectOption } from "./sheets/OptionSheet";
 export { SelectSheet } from "./sheets/SelectSheet";
+export { SheetDiscardGuard } from "./sheets/SheetDiscardGuard";
 export { Icon, type IconName } from "./text/Icon";
 export { SectionHeader } from "./text/SectionHeader";
 export { Text } from "./text/Text";

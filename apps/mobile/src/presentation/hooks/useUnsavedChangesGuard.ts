@@ -5,7 +5,7 @@ import {
   type NavigationAction,
 } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
-import { confirmAction } from "@/presentation/components/feedback/confirmAction";
+import { confirmDiscard } from "@/presentation/components/feedback/confirmAction";
 
 export interface UnsavedChangesGuard {
   /** Leaves without the question, once the form is saved. `action` defaults to going back. */
@@ -22,13 +22,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
       navigation.dispatch(data.action);
       return;
     }
-    void confirmAction({
-      title: "Discard your changes?",
-      message: "What you changed here has not been saved.",
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      isDestructive: true,
-    }).then((isConfirmed) => {
+    void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

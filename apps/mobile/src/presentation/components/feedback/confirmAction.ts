@@ -32,3 +32,13 @@ export function confirmAction({
     );
   });
 }
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: "Discard your changes?",
+    message: "What you changed here has not been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    isDestructive: true,
+  });
+}

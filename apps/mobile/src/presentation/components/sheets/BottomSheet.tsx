@@ -13,7 +13,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING } from "@/config/theme";
 import { useColors } from "@/presentation/hooks/useColors";
 import { IconButton } from "../buttons/IconButton";
+import { confirmDiscard } from "../feedback/confirmAction";
 import { Text } from "../text/Text";
+import { SheetChangesContext } from "./SheetDiscardGuard";
 
 const SLIDE_DISTANCE = 64;
 const SLIDE_DURATION_MS = 220;
@@ -87,13 +89,24 @@ function SheetPanel({
 }
 
 /** `children` are mounted only while the sheet is open, so their state starts fresh each time. */
-export function BottomSheet({ isOpen, onDismiss, ...panelProps }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  isOpen,
+  onClose,
+  onDismiss,
+  ...panelProps
+}: BottomSheetProps): ReactElement {
   const colors = useColors();
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
 
   // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
   useEffect(() => {
     if (isOpen && Keyboard.isVisible()) Keyboard.dismiss();
   }, [isOpen]);
+
+  function requestClose(): void {
+    if (hasUnsavedChanges) void confirmDiscard().then((isConfirmed) => isConfirmed && onClose());
+    else onClose();
+  }
 
   return (
     <Modal
@@ -102,19 +115,17 @@ export function BottomSheet({ isOpen, onDismiss, ...panelProps }: BottomSheetPro
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={panelProps.onClose}
+      onRequestClose={requestClose}
       onDismiss={onDismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.overlay, { backgroundColor: colors.backdrop }]}
       >
-        <Pressable
-          accessible={false}
-          style={StyleSheet.absoluteFill}
-          onPress={panelProps.onClose}
-        />
-        <SheetPanel {...panelProps} />
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={requestClose} />
+        <SheetChangesContext value={setHasUnsavedChanges}>
+          <SheetPanel {...panelProps} onClose={requestClose} />
+        </SheetChangesContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,7 +1,7 @@
 import { getLocalizedText, type Allergen, type Product } from "@cloche/domain";
 import { useState, type ReactElement } from "react";
 import { useCurrentVenue } from "@/application/session";
-import { BottomSheet, Button, Notice, Text } from "@/presentation/components";
+import { BottomSheet, Button, Notice, Text, SheetDiscardGuard } from "@/presentation/components";
 import { useAsyncAction } from "@/presentation/hooks";
 import { AllergenChecklist } from "./AllergenChecklist";
 
@@ -41,6 +41,7 @@ export function DeclarationSheet({
       }
     >
       {description !== "" && <Text>{description}</Text>}
+      {allergens !== product.allergens && <SheetDiscardGuard />}
       <AllergenChecklist value={allergens} onChange={setAllergens} />
     </BottomSheet>
   );

@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
   type SheetProps,
+  SheetDiscardGuard,
 } from "@/presentation/components";
 import { useColors } from "@/presentation/hooks";
 import { parseColor, SWATCH_ROWS } from "./color.rules";
@@ -91,6 +92,7 @@ function ColorForm({
         hint="Where it would be hard to read, the menu uses a darker or lighter shade."
         error={isSubmitted && !chosenColor ? "Enter a colour, like #7a2e1d" : undefined}
       />
+      {colorText !== accent && <SheetDiscardGuard />}
       <Button label="Use this colour" onPress={submitColor} />
     </>
   );

@@ -13,6 +13,7 @@ import {
   LabeledInput,
   ListRow,
   Text,
+  SheetDiscardGuard,
 } from "@/presentation/components";
 import { formatCount } from "@/presentation/text/count.text";
 import {
@@ -77,6 +78,7 @@ export function PriceChangeSheet({
         />
       }
     >
+      {text !== "" && <SheetDiscardGuard />}
       <FlashList
         data={changes}
         renderItem={({ item }) => <PriceChangeRow change={item} />}

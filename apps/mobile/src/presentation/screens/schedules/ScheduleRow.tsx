@@ -6,7 +6,13 @@ import {
 } from "@cloche/domain";
 import { useState, type ReactElement } from "react";
 import { useCurrentVenue } from "@/application/session";
-import { BottomSheet, Button, ChevronRow, Text } from "@/presentation/components";
+import {
+  BottomSheet,
+  Button,
+  ChevronRow,
+  Text,
+  SheetDiscardGuard,
+} from "@/presentation/components";
 import { useDisclosure } from "@/presentation/hooks";
 import { formatSchedule, WEEKDAYS } from "./schedule.text";
 import { useCurrentMinute } from "./useCurrentMinute";
@@ -20,7 +26,8 @@ interface ScheduleRowProps {
 
 function ScheduleEditor({ value, onChange }: ScheduleRowProps): ReactElement {
   const { timeZone } = useCurrentVenue();
-  const [draft, setDraft] = useState(value ?? { days: WEEKDAYS, ...DEFAULT_HOURS });
+  const [initialDraft] = useState(value ?? { days: WEEKDAYS, ...DEFAULT_HOURS });
+  const [draft, setDraft] = useState(initialDraft);
   const result = weeklyWindowSchema.safeParse(draft);
   return (
     <>
@@ -32,6 +39,7 @@ function ScheduleEditor({ value, onChange }: ScheduleRowProps): ReactElement {
         onChange={setDraft}
         error={result.error?.issues[0]?.message}
       />
+      {draft !== initialDraft && <SheetDiscardGuard />}
       <Button label="Set schedule" disabled={!result.success} onPress={() => onChange(draft)} />
       {value && <Button variant="plain" label="Always show" onPress={() => onChange(null)} />}
     </>

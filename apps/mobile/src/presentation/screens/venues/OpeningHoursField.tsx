@@ -1,7 +1,14 @@
 import { LIMITS, weeklyWindowSchema, type WeeklyWindow } from "@cloche/domain";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { BottomSheet, Button, IconButton, ListRow, SectionHeader } from "@/presentation/components";
+import {
+  BottomSheet,
+  Button,
+  IconButton,
+  ListRow,
+  SectionHeader,
+  SheetDiscardGuard,
+} from "@/presentation/components";
 import { useSheetTarget } from "@/presentation/hooks";
 import { formatSchedule, WEEKDAYS } from "@/presentation/screens/schedules/schedule.text";
 import {
@@ -28,11 +35,13 @@ function suggestPeriod(periods: WeeklyWindow[]): WeeklyWindow {
 }
 
 function PeriodEditor({ initialPeriod, onSubmit }: PeriodEditorProps): ReactElement {
-  const [period, setPeriod] = useState(initialPeriod);
+  const [draft, setDraft] = useState<WeeklyWindow>();
+  const period = draft ?? initialPeriod;
   const { success, error } = weeklyWindowSchema.safeParse(period);
   return (
     <>
-      <WeeklyWindowFields value={period} onChange={setPeriod} error={error?.issues[0]?.message} />
+      <WeeklyWindowFields value={period} onChange={setDraft} error={error?.issues[0]?.message} />
+      {draft && <SheetDiscardGuard />}
       <Button label="Set hours" disabled={!success} onPress={() => onSubmit(period)} />
     </>
   );
