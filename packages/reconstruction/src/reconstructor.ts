@@ -31,7 +31,7 @@ const STAGE_START_PROGRESS: Record<JobStage, number> = {
   stereo: 0.65,
   shape: 0.73,
   mesh: 0.82,
-  texture: 0.87,
+  texture: 0.92,
   export: 0.97,
 };
 

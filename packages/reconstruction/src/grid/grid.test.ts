@@ -1,4 +1,6 @@
 import { expect, it } from "vitest";
+import { blurImage } from "./blur-grid";
+import { correlateLine } from "./correlate-line";
 import {
   addObservation,
   computeAffinities,
@@ -11,6 +13,27 @@ import { BLOCKED, EMPTY, FILLED, spreadPixels } from "./spread-pixels";
 it("measures Euclidean distance, negative outside the covered region", () => {
   const data = new Float32Array(25).fill(1, 0, 1);
   expect(computeSignedDistance({ width: 5, height: 5, data }).data[3 * 5 + 4]).toBe(-5);
+});
+
+it("measures distance from both ends of a covered run", () => {
+  const data = Float32Array.of(0, 0, 1, 1, 1, 1, 1, 0, 0);
+  expect(Array.from(computeSignedDistance({ width: 9, height: 1, data }).data)).toEqual([
+    -2, -1, 1, 2, 3, 2, 1, -1, -2,
+  ]);
+});
+
+it("correlates a line whose length is not a multiple of four", () => {
+  const sums = new Float64Array(6).fill(100);
+  correlateLine(Float32Array.of(0, 1, 2, 3, 4, 5, 6), 1, Float64Array.of(10, 1), sums, 5);
+  expect(Array.from(sums)).toEqual([112, 123, 134, 145, 156, 100]);
+});
+
+it("blurs a point into a Gaussian along both axes", () => {
+  const point = new Float32Array(81).with(40, 1);
+  const { data } = blurImage({ width: 9, height: 9, data: point }, 1);
+  for (const neighbor of [39, 41, 31, 49]) {
+    expect(data[neighbor]).toBeCloseTo(Math.exp(-0.5) / (2 * Math.PI), 3);
+  }
 });
 
 it("interpolates up to a colour edge and not across it", () => {

@@ -45,9 +45,11 @@ function rasterizeTriangle(
       const x = column + 0.5;
       const y = row + 0.5;
       const a = ((bx - x) * (cy - y) - (cx - x) * (by - y)) / area;
+      if (a < 0) continue;
       const b = ((cx - x) * (ay - y) - (ax - x) * (cy - y)) / area;
+      if (b < 0) continue;
       const c = ((ax - x) * (by - y) - (bx - x) * (ay - y)) / area;
-      if (a < 0 || b < 0 || c < 0) continue;
+      if (c < 0) continue;
       const pixel = row * depth.width + column;
       const pixelDepth = 1 / (a / aDepth + b / bDepth + c / cDepth);
       if (pixelDepth >= depth.data[pixel]!) continue;

@@ -1,4 +1,4 @@
-import type { Mask, RgbImage } from "../image/raster";
+import type { FloatImage, Mask, RgbImage } from "../image/raster";
 import { getVector, type UnwrappedMesh } from "../mesh/triangle-mesh";
 import { interpolateAttribute, rasterizeTriangles } from "../render/rasterize";
 import { sampleColorField } from "./color-field";
@@ -13,6 +13,25 @@ export interface BakingTask {
   coverage: Mask;
   firstRow: number;
   rowCount: number;
+}
+
+const STRIP_ROW_COUNT = 12;
+
+/**
+ * Lists the covered pixels column by column in short strips. Consecutive texels then stay close on
+ * the surface, and share their nearby patches and the photos' cache lines.
+ */
+function listCoveredFragments({ width, height, data }: FloatImage): number[] {
+  const covered: number[] = [];
+  for (let top = 0; top < height; top += STRIP_ROW_COUNT) {
+    const end = Math.min(height, top + STRIP_ROW_COUNT) * width;
+    for (let column = 0; column < width; column++) {
+      for (let fragment = top * width + column; fragment < end; fragment += width) {
+        if (data[fragment] !== Infinity) covered.push(fragment);
+      }
+    }
+  }
+  return covered;
 }
 
 export function bakeRows({ mesh, plan, texture, coverage, firstRow, rowCount }: BakingTask): void {
@@ -30,8 +49,7 @@ export function bakeRows({ mesh, plan, texture, coverage, firstRow, rowCount }: 
   const normals = interpolateAttribute(fragments, mesh.normals, 3);
   const paintSurfel = createPainter(plan, "sharp");
   const levels = new Uint8ClampedArray(texture.data.buffer);
-  for (let fragment = 0; fragment < fragments.depth.data.length; fragment++) {
-    if (fragments.depth.data[fragment] === Infinity) continue;
+  for (const fragment of listCoveredFragments(fragments.depth)) {
     const surfel = {
       position: getVector(positions, fragment),
       normal: getVector(normals, fragment),

@@ -27,8 +27,9 @@ export function createPatchBlender(patches: Patch[], mode: BlendMode): (surfel: 
     let bestWeight = 0;
     for (const { patch, center } of nearby) {
       const closeness = 1 - getDistance(center, lifted) / PATCH_RADIUS_WIDTHS;
+      if (closeness <= 0) continue;
       const alignment = getDotProduct(surfel.normal, patch.target.normal);
-      if (closeness <= 0 || alignment <= 0) continue;
+      if (alignment <= 0) continue;
       const transferred = transferSurfel(patch, surfel);
       const weight =
         closeness *
