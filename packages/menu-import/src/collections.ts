@@ -13,6 +13,15 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+/** `lists.flat()`, which is several times slower in Node 20. */
+export function concatLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  const items: Item[] = [];
+  for (const list of lists) {
+    for (const item of list) items.push(item);
+  }
+  return items;
+}
+
 /** Returns a function that gives the number of times a key occurs in `keys`. */
 export function createCounter<Key>(keys: readonly Key[]): (key: Key) => number {
   const counts = new Map<Key, number>();

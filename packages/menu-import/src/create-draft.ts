@@ -17,6 +17,9 @@ interface DraftHints extends CurrencyHints {
   largeImageUrls?: ReadonlyMap<string, string>;
 }
 
+/** `9.50` or `9,50`: the usual printed amount, which needs no decimal arithmetic to be stored. */
+const AMOUNT_WITH_CENTS = /^[1-9]\d{0,2}[.,]\d\d$/;
+
 function resolveImageUrl(
   reference: string | null | undefined,
   baseUrl: URL | undefined,
@@ -26,6 +29,7 @@ function resolveImageUrl(
 
 /** A printed `25.000` is thousands, except in the currencies whose menus show three decimals. */
 function readPrintedPrice(text: string, currency: string): string | null {
+  if (AMOUNT_WITH_CENTS.test(text)) return text.replace(",", ".");
   const [, separator] = /[1-9]\d*([.,])\d{3}$/.exec(text) ?? [];
   const showsThreeDecimals = getCurrencyDecimalCount(currency) === 3 && currency !== "IQD";
   const decimalSeparator = (separator === ".") === showsThreeDecimals ? "." : ",";

@@ -1,3 +1,5 @@
+import { concatLists } from "./collections";
+
 /** A price as the source wrote it. It is parsed once the document's currency is known. */
 export interface ParsedPrice {
   /** The size or option that the price is for, or an empty string. */
@@ -23,7 +25,7 @@ export interface ParsedCategory {
 }
 
 export function listProducts(categories: readonly ParsedCategory[]): ParsedProduct[] {
-  return categories.flatMap((category) => category.products);
+  return concatLists(categories.map((category) => category.products));
 }
 
 export function countPriced(categories: readonly ParsedCategory[]): number {

@@ -18,7 +18,6 @@ const PRICE_CELL = /^(?:\d+(?:[.,]\d\d?)?|[–—])$/;
  * sign is that many of its lines start with a number or end with a price.
  */
 function splitPreformattedLines(text: string): string[] {
-  if (!text.trim().includes("\n")) return [text];
   const lines = text.split("\n");
   const filledLines = lines.map((line) => line.trim()).filter(Boolean);
   const listedCount = filledLines.filter((line) => /^\d+\w?\.|\d ?\S?$/.test(line)).length;
@@ -103,6 +102,10 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
   }
 
   function addLines(text: string, presentation: Presentation): void {
+    if (!text.trim().includes("\n")) {
+      addText(text, presentation);
+      return;
+    }
     splitPreformattedLines(text).forEach((line, index) => {
       if (index > 0) {
         startsLine = true;

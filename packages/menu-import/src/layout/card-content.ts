@@ -84,7 +84,9 @@ export function findStatedCategories(
 
 /** Finds each card's photo: inside the card, or else next to it if most cards have one there. */
 export function findPhotoUrls(tokens: readonly Token[], cards: readonly Card[]): (string | null)[] {
-  const countUrl = createCounter(tokens.map((token) => token.imageUrl));
+  const images = tokens.filter((token) => token.imageUrl);
+  if (images.length === 0) return cards.map(() => null);
+  const countUrl = createCounter(images.map((token) => token.imageUrl));
   function isPhoto(token: Token | undefined): boolean {
     if (!token?.imageUrl) return false;
     // An image that many products share is an icon if it follows text or can be transparent.

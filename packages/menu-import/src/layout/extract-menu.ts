@@ -65,8 +65,11 @@ function createCategories(
     if (heading || sizes.length > 1) columnLabels = sizes.map((token) => token.text);
 
     const endIndex = next ? (headings.get(next)?.index ?? next.start) : card.end + 2;
+    const { name, description } = getCardText(tokens, card, endIndex);
+    // Spreading the card's text would give each product its own hidden class in V8, which is slow.
     appendProduct(categories, statedCategories[index] ?? categoryName, {
-      ...getCardText(tokens, card, endIndex),
+      name,
+      description,
       prices:
         card.prices.length > 0 ? applyColumnLabels(card.prices, columnLabels) : categoryPrices,
       imageUrl: photoUrls[index] ?? null,

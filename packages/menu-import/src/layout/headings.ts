@@ -21,9 +21,9 @@ interface HeadingCandidate {
 
 /** Removes a subtitle that most headings share, such as "Our selection", as it names no category. */
 function removeSharedSubtitles(candidateLists: HeadingCandidate[][]): HeadingCandidate[][] {
-  const sectionCount = candidateLists.filter((candidates) => candidates.length > 0).length;
-  const countText = createCounter(candidateLists.flat().map(({ token }) => token.text));
-  const maxCount = Math.max(2, sectionCount * 0.6);
+  const sections = candidateLists.filter((candidates) => candidates.length > 0);
+  const countText = createCounter(sections.flat().map(({ token }) => token.text));
+  const maxCount = Math.max(2, sections.length * 0.6);
   return candidateLists.map((candidates) => {
     const distinct = candidates.filter(({ token }) => countText(token.text) <= maxCount);
     return distinct.length > 0 ? distinct : candidates;
@@ -71,8 +71,10 @@ export function findHeadings(
 
   function listCandidates(card: Card, index: number): HeadingCandidate[] {
     const previous = cards[index - 1];
+    const start = Math.max((previous?.end ?? -1) + 1, card.start - MAX_HEADING_DISTANCE);
+    if (start >= card.start) return [];
     return tokens
-      .slice(Math.max((previous?.end ?? -1) + 1, card.start - MAX_HEADING_DISTANCE), card.start)
+      .slice(start, card.start)
       .filter(
         (token) =>
           token.kind === "text" &&

@@ -12,6 +12,7 @@ export function bindLeadingPrices(tokens: readonly Token[]): void {
     tokens.filter((token) => token.kind === "price" && token.startsLine),
     (token) => token.style,
   );
+  if (pricesByStyle.size === 0) return;
   const countStyle = createCounter(tokens.map((token) => token.style));
   for (const prices of pricesByStyle.values()) {
     if (!prices[0] || prices.length < MIN_PRICE_COUNT) continue;

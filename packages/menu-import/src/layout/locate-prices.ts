@@ -1,5 +1,5 @@
 import { CURRENCY_SYMBOL_PATTERN } from "@cloche/domain";
-import { createCounter, groupBy, splitBefore } from "../collections";
+import { concatLists, createCounter, groupBy, splitBefore } from "../collections";
 import { removeNumberSeries } from "./number-series";
 import { scanPrices, type PriceMatch, type ScannedRun } from "./scan-prices";
 import { findListHeight, getBoundaryDepth, type TextRun } from "./text-run";
@@ -89,7 +89,7 @@ function isInsideSentence(text: string, { start, end }: PriceMatch): boolean {
 
 /** Removes the matches that are not written the way this document writes its prices. */
 function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
-  const allMatches = pricedRuns.flatMap(({ matches }) => matches);
+  const allMatches = concatLists(pricedRuns.map(({ matches }) => matches));
   const countEvidence = createCounter(allMatches.map((match) => match.evidence));
   const countSymbol = createCounter(allMatches.map((match) => match.currencySymbol.toLowerCase()));
   const usesCurrency = countEvidence("currency") > allMatches.length * 0.4;

@@ -19,6 +19,7 @@ export interface ScannedRun {
 }
 
 const SYMBOL = `(${CURRENCY_SYMBOL_PATTERN})`;
+const DIGIT = /\d/g;
 const NUMBER = new RegExp(
   [
     /\d+€\d\d(?![\d.,€])/, // 9€50
@@ -61,6 +62,13 @@ function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray 
   return pattern.exec(text);
 }
 
+/** Finds the first number from `fromIndex`. `NUMBER` is slow, so it skips text without digits. */
+function findNumber(text: string, fromIndex: number): RegExpExecArray | null {
+  const digit = matchAt(DIGIT, text, fromIndex);
+  // `.75` starts one character before its first digit.
+  return digit && matchAt(NUMBER, text, Math.max(fromIndex, digit.index - 1));
+}
+
 function splitsWord(text: string, index: number): boolean {
   return LETTER.test(text.charAt(index - 1)) && LETTER.test(text.charAt(index));
 }
@@ -73,32 +81,44 @@ function classifyNumber(
 ): PriceMatch | null {
   const end = start + amountText.length;
   const hasCents = /^(?:\d+|\d{1,3}[.,]\d{3})?[.,]\d\d$|\dk$|^\d+[.,]\d00$/i.test(amountText);
-  const match = { start, end, amountText, currencySymbol: "", evidence: "currency" as const };
 
   const textBefore = text.slice(Math.max(previousEnd, start - MAX_PREFIX_LENGTH), start);
   const [prefix, prefixSymbol = ""] = SYMBOL_BEFORE.exec(textBefore) ?? [];
   if (prefix && !splitsWord(text, start - prefix.length)) {
-    return { ...match, start: start - prefix.length, currencySymbol: prefixSymbol };
+    return {
+      start: start - prefix.length,
+      end,
+      amountText,
+      currencySymbol: prefixSymbol,
+      evidence: "currency",
+    };
   }
 
   const [suffix, suffixSymbol = ""] = matchAt(SYMBOL_AFTER, text, end) ?? [];
   if (suffix && !splitsWord(text, end + suffix.length)) {
     // In "Menu 2 €12" the symbol belongs to the second number.
     if (!hasCents && matchAt(UNMARKED_NUMBER, text, end + suffix.length)) return null;
-    return { ...match, end: end + suffix.length, currencySymbol: suffixSymbol };
+    return {
+      start,
+      end: end + suffix.length,
+      amountText,
+      currencySymbol: suffixSymbol,
+      evidence: "currency",
+    };
   }
 
   const isPartOfCode = /(?:[\p{L}#]|\d[:-])$/u.test(text.slice(Math.max(0, start - 2), start));
   if (isPartOfCode || matchAt(UNIT_SUFFIX, text, end)) return null;
-  if (hasCents) return TIME_RANGE.test(text) ? null : { ...match, evidence: "cents" };
+  if (hasCents && TIME_RANGE.test(text)) return null;
+  if (hasCents) return { start, end, amountText, currencySymbol: "", evidence: "cents" };
   const isBare =
+    matchAt(PRICE_END, text, end) &&
     /^[1-9]\d{0,5}(?:[.,]\d| \d{3})?$/.test(amountText) &&
     !/(?:\(|\d[, ] ?)$/.test(text.slice(Math.max(0, start - 3), start)) &&
     !SERVING_COUNT_PREFIX.test(textBefore) &&
     !/^1\/[2-4](?!\d)/.test(text.slice(start, start + 4)) &&
-    !DATE.test(text) &&
-    matchAt(PRICE_END, text, end);
-  return isBare ? { ...match, evidence: "bare" } : null;
+    !DATE.test(text);
+  return isBare ? { start, end, amountText, currencySymbol: "", evidence: "bare" } : null;
 }
 
 function findMarketPrice(text: string): PriceMatch | null {
@@ -117,7 +137,7 @@ export function scanPrices(sourceText: string, nextText = ""): PriceMatch[] {
   const text = normalizeDigits(sourceText).replace(CENTS_WITH_LETTER_O, "0");
   const matches: PriceMatch[] = [];
   let previousEnd = 0;
-  for (let number = matchAt(NUMBER, text, 0); number; number = NUMBER.exec(text)) {
+  for (let number = findNumber(text, 0); number; number = findNumber(text, NUMBER.lastIndex)) {
     const match = classifyNumber(text, number.index, number[0], previousEnd);
     if (!match) continue;
     const textBefore = text.slice(Math.max(0, match.start - CONTEXT_LENGTH), match.start);

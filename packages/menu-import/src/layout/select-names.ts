@@ -24,6 +24,7 @@ export interface NamedPriceGroup {
 }
 
 const MAX_CANDIDATES_PER_SIDE = 12;
+const MIN_TITLE_LIST_LENGTH = 3;
 /** An amount that remains in a text token was rejected as a product's price. */
 const SURCHARGE_AMOUNT = /[$£€] ?\d[\d.,]*$/;
 const ROLE_HINT_SCORES: Record<RoleHint, number> = {
@@ -58,10 +59,11 @@ function listCandidates(
     isInCard &&= getBoundaryDepth(tokens, index + 1) > cardDepth;
     const token = tokens[index];
     if (token?.kind !== "text") continue;
-    if (!isInCard && isHeadingAfter(token, candidates[0]?.token)) break;
-    candidates.unshift({ token, isInCard, offset: -candidates.length - 1, score: 0 });
+    if (!isInCard && isHeadingAfter(token, candidates.at(-1)?.token)) break;
+    candidates.push({ token, isInCard, offset: -candidates.length - 1, score: 0 });
     if (candidates.length === MAX_CANDIDATES_PER_SIDE) break;
   }
+  candidates.reverse();
   // A name follows its price only if the price does not end a phrase, as in "Sides $8".
   const { style, startsLine, index: priceIndex } = group.first;
   const previous = tokens[priceIndex - 1];
@@ -80,10 +82,14 @@ function listCandidates(
 }
 
 function listsTitles(candidates: readonly Candidate[]): boolean {
+  if (candidates.length < MIN_TITLE_LIST_LENGTH) return false;
   const titles = candidates.filter(
     ({ token }) => token.prominence > 0 || token.roleHint === "name",
   );
-  return titles.filter(({ token }) => token.style === titles[0]?.token.style).length > 2;
+  return (
+    titles.filter(({ token }) => token.style === titles[0]?.token.style).length >=
+    MIN_TITLE_LIST_LENGTH
+  );
 }
 
 function scoreAppearance({ token, isInCard }: Candidate): number {
@@ -112,44 +118,48 @@ interface Tally {
 }
 
 interface StyleTally extends Tally {
-  /** The price groups that have a candidate in this style, by index. */
-  groupIndexes: Set<number>;
+  /** The number of price groups that have a candidate in this style. */
+  groupCount: number;
+  lastGroupIndex: number;
   texts: Set<string>;
   uppercaseCount: number;
 }
 
 type GetStyleTally = (style: string) => StyleTally;
 
+function isVaried({ texts, candidateCount }: StyleTally): boolean {
+  return texts.size >= candidateCount * 0.3;
+}
+
 /** Scores by appearance and by repetition: a name's style occurs beside most prices, a heading's few. */
 function scoreCandidates(candidates: readonly Candidate[], getStyleTally: GetStyleTally): void {
   let maxCount = 0;
   let maxCountInCard = 0;
   for (const { token, isInCard } of candidates) {
-    const count = getStyleTally(token.style).groupIndexes.size;
+    const count = getStyleTally(token.style).groupCount;
     maxCount = Math.max(maxCount, count);
     if (isInCard) maxCountInCard = Math.max(maxCountInCard, count);
   }
-  const isVaried = ({ token }: Candidate): boolean => {
-    const { texts, candidateCount } = getStyleTally(token.style);
-    return texts.size >= candidateCount * 0.3;
-  };
   // Badges and buttons repeat a few texts, but in a template's sample cards all text does.
-  const hasVariedText = candidates.some((other) => other.isInCard && isVaried(other));
+  const hasVariedText = candidates.some(
+    ({ token, isInCard }) => isInCard && isVaried(getStyleTally(token.style)),
+  );
   const cardTitle = candidates.find(
     ({ token, isInCard }) => isInCard && token.prominence >= HEADING_PROMINENCE,
   );
   let orderBonus = 1;
   for (const candidate of candidates) {
     const { token, isInCard } = candidate;
-    const { groupIndexes, candidateCount, uppercaseCount } = getStyleTally(token.style);
+    const tally = getStyleTally(token.style);
+    const { groupCount, candidateCount, uppercaseCount } = tally;
     // Page builders give headings and names one style, and only nest the names deeper.
     const isAboveCard = !isInCard && cardTitle && token.depth < cardTitle.token.depth - 1;
-    const coverage = isAboveCard ? 0 : groupIndexes.size / (isInCard ? maxCountInCard : maxCount);
+    const coverage = isAboveCard ? 0 : groupCount / (isInCard ? maxCountInCard : maxCount);
     const rarityPenalty = Math.max(0, 1 - coverage / 0.8) * (isInCard ? 3 : 5);
     candidate.score = scoreAppearance(candidate) - rarityPenalty;
     if (candidates.some((other) => other !== candidate && other.token.style === token.style))
       candidate.score += scoreLetterCase(token.text, uppercaseCount / candidateCount);
-    if (!isVaried(candidate) && (hasVariedText || candidate !== cardTitle)) {
+    if (!isVaried(tally) && (hasVariedText || candidate !== cardTitle)) {
       candidate.score -= 2;
     } else if (coverage > 0.6 && token.roleHint !== "badge") {
       candidate.score += orderBonus;
@@ -174,7 +184,8 @@ export function selectNames(
   const getStyleTally: GetStyleTally = memoize(() => ({
     candidateCount: 0,
     winCount: 0,
-    groupIndexes: new Set(),
+    groupCount: 0,
+    lastGroupIndex: -1,
     texts: new Set(),
     uppercaseCount: 0,
   }));
@@ -188,7 +199,8 @@ export function selectNames(
     for (const { token, offset } of candidates) {
       const tally = getStyleTally(token.style);
       tally.candidateCount++;
-      tally.groupIndexes.add(index);
+      if (tally.lastGroupIndex !== index) tally.groupCount++;
+      tally.lastGroupIndex = index;
       tally.texts.add(token.text);
       if (isUppercase(token.text)) tally.uppercaseCount++;
       getOffsetTally(offset).candidateCount++;
@@ -197,7 +209,8 @@ export function selectNames(
   });
 
   for (const candidates of candidateLists) {
-    scoreCandidates(candidates, getStyleTally);
+    // A lone candidate wins whatever its score.
+    if (candidates.length > 1) scoreCandidates(candidates, getStyleTally);
     const vote = findMaxBy(candidates, ({ score }) => score);
     if (!vote) continue;
     getStyleTally(vote.token.style).winCount++;

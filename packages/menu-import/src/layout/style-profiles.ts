@@ -18,6 +18,7 @@ export type StyleProfiles = ReadonlyMap<string, StyleProfile>;
 
 /** Names in a scattered style, such as each category's first, are in the same lists as the others. */
 function adoptMainListHeight(profiles: StyleProfiles, names: readonly Token[]): void {
+  if (profiles.size < 2) return;
   const mainName = findMaxBy(names, ({ style }) => profiles.get(style)?.nameCount ?? 0);
   const mainHeight = mainName && profiles.get(mainName.style)?.listHeight;
   if (!mainHeight) return;

@@ -42,6 +42,7 @@ const MAX_SIZE_LENGTH = 30;
 
 /** Whether `text` only states a size or qualifies a price: `Large (16")`, `0,5 l`, `each`. */
 export function isSizeText(text: string): boolean {
+  if (text === "") return true;
   if (text.length > MAX_SIZE_LENGTH) return false;
   return (
     SIZE_WORD.test(text) || (text.match(/\p{L}+/gu) ?? []).every((word) => SIZE_WORD.test(word))
