@@ -30,6 +30,18 @@ describe("categories", () => {
     expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
   });
 
+  it("are read once from a page that holds its menu twice", () => {
+    const menu = renderMenu("<div><h3>NAME</h3>$PRICE</div>");
+    const html = `<div class="desktop">${menu}</div><div class="mobile">${menu}</div>`;
+    expect(getCategoryNames(html)).toEqual(["To begin", "From the grill"]);
+  });
+
+  it("are all kept from two menus that differ in a price", () => {
+    const menu = renderMenu("<div><h3>NAME</h3>$PRICE</div>");
+    const html = `<div>${menu}</div><div>${menu.replace("6.50", "7.50")}</div>`;
+    expect(getCategoryNames(html)).toHaveLength(4);
+  });
+
   it("give a price in their introduction to every product", () => {
     const sides = ["Fries", "Rice", "Slaw"].map((name) => `<div><h3>${name}</h3></div>`).join("");
     const html = `<section><h2>Sides</h2><p>Choose one<br><b>$4</b></p><div>${sides}</div></section>

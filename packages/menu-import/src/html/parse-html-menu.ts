@@ -1,4 +1,5 @@
 import type { ImportDraft } from "@cloche/domain";
+import { groupBy } from "../collections";
 import { createDraft } from "../create-draft";
 import { isMenu } from "../is-menu";
 import { extractMenu } from "../layout/extract-menu";
@@ -14,6 +15,7 @@ import { resolveWebUrl } from "../web-url";
 import { getText, loadDocument, type HtmlDocument } from "./dom";
 import { flattenHtml } from "./flatten-html";
 import { indexLargeRenditions } from "./images";
+import { removeMenuCopies } from "./menu-copies";
 import { mergeMenus } from "./merge-menus";
 import { suggestUrls } from "./suggest-urls";
 
@@ -67,8 +69,9 @@ function isTeaser(title: string, categories: readonly ParsedCategory[]): boolean
 /** Reads the menu in a web page without running its scripts. Throws `MenuImportError` if it has none. */
 export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): ImportDraft {
   const document = loadDocument(bytes, options.charset);
-  const [html, title, base, script] = ["html", "title", "base", "script"].map((name) =>
-    document.elements.find((element) => element.name === name),
+  const elementsByTag = groupBy(document.elements, (element) => element.name);
+  const [html, title, base, script] = ["html", "title", "base", "script"].map(
+    (tag) => elementsByTag.get(tag)?.[0],
   );
   const pageUrl = new URL(options.url);
   const baseUrl = resolveWebUrl(base?.attribs.href ?? "", pageUrl) ?? pageUrl;
@@ -85,7 +88,7 @@ export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): Impo
     venueCurrency: options.venueCurrency,
   });
   if (draft.categories.length > 0 && !isTeaser(titleText, categories))
-    return { ...draft, suggestedUrls };
+    return { ...draft, categories: removeMenuCopies(draft.categories), suggestedUrls };
 
   const textLength = runs.reduce((sum, run) => sum + run.text.length, 0);
   const isScripted = script && textLength < SCRIPTED_PAGE_TEXT_LENGTH && suggestedUrls.length === 0;
