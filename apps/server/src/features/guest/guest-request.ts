@@ -30,6 +30,10 @@ const languagesByHeader = new LRUCache<string, Language[]>({
       .flatMap((tag) => matchLanguage(tag) ?? []),
 });
 
+export function getBrowserLanguages(request: FastifyRequest): Language[] {
+  return languagesByHeader.memo(request.headers["accept-language"] ?? "");
+}
+
 /** Reads the request without a schema: a value that matches nothing is ignored, never an error. */
 export function parseGuestRequest(
   request: FastifyRequest<GuestRoute>,
@@ -42,7 +46,7 @@ export function parseGuestRequest(
   return {
     address: { kind, value: request.params[kind].toLowerCase() },
     language: getParameter(QUERY_PARAMETERS.language),
-    browserLanguages: languagesByHeader.memo(request.headers["accept-language"] ?? ""),
+    browserLanguages: getBrowserLanguages(request),
     menuId: getParameter(QUERY_PARAMETERS.menuId),
     productId: getParameter(QUERY_PARAMETERS.productId),
     ifNoneMatch: request.headers["if-none-match"],

@@ -2,12 +2,12 @@ import { DEFAULT_DESIGN, reservationTokenSchema } from "@cloche/domain";
 import { embedEtag, renderReservationNotice, renderReservationPage } from "@cloche/guest-menu";
 import compress from "@fastify/compress";
 import type { FastifyInstance, FastifyReply } from "fastify";
-import Negotiator from "negotiator";
 import { toApiError } from "../../http/error-handler";
 import type { Services } from "../../services";
 import { getDesign } from "../designs/designs.service";
 import { ASSET_URLS } from "../guest/asset-urls";
 import { createEtag, createPageHeaders } from "../guest/guest-headers";
+import { getBrowserLanguages } from "../guest/guest-request";
 import { selectLanguage } from "../guest/page-selection.service";
 import { listMenus } from "../menus/menus.service";
 import { readVenue, runVenueTransaction, type VenueScope } from "../venues/venue-scope";
@@ -55,10 +55,10 @@ export async function registerStatusPageRoutes(
   }
 
   function sendNotice(reply: FastifyReply, status: number): FastifyReply {
-    const negotiator = new Negotiator(reply.request);
+    const browserLanguages = getBrowserLanguages(reply.request);
     const html = renderReservationNotice({
       reason: status === 404 ? "unknown" : "unavailable",
-      language: selectLanguage({ language: undefined, negotiator }, []),
+      language: selectLanguage({ language: undefined, browserLanguages }, []),
       now: services.clock.now(),
       assets: ASSET_URLS,
     });
