@@ -13,6 +13,12 @@ const WARNING_INTERVAL_MS = 60_000;
 const MAX_ADDRESS_COUNT = 100_000;
 const BYTES_PER_VALUE = 16;
 
+/**
+ * A reload is a dozen queries in sequence, each of which waits behind a busy process's polls, so
+ * one reload at a time falls behind. This many leave half of the default pool free.
+ */
+const CONCURRENT_RELOAD_COUNT = 5;
+
 /** Slugs and codes have no other characters, so other values need no query. */
 const ADDRESS_PATTERN = /^[a-z0-9-]+$/;
 
@@ -92,11 +98,22 @@ export class PublishedVenueCache {
       this.#services.database,
       cachedVenues.map(({ id }) => id),
     );
-    // One venue at a time, so a burst of changes leaves the pool's other connections free.
+    const changedIds: string[] = [];
     for (const { id, revision } of cachedVenues) {
+      if (!revisions.has(id)) this.#venues.delete(id);
+      else if (revisions.get(id) !== revision) changedIds.push(id);
+    }
+    const pendingIds = changedIds.values();
+    await Promise.all(
+      Array.from({ length: CONCURRENT_RELOAD_COUNT }, () => this.#reloadVenues(pendingIds)),
+    );
+  }
+
+  /** Concurrent calls share `pendingIds`, so each venue is read once. */
+  async #reloadVenues(pendingIds: IterableIterator<string>): Promise<void> {
+    for (const id of pendingIds) {
       try {
-        if (!revisions.has(id)) this.#venues.delete(id);
-        else if (revisions.get(id) !== revision) this.#venues.set(id, await this.#readVenue(id));
+        this.#venues.set(id, await this.#readVenue(id));
       } catch (error) {
         this.#logRefreshFailure(error);
       }
