@@ -17,7 +17,7 @@ const MAX_SMALL_BODY_BYTES = 512 * 1024;
 const GZIP_OPTIONS = { level: constants.Z_BEST_COMPRESSION, memLevel: 6 };
 
 /** A high quality takes about 0.2 s of CPU time for a page, so a busy process would fall behind. */
-const highQualityBudget = new RateLimiterMemory({ points: 20, duration: 60 });
+const highQualityBudget = new RateLimiterMemory({ points: 2, duration: 6 });
 
 function selectBrotliQuality(bytes: Buffer): Promise<number> {
   const isLarge = bytes.length > MAX_SMALL_BODY_BYTES;
