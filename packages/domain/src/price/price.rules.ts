@@ -25,7 +25,7 @@ export function normalizePrice(amount: string | number): string {
 
 /** Changes `price` by `percent`, rounding half up to the minor unit of `currency`. */
 export function adjustPrice(price: string, percent: number, currency: string): string {
-  const adjusted = new Big(percent).plus(100).times(price).div(100);
+  const adjusted = new Big(percent).plus(100).times(price).times("0.01");
   return normalizePrice(adjusted.toFixed(getCurrencyDecimalCount(currency), Big.roundHalfUp));
 }
 

@@ -43,6 +43,11 @@ const RED = "#c62828";
 const BLACK = "#000000";
 const WHITE = "#ffffff";
 
+const MAX_CACHED_THEME_COUNT = 5000;
+
+/** The contrast search is a fifth of a page's rendering time, and palettes rarely change. */
+const cachedThemes = new Map<string, Theme>();
+
 export function isDarkColor(color: string): boolean {
   return chroma.contrast(color, WHITE) > chroma.contrast(color, BLACK);
 }
@@ -85,11 +90,10 @@ function toDarkPalette([accent, background, text]: Palette): Palette {
   return [accent, setLightness(text, 0.2, 0.03), setLightness(background, 0.95, 0.02)];
 }
 
-/** Derives the page's colours from any `palette`, adjusting lightness where contrast needs it. */
-export function createTheme(
+function deriveTheme(
   palette: Palette,
   colorScheme: ColorScheme,
-  hasBackgroundImage = false,
+  hasBackgroundImage: boolean,
 ): Theme {
   const [accent, paletteBackground, paletteText] =
     colorScheme === "dark" ? toDarkPalette(palette) : palette;
@@ -127,4 +131,17 @@ export function createTheme(
       MIN_CONTROL_CONTRAST,
     ),
   };
+}
+
+/** Derives the page's colours from any `palette`, adjusting lightness where contrast needs it. */
+export function createTheme(
+  palette: Palette,
+  colorScheme: ColorScheme,
+  hasBackgroundImage = false,
+): Theme {
+  if (cachedThemes.size >= MAX_CACHED_THEME_COUNT) cachedThemes.clear();
+  const cacheKey = [...palette, colorScheme, hasBackgroundImage].join();
+  const theme = cachedThemes.get(cacheKey) ?? deriveTheme(palette, colorScheme, hasBackgroundImage);
+  cachedThemes.set(cacheKey, theme);
+  return theme;
 }

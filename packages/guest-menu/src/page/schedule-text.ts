@@ -1,4 +1,4 @@
-import type { MenuSnapshot, WeeklyWindow } from "@cloche/domain";
+import type { Language, MenuSnapshot, WeeklyWindow } from "@cloche/domain";
 import { formatMessage } from "../locales/format-message";
 import type { PageContext } from "./page-context";
 
@@ -12,10 +12,28 @@ export interface TimetableRow {
 
 const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
+const DATE_FORMAT_OPTIONS = {
+  weekday: { weekday: "short", timeZone: "UTC" },
+  time: { hour: "numeric", minute: "2-digit", timeZone: "UTC" },
+} as const;
+
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+function getDateFormat(
+  name: keyof typeof DATE_FORMAT_OPTIONS,
+  language: Language,
+): Intl.DateTimeFormat {
+  const cacheKey = `${name} ${language}`;
+  const format =
+    dateFormats.get(cacheKey) ?? new Intl.DateTimeFormat(language, DATE_FORMAT_OPTIONS[name]);
+  dateFormats.set(cacheKey, format);
+  return format;
+}
+
 function formatDay(day: number, { language }: Locale): string {
   // 1 January 2023 was a Sunday, which is day 0.
   const date = new Date(Date.UTC(2023, 0, 1 + day));
-  return date.toLocaleDateString(language, { weekday: "short", timeZone: "UTC" });
+  return getDateFormat("weekday", language).format(date);
 }
 
 function formatDayRange(days: number[], locale: Locale): string {
@@ -26,9 +44,8 @@ function formatDayRange(days: number[], locale: Locale): string {
 
 function formatPeriod({ from, to }: WeeklyWindow, { language }: Locale): string {
   if (from === to) return "00:00–24:00";
-  const options = { hour: "numeric", minute: "2-digit", timeZone: "UTC" } as const;
   return [from, to]
-    .map((time) => new Date(`2023-01-01T${time}:00Z`).toLocaleTimeString(language, options))
+    .map((time) => getDateFormat("time", language).format(new Date(`2023-01-01T${time}:00Z`)))
     .join("–");
 }
 
