@@ -1,5 +1,5 @@
 import { Group, Raycaster, Vector3, type Mesh } from "three";
-import { GOLDEN_ANGLE, cloneAt } from "./garnishes";
+import { GOLDEN_ANGLE, cloneObject } from "./garnishes";
 import { blendColors, getRamp, sampleNoise } from "./noise";
 import { PLATE_HEIGHT, createPlate } from "./plate";
 import { createRevolvedMesh } from "./revolved-mesh";
@@ -62,7 +62,7 @@ function createSesameBun(): Group {
     origin.add({ x: sampleNoise(origin, 7) * 0.8, y: 0, z: sampleNoise(origin, 9) * 0.8 });
     const [hit] = new Raycaster(origin, new Vector3(0, -1, 0)).intersectObject(bun);
     if (!hit?.normal) continue;
-    const clone = cloneAt(seed, hit.point.toArray());
+    const clone = cloneObject(seed, hit.point.toArray());
     clone.lookAt(hit.point.add(hit.normal));
     group.add(clone.rotateZ(index * index));
   }
@@ -202,22 +202,22 @@ export function createCheeseburger(): Group {
   const onion = createVegetableSlice(0x7a2159, 0xecd8e4, 0.4);
   const burger = new Group().add(
     createPlate(19, 0x2c5560),
-    cloneAt(bottomBun, [0, PLATE_HEIGHT, 0]),
-    cloneAt(lettuce, [0, 2.7, 0]),
-    cloneAt(lettuce, [0.1, 2.95, -0.1], 2),
-    cloneAt(createPatty(), [0, 3.05, 0], Math.PI),
-    cloneAt(createCheeseSlice(), [0, 5.12, 0], 0.45),
-    cloneAt(createSesameBun(), [0, 6.45, 0], Math.PI, 0.03),
+    cloneObject(bottomBun, [0, PLATE_HEIGHT, 0]),
+    cloneObject(lettuce, [0, 2.7, 0]),
+    cloneObject(lettuce, [0.1, 2.95, -0.1], 2),
+    cloneObject(createPatty(), [0, 3.05, 0], Math.PI),
+    cloneObject(createCheeseSlice(), [0, 5.12, 0], 0.45),
+    cloneObject(createSesameBun(), [0, 6.45, 0], Math.PI, 0.03),
   );
   for (const azimuth of [0.5, 2.6, 4.7]) {
     burger.add(
-      cloneAt(
+      cloneObject(
         tomato,
         new Vector3().setFromCylindricalCoords(2.2, azimuth, 5.36).toArray(),
         azimuth,
         0.03,
       ),
-      cloneAt(
+      cloneObject(
         onion,
         new Vector3().setFromCylindricalCoords(2, azimuth + 1, 6.04).toArray(),
         azimuth + 1,

@@ -12,7 +12,7 @@ import { createRevolvedMesh } from "./revolved-mesh";
 export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** Returns a copy of `source` at `position`, tilted and then turned around the Y axis (radians). */
-export function cloneAt(source: Object3D, position: Vector3Tuple, yaw = 0, tilt = 0): Object3D {
+export function cloneObject(source: Object3D, position: Vector3Tuple, yaw = 0, tilt = 0): Object3D {
   const clone = source.clone();
   clone.position.set(...position);
   clone.rotation.set(tilt, yaw, 0, "YXZ");

@@ -1,5 +1,5 @@
 import { Group, Vector3 } from "three";
-import { GOLDEN_ANGLE, cloneAt, createLeaf } from "./garnishes";
+import { GOLDEN_ANGLE, cloneObject, createLeaf } from "./garnishes";
 import { blendColors, getRamp, sampleNoise } from "./noise";
 import { PLATE_HEIGHT, createPlate } from "./plate";
 import { createRevolvedMesh, type SurfacePoint, type SurfaceSample } from "./revolved-mesh";
@@ -86,11 +86,11 @@ export function createMargherita(): Group {
   return new Group().add(
     createPlate(32, 0xe9e4d8),
     pizza,
-    cloneAt(basil, [0.2, 1.6, 0.1], 0.5, -0.12),
-    cloneAt(basil, [0, 1.6, 0], 2.7, -0.16),
-    cloneAt(basil, [-4.5, 1.55, 3], -0.4),
-    cloneAt(basil, [4.4, 1.55, 5.8], 1.9),
-    cloneAt(basil, [-3.6, 1.55, -4], 4.4),
-    cloneAt(basil, [7, 1.55, -2], 3.5),
+    cloneObject(basil, [0.2, 1.6, 0.1], 0.5, -0.12),
+    cloneObject(basil, [0, 1.6, 0], 2.7, -0.16),
+    cloneObject(basil, [-4.5, 1.55, 3], -0.4),
+    cloneObject(basil, [4.4, 1.55, 5.8], 1.9),
+    cloneObject(basil, [-3.6, 1.55, -4], 4.4),
+    cloneObject(basil, [7, 1.55, -2], 3.5),
   );
 }

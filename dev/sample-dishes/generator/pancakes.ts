@@ -1,5 +1,5 @@
 import { Group, Vector3, type Mesh } from "three";
-import { cloneAt, createBlueberry, createLeaf, createRaspberry } from "./garnishes";
+import { cloneObject, createBlueberry, createLeaf, createRaspberry } from "./garnishes";
 import { blendColors, getRamp, sampleNoise } from "./noise";
 import { PLATE_HEIGHT, createPlate } from "./plate";
 import { createRevolvedMesh } from "./revolved-mesh";
@@ -110,17 +110,17 @@ export function createPancakes(): Group {
   ];
   return new Group().add(
     createPlate(22, 0xeeeae2),
-    cloneAt(createSyrupPool(), [0, PLATE_HEIGHT, 0]),
+    cloneObject(createSyrupPool(), [0, PLATE_HEIGHT, 0]),
     ...Array.from({ length: PANCAKE_COUNT }, (_, index) => createPancake(index)),
     ...berries.map(([berry, radius, azimuth, height], index) =>
-      cloneAt(
+      cloneObject(
         berry,
         new Vector3().setFromCylindricalCoords(radius, azimuth, height).toArray(),
         index * 2,
         Math.sin(index * 5) * 0.9,
       ),
     ),
-    cloneAt(mint, [0, STACK_HEIGHT + 1.4, -0.2], 1.5, -0.35),
-    cloneAt(mint, [0, STACK_HEIGHT + 1.4, -0.2], 3.7, -0.45),
+    cloneObject(mint, [0, STACK_HEIGHT + 1.4, -0.2], 1.5, -0.35),
+    cloneObject(mint, [0, STACK_HEIGHT + 1.4, -0.2], 3.7, -0.45),
   );
 }

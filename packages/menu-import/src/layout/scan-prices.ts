@@ -57,16 +57,16 @@ const CENTS_WITH_LETTER_O = /O(?<=\d[.,][\dO]?O)(?=O?\b)/g;
 const LETTER = /\p{Ll}|\p{Lu}/u;
 const CONTEXT_LENGTH = 70;
 
-function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
+function matchPattern(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
   pattern.lastIndex = index;
   return pattern.exec(text);
 }
 
 /** Finds the first number from `fromIndex`. `NUMBER` is slow, so it skips text without digits. */
 function findNumber(text: string, fromIndex: number): RegExpExecArray | null {
-  const digit = matchAt(DIGIT, text, fromIndex);
+  const digit = matchPattern(DIGIT, text, fromIndex);
   // `.75` starts one character before its first digit.
-  return digit && matchAt(NUMBER, text, Math.max(fromIndex, digit.index - 1));
+  return digit && matchPattern(NUMBER, text, Math.max(fromIndex, digit.index - 1));
 }
 
 function splitsWord(text: string, index: number): boolean {
@@ -94,10 +94,10 @@ function classifyNumber(
     };
   }
 
-  const [suffix, suffixSymbol = ""] = matchAt(SYMBOL_AFTER, text, end) ?? [];
+  const [suffix, suffixSymbol = ""] = matchPattern(SYMBOL_AFTER, text, end) ?? [];
   if (suffix && !splitsWord(text, end + suffix.length)) {
     // In "Menu 2 €12" the symbol belongs to the second number.
-    if (!hasCents && matchAt(UNMARKED_NUMBER, text, end + suffix.length)) return null;
+    if (!hasCents && matchPattern(UNMARKED_NUMBER, text, end + suffix.length)) return null;
     return {
       start,
       end: end + suffix.length,
@@ -108,11 +108,11 @@ function classifyNumber(
   }
 
   const isPartOfCode = /(?:[\p{L}#]|\d[:-])$/u.test(text.slice(Math.max(0, start - 2), start));
-  if (isPartOfCode || matchAt(UNIT_SUFFIX, text, end)) return null;
+  if (isPartOfCode || matchPattern(UNIT_SUFFIX, text, end)) return null;
   if (hasCents && TIME_RANGE.test(text)) return null;
   if (hasCents) return { start, end, amountText, currencySymbol: "", evidence: "cents" };
   const isBare =
-    matchAt(PRICE_END, text, end) &&
+    matchPattern(PRICE_END, text, end) &&
     /^[1-9]\d{0,5}(?:[.,]\d| \d{3})?$/.test(amountText) &&
     !/(?:\(|\d[, ] ?)$/.test(text.slice(Math.max(0, start - 3), start)) &&
     !SERVING_COUNT_PREFIX.test(textBefore) &&
