@@ -120,6 +120,21 @@ describe("product view", () => {
     expect((await getProduct(page, "Mains 3").boundingBox()).y).toBeCloseTo(expectedBox.y, -1);
   });
 
+  test("Back keeps the position after the content above has grown", async () => {
+    const page = await openPage(longMenu.url);
+    const dialog = await openProduct(page, "Mains 3");
+    await page.evaluate(async () => {
+      const spacer = document.createElement("div");
+      spacer.style.height = "200px";
+      document.body.prepend(spacer);
+      await new Promise((resolve) => requestIdleCallback(resolve));
+    });
+    const expectedBox = await getProduct(page, "Mains 3").boundingBox();
+    await page.goBack();
+    await dialog.waitFor({ state: "hidden" });
+    expect((await getProduct(page, "Mains 3").boundingBox()).y).toBeCloseTo(expectedBox.y, -1);
+  });
+
   test("its URL opens it for another guest, above the whole menu", async () => {
     const page = await openPage(dinner.url);
     await openProduct(page, "Rice bowl");

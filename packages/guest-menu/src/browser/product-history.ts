@@ -50,6 +50,9 @@ export function startProductHistory(): void {
   addPageListener("productOpened", ({ productId }) => {
     if (getUrlProductId() === productId) return;
     const url = addQueryParameter(getMenuUrl(), QUERY_PARAMETERS.productId, productId);
+    // Products above can change height while the view is open, so the offset that the browser
+    // would restore on Back is stale.
+    history.scrollRestoration = "manual";
     history.pushState(null, "", url);
   });
   addPageListener("productClosed", () => {
@@ -62,6 +65,8 @@ export function startProductHistory(): void {
     } else {
       closeProductView();
       showMenuUrl();
+      // Deferred until this traversal has ended. A later reload restores its offset as usual.
+      setTimeout(() => (history.scrollRestoration = "auto"));
     }
   });
   followDirectLink();
