@@ -21,7 +21,10 @@ const cameras = createCameras([0, 25, -40]);
 const photos = await Promise.all(mapPhotos(cameras, (camera) => renderPhoto(camera)));
 
 /** `createMatte` receives the number of the pass: 0 to 2 are the photos, in order. */
-function calibrate(input: CalibrationInput, createMatte: (image: RgbImage, pass: number) => Matte) {
+function calibrateCapture(
+  input: CalibrationInput,
+  createMatte: (image: RgbImage, pass: number) => Matte,
+) {
   let pass = 0;
   const segmenter = {
     segment: (image: RgbImage) => Promise.resolve(createMatte(image, pass++)),
@@ -53,7 +56,7 @@ describe("with no readings, clutter in the front mask and no plate in the top ma
   let calibration: Calibration;
 
   beforeAll(async () => {
-    calibration = await calibrate({ photos }, (image, pass) => {
+    calibration = await calibrateCapture({ photos }, (image, pass) => {
       if (pass === TOP) return selectChannels(image, [FOOD_CHANNEL]);
       const matte = selectDish(image);
       for (let y = rimY - 10; pass === FRONT && y < rimY + 250; y++) {
@@ -95,7 +98,7 @@ test("places the cameras above a plain table, at the given width", async () => {
   const plainPhotos = await Promise.all(
     mapPhotos(cameras, (camera) => renderPhoto(camera, "plain")),
   );
-  const calibration = await calibrate(
+  const calibration = await calibrateCapture(
     { photos: plainPhotos, capture: { dishWidthCm: 31.5, photos: [] } },
     selectDish,
   );
@@ -104,12 +107,14 @@ test("places the cameras above a plain table, at the given width", async () => {
 
 test("refuses the same photo twice", async () => {
   await expect(
-    calibrate({ photos: [photos[0], photos[1], photos[0]] }, selectDish),
+    calibrateCapture({ photos: [photos[0], photos[1], photos[0]] }, selectDish),
   ).rejects.toMatchObject({ code: "duplicate_photos" });
 });
 
 test("refuses photos without a dish", async () => {
-  await expect(calibrate({ photos }, (image) => selectChannels(image, []))).rejects.toMatchObject({
+  await expect(
+    calibrateCapture({ photos }, (image) => selectChannels(image, [])),
+  ).rejects.toMatchObject({
     code: "no_dish_found",
   });
 });

@@ -32,8 +32,8 @@ export function createHullTracer(
   margin: number,
 ): (ray: Vector3) => [entry: number, exit: number] | null {
   const others = views.toSpliced(viewIndex, 1);
-  const field = (point: Vector3): number => getHullDistance(others, point) + margin;
-  return (ray) => traceRay(field, views[viewIndex]!.camera.position, ray);
+  const getPaddedDistance = (point: Vector3): number => getHullDistance(others, point) + margin;
+  return (ray) => traceRay(getPaddedDistance, views[viewIndex]!.camera.position, ray);
 }
 
 /** Returns the view that looks down most steeply. */
