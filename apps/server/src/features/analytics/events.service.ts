@@ -7,12 +7,12 @@ import { addToRollups } from "./rollups.service";
 
 /** Whether `event` refers to what the venue has published, and holds no personal data. */
 export function isCountable(
-  { snapshots, menuIdByProductId }: PublishedVenue,
+  { menus, menuIdByProductId }: PublishedVenue,
   event: GuestEvent,
 ): boolean {
   if ("productId" in event) return menuIdByProductId.get(event.productId) === event.menuId;
   if (event.type === "search" && isPersonalQuery(event.query)) return false;
-  return snapshots.some(({ menu }) => menu.id === event.menuId);
+  return menus.some(({ menu }) => menu.id === event.menuId);
 }
 
 /** Stores `batch` and adds it to the rollups, in one transaction. */

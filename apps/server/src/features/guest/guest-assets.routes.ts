@@ -6,8 +6,13 @@ import {
   VIEWER_SCRIPT,
 } from "@cloche/guest-menu/assets";
 import type { FastifyInstance } from "fastify";
-import Negotiator from "negotiator";
-import { CompressedBody } from "./compressed-body";
+import {
+  encodeBody,
+  type EncodedBody,
+  type Encoding,
+  selectEncoding,
+  sendEncodedBody,
+} from "./compression";
 
 /** Pages add a content hash to each asset's URL. */
 const ASSET_HEADERS = {
@@ -17,7 +22,7 @@ const ASSET_HEADERS = {
 };
 
 export function registerGuestAssetRoutes(app: FastifyInstance): void {
-  const viewerScript = new CompressedBody(VIEWER_SCRIPT);
+  const viewerBodies: Partial<Record<Encoding, Promise<EncodedBody>>> = {};
   const fonts = new Map(
     Object.entries(FONT_FILES).map(([fileName, base64]) => [
       fileName,
@@ -31,9 +36,10 @@ export function registerGuestAssetRoutes(app: FastifyInstance): void {
     async (request, reply) => {
       const { fileName } = request.params;
       if (fileName === VIEWER_FILE_NAME) {
+        const encoding = selectEncoding(request.headers["accept-encoding"]);
+        const body = await (viewerBodies[encoding] ??= encodeBody(VIEWER_SCRIPT, encoding));
         reply.headers(ASSET_HEADERS).type("text/javascript; charset=utf-8");
-        await viewerScript.sendReply(reply, new Negotiator(request));
-        return reply;
+        return sendEncodedBody(reply, body);
       }
       const font = fonts.get(fileName);
       if (!font) throw new ApiError("not_found", "No guest asset has this file name");

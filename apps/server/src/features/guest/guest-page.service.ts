@@ -8,56 +8,91 @@ import type { Venue } from "@cloche/domain";
 import { LRUCache } from "lru-cache";
 import type { Services } from "../../services";
 import { ASSET_URLS } from "./asset-urls";
-import { CompressedBody } from "./compressed-body";
+import { encodeBody, type EncodedBody, type Encoding, selectEncoding } from "./compression";
 import { createEtag } from "./guest-headers";
 import type { GuestRequest } from "./guest-request";
-import { selectLanguage, selectPage } from "./page-selection.service";
+import { type PageSelection, selectLanguage, selectPage } from "./page-selection.service";
 import type { PublishedVenueCache } from "./published-venue.cache";
+import { createServingPeriod, isInPeriod } from "./serving-period";
 
 /** The size of the page cache, relative to `menuCacheBytes`. */
 const CACHE_SIZE_FACTOR = 0.25;
 const MAX_ETAG_COUNT = 100_000;
-
-/** A page's bytes with its Brotli and gzip copies, relative to the page alone. */
-const STORED_SIZE_FACTOR = 1.5;
 
 export interface GuestPage {
   status: number;
   /** A hash of the content, so a write that does not change this page costs guests no download. */
   etag: string;
   /** Absent if the request already has this `etag`. */
-  body?: CompressedBody;
+  body?: EncodedBody;
 }
 
-/** Renders each guest page once, and keeps it in an LRU cache bounded in bytes. */
+type RenderedPage = Required<Omit<GuestPage, "status">>;
+
+interface RenderTask {
+  renderPage: () => string | Promise<string>;
+  encoding: Encoding;
+}
+
+async function renderMenuPage(
+  { currentMenu, visibleMenus, servedMenuIds, ...options }: PageSelection,
+  venue: Venue,
+  now: Date,
+): Promise<string> {
+  const [snapshot, ...menuTabs] = await Promise.all([
+    currentMenu.readSnapshot(),
+    ...visibleMenus.map(async (visibleMenu) => ({
+      snapshot: await visibleMenu.readSnapshot(),
+      isServed: servedMenuIds.includes(visibleMenu.menu.id),
+    })),
+  ]);
+  return renderGuestPage({ ...options, snapshot, menuTabs, venue, now, assets: ASSET_URLS });
+}
+
+async function runRenderTask({ renderPage, encoding }: RenderTask): Promise<RenderedPage> {
+  const html = await renderPage();
+  const etag = createEtag(html);
+  return { etag, body: await encodeBody(embedEtag(html, etag), encoding) };
+}
+
+/** Renders and compresses each guest page once, and keeps it in an LRU cache bounded in bytes. */
 export class GuestPageService {
   readonly #services: Services;
   readonly #venues: PublishedVenueCache;
-  readonly #pages: LRUCache<string, Required<GuestPage>>;
+  /** By cache key and encoding. */
+  readonly #pages: LRUCache<string, RenderedPage, RenderTask>;
   /** Outlives `#pages`, so that a poll never has to render an evicted page again. */
   readonly #etags = new LRUCache<string, string>({ max: MAX_ETAG_COUNT });
 
   constructor(services: Services, venues: PublishedVenueCache) {
     this.#services = services;
-    this.#pages = new LRUCache<string, Required<GuestPage>>({
+    this.#pages = new LRUCache<string, RenderedPage, RenderTask>({
       maxSize: services.menuCacheBytes * CACHE_SIZE_FACTOR,
-      sizeCalculation: ({ body }) => Math.ceil(body.bytes.length * STORED_SIZE_FACTOR),
+      sizeCalculation: ({ body }) => body.bytes.length,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context }) => runRenderTask(context),
     });
     this.#venues = venues;
   }
 
-  /** Never rejects: a failure becomes a notice page with status 503. */
+  /** A failure becomes a notice page with status 503. */
   async getPage(request: GuestRequest): Promise<GuestPage> {
     try {
-      const published = await this.#venues.findVenue(request.address);
-      if (!published) return this.#getNoticePage(request, 404, "unknown");
+      const { address } = request;
+      const published =
+        this.#venues.findCachedVenue(address) ?? (await this.#venues.findVenue(address));
+      if (!published) return await this.#getNoticePage(request, 404, "unknown");
 
-      const { venue } = published;
+      const { venue, menus } = published;
       const now = this.#services.clock.now();
-      const selection = selectPage(published, request, now);
-      if (!selection) return this.#getNoticePage(request, 200, "unavailable", venue);
-      return this.#getCachedPage(request, selection.cacheKey, 200, () =>
-        renderGuestPage({ ...selection, venue, now, assets: ASSET_URLS }),
+      if (!isInPeriod(published.period, now)) {
+        const snapshots = await Promise.all(menus.map((menu) => menu.readSnapshot()));
+        published.period = createServingPeriod(snapshots, now, venue.timeZone);
+      }
+      const selection = selectPage(published, request);
+      if (!selection) return await this.#getNoticePage(request, 200, "unavailable", venue);
+      return await this.#getCachedPage(request, selection.cacheKey, 200, () =>
+        renderMenuPage(selection, venue, now),
       );
     } catch (error) {
       this.#services.logger.error({ err: error }, "Guest page failed");
@@ -70,7 +105,7 @@ export class GuestPageService {
     status: number,
     reason: NoticePageOptions["reason"],
     venue?: Venue,
-  ): GuestPage {
+  ): Promise<GuestPage> {
     const language = selectLanguage(request, venue ? [venue.defaultLang] : []);
     const cacheKey = [reason, venue?.id, venue?.revision, language].join();
     const now = this.#services.clock.now();
@@ -79,23 +114,20 @@ export class GuestPageService {
     );
   }
 
-  #getCachedPage(
-    { ifNoneMatch }: GuestRequest,
+  async #getCachedPage(
+    { ifNoneMatch, acceptEncoding }: GuestRequest,
     cacheKey: string,
     status: number,
-    renderPage: () => string,
-  ): GuestPage {
+    renderPage: RenderTask["renderPage"],
+  ): Promise<GuestPage> {
     const knownEtag = this.#etags.get(cacheKey);
     if (knownEtag && ifNoneMatch?.includes(knownEtag)) return { status, etag: knownEtag };
 
-    let page = this.#pages.get(cacheKey);
-    if (!page) {
-      const html = renderPage();
-      const etag = createEtag(html);
-      page = { status, etag, body: new CompressedBody(embedEtag(html, etag)) };
-      this.#pages.set(cacheKey, page);
-      this.#etags.set(cacheKey, etag);
-    }
-    return page;
+    const encoding = selectEncoding(acceptEncoding);
+    const page = await this.#pages.forceFetch(`${cacheKey},${encoding}`, {
+      context: { renderPage, encoding },
+    });
+    this.#etags.set(cacheKey, page.etag);
+    return { status, ...page };
   }
 }

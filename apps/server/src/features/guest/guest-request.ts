@@ -18,7 +18,7 @@ export interface GuestRequest {
   menuId: string | undefined;
   productId: string | undefined;
   ifNoneMatch: string | undefined;
-  negotiator: Negotiator;
+  acceptEncoding: string | undefined;
 }
 
 /** Browsers send few distinct headers, and parsing one is a large part of a poll's cost. */
@@ -50,6 +50,6 @@ export function parseGuestRequest(
     menuId: getParameter(QUERY_PARAMETERS.menuId),
     productId: getParameter(QUERY_PARAMETERS.productId),
     ifNoneMatch: request.headers["if-none-match"],
-    negotiator: new Negotiator(request),
+    acceptEncoding: request.headers["accept-encoding"],
   };
 }

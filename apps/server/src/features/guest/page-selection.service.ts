@@ -1,44 +1,18 @@
-import { getMenuLanguages, type Language, matchLanguage, type MenuSnapshot } from "@cloche/domain";
-import { getPageExpiry, listCategories, type MenuTab } from "@cloche/guest-menu";
+import { getMenuLanguages, type Language, matchLanguage } from "@cloche/domain";
 import type { GuestRequest } from "./guest-request";
+import type { PublishedMenu } from "./published-menu";
 import type { PublishedVenue } from "./published-venue.repository";
-
-/** Which of a venue's menus have a product on, from `startMs` until `expiryMs`. */
-interface ServingPeriod {
-  startMs: number;
-  expiryMs: number;
-  tabs: MenuTab[];
-}
 
 export interface PageSelection {
   /** Equal for all requests that get the same page. It holds no table's identity. */
   cacheKey: string;
-  snapshot: MenuSnapshot;
-  menuTabs: MenuTab[];
+  currentMenu: PublishedMenu;
+  /** The menus that the guest can switch between, `currentMenu` included. */
+  visibleMenus: PublishedMenu[];
+  servedMenuIds: string[];
   language: Language;
   extraLanguage: Language | undefined;
   productId: string | undefined;
-}
-
-const periodByVenue = new WeakMap<PublishedVenue, ServingPeriod>();
-
-function getServingPeriod(published: PublishedVenue, now: Date): ServingPeriod {
-  const cachedPeriod = periodByVenue.get(published);
-  const nowMs = now.getTime();
-  if (cachedPeriod && cachedPeriod.startMs <= nowMs && nowMs < cachedPeriod.expiryMs)
-    return cachedPeriod;
-
-  const { snapshots, venue } = published;
-  const period = {
-    startMs: nowMs,
-    expiryMs: getPageExpiry(snapshots, now, venue.timeZone).getTime(),
-    tabs: snapshots.map((snapshot) => ({
-      snapshot,
-      isServed: listCategories(snapshot, now, venue.timeZone).length > 0,
-    })),
-  };
-  periodByVenue.set(published, period);
-  return period;
 }
 
 type LanguageRequest = Pick<GuestRequest, "language" | "browserLanguages">;
@@ -66,43 +40,34 @@ export function selectLanguage(request: LanguageRequest, menuLanguages: Language
 
 /** Returns the page that answers `request`, or undefined if the venue has no menu for it. */
 export function selectPage(
-  published: PublishedVenue,
+  { venue, menus, period, menuIdByProductId, menuIdByTableCode }: PublishedVenue,
   request: GuestRequest,
-  now: Date,
 ): PageSelection | undefined {
-  const { venue, menuIdByProductId, menuIdByTableCode } = published;
   const { address } = request;
   const productMenuId = menuIdByProductId.get(request.productId ?? "");
   const tableMenuId = address.kind === "code" ? menuIdByTableCode.get(address.value) : undefined;
-  const requestedMenuIds = [productMenuId, request.menuId, tableMenuId].filter(Boolean);
+  const requestedMenuIds = [productMenuId, request.menuId, tableMenuId];
 
-  const { tabs, expiryMs } = getServingPeriod(published, now);
-  const menuTabs = tabs.filter(
-    ({ snapshot: { menu } }) => !menu.unlisted || requestedMenuIds.includes(menu.id),
+  const { servedMenuIds, expiryMs } = period;
+  const visibleMenus = menus.filter(
+    ({ menu }) => !menu.unlisted || requestedMenuIds.includes(menu.id),
   );
-  const candidates = [
-    ...requestedMenuIds.flatMap((id) => menuTabs.filter(({ snapshot }) => snapshot.menu.id === id)),
-    ...menuTabs,
-  ];
-  const snapshot = (candidates.find(({ isServed }) => isServed) ?? candidates[0])?.snapshot;
-  if (!snapshot) return undefined;
+  const requestedMenus = requestedMenuIds
+    .map((id) => menus.find(({ menu }) => menu.id === id))
+    .filter((requestedMenu) => requestedMenu !== undefined);
+  const candidates = [...requestedMenus, ...visibleMenus];
+  const currentMenu =
+    candidates.find(({ menu }) => servedMenuIds.includes(menu.id)) ?? candidates[0];
+  if (!currentMenu) return undefined;
 
-  const menuLanguages = getMenuLanguages(snapshot.menu, venue.defaultLang);
+  const menuId = currentMenu.menu.id;
+  const menuLanguages = getMenuLanguages(currentMenu.menu, venue.defaultLang);
   const browserLanguage = selectBrowserLanguage(request, menuLanguages);
   const language = findRequestedLanguage(request) ?? browserLanguage;
   const extraLanguage = menuLanguages.includes(browserLanguage) ? undefined : browserLanguage;
-  const productId = productMenuId === snapshot.menu.id ? request.productId : undefined;
-  const unlistedMenuIds = menuTabs.flatMap(({ snapshot: { menu } }) =>
-    menu.unlisted ? menu.id : [],
-  );
-  const cacheKey = [
-    snapshot.menu.id,
-    venue.revision,
-    expiryMs,
-    language,
-    extraLanguage,
-    productId,
-    ...unlistedMenuIds,
-  ].join();
-  return { cacheKey, snapshot, menuTabs, language, extraLanguage, productId };
+  const productId = productMenuId === menuId ? request.productId : undefined;
+
+  let cacheKey = `${menuId},${venue.revision},${expiryMs},${language},${extraLanguage},${productId}`;
+  for (const { menu } of visibleMenus) if (menu.unlisted) cacheKey += `,${menu.id}`;
+  return { cacheKey, currentMenu, visibleMenus, servedMenuIds, language, extraLanguage, productId };
 }

@@ -11,7 +11,10 @@ import {
 const REFRESH_INTERVAL_MS = 1_000;
 const WARNING_INTERVAL_MS = 60_000;
 const MAX_ADDRESS_COUNT = 100_000;
-const BYTES_PER_VALUE = 16;
+
+/** The heap that a venue's or menu's own fields take, and that an entry of a lookup map takes. */
+const BYTES_PER_RECORD = 2000;
+const BYTES_PER_MAP_ENTRY = 100;
 
 /**
  * A reload is a dozen queries in sequence, each of which waits behind a busy process's polls, so
@@ -55,6 +58,12 @@ export class PublishedVenueCache {
           this.#pendingRefresh = undefined;
         });
     }, REFRESH_INTERVAL_MS).unref();
+  }
+
+  /** Several times cheaper than `findVenue`, which matters to polls. */
+  findCachedVenue(address: VenueAddress): PublishedVenue | undefined {
+    const venueId = this.#venueIds.get(getAddressKey(address));
+    return venueId === undefined ? undefined : this.#venues.get(venueId);
   }
 
   async findVenue(address: VenueAddress): Promise<PublishedVenue | undefined> {
@@ -131,13 +140,14 @@ function getAddressKey({ kind, value }: VenueAddress): string {
   return `${kind}:${value}`;
 }
 
-/** Approximates the heap that `value` occupies, without the cost of serialising it. */
-function estimateByteCount(value: unknown): number {
-  if (typeof value === "string") return BYTES_PER_VALUE + Buffer.byteLength(value);
-  if (typeof value !== "object" || value === null) return BYTES_PER_VALUE;
-  let byteCount = BYTES_PER_VALUE;
-  for (const child of value instanceof Map ? value.values() : Object.values(value)) {
-    byteCount += estimateByteCount(child);
-  }
-  return byteCount;
+function estimateByteCount({
+  menus,
+  menuIdByProductId,
+  menuIdByTableCode,
+}: PublishedVenue): number {
+  const entryCount = menuIdByProductId.size + menuIdByTableCode.size;
+  return menus.reduce(
+    (sum, { byteCount }) => sum + BYTES_PER_RECORD + byteCount,
+    BYTES_PER_RECORD + entryCount * BYTES_PER_MAP_ENTRY,
+  );
 }

@@ -8,6 +8,8 @@ import { findTableCodeTarget, listTables } from "../tables/tables.service";
 import { readVenue } from "../venues/venue-scope";
 import { findVenueBySlug, toVenue } from "../venues/venues.service";
 import { venues } from "../venues/venues.table";
+import { PublishedMenu } from "./published-menu";
+import { createServingPeriod, type ServingPeriod } from "./serving-period";
 
 /** How a guest URL names its venue. `value` is lowercase. */
 export interface VenueAddress {
@@ -19,7 +21,9 @@ export interface VenueAddress {
 export interface PublishedVenue {
   venue: Venue;
   /** The published menus in position order; empty once the plan has expired. */
-  snapshots: MenuSnapshot[];
+  menus: PublishedMenu[];
+  /** Replaced by the first request after its end. */
+  period: ServingPeriod;
   /** Lacks the codes of deleted tables. */
   menuIdByTableCode: Map<string, string | null>;
   menuIdByProductId: Map<string, string>;
@@ -36,13 +40,18 @@ export async function findVenueId(
 export function readPublishedVenue(services: Services, venueId: string): Promise<PublishedVenue> {
   return readVenue(services, venueId, async (scope) => {
     const snapshots: MenuSnapshot[] = [];
-    for (const menu of await listMenus(scope)) {
-      if (menu.published) snapshots.push(await readMenuSnapshot(scope, menu.id));
+    const menus: PublishedMenu[] = [];
+    for (const { id, published } of await listMenus(scope)) {
+      if (!published) continue;
+      const snapshot = await readMenuSnapshot(scope, id);
+      snapshots.push(snapshot);
+      menus.push(await PublishedMenu.fromSnapshot(snapshot));
     }
     const tables = await listTables(scope);
     return {
       venue: toVenue(scope),
-      snapshots,
+      menus,
+      period: createServingPeriod(snapshots, scope.now, scope.venue.timeZone),
       menuIdByTableCode: new Map(tables.map(({ code, menuId }) => [code, menuId])),
       menuIdByProductId: new Map(
         snapshots.flatMap(({ menu, products }) => products.map(({ id }) => [id, menu.id])),
