@@ -40,6 +40,14 @@ describe("reservations", () => {
     return page.getByRole("heading", { name }).waitFor();
   }
 
+  async function acceptRequest(venue) {
+    const [{ id }] = await venue.listReservations();
+    return venue.staff.call(reservationApi.answerReservation, {
+      params: { id },
+      body: { status: "accepted" },
+    });
+  }
+
   test("a request from a table's item view has that table and the venue's time", async () => {
     const { venue, menu } = await publishMenu(MENU, {}, { timeZone: "Africa/Lagos" });
     const table = await venue.createTable(menu.id);
@@ -99,31 +107,62 @@ describe("reservations", () => {
     expect(requestCount).toBe(1);
   });
 
-  test("sending again after a lost response creates no second reservation", async () => {
-    const { page, venue, submitButton } = await openFilledForm();
-    async function dropResponse(route) {
-      await server.anonymous.call(reservationApi.requestReservation, {
-        body: route.request().postDataJSON(),
-      });
-      await route.abort();
+  describe("after a lost response", () => {
+    async function loseResponse() {
+      const form = await openFilledForm();
+      async function dropResponse(route) {
+        await server.anonymous.call(reservationApi.requestReservation, {
+          body: route.request().postDataJSON(),
+        });
+        await route.abort();
+      }
+      await form.page.route("**/reservations", dropResponse, { times: 1 });
+      await form.submitButton.click();
+      await form.page.getByText("That wasn’t sent").waitFor();
+      return form;
     }
-    await page.route("**/reservations", dropResponse, { times: 1 });
-    await submitButton.click();
-    await page.getByText("That wasn’t sent").waitFor();
+
+    test("sending again from a reloaded page creates no second reservation", async () => {
+      const { page, venue } = await loseResponse();
+      await page.reload();
+      await (await fillForm(page)).click();
+      await waitForStatus(page);
+      expect(await venue.listReservations()).toHaveLength(1);
+    });
+
+    test("an edited form corrects the reservation", async () => {
+      const { page, venue, submitButton } = await loseResponse();
+      await page.getByLabel("Number of guests").fill("5");
+      await submitButton.click();
+      await waitForStatus(page);
+      expect(await venue.listReservations()).toMatchObject([{ partySize: 5 }]);
+    });
+
+    test("a request for another visit leaves the accepted one", async () => {
+      const { page, venue, submitButton } = await loseResponse();
+      const accepted = await acceptRequest(venue);
+      await page.getByLabel("Date").fill(addDays(VALID_VALUES.Date, 7));
+      await submitButton.click();
+      await waitForStatus(page);
+      expect(await venue.listReservations("accepted")).toEqual([accepted]);
+    });
+  });
+
+  test("a request after a confirmed one is a reservation of its own", async () => {
+    const { page, venue, url, submitButton } = await openFilledForm();
     await submitButton.click();
     await waitForStatus(page);
-    expect(await venue.listReservations()).toHaveLength(1);
+    await page.goto(url);
+    await (await fillForm(page, { Time: "12:30" })).click();
+    await waitForStatus(page);
+    expect(await venue.listReservations()).toHaveLength(2);
   });
 
   test("the open status page shows the answer", async () => {
     const { page, venue, submitButton } = await openFilledForm();
     await submitButton.click();
     await waitForStatus(page);
-    const [{ id }] = await venue.listReservations();
-    await venue.staff.call(reservationApi.answerReservation, {
-      params: { id },
-      body: { status: "accepted" },
-    });
+    await acceptRequest(venue);
     await expectAfterPolling(page, () => page.locator("h2").textContent()).toBe(
       "Your table is booked",
     );

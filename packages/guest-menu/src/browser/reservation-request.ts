@@ -14,10 +14,8 @@ const ERRORS_BY_CODE: Partial<Record<string, FormError>> = {
   date_too_distant: { field: "date", message: "distantDate" },
 } satisfies Partial<Record<ErrorCode, FormError>>;
 
-/** Sending the same values again after a lost response repeats the token, and creates nothing. */
-const unconfirmedTokens = new Map<string, string>();
-
-let browserKey: string | undefined;
+/** Holds the tokens while the page is open, in case the browser blocks storage. */
+const tokensByKey = new Map<string, string>();
 
 /** `crypto.randomUUID` is missing on plain HTTP. */
 function generateToken(): string {
@@ -25,12 +23,19 @@ function generateToken(): string {
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
 }
 
-/** Created by the first request, so a guest who only reads the menu stores no identifier. */
-function getBrowserKey(): string {
-  const storedKey = readStoredValue("localStorage", BROWSER_KEY_NAME);
-  browserKey ??= typeof storedKey === "string" ? storedKey : generateToken();
-  writeStoredValue("localStorage", BROWSER_KEY_NAME, browserKey);
-  return browserKey;
+/** Creates the token at its first use, so a guest who only reads the menu stores no identifier. */
+function getStoredToken(key: string): string {
+  const storedToken = readStoredValue("localStorage", key);
+  const token =
+    typeof storedToken === "string" ? storedToken : (tokensByKey.get(key) ?? generateToken());
+  tokensByKey.set(key, token);
+  writeStoredValue("localStorage", key, token);
+  return token;
+}
+
+function deleteStoredToken(key: string): void {
+  tokensByKey.delete(key);
+  writeStoredValue("localStorage", key, null);
 }
 
 function getStatusPathKey(): string {
@@ -48,12 +53,13 @@ export async function sendReservationRequest(
   values: FieldValues,
 ): Promise<{ statusPath: string } | { error: FormError }> {
   const { name, contact, note, date, time } = values;
-  const valuesKey = JSON.stringify(values);
-  const token = unconfirmedTokens.get(valuesKey) ?? generateToken();
-  unconfirmedTokens.set(valuesKey, token);
+  // The token stays until a response confirms it. After a lost response, the server therefore
+  // recognises the request, even if the guest has reloaded the page or edited the form.
+  const tokenKey = `reservation-token.${getPageData().venueId ?? ""}`;
+  const token = getStoredToken(tokenKey);
   const body = {
     token,
-    browserKey: getBrowserKey(),
+    browserKey: getStoredToken(BROWSER_KEY_NAME),
     venueId: getPageData().venueId,
     tableCode: /^\/t\/(\w+)/.exec(location.pathname)?.[1],
     name,
@@ -73,12 +79,16 @@ export async function sendReservationRequest(
     const response = await postJson("/reservations", body, { signal: controller.signal });
     if (!response.ok) {
       const { code } = (await response.json()) as ErrorBody;
-      return { error: ERRORS_BY_CODE[code] ?? { message: "failed" } };
+      if (code !== "already_answered")
+        return { error: ERRORS_BY_CODE[code] ?? { message: "failed" } };
+      // The venue has answered the earlier request, and this one is for another visit.
+      deleteStoredToken(tokenKey);
+      return await sendReservationRequest(values);
     }
   } catch {
     return { error: { message: "failed" } };
   }
-  unconfirmedTokens.delete(valuesKey);
+  deleteStoredToken(tokenKey);
   const statusPath = `/r/${token}`;
   writeStoredValue("localStorage", getStatusPathKey(), statusPath);
   return { statusPath };

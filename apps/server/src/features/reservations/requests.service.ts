@@ -10,6 +10,7 @@ import type { Services } from "../../services";
 import { listMenus } from "../menus/menus.service";
 import { findTableCodeTarget } from "../tables/tables.service";
 import { readVenue, runVenueTransaction, type VenueScope } from "../venues/venue-scope";
+import { correctReservation, isSameRequest } from "./corrections.service";
 import { sendRequestMail } from "./reservations.mail";
 import { findReservationByToken, readReservation } from "./reservations.repository";
 import { type NewReservationRow, reservations } from "./reservations.table";
@@ -28,6 +29,12 @@ export const ADDRESS_LIMIT: RateLimit = {
   maxCount: 60,
   windowSeconds: HOUR_SECONDS,
 };
+
+async function isAlreadyStored(scope: VenueScope, request: ReservationRequest): Promise<boolean> {
+  const stored = await findReservationByToken(scope.transaction, request.token);
+  const at = parseLocalDateTime(request.at, scope.venue.timeZone);
+  return stored !== undefined && isSameRequest(stored, { ...request, at });
+}
 
 async function validateRequest(
   scope: VenueScope,
@@ -51,31 +58,31 @@ async function validateRequest(
   return { ...request, at, tableId: target?.venueId === venue.id ? target.tableId : null };
 }
 
-/** Resolves to false if a concurrent request has inserted the same token. */
-function insertReservation(services: Services, row: NewReservationRow): Promise<boolean> {
+/** Resolves to false if a concurrent request has stored the same token and values. */
+function saveReservation(services: Services, row: NewReservationRow): Promise<boolean> {
   return runVenueTransaction(services, row.venueId, async (scope) => {
     const [inserted] = await scope.transaction
       .insert(reservations)
       .values(row)
       .onConflictDoNothing({ target: reservations.token })
       .returning({ id: reservations.id });
-    if (!inserted) return false;
+    if (!inserted) return correctReservation(services.queue, scope, row);
     await sendRequestMail(services.queue, scope, await readReservation(scope, inserted.id));
     return true;
   });
 }
 
-/** Only a request that creates a reservation counts against the rate limits. */
+/** Only a request that creates or corrects a reservation counts against the rate limits. */
 export async function requestReservation(
   services: Services,
   request: ReservationRequest,
   clientAddress: string,
 ): Promise<void> {
-  const { database, rateLimiter } = services;
-  if (await findReservationByToken(database, request.token)) return;
-  const row = await readVenue(services, request.venueId, (scope) =>
-    validateRequest(scope, request),
+  const { rateLimiter } = services;
+  const row = await readVenue(services, request.venueId, async (scope) =>
+    (await isAlreadyStored(scope, request)) ? undefined : validateRequest(scope, request),
   );
+  if (!row) return;
 
   const quotas = [
     { limit: ADDRESS_LIMIT, key: clientAddress },
@@ -87,7 +94,7 @@ export async function requestReservation(
       await rateLimiter.consume(quota.limit, quota.key);
       quotasToRefund.push(quota);
     }
-    if (await insertReservation(services, row)) quotasToRefund = [];
+    if (await saveReservation(services, row)) quotasToRefund = [];
   } finally {
     for (const { limit, key } of quotasToRefund) await rateLimiter.refund(limit, key);
   }

@@ -63,6 +63,23 @@ export function sendRequestMail(
   });
 }
 
+export function sendCorrectionMail(
+  queue: Queue,
+  scope: VenueScope,
+  previous: Reservation,
+  reservation: Reservation,
+): Promise<void> {
+  const { summary, details } = describeReservation(scope, reservation);
+  return mailOwnersAndManagers(queue, scope, {
+    subject: `Changed request: ${summary}`,
+    blocks: [
+      `A guest has changed their request for a table at ${scope.venue.name}.`,
+      details,
+      `It replaces: ${describeReservation(scope, previous).summary}.`,
+    ],
+  });
+}
+
 export function sendCancellationMail(
   queue: Queue,
   scope: VenueScope,

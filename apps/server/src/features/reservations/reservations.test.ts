@@ -131,6 +131,46 @@ describe("a request", () => {
   });
 });
 
+describe("a repeated token", () => {
+  test("with the same values succeeds after reservations were switched off", async () => {
+    const token = randomUUID();
+    await sendRequest({ token });
+    await venue.owner.call(venueApi.updateVenue, { body: { acceptsReservations: false } });
+    expect((await sendRequest({ token })).status).toBe(200);
+  });
+
+  test("is mailed again only if its values differ", async () => {
+    const token = randomUUID();
+    for (const partySize of [2, 2, 5]) await sendRequest({ token, partySize });
+    expect(await listQueuedSubjects(venue.logins.owner.email)).toEqual([
+      expect.stringMatching(/^Table request: Ada, party of 2/),
+      expect.stringMatching(/^Changed request: Ada, party of 5/),
+    ]);
+  });
+
+  test("with a larger party cannot be accepted by someone who saw the smaller one", async () => {
+    const token = randomUUID();
+    const original = await createReservation({ token });
+    await sendRequest({ token, partySize: 12 });
+    expect((await sendAnswer(original, { status: "accepted" })).status).toBe(404);
+  });
+
+  test("with another note keeps the answer", async () => {
+    const token = randomUUID();
+    await sendAnswer(await createReservation({ token }), { status: "accepted" });
+    await sendRequest({ token, note: "Wheelchair" });
+    expect((await getPage("accepted")).reservations).toMatchObject([{ note: "Wheelchair" }]);
+  });
+
+  test("is refused for another venue", async () => {
+    const token = randomUUID();
+    const otherVenue = await server.createVenue();
+    await otherVenue.createMenu({ published: true });
+    await requestReservation(otherVenue, { token });
+    expect((await sendRequest({ token })).body.code).toBe("conflict");
+  });
+});
+
 describe("rate limits", () => {
   async function exhaustBrowserLimit() {
     const browserKey = randomUUID();
