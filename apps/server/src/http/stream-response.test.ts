@@ -19,6 +19,11 @@ test.each([200, 201, 1000])("%i rows stream as the schema would return them", as
   expect(await json(streamLargeResponse(schema, body))).toStrictEqual(schema.parse(body));
 });
 
+test("a long string keeps the characters that span two slices", async () => {
+  const body = { note: `"${"🍜".repeat(300_000)}\r\n`, rows: [], tags: [] };
+  expect(await json(streamLargeResponse(schema, body))).toStrictEqual(body);
+});
+
 test("a short body is not streamed", () => {
   expect(streamLargeResponse(schema, createBody(199))).toBeUndefined();
 });

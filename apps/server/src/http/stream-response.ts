@@ -1,24 +1,33 @@
 import { Readable } from "node:stream";
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { z } from "zod";
+import { ITEMS_PER_SLICE, iterateSlices } from "../infrastructure/iterate-slices";
 
-/** 100 products in 33 languages take a few milliseconds to serialise. */
-const ITEMS_PER_SLICE = 100;
-const MIN_STREAMED_ITEM_COUNT = 2 * ITEMS_PER_SLICE;
+const CHARACTERS_PER_SLICE = 500_000;
 
 function isLongArray(value: unknown): value is unknown[] {
-  return Array.isArray(value) && value.length >= MIN_STREAMED_ITEM_COUNT;
+  return Array.isArray(value) && value.length >= ITEMS_PER_SLICE;
+}
+
+function isLongString(value: unknown): value is string {
+  return typeof value === "string" && value.length >= CHARACTERS_PER_SLICE;
 }
 
 async function* serializeArray(schema: z.ZodArray, items: unknown[]): AsyncGenerator<string> {
-  for (let start = 0; start < items.length; start += ITEMS_PER_SLICE) {
-    const texts = items
-      .slice(start, start + ITEMS_PER_SLICE)
-      .map((item) => JSON.stringify(z.parse(schema.element, item)));
-    yield (start === 0 ? "[" : ",") + texts.join();
-    await yieldToEventLoop();
+  let separator = "[";
+  for await (const slice of iterateSlices(items)) {
+    yield separator + slice.map((item) => JSON.stringify(z.parse(schema.element, item))).join();
+    separator = ",";
   }
   yield "]";
+}
+
+/** A surrogate pair that spans two slices becomes two escapes, which JSON parsers join again. */
+async function* serializeString(text: string): AsyncGenerator<string> {
+  yield '"';
+  for await (const slice of iterateSlices(text, CHARACTERS_PER_SLICE)) {
+    yield JSON.stringify(slice).slice(1, -1);
+  }
+  yield '"';
 }
 
 async function* serializeObject(
@@ -32,6 +41,9 @@ async function* serializeObject(
     if (schema instanceof z.ZodArray && isLongArray(value)) {
       yield prefix;
       yield* serializeArray(schema, value);
+    } else if (schema instanceof z.ZodString && isLongString(value)) {
+      yield prefix;
+      yield* serializeString(schema.parse(value));
     } else {
       const parsedValue = schema.parse(value);
       if (parsedValue === undefined) continue;
@@ -43,13 +55,14 @@ async function* serializeObject(
 }
 
 /**
- * Returns `body` as a stream of JSON if it holds a long array. Serialising a large menu at once
- * would block the event loop, and with it every guest of this process.
+ * Returns `body` as a stream of JSON if it holds a long array or string. Serialising a large menu
+ * at once would block the event loop, and with it every guest of this process.
  */
 export function streamLargeResponse(schema: z.ZodType, body: unknown): Readable | undefined {
   if (!(schema instanceof z.ZodObject)) return undefined;
   const shape: Record<string, z.ZodType> = schema.shape;
   const fields = body as Record<string, unknown>;
-  if (!Object.keys(shape).some((key) => isLongArray(fields[key]))) return undefined;
+  const values = Object.keys(shape).map((key) => fields[key]);
+  if (!values.some((value) => isLongArray(value) || isLongString(value))) return undefined;
   return Readable.from(serializeObject(shape, fields), { objectMode: false });
 }

@@ -1,7 +1,8 @@
 import { getTableColumns, type SQL, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
-import type { Queryable } from "./database";
+import type { Queryable, Transaction } from "./database";
+import { iterateSlices } from "./iterate-slices";
 
 // Each of these sends one parameter for any row count. A statement takes at most 65,535.
 
@@ -26,14 +27,16 @@ function toRecordset(table: PgTable, rows: Record<string, unknown>[], keys: stri
 
 /** Inserts complete rows; column defaults do not apply. */
 export async function insertRows<Table extends PgTable>(
-  database: Queryable,
+  transaction: Transaction,
   table: Table,
   rows: Table["$inferSelect"][],
 ): Promise<void> {
   const keys = Object.keys(getTableColumns(table));
-  await database.execute(sql`
-    insert into ${table} (${listColumns(keys)})
-    select ${listColumns(keys)} from ${toRecordset(table, rows, keys)}`);
+  for await (const slice of iterateSlices(rows)) {
+    await transaction.execute(sql`
+      insert into ${table} (${listColumns(keys)})
+      select ${listColumns(keys)} from ${toRecordset(table, slice, keys)}`);
+  }
 }
 
 /** Sets the columns `keys` of the rows with the same `id`. Pass only rows of the caller's venue. */

@@ -112,7 +112,7 @@ describe("CSV export", () => {
     position: 0,
   });
 
-  function exportProduct(fields: Partial<Product>, defaultLang: Language = "en") {
+  function exportProduct(fields: Partial<Product>, defaultLang: Language = "en", productCount = 1) {
     const menu = createEmptyMenu({
       id: "m1",
       venueId: "v1",
@@ -123,11 +123,15 @@ describe("CSV export", () => {
       ...createEmptyCategory({ id: "c1", menuId: "m1", position: 0 }),
       names: { en: "Mains" },
     };
-    return exportCsvMenu(
-      { menu, categories: [category], products: [{ ...emptyProduct, ...fields }] },
-      defaultLang,
-    );
+    const products = Array(productCount).fill({ ...emptyProduct, ...fields });
+    return [...exportCsvMenu({ menu, categories: [category], products }, defaultLang)].join("");
   }
+
+  it("writes one header and every row of a menu that takes several chunks", () => {
+    const csv = exportProduct({ names: { en: "Soup" } }, "en", 250);
+    const names = parse(csv, { bom: true, columns: true }).map((row) => row["Name (en)"]);
+    expect(names).toEqual(Array(250).fill("Soup"));
+  });
 
   it.each(["=SUM(A1)", "+1 egg", "-20%", "@home"])("keeps %j from running as a formula", (name) => {
     expect(parse(exportProduct({ names: { en: name } }), { bom: true })[1]).toContain(`'${name}`);

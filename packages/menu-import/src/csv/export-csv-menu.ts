@@ -7,7 +7,7 @@ import {
   type Translations,
   type Variant,
 } from "@cloche/domain";
-import { stringify } from "csv-stringify/sync";
+import { type Options, stringify } from "csv-stringify/sync";
 import { groupBy } from "../collections";
 import { HEADERS_BY_FIELD, type Field } from "./columns";
 
@@ -16,6 +16,7 @@ type Row = Partial<Record<Field, string | Translations>>;
 /** Text that import would take for an escaped formula gets one more apostrophe. */
 const ESCAPED_FORMULA_LOOKALIKE = /^'+[=+\-@＝＋－＠]/;
 const TEXT_FIELDS = ["category", "name", "description", "portion", "variantName"] as const;
+const ROWS_PER_CHUNK = 100;
 
 /** Keeps only the text that identifies a record, so that each translation has one cell to edit. */
 function omitTranslations(translations: Translations, defaultLang: Language): Translations {
@@ -55,11 +56,14 @@ function createCategoryRows(
     }));
 }
 
-/** Writes a menu as CSV that `parseCsvMenu` reads back: one row for each product or size. */
-export function exportCsvMenu(
+/**
+ * Writes a menu as CSV that `parseCsvMenu` reads back: one row for each product or size. It yields
+ * the text in chunks, between which a server can answer other requests.
+ */
+export function* exportCsvMenu(
   { menu, categories, products }: Pick<MenuSnapshot, "menu" | "categories" | "products">,
   defaultLang: Language,
-): string {
+): Generator<string> {
   const [, ...otherLanguages] = getMenuLanguages(menu, defaultLang);
   const listTextColumns = (language: Language): [Field, Language][] =>
     TEXT_FIELDS.map((field) => [field, language]);
@@ -81,19 +85,21 @@ export function exportCsvMenu(
   const headers = columns.map(
     ([field, language]) => HEADERS_BY_FIELD[field][0] + (language ? ` (${language})` : ""),
   );
-  const records = rows.map((row) =>
+  const listCells = (row: Row): (string | undefined)[] =>
     columns.map(([field, language = defaultLang]) => {
       const value = row[field];
       if (typeof value === "object")
         return value[language]?.replace(ESCAPED_FORMULA_LOOKALIKE, "'$&");
       return field === "price" && usesDecimalComma ? value?.replace(".", ",") : value;
-    }),
-  );
-  return stringify([headers, ...records], {
-    bom: true,
+    });
+  const options: Options = {
     delimiter: usesDecimalComma ? ";" : ",",
     record_delimiter: "\r\n",
     escape_formulas: true,
     quoted_match: /[,;\t\r\n]/,
-  });
+  };
+  yield stringify([headers], { ...options, bom: true });
+  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
+    yield stringify(rows.slice(start, start + ROWS_PER_CHUNK).map(listCells), options);
+  }
 }

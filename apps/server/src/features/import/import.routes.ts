@@ -1,14 +1,13 @@
 import { IMPORT_LIMITS, importApi } from "@cloche/domain";
-import { exportCsvMenu } from "@cloche/menu-import/export";
 import type { FastifyInstance } from "fastify";
 import { readUploadedFile } from "../../http/read-uploaded-file";
 import { registerEndpoint } from "../../http/register-endpoint";
 import type { RateLimit } from "../../infrastructure/rate-limiter";
 import type { Services } from "../../services";
-import { readMenuSnapshot } from "../menus/snapshot.service";
-import { readVenue, writeVenue } from "../venues/venue-scope";
+import { writeVenue } from "../venues/venue-scope";
 import { confirmImport } from "./confirmation.service";
 import { fetchPastedLink, readDraft } from "./drafts.service";
+import { exportMenu } from "./export.service";
 import { createMenuParserPool } from "./menu-parser.pool";
 
 const CONFIRMATION_LIMIT: RateLimit = {
@@ -46,9 +45,7 @@ export function registerImportRoutes(app: FastifyInstance, services: Services): 
     { bodyLimit: IMPORT_LIMITS.fileBytes * 2 },
   );
 
-  registerEndpoint(app, importApi.exportCsv, ({ venueId, params }) =>
-    readVenue(services, venueId, async (scope) => ({
-      csv: exportCsvMenu(await readMenuSnapshot(scope, params.id), scope.venue.defaultLang),
-    })),
-  );
+  registerEndpoint(app, importApi.exportCsv, async ({ venueId, params }) => ({
+    csv: await exportMenu(services, venueId, params.id),
+  }));
 }

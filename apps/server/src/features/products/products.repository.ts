@@ -41,7 +41,7 @@ export async function findProductRows(scope: VenueScope, ids: string[]): Promise
   return [...new Set(ids)].flatMap((id) => rowsById.get(id) ?? []);
 }
 
-/** One statement. The caller has checked the limits and set each `position`. */
+/** The caller has checked the limits and set each `position`. */
 export function insertProducts(
   write: VenueWrite,
   menuId: string,

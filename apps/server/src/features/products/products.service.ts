@@ -11,6 +11,7 @@ import {
 import { and, eq, getTableColumns, gt, inArray, type SQL, sql } from "drizzle-orm";
 import { updateRows } from "../../infrastructure/bulk-queries";
 import { getOnlyRow } from "../../infrastructure/database";
+import { iterateSlices } from "../../infrastructure/iterate-slices";
 import { type CategoryRow, categories } from "../categories/categories.table";
 import { deleteMedia, insertMediaCopies, listMedia } from "../media/media.service";
 import { media } from "../media/media.table";
@@ -75,16 +76,16 @@ export async function updateProducts(
   getPatch: (product: Product) => ProductPatch,
 ): Promise<Product[]> {
   const changedKeys = new Set<keyof ProductRow>();
-  const patchedRows = rows.map((row) => {
+  function patchRow(row: ProductRow): ProductRow {
     const product = toProduct(write, row);
-    const patchedRow = toProductRow(
-      write,
-      row.menuId,
-      patchProduct(write, product, getPatch(product)),
-    );
+    const patchedProduct = patchProduct(write, product, getPatch(product));
+    const patchedRow = toProductRow(write, row.menuId, patchedProduct);
     for (const key of COLUMN_KEYS) if (patchedRow[key] !== row[key]) changedKeys.add(key);
     return patchedRow;
-  });
+  }
+
+  const patchedRows: ProductRow[] = [];
+  for await (const slice of iterateSlices(rows)) patchedRows.push(...slice.map(patchRow));
   await updateRows(write.transaction, products, patchedRows, [...changedKeys]);
   return patchedRows.map((row) => toProduct(write, row));
 }
