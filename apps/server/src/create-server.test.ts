@@ -1,17 +1,20 @@
 import { randomBytes } from "node:crypto";
 import { billingApi, menuApi, productApi, sessionApi, venueApi } from "@cloche/domain";
 import { sql } from "drizzle-orm";
-import { describe, expect, onTestFinished, test } from "vitest";
+import pg from "pg";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { runAsAdmin } from "../../../dev/database/admin-connection";
 import { createDatabaseIfMissing } from "../../../dev/database/create-database";
 import { getDatabaseName, replaceDatabaseName } from "../../../dev/database/database-url";
+import { DatabaseProxy } from "../../../dev/testing/database-proxy";
 import { writeVenue } from "./features/venues/venue-scope";
 import { toApiError } from "./http/error-handler";
 import { createLogger } from "./infrastructure/logger";
 import { migrateDatabase } from "./migrate-database";
 import { setUpServer } from "./test/set-up-server";
 import { QueueWorker } from "./infrastructure/queue-worker";
-import { runTransaction } from "./infrastructure/database";
+import { connectDatabase, runTransaction } from "./infrastructure/database";
+import { CHECK_INTERVAL_MS, MAX_UNANSWERED_CHECK_COUNT } from "./infrastructure/database-monitor";
 import { enqueueMail, mailQueue } from "./features/mail/mail.queue";
 import { modelQueue } from "./features/jobs/model.queue";
 
@@ -153,6 +156,61 @@ describe("the database", () => {
     );
     const results = await Promise.allSettled([1, 2, 3].map(() => migrateDatabase(databaseUrl)));
     expect(results).toMatchObject(Array(3).fill({ status: "fulfilled" }));
+  });
+});
+
+describe("a pool that receives nothing", () => {
+  async function connectThroughProxy() {
+    vi.useFakeTimers({ toFake: ["setInterval"] });
+    const proxy = new DatabaseProxy(server.databaseUrl);
+    const database = connectDatabase(await proxy.start(), 1, logger);
+    onTestFinished(async () => {
+      vi.useRealTimers();
+      proxy.close();
+      await database.$client.end();
+    });
+    await database.execute("select 1");
+    return { proxy, database };
+  }
+
+  /** Resolves to the errors of a running query, and of one that waits for the only connection. */
+  async function queryDuringOutage({ proxy, database }) {
+    proxy.setState("silent");
+    const errors = [1, 2].map(() => database.execute("select 1").catch((error) => error));
+    await expect.poll(() => database.$client.idleCount).toBe(0);
+    vi.advanceTimersByTime((MAX_UNANSWERED_CHECK_COUNT + 1) * CHECK_INTERVAL_MS);
+    return Promise.all(errors);
+  }
+
+  test("fails running and waiting queries with 503 if the network is silent", async () => {
+    const errors = await queryDuringOutage(await connectThroughProxy());
+    expect(errors.map(toApiError)).toMatchObject([{ status: 503 }, { status: 503 }]);
+    for (const { cause } of errors) expect(cause.message).toContain("answers neither queries");
+  });
+
+  test("serves queries again once a probe is answered", async () => {
+    const { proxy, database } = await connectThroughProxy();
+    await queryDuringOutage({ proxy, database });
+    proxy.setState("forwarding");
+    vi.advanceTimersByTime(CHECK_INTERVAL_MS);
+    await expect.poll(async () => (await database.execute("select 1")).rowCount).toBe(1);
+  });
+
+  test("lets a slow query finish", async () => {
+    const { database } = await connectThroughProxy();
+    const connect = vi.spyOn(pg.Client.prototype, "connect");
+    onTestFinished(() => connect.mockRestore());
+    const lockStatement = "select pg_advisory_xact_lock(1)";
+    let slowQuery;
+    await runTransaction(server.services.database, async (transaction) => {
+      await transaction.execute(lockStatement);
+      slowQuery = database.$client.query(lockStatement);
+      for (let index = 0; index < 2 * MAX_UNANSWERED_CHECK_COUNT; index++) {
+        await vi.advanceTimersByTimeAsync(CHECK_INTERVAL_MS);
+        await connect.mock.results.at(-1)?.value;
+      }
+    });
+    expect((await slowQuery).rowCount).toBe(1);
   });
 });
 

@@ -1,6 +1,8 @@
+import type { Socket } from "node:net";
 import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
+import { DatabaseMonitor } from "./database-monitor";
 import type { Logger } from "./logger";
 import { ServiceUnavailableError } from "./service-unavailable.error";
 
@@ -19,14 +21,17 @@ const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 const UNAVAILABLE_SQL_STATE = /^(08|28|3D|53|55|57|58)/;
 
 export function connectDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
+  const config = { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
+  const monitor = new DatabaseMonitor(config);
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...config,
+    stream: (): Socket => monitor.createSocket(),
     max: poolSize,
     keepAlive: true,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
+  monitor.watchPool(pool);
   const logConnectionError = (error: Error): void => {
     logger.warn({ err: error }, "Database connection lost");
   };

@@ -30,6 +30,11 @@ export class DatabaseProxy {
     if (state === "resetting") for (const socket of this.#clientSockets) socket.destroy();
   }
 
+  close(): void {
+    this.setState("resetting");
+    this.#server.close();
+  }
+
   #handleConnection(clientSocket: Socket): void {
     if (this.#state === "resetting") {
       clientSocket.resetAndDestroy();
