@@ -8,7 +8,7 @@ const TEMPLATE_PREFIX = "cloche_template_";
 
 export interface TemporaryDatabase {
   url: string;
-  drop(): Promise<void>;
+  dropDatabase(): Promise<void>;
 }
 
 async function dropOwnTemplates(client: pg.Client): Promise<void> {
@@ -48,7 +48,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
 
   return {
     url: replaceDatabaseName(serverUrl, name),
-    drop: (): Promise<void> =>
+    dropDatabase: (): Promise<void> =>
       runAsAdmin(serverUrl, async (client) => {
         // `with (force)` fails for a role that may not signal an autovacuum worker.
         await client.query(

@@ -19,7 +19,7 @@ export class FakeS3Server {
   });
 
   /** Resolves to the settings that name this server. */
-  async start(): Promise<Record<string, string>> {
+  async startListening(): Promise<Record<string, string>> {
     await once(this.#server.listen(0, "127.0.0.1"), "listening");
     return {
       S3_ENDPOINT: `http://127.0.0.1:${(this.#server.address() as AddressInfo).port}`,

@@ -10,9 +10,9 @@ const services = createDevelopmentServices(readDevelopmentConfig());
 const modelGenerator = await createDevelopmentGenerator();
 // Ctrl+C returns a running job to its queue at once, and the next start resumes it.
 const worker = createWorker({ ...services, modelGenerator }, { stopTimeoutMs: 200 });
-await worker.start();
+await worker.startPolling();
 closeOnSignal(services.logger, async () => {
   services.logger.level = "silent";
-  await worker.stop();
+  await worker.close();
   await closeServices(services);
 });

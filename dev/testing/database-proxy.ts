@@ -17,7 +17,7 @@ export class DatabaseProxy {
   }
 
   /** Resolves to the URL of the same database through the proxy. */
-  async start(): Promise<string> {
+  async startListening(): Promise<string> {
     await once(this.#server.listen(0, "127.0.0.1"), "listening");
     const url = new URL(this.#databaseUrl);
     url.host = `127.0.0.1:${(this.#server.address() as AddressInfo).port}`;

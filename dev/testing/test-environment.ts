@@ -77,9 +77,9 @@ export async function startTestEnvironment(
     await app.close();
     // Abandoned jobs and dropped connections are expected from here on.
     services.logger.level = "silent";
-    await Promise.all(workers.map((worker) => worker.stop()));
+    await Promise.all(workers.map((worker) => worker.close()));
     await closeServices(services);
-    await database.drop();
+    await database.dropDatabase();
     await rm(storageDirectory, { recursive: true, force: true, maxRetries: 3 });
   }
 
@@ -110,7 +110,7 @@ export async function startTestEnvironment(
         ...workerOptions,
       });
       workers.push(worker);
-      await worker.start();
+      await worker.startPolling();
       return worker;
     },
     close,

@@ -113,10 +113,10 @@ export function readConfig<Schema extends z.ZodType>(
   throw new StartupError(`Invalid configuration: ${problems.join("; ")}`);
 }
 
-/** Runs `start`, and reports a `StartupError` as its one line instead of a stack trace. */
-export async function runEntryPoint(start: () => Promise<void>): Promise<void> {
+/** Runs `startProcess`, and reports a `StartupError` as its one line instead of a stack trace. */
+export async function runEntryPoint(startProcess: () => Promise<void>): Promise<void> {
   try {
-    await start();
+    await startProcess();
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
     console.error(error.message);

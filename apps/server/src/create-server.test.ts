@@ -5,12 +5,13 @@ import pg from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { runAsAdmin } from "../../../dev/database/admin-connection";
 import { createDatabaseIfMissing } from "../../../dev/database/create-database";
-import { getDatabaseName, replaceDatabaseName } from "../../../dev/database/database-url";
+import { replaceDatabaseName } from "../../../dev/database/database-url";
 import { DatabaseProxy } from "../../../dev/testing/database-proxy";
 import { writeVenue } from "./features/venues/venue-scope";
 import { toApiError } from "./http/error-handler";
 import { createLogger } from "./infrastructure/logger";
 import { migrateDatabase } from "./migrate-database";
+import { refuseConnections } from "./test/refuse-connections";
 import { setUpServer } from "./test/set-up-server";
 import { QueueWorker } from "./infrastructure/queue-worker";
 import { connectDatabase, runTransaction } from "./infrastructure/database";
@@ -121,18 +122,9 @@ describe("the database", () => {
           }),
         ])
       ).map(({ status }) => status);
-    const name = getDatabaseName(server.databaseUrl);
 
-    await runAsAdmin(server.databaseUrl, async (client) => {
-      await client.query(`alter database ${name} allow_connections false`);
-      await client.query(
-        "select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1 and usename = current_user",
-        [name],
-      );
-      const statuses = await sendRequests();
-      await client.query(`alter database ${name} allow_connections true`);
-      expect(statuses).toEqual([503, 503, 503, 503]);
-    });
+    const allowConnections = await refuseConnections(server.databaseUrl);
+    expect(await sendRequests().finally(allowConnections)).toEqual([503, 503, 503, 503]);
     expect(await sendRequests()).toEqual([200, 200, 200, 200]);
   });
 
@@ -163,7 +155,7 @@ describe("a pool that receives nothing", () => {
   async function connectThroughProxy() {
     vi.useFakeTimers({ toFake: ["setInterval"] });
     const proxy = new DatabaseProxy(server.databaseUrl);
-    const database = connectDatabase(await proxy.start(), 1, logger);
+    const database = connectDatabase(await proxy.startListening(), 1, logger);
     onTestFinished(async () => {
       vi.useRealTimers();
       proxy.close();
@@ -220,14 +212,14 @@ describe("a worker with a running 3D job", () => {
   async function startBusyWorker(jobId) {
     const events = [];
     const worker = new QueueWorker(database, logger, { pollingIntervalMs: 20, stopTimeoutMs: 20 });
-    worker.register(modelQueue, (payload) => new Promise(() => events.push(payload.jobId)));
-    worker.register(mailQueue, async ({ to }) => void events.push(to));
+    worker.registerHandler(modelQueue, (payload) => new Promise(() => events.push(payload.jobId)));
+    worker.registerHandler(mailQueue, async ({ to }) => void events.push(to));
     await database.execute("delete from pgboss.job");
     await runTransaction(database, (transaction) =>
-      queue.enqueue(transaction, modelQueue, { venueId: venue.id, jobId }),
+      queue.enqueueJob(transaction, modelQueue, { venueId: venue.id, jobId }),
     );
-    await worker.start();
-    onTestFinished(() => worker.stop());
+    await worker.startPolling();
+    onTestFinished(() => worker.close());
     await expect.poll(() => events, { timeout: 30_000 }).toContain(jobId);
     return { worker, events };
   }
@@ -242,7 +234,7 @@ describe("a worker with a running 3D job", () => {
 
   test("returns the job to its queue when it stops", async () => {
     const { worker } = await startBusyWorker("second");
-    await worker.stop();
+    await worker.close();
     expect(
       (await database.execute("select state from pgboss.job where name = 'model'")).rows,
     ).toEqual([{ state: "retry" }]);

@@ -25,7 +25,7 @@ function recordRoutes({ fastify }) {
 subscribe("fastify.initialization", recordRoutes);
 // Rate limits would refuse requests before they reach the code under test.
 const server = await setUpServer({
-  services: { rateLimiter: { consume: async () => {}, refund: async () => {} } },
+  services: { rateLimiter: { consumeQuota: async () => {}, refundQuota: async () => {} } },
 });
 unsubscribe("fastify.initialization", recordRoutes);
 const pool = server.services.database.$client;

@@ -19,10 +19,10 @@ export async function runWorker(
     await startMetricsServer(services, registry, { host, port, portVariable });
   }
   const worker = createWorker(services, { ...options, onAttemptEnd });
-  await worker.start();
+  await worker.startPolling();
   services.logger.info("Worker started");
   closeOnSignal(services.logger, async () => {
-    await worker.stop();
+    await worker.close();
     await closeServices(services);
   });
 }

@@ -10,7 +10,7 @@ import { ServiceUnavailableError } from "./service-unavailable.error";
 const BYTES = Buffer.from([0, 255, 10, 13]);
 
 const s3Server = new FakeS3Server();
-const s3Variables = await s3Server.start();
+const s3Variables = await s3Server.startListening();
 const directoryVariables = { STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), "cloche-storage-")) };
 afterEach(() => {
   s3Server.state = "available";

@@ -30,7 +30,7 @@ export async function enqueueDueJobs(
         .where(
           and(eq(queueSchedules.queueName, queueName), lt(queueSchedules.lastDueAt, lastDueAt)),
         );
-      if (rowCount === 1) await queue.enqueue(transaction, definition, {});
+      if (rowCount === 1) await queue.enqueueJob(transaction, definition, {});
     });
   }
 }

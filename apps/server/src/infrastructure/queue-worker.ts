@@ -17,7 +17,7 @@ export interface QueueWorkerOptions {
   pollingIntervalMs?: number;
   /** How often schedules are checked, and timed-out attempts returned to their queues. */
   maintenanceIntervalSeconds?: number;
-  /** How long `stop` waits for running jobs before it returns them to their queues. */
+  /** How long `close` waits for running jobs before it returns them to their queues. */
   stopTimeoutMs?: number;
   /** Raises every queue's `concurrency` to at least this. */
   minConcurrency?: number;
@@ -69,7 +69,7 @@ export class QueueWorker {
   }
 
   /** `handleJob` must be idempotent: an attempt that outlives its timeout runs beside its retry. */
-  register<Payload extends object>(
+  registerHandler<Payload extends object>(
     definition: QueueDefinition<Payload>,
     handleJob: (payload: Payload) => Promise<void>,
   ): void {
@@ -79,13 +79,13 @@ export class QueueWorker {
     });
   }
 
-  async start(): Promise<void> {
+  async startPolling(): Promise<void> {
     await this.#boss.start();
     this.#loops.push(this.#pollSchedules());
     for (const consumer of this.#consumers) this.#loops.push(this.#pollQueue(consumer));
   }
 
-  async stop(): Promise<void> {
+  async close(): Promise<void> {
     this.#pollingController.abort();
     const timer = setInterval(() => {
       for (const abortAttempt of this.#attemptAborters) abortAttempt();

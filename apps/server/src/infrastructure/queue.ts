@@ -23,7 +23,7 @@ export interface QueueDefinition<Payload extends object = object> {
 
 export interface Queue {
   /** The job exists only if `transaction` commits. */
-  enqueue<Payload extends object>(
+  enqueueJob<Payload extends object>(
     transaction: Transaction,
     definition: QueueDefinition<Payload>,
     payload: Payload,
@@ -49,7 +49,7 @@ export async function installQueues(
 export function createQueue(database: Database): Queue {
   const boss = new PgBoss({ db: toBossDatabase(database.$client) });
   return {
-    async enqueue(transaction, definition, payload, options): Promise<void> {
+    async enqueueJob(transaction, definition, payload, options): Promise<void> {
       const jobId = await boss
         .send(definition.name, payload, {
           ...options,

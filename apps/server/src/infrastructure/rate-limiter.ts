@@ -14,9 +14,9 @@ export interface RateLimit {
 /** Counts in PostgreSQL, across processes. Call it outside transactions: it takes a connection. */
 export interface RateLimiter {
   /** Counts one use of `key`, and rejects with `RateLimitError` past `limit.maxCount`. */
-  consume(limit: RateLimit, key: string): Promise<void>;
+  consumeQuota(limit: RateLimit, key: string): Promise<void>;
   /** Takes back one use, for limits that count failures only. */
-  refund(limit: RateLimit, key: string): Promise<void>;
+  refundQuota(limit: RateLimit, key: string): Promise<void>;
 }
 
 /** Answered with 429 and `Retry-After`. */
@@ -56,7 +56,7 @@ export function createRateLimiter(database: Database): RateLimiter {
   }
 
   return {
-    async consume(limit, key): Promise<void> {
+    async consumeQuota(limit, key): Promise<void> {
       try {
         await getLimiter(limit).consume(hashKey(key));
       } catch (rejection) {
@@ -66,7 +66,7 @@ export function createRateLimiter(database: Database): RateLimiter {
       }
     },
 
-    async refund(limit, key): Promise<void> {
+    async refundQuota(limit, key): Promise<void> {
       try {
         await getLimiter(limit).reward(hashKey(key));
       } catch (error) {

@@ -22,5 +22,5 @@ export async function deleteOldEvents({ database, clock }: Services): Promise<vo
 }
 
 export function registerEventJobs(worker: QueueWorker, services: Services): void {
-  worker.register(eventCleanupQueue, () => deleteOldEvents(services));
+  worker.registerHandler(eventCleanupQueue, () => deleteOldEvents(services));
 }

@@ -50,7 +50,7 @@ export function registerEventRoutes(
         .filter((event) => isCountable(published, event))
         .map((event) => ({ ...event, at }));
       if (batch.length > 0) {
-        await services.rateLimiter.consume(VENUE_LIMIT, published.venue.id);
+        await services.rateLimiter.consumeQuota(VENUE_LIMIT, published.venue.id);
         await recordEvents(services.database, published.venue, batch);
       }
       return { acceptedCount: batch.length };

@@ -27,12 +27,12 @@ async function checkProof(
   clientAddress: string,
 ): Promise<VerificationRow> {
   const purposes = proof.password === undefined ? AUTH_PURPOSES : PASSWORD_PURPOSES;
-  await services.rateLimiter.consume(FAILURE_LIMIT, clientAddress);
+  await services.rateLimiter.consumeQuota(FAILURE_LIMIT, clientAddress);
   const verification =
     "token" in proof
       ? await getVerificationByToken(services, proof.token, purposes)
       : await getVerificationByCode(services, proof, purposes);
-  await services.rateLimiter.refund(FAILURE_LIMIT, clientAddress);
+  await services.rateLimiter.refundQuota(FAILURE_LIMIT, clientAddress);
   return verification;
 }
 

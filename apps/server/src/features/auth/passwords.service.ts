@@ -40,8 +40,8 @@ export async function verifyCredentials(
   clientAddress: string,
 ): Promise<UserRow> {
   const accountKey = `${clientAddress} ${email}`;
-  await rateLimiter.consume(ADDRESS_FAILURE_LIMIT, clientAddress);
-  await rateLimiter.consume(ACCOUNT_FAILURE_LIMIT, accountKey);
+  await rateLimiter.consumeQuota(ADDRESS_FAILURE_LIMIT, clientAddress);
+  await rateLimiter.consumeQuota(ACCOUNT_FAILURE_LIMIT, accountKey);
 
   const user = await findUserByEmail(database, email);
   const isCorrect = await isPasswordCorrect(user?.passwordHash ?? null, password);
@@ -49,8 +49,8 @@ export async function verifyCredentials(
     throw new ApiError("invalid_credentials", "email and password match no account");
   }
 
-  await rateLimiter.refund(ADDRESS_FAILURE_LIMIT, clientAddress);
-  await rateLimiter.refund(ACCOUNT_FAILURE_LIMIT, accountKey);
+  await rateLimiter.refundQuota(ADDRESS_FAILURE_LIMIT, clientAddress);
+  await rateLimiter.refundQuota(ACCOUNT_FAILURE_LIMIT, accountKey);
   return user;
 }
 

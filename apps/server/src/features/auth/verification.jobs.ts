@@ -20,7 +20,7 @@ async function prepareMail(services: WorkerServices, job: VerificationJob): Prom
 }
 
 export function registerVerificationJobs(worker: QueueWorker, services: WorkerServices): void {
-  worker.register(verificationQueue, async (job) => {
+  worker.registerHandler(verificationQueue, async (job) => {
     await services.mailer.sendMail(renderMail(await prepareMail(services, job)));
   });
 }

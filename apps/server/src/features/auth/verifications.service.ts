@@ -44,11 +44,11 @@ export async function requestVerification(
   clientAddress: string,
 ): Promise<void> {
   const { email, purpose } = request;
-  await rateLimiter.consume(ADDRESS_LIMIT, clientAddress);
-  await rateLimiter.consume(RECIPIENT_LIMIT, `${purpose} ${email}`);
+  await rateLimiter.consumeQuota(ADDRESS_LIMIT, clientAddress);
+  await rateLimiter.consumeQuota(RECIPIENT_LIMIT, `${purpose} ${email}`);
   const job = { email, purpose, requesterHash: hashRequester(request) };
   await runTransaction(database, (transaction) =>
-    queue.enqueue(transaction, verificationQueue, job),
+    queue.enqueueJob(transaction, verificationQueue, job),
   );
 }
 

@@ -19,7 +19,7 @@ export function enqueueDueChecks({ database, queue, clock }: Services): Promise<
       .returning({ store: subscriptions.store, id: subscriptions.externalId });
     for (const { store, id } of dueRows) {
       // The schedule repeats a failed check, so retries would only pile up during an outage.
-      await queue.enqueue(
+      await queue.enqueueJob(
         transaction,
         { ...purchaseCheckQueue, retryLimit: 0 },
         { store, reference: { type: "subscription", id } },
@@ -29,11 +29,11 @@ export function enqueueDueChecks({ database, queue, clock }: Services): Promise<
 }
 
 export function registerBillingJobs(worker: QueueWorker, services: Services): void {
-  worker.register(purchaseCheckQueue, async ({ store, reference }) => {
+  worker.registerHandler(purchaseCheckQueue, async ({ store, reference }) => {
     await syncPurchase(services, store, reference);
   });
-  worker.register(dueSubscriptionsQueue, () => enqueueDueChecks(services));
-  worker.register(refundCheckQueue, async () => {
+  worker.registerHandler(dueSubscriptionsQueue, () => enqueueDueChecks(services));
+  worker.registerHandler(refundCheckQueue, async () => {
     for (const store of STORES) await syncRefunds(services, store);
   });
 }

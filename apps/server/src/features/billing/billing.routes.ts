@@ -25,8 +25,8 @@ async function enqueueNotification(
   if (notification.type === "ignored") return;
   await runTransaction(database, (transaction) =>
     notification.type === "refunds"
-      ? queue.enqueue(transaction, refundCheckQueue, {})
-      : queue.enqueue(transaction, purchaseCheckQueue, { store, reference: notification }),
+      ? queue.enqueueJob(transaction, refundCheckQueue, {})
+      : queue.enqueueJob(transaction, purchaseCheckQueue, { store, reference: notification }),
   );
 }
 
@@ -46,7 +46,7 @@ export function registerBillingRoutes(app: FastifyInstance, services: Services):
   );
 
   registerEndpoint(app, billingApi.redeemReceipt, async ({ userId, body }) => {
-    await services.rateLimiter.consume(RECEIPT_RATE_LIMIT, userId);
+    await services.rateLimiter.consumeQuota(RECEIPT_RATE_LIMIT, userId);
     return redeemReceipt(services, body);
   });
 

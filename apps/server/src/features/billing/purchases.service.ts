@@ -107,7 +107,7 @@ export async function syncPurchase(
     const result = await applyTransaction(services, check, { ...transaction, venueId });
     redemption ??= result;
   }
-  if (redemption?.status === "granted") await purchase.acknowledge?.();
+  if (redemption?.status === "granted") await purchase.acknowledgePurchase?.();
   return redemption ?? INACTIVE;
 }
 

@@ -54,7 +54,7 @@ export interface StorePurchase {
   /** The buyer has not paid yet. */
   isPending?: boolean;
   /** Present while the store waits to be told of the grant. */
-  acknowledge?: () => Promise<unknown>;
+  acknowledgePurchase?: () => Promise<unknown>;
 }
 
 /** A notification only says what to read from the store, so its order and count do not matter. */

@@ -13,10 +13,9 @@ import { getImageByUrl } from "../uploads/uploads.service";
 import { assertWithinLimit } from "../venues/limits.service";
 import {
   countRecords,
-  deleteRecords,
+  deleteRecord,
   findUndeletedRecord,
   getRecord,
-  getRecordUnlessDeleted,
   inVenue,
 } from "../venues/records.repository";
 import { createFieldError, requireField } from "../venues/required-fields";
@@ -91,7 +90,6 @@ export async function saveCampaign(
   return toCampaign(write, row);
 }
 
-export async function deleteCampaign(write: VenueWrite, id: string): Promise<void> {
-  if (!(await getRecordUnlessDeleted(write, campaigns, id))) return;
-  await deleteRecords(write, campaigns, eq(campaigns.id, id));
+export function deleteCampaign(write: VenueWrite, id: string): Promise<void> {
+  return deleteRecord(write, campaigns, id);
 }

@@ -1,10 +1,13 @@
+import { randomUUID } from "node:crypto";
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { menuApi, tableApi } from "@cloche/domain";
 import { eq } from "drizzle-orm";
 import pg from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { runAsAdmin } from "../../../../../dev/database/admin-connection";
+import { ITEMS_PER_SLICE } from "../../infrastructure/iterate-slices";
+import { refuseConnections } from "../../test/refuse-connections";
 import { setUpServer } from "../../test/set-up-server";
+import { insertProducts } from "../products/products.repository";
 import { writeVenue } from "../venues/venue-scope";
 import { updateVenueRow } from "../venues/venues.service";
 import { venues } from "../venues/venues.table";
@@ -172,6 +175,18 @@ describe("notices", () => {
 });
 
 describe("cache", () => {
+  test("a menu of several slices keeps every product, in order", async () => {
+    const { venue, menu, product, url } = await createPublishedVenue();
+    const copies = Array.from({ length: 2 * ITEMS_PER_SLICE }, (_, index) => ({
+      ...product,
+      id: randomUUID(),
+      position: index + 1,
+    }));
+    await writeVenue(server.services, venue.id, (write) => insertProducts(write, menu.id, copies));
+    const listedIds = (await getContent(url)).match(/(?<=class="product" id=")[^"]+/g);
+    expect(listedIds).toEqual([product, ...copies].map(({ id }) => id));
+  });
+
   test("a page expires at a schedule boundary", async () => {
     const { url } = await createPublishedVenue({}, { schedule: BREAKFAST });
     server.clock.setTime("2027-01-08T10:59:59+01:00");
@@ -233,22 +248,13 @@ describe("cache", () => {
 
 describe("while the database is down", () => {
   async function blockDatabase() {
-    const name = new URL(server.databaseUrl).pathname.slice(1);
     const { logger } = server.services;
     const { level } = logger;
     logger.level = "silent";
+    const allowConnections = await refuseConnections(server.databaseUrl);
     onTestFinished(async () => {
-      await runAsAdmin(server.databaseUrl, (client) =>
-        client.query(`alter database ${name} allow_connections true`),
-      );
+      await allowConnections();
       logger.level = level;
-    });
-    await runAsAdmin(server.databaseUrl, async (client) => {
-      await client.query(`alter database ${name} allow_connections false`);
-      await client.query(
-        "select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1 and usename = current_user",
-        [name],
-      );
     });
   }
 

@@ -36,7 +36,7 @@ export async function readDraft(
 ): Promise<ImportDraft> {
   const venue = await readVenue(services, venueId, (scope) => Promise.resolve(scope.venue));
   assertPremium(venue, "import");
-  await services.rateLimiter.consume(READ_LIMIT, venueId);
+  await services.rateLimiter.consumeQuota(READ_LIMIT, venueId);
   try {
     return await parserPool.parseMenu({ ...(await loadSource()), venueCurrency: venue.currency });
   } catch (error) {

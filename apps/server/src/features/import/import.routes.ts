@@ -38,7 +38,7 @@ export function registerImportRoutes(app: FastifyInstance, services: Services): 
     app,
     importApi.confirmImport,
     async ({ venueId, body }) => {
-      await services.rateLimiter.consume(CONFIRMATION_LIMIT, venueId);
+      await services.rateLimiter.consumeQuota(CONFIRMATION_LIMIT, venueId);
       await writeVenue(services, venueId, (write) => confirmImport(write, body));
     },
     // JSON repeats the field names and language codes that a CSV file has once.

@@ -76,5 +76,7 @@ export async function copyPhotos(
 }
 
 export function registerPhotoCopyJobs(worker: QueueWorker, services: Services): void {
-  worker.register(photoCopyQueue, ({ venueId, photos }) => copyPhotos(services, venueId, photos));
+  worker.registerHandler(photoCopyQueue, ({ venueId, photos }) =>
+    copyPhotos(services, venueId, photos),
+  );
 }

@@ -28,6 +28,6 @@ export async function enqueuePhotoCopies(
 ): Promise<void> {
   for (let start = 0; start < photoCopies.length; start += PHOTOS_PER_JOB) {
     const photos = photoCopies.slice(start, start + PHOTOS_PER_JOB);
-    await queue.enqueue(transaction, photoCopyQueue, { venueId: venue.id, photos });
+    await queue.enqueueJob(transaction, photoCopyQueue, { venueId: venue.id, photos });
   }
 }

@@ -100,6 +100,6 @@ export async function createJob(write: VenueWrite, request: JobRequest): Promise
   await transaction
     .insert(modelJobs)
     .values({ id, venueId, mediaId, ...photoIds, capture, source, createdAt: now });
-  await queue.enqueue(transaction, modelQueue, { venueId, jobId: id });
+  await queue.enqueueJob(transaction, modelQueue, { venueId, jobId: id });
   return getJob(write, id);
 }

@@ -103,8 +103,8 @@ export async function runModelJob(
 }
 
 export function registerModelJobs(worker: QueueWorker, services: WorkerServices): void {
-  worker.register(modelQueue, (reference) => runModelJob(services, reference));
-  worker.register(failedModelQueue, (reference) =>
+  worker.registerHandler(modelQueue, (reference) => runModelJob(services, reference));
+  worker.registerHandler(failedModelQueue, (reference) =>
     failJob(services, reference, "generation_failed"),
   );
 }

@@ -3,5 +3,5 @@ import type { WorkerServices } from "../../services";
 import { mailQueue } from "./mail.queue";
 
 export function registerMailJobs(worker: QueueWorker, { mailer }: WorkerServices): void {
-  worker.register(mailQueue, (message) => mailer.sendMail(message));
+  worker.registerHandler(mailQueue, (message) => mailer.sendMail(message));
 }

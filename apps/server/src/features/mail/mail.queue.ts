@@ -20,5 +20,5 @@ export function enqueueMail(
   transaction: Transaction,
   content: MailContent,
 ): Promise<void> {
-  return queue.enqueue(transaction, mailQueue, renderMail(content));
+  return queue.enqueueJob(transaction, mailQueue, renderMail(content));
 }

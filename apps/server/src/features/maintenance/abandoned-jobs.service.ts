@@ -19,7 +19,7 @@ export function failAbandonedJobs({ database, queue }: Services): Promise<void> 
       .from(modelJobs)
       .where(and(IS_UNFINISHED_JOB, IS_IN_NO_QUEUE));
     for (const reference of references) {
-      await queue.enqueue(transaction, failedModelQueue, reference);
+      await queue.enqueueJob(transaction, failedModelQueue, reference);
     }
   });
 }

@@ -25,6 +25,6 @@ export async function runDailyMaintenance(services: Services): Promise<void> {
 }
 
 export function registerMaintenanceJobs(worker: QueueWorker, services: Services): void {
-  worker.register(hourlyMaintenanceQueue, () => runHourlyMaintenance(services));
-  worker.register(dailyMaintenanceQueue, () => runDailyMaintenance(services));
+  worker.registerHandler(hourlyMaintenanceQueue, () => runHourlyMaintenance(services));
+  worker.registerHandler(dailyMaintenanceQueue, () => runDailyMaintenance(services));
 }

@@ -17,7 +17,7 @@ const { database, rateLimiter } = server.services;
 
 async function startWorker() {
   const worker = await server.startWorker();
-  onTestFinished(() => worker.stop());
+  onTestFinished(() => worker.close());
 }
 
 function runMaintenanceAfterDays(dayCount) {
@@ -125,7 +125,7 @@ describe("hourly maintenance", () => {
   });
 
   test("deletes an ended rate limit and keeps a running one", async () => {
-    await rateLimiter.consume({ name: "running", maxCount: 1, windowSeconds: 3600 }, "key");
+    await rateLimiter.consumeQuota({ name: "running", maxCount: 1, windowSeconds: 3600 }, "key");
     await database.execute(
       sql`insert into rate_limits values ('ended', 1, ${Date.now() - 60_000})`,
     );
@@ -170,11 +170,11 @@ describe("hourly maintenance", () => {
 });
 
 describe("a daily schedule at 04:50", () => {
-  /** Returns how many jobs three workers enqueue, when all check the schedule at each of `times`. */
+  /** Returns how many jobs three workers enqueueJob, when all check the schedule at each of `times`. */
   async function countEnqueuedJobs(times) {
     const definitions = [{ ...dailyMaintenanceQueue, name: randomUUID() }];
     let jobCount = 0;
-    const queue = { enqueue: async () => void jobCount++ };
+    const queue = { enqueueJob: async () => void jobCount++ };
     for (const time of times) {
       const now = new Date(time);
       await Promise.all([1, 2, 3].map(() => enqueueDueJobs(database, queue, definitions, now)));

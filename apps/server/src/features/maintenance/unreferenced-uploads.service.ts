@@ -53,6 +53,6 @@ export async function deleteUnreferencedUploads(
       .where(and(isInBatch, isExpired, IS_UNREFERENCED))
       .returning({ id: uploads.id });
     const uploadIds = rows.map(({ id }) => id);
-    if (uploadIds.length > 0) await queue.enqueue(transaction, fileDeletionQueue, { uploadIds });
+    if (uploadIds.length > 0) await queue.enqueueJob(transaction, fileDeletionQueue, { uploadIds });
   });
 }

@@ -35,7 +35,7 @@ async function createFullMenu() {
     { published: true, languages: ["de"] },
   );
   const { url } = await venue.owner.uploadImage(SMALL_PHOTO);
-  const put = (endpoint, body, id = randomUUID()) =>
+  const putRecord = (endpoint, body, id = randomUUID()) =>
     venue.owner.call(endpoint, { params: { id }, body });
   return {
     venue,
@@ -43,9 +43,9 @@ async function createFullMenu() {
     menu,
     category,
     product,
-    design: await put(designApi.updateDesign, { layout: "grid", logoUrl: url }, menu.id),
-    photo: await put(mediaApi.attachPhoto, { productId: product.id, url }),
-    campaign: await put(campaignApi.putCampaign, {
+    design: await putRecord(designApi.updateDesign, { layout: "grid", logoUrl: url }, menu.id),
+    photo: await putRecord(mediaApi.attachPhoto, { productId: product.id, url }),
+    campaign: await putRecord(campaignApi.putCampaign, {
       menuId: menu.id,
       title: "Happy hour",
       endsAt: "2030-01-01T20:00:00+01:00",

@@ -12,9 +12,9 @@ async function setUpProduct(fields?) {
   return {
     ...tree,
     venue,
-    update: (body, headers?) =>
+    updateProduct: (body, headers?) =>
       venue.owner.send(productApi.putProduct, { params: tree.product, body }, headers),
-    read: async () => (await venue.getSnapshot(tree.menu.id)).products[0],
+    readProduct: async () => (await venue.getSnapshot(tree.menu.id)).products[0],
   };
 }
 
@@ -67,24 +67,24 @@ describe("saving", () => {
       soldOutUntil: "2030-01-01T03:00:00.000Z",
       schedule: { days: [5], from: "22:00", to: "02:00" },
     };
-    const { product, read } = await setUpProduct(fields);
+    const { product, readProduct } = await setUpProduct(fields);
     expect(product).toMatchObject({ ...fields, currency: "EUR" });
-    expect(await read()).toEqual(product);
+    expect(await readProduct()).toEqual(product);
   });
 
   test("an update merges by field and by language", async () => {
-    const { update, read } = await setUpProduct({
+    const { updateProduct, readProduct } = await setUpProduct({
       names: { en: "Soup", fr: "Soupe" },
       calories: 90,
     });
     await Promise.all([
-      update({ allergens: ["milk"] }),
-      update({ price: 9.5 }),
-      update({ names: { de: "Suppe" } }),
-      update({ names: { fr: "" } }),
-      update({ calories: null }),
+      updateProduct({ allergens: ["milk"] }),
+      updateProduct({ price: 9.5 }),
+      updateProduct({ names: { de: "Suppe" } }),
+      updateProduct({ names: { fr: "" } }),
+      updateProduct({ calories: null }),
     ]);
-    const product = await read();
+    const product = await readProduct();
     expect(product).toMatchObject({ allergens: ["milk"], price: "9.50", calories: null });
     expect(product.names).toEqual({ en: "Soup", de: "Suppe" });
   });
@@ -95,9 +95,9 @@ describe("saving", () => {
     ["validation_failed", { discountPct: 91 }],
     ["not_found", { categoryId: randomUUID() }],
   ])("refuses with %s and changes nothing (%#)", async (code, fields) => {
-    const { product, update, read } = await setUpProduct({ allergens: ["gluten"] });
-    expect((await update({ price: "1.00", ...fields })).body.code).toBe(code);
-    expect(await read()).toEqual(product);
+    const { product, updateProduct, readProduct } = await setUpProduct({ allergens: ["gluten"] });
+    expect((await updateProduct({ price: "1.00", ...fields })).body.code).toBe(code);
+    expect(await readProduct()).toEqual(product);
   });
 
   test("a creation that lacks a field names it", async () => {
@@ -113,27 +113,27 @@ describe("saving", () => {
   });
 
   test("staff change availability and nothing else", async () => {
-    const { venue, product, read } = await setUpProduct();
+    const { venue, product, readProduct } = await setUpProduct();
     await venue.staff.call(productApi.setAvailability, {
       params: product,
       body: { soldOut: true, price: "0.01", hidden: true },
     });
-    expect(await read()).toEqual({ ...product, soldOut: true });
+    expect(await readProduct()).toEqual({ ...product, soldOut: true });
   });
 });
 
 describe("Idempotency-Key", () => {
   test("a late replay gets the first response and keeps the newer write", async () => {
-    const { update, read } = await setUpProduct();
+    const { updateProduct, readProduct } = await setUpProduct();
     const headers = { "idempotency-key": randomUUID() };
-    const first = await update({ price: "11.00" }, headers);
-    await update({ price: "12.00" });
-    expect((await update({ price: "11.00" }, headers)).body).toEqual(first.body);
-    expect(await read()).toMatchObject({ price: "12.00" });
+    const first = await updateProduct({ price: "11.00" }, headers);
+    await updateProduct({ price: "12.00" });
+    expect((await updateProduct({ price: "11.00" }, headers)).body).toEqual(first.body);
+    expect(await readProduct()).toMatchObject({ price: "12.00" });
   });
 
   test("simultaneous replays apply a bulk action once, and raise the revision by 1", async () => {
-    const { venue, product, read } = await setUpProduct();
+    const { venue, product, readProduct } = await setUpProduct();
     const { revision } = await venue.getVenue();
     const body = { productIds: [product.id], action: { type: "adjustPrices", percent: 10 } };
     const headers = { "idempotency-key": randomUUID() };
@@ -146,17 +146,17 @@ describe("Idempotency-Key", () => {
     expect(responses.flatMap((response) => response.headers["x-venue-revision"] ?? [])).toEqual([
       `${revision + 1}`,
     ]);
-    expect(await read()).toMatchObject({ price: "11.00" });
+    expect(await readProduct()).toMatchObject({ price: "11.00" });
     expect(await venue.getVenue()).toMatchObject({ revision: revision + 1 });
   });
 
   test("a refused request does not spend its key", async () => {
-    const { update, read } = await setUpProduct({ allergens: ["gluten"] });
+    const { updateProduct, readProduct } = await setUpProduct({ allergens: ["gluten"] });
     const headers = { "idempotency-key": randomUUID() };
-    await update({ glutenFree: true }, headers);
-    await update({ allergens: [] });
-    await update({ glutenFree: true }, headers);
-    expect(await read()).toMatchObject({ glutenFree: true });
+    await updateProduct({ glutenFree: true }, headers);
+    await updateProduct({ allergens: [] });
+    await updateProduct({ glutenFree: true }, headers);
+    expect(await readProduct()).toMatchObject({ glutenFree: true });
   });
 });
 
@@ -171,10 +171,10 @@ describe("positions", () => {
   });
 
   test("a product moves to another menu", async () => {
-    const { venue, product, update, read } = await setUpProduct();
+    const { venue, product, updateProduct, readProduct } = await setUpProduct();
     const other = await venue.createMenuTree();
-    await update({ categoryId: other.category.id });
-    expect(await read()).toBeUndefined();
+    await updateProduct({ categoryId: other.category.id });
+    expect(await readProduct()).toBeUndefined();
     expect((await venue.getSnapshot(other.menu.id)).products).toMatchObject([
       { id: other.product.id },
       { id: product.id },
@@ -224,7 +224,7 @@ describe("bulk actions", () => {
   });
 
   test("a price change rounds half up, covers variants, and counts a repeated ID once", async () => {
-    const { venue, product, read } = await setUpProduct({
+    const { venue, product, readProduct } = await setUpProduct({
       price: "9.50",
       variants: [{ id: randomUUID(), names: { en: "Large" }, price: "20" }],
     });
@@ -234,7 +234,7 @@ describe("bulk actions", () => {
         action: { type: "adjustPrices", percent: -15 },
       },
     });
-    expect(await read()).toMatchObject({
+    expect(await readProduct()).toMatchObject({
       price: "8.08",
       variants: [{ names: { en: "Large" }, price: "17.00" }],
     });

@@ -91,11 +91,11 @@ export async function requestReservation(
   let quotasToRefund: typeof quotas = [];
   try {
     for (const quota of quotas) {
-      await rateLimiter.consume(quota.limit, quota.key);
+      await rateLimiter.consumeQuota(quota.limit, quota.key);
       quotasToRefund.push(quota);
     }
     if (await saveReservation(services, row)) quotasToRefund = [];
   } finally {
-    for (const { limit, key } of quotasToRefund) await rateLimiter.refund(limit, key);
+    for (const { limit, key } of quotasToRefund) await rateLimiter.refundQuota(limit, key);
   }
 }

@@ -6,7 +6,7 @@ import { reservationErasureQueue } from "./reservations.queue";
 import { reservations } from "./reservations.table";
 
 export function registerReservationJobs(worker: QueueWorker, { database, clock }: Services): void {
-  worker.register(reservationErasureQueue, async () => {
+  worker.registerHandler(reservationErasureQueue, async () => {
     const cutoff = subtractDays(clock.now(), RESERVATION_RETENTION_DAYS);
     await database.delete(reservations).where(lte(reservations.at, cutoff));
   });

@@ -180,7 +180,7 @@ describe("rate limits", () => {
 
   async function consumeAddressLimit(requestCount) {
     for (let count = 0; count < requestCount; count++) {
-      await server.services.rateLimiter.consume(ADDRESS_LIMIT, "127.0.0.1");
+      await server.services.rateLimiter.consumeQuota(ADDRESS_LIMIT, "127.0.0.1");
     }
   }
 
@@ -311,7 +311,7 @@ test("a reservation is erased 90 days after the visit, and not before", async ()
 
   server.clock.setTime("2030-08-30T20:00:00+02:00");
   await runTransaction(database, (transaction) =>
-    queue.enqueue(transaction, reservationErasureQueue, {}),
+    queue.enqueueJob(transaction, reservationErasureQueue, {}),
   );
 
   await expect.poll(async () => (await openStatusPage(earlier)).status).toBe(404);

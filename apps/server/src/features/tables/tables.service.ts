@@ -13,11 +13,10 @@ import { assertWithinLimit } from "../venues/limits.service";
 import { generateRandomCode } from "../venues/random-code";
 import {
   countRecords,
-  deleteRecords,
+  deleteRecord,
   findDeletedIds,
   findUndeletedRecord,
   getRecord,
-  getRecordUnlessDeleted,
   inVenue,
 } from "../venues/records.repository";
 import { requireField } from "../venues/required-fields";
@@ -99,9 +98,8 @@ export async function saveTable(write: VenueWrite, id: string, patch: TablePatch
   return toTable(write, row);
 }
 
-export async function deleteTable(write: VenueWrite, id: string): Promise<void> {
-  if (!(await getRecordUnlessDeleted(write, tables, id))) return;
-  await deleteRecords(write, tables, eq(tables.id, id));
+export function deleteTable(write: VenueWrite, id: string): Promise<void> {
+  return deleteRecord(write, tables, id);
 }
 
 export async function redirectTables(

@@ -30,8 +30,8 @@ async function sendInvitation(
   recipientKey: string,
   resolveMember: (write: VenueWrite) => Promise<Member>,
 ): Promise<Member> {
-  await services.rateLimiter.consume(RECIPIENT_LIMIT, `${venueId} ${recipientKey}`);
-  await services.rateLimiter.consume(SENDER_LIMIT, userId);
+  await services.rateLimiter.consumeQuota(RECIPIENT_LIMIT, `${venueId} ${recipientKey}`);
+  await services.rateLimiter.consumeQuota(SENDER_LIMIT, userId);
   const sender = await getUser(services.database, userId);
   return writeVenue(services, venueId, async (write) => {
     const member = await resolveMember(write);

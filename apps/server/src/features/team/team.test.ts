@@ -93,10 +93,10 @@ test("a removal applies on the next request", async () => {
 
 describe("the last owner", () => {
   const operations = {
-    demote: (client, id) =>
+    demoteMember: (client, id) =>
       client.send(teamApi.changeRole, { params: { id }, body: { role: "staff" } }),
-    remove: (client, id) => client.send(teamApi.removeMember, { params: { id } }),
-    leave: (client) => client.send(teamApi.leaveVenue),
+    removeMember: (client, id) => client.send(teamApi.removeMember, { params: { id } }),
+    leaveVenue: (client) => client.send(teamApi.leaveVenue),
   };
 
   test.each(Object.keys(operations))(

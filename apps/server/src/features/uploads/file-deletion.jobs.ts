@@ -3,7 +3,7 @@ import type { WorkerServices } from "../../services";
 import { fileDeletionQueue } from "./file-deletion.queue";
 
 export function registerFileDeletionJobs(worker: QueueWorker, { storage }: WorkerServices): void {
-  worker.register(fileDeletionQueue, async ({ uploadIds }) => {
+  worker.registerHandler(fileDeletionQueue, async ({ uploadIds }) => {
     for (const uploadId of uploadIds) await storage.deleteDirectory(uploadId);
   });
 }

@@ -14,7 +14,7 @@ export function registerUploadRoutes(app: FastifyInstance, services: Services): 
     app,
     mediaApi.uploadImage,
     async ({ venueId, request }) => {
-      await services.rateLimiter.consume(VENUE_UPLOAD_LIMIT, venueId);
+      await services.rateLimiter.consumeQuota(VENUE_UPLOAD_LIMIT, venueId);
       const bytes = await readUploadedFile(request, LIMITS.uploadBytes);
       return toUpload(services.publicUrl, await storeImage(services, venueId, bytes));
     },

@@ -100,3 +100,13 @@ export async function deleteRecords(
     insert into ${tombstones} (venue_id, id) select venue_id, id from deleted
     on conflict do nothing`);
 }
+
+/** For a record without children or a position. Repeating it succeeds. */
+export async function deleteRecord(
+  write: VenueWrite,
+  table: VenueTable,
+  id: string,
+): Promise<void> {
+  if (!(await getRecordUnlessDeleted(write, table, id))) return;
+  await deleteRecords(write, table, eq(table.id, id));
+}

@@ -40,7 +40,7 @@ async function enqueueFileDeletion(write: VenueWrite): Promise<void> {
     .where(inVenue(write, uploads));
   for (let offset = 0; offset < rows.length; offset += UPLOADS_PER_JOB) {
     const uploadIds = rows.slice(offset, offset + UPLOADS_PER_JOB).map(({ id }) => id);
-    await queue.enqueue(transaction, fileDeletionQueue, { uploadIds }, { startAfter });
+    await queue.enqueueJob(transaction, fileDeletionQueue, { uploadIds }, { startAfter });
   }
 }
 

@@ -168,7 +168,9 @@ export class AppleVerifier implements StoreVerifier {
   }
 
   async readNotification(payload: string): Promise<StoreNotification> {
-    const { data } = await this.#decode((decoder) => decoder.verifyAndDecodeNotification(payload));
+    const { data } = await this.#decodePayload((decoder) =>
+      decoder.verifyAndDecodeNotification(payload),
+    );
     if (!data?.signedTransactionInfo) return { type: "ignored" };
     return (await this.#readTransaction(data.signedTransactionInfo)) ?? { type: "ignored" };
   }
@@ -190,14 +192,14 @@ export class AppleVerifier implements StoreVerifier {
   }
 
   async #readTransaction(signedTransaction: string): Promise<PurchaseReference | undefined> {
-    const payload = await this.#decode((decoder) =>
+    const payload = await this.#decodePayload((decoder) =>
       decoder.verifyAndDecodeTransaction(signedTransaction),
     );
     return isSku(payload.productId) ? toReference(transactionSchema.parse(payload)) : undefined;
   }
 
   /** Tries each configured environment, because an unverified payload must not select one. */
-  async #decode<Payload>(
+  async #decodePayload<Payload>(
     decodePayload: (decoder: SignedDataVerifier) => Promise<Payload>,
   ): Promise<Payload> {
     for (const { decoder } of this.#connections) {

@@ -68,7 +68,7 @@ export class GoogleVerifier implements StoreVerifier {
 
     const sku = (purchase.subscription ?? purchase.transactions[0])?.sku;
     if (!sku || data.acknowledgementState !== "ACKNOWLEDGEMENT_STATE_PENDING") return purchase;
-    return { ...purchase, acknowledge: () => this.#acknowledgePurchase(sku, token) };
+    return { ...purchase, acknowledgePurchase: () => this.#acknowledgePurchase(sku, token) };
   }
 
   /** Covers the last 30 days. */
