@@ -1,40 +1,28 @@
 import type { ImportDraft } from "@cloche/domain";
-import { findMaxBy, groupBy } from "../collections";
+import { getRatio } from "../collections";
 import { createDraft } from "../create-draft";
+import { isMenu } from "../is-menu";
 import { extractMenu } from "../layout/extract-menu";
-import type { TextRun } from "../layout/text-run";
 import { MenuImportError } from "../menu-import-error";
-import { readPdfText, type TextBox } from "./read-pdf-text";
-import { orderLines } from "./reading-order";
-import { removeCaptionNumbers, removeDetachedNumbers, removeVerticalTitles } from "./stray-text";
-import { getStyle, type TextLine } from "./text-lines";
+import type { ParsedCategory } from "../parsed-menu";
+import { createRuns } from "./create-runs";
+import { createLines } from "./lines/create-lines";
+import { isPriced, type TextLine } from "./lines/text-lines";
+import { groupIntoProducts } from "./products/product-lines";
+import { readProducts } from "./products/read-products";
+import { readPdfText } from "./text/read-pdf-text";
+import { countCharacters } from "./text/words";
 
 /** A scan may still carry a page number or a watermark as text. */
 const MIN_TEXT_LAYER_LENGTH = 20;
-/** Text 30% larger than the body counts as a heading. */
-const PROMINENCE_PER_SIZE_RATIO = 5;
+const MIN_PRICED_LINE_RATIO = 0.08;
 
-function countCharacters(boxes: readonly TextBox[]): number {
-  return boxes.reduce((sum, box) => sum + box.text.length, 0);
-}
-
-function createRuns(lines: readonly TextLine[]): TextRun[] {
-  const boxesBySize = groupBy(lines.flat(), (box) => box.fontSize);
-  const [bodySize = 1] = findMaxBy([...boxesBySize], ([, boxes]) => countCharacters(boxes)) ?? [];
-  return lines.flatMap((line) =>
-    line.map((box, index) => ({
-      text: box.text.replace(/\s+/g, " ").trim(),
-      imageUrl: null,
-      style: getStyle(box),
-      prominence: Math.max(0, (box.fontSize / bodySize - 1) * PROMINENCE_PER_SIZE_RATIO),
-      roleHint: null,
-      isControl: false,
-      startsLine: index === 0,
-      depth: 1,
-      boundaryDepth: index === 0 ? 1 : 1.5,
-      panelLabel: null,
-    })),
-  );
+function readCategories(lines: readonly TextLine[]): ParsedCategory[] {
+  // Without prices to divide the lines, dishes are recognised by their words, as on a web page.
+  if (getRatio(lines, isPriced) < MIN_PRICED_LINE_RATIO)
+    return extractMenu(createRuns(lines), true);
+  const categories = readProducts(groupIntoProducts(lines));
+  return isMenu(categories, true) ? categories : [];
 }
 
 /** Reads the menu in a PDF's text layer. Throws `MenuImportError` if it has none. */
@@ -46,9 +34,7 @@ export async function parsePdfMenu(
   if (countCharacters(pages.flat()) < MIN_TEXT_LAYER_LENGTH) {
     throw new MenuImportError("scanned_pdf", "The PDF has no text layer");
   }
-  const menuPages = removeCaptionNumbers(pages).map(removeVerticalTitles);
-  const lines = removeDetachedNumbers(menuPages.flatMap(orderLines));
-  const categories = extractMenu(createRuns(lines), true);
+  const categories = readCategories(createLines(pages));
   const draft = createDraft(categories, { languageTag, venueCurrency: options.venueCurrency });
   if (draft.categories.length === 0)
     throw new MenuImportError("no_items", "The PDF lists no products");

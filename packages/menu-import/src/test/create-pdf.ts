@@ -5,32 +5,62 @@ export interface PdfText {
   y: number;
   size?: number;
   isBold?: boolean;
+  /** Operators that apply to this text only, such as `3 Tr`. */
+  state?: string;
 }
 
-function createContent(texts: PdfText[]): string {
-  const operators = texts.map(({ text, x, y, size = 10, isBold }) => {
-    const hex = Buffer.from(text.replaceAll("€", "\x80"), "latin1").toString("hex");
-    return `BT /${isBold ? "Bold" : "Regular"} ${size} Tf ${x} ${842 - y} Td <${hex}> Tj ET`;
-  });
-  const stream = operators.join("\n");
-  return `<< /Length ${stream.length} >>\nstream\n${stream}\nendstream`;
+/**
+ * Text, or raw operators. These can use the graphics states `/Transparent` and `/Translucent`, and
+ * the layer `/HiddenLayer`.
+ */
+export type PdfContent = PdfText | string;
+
+const PAGE_HEIGHT = 842;
+
+/** Returns the path operator for a rectangle whose top left corner is at `x` and `y`. */
+export function createRectangle(x: number, y: number, width: number, height: number): string {
+  return `${x} ${PAGE_HEIGHT - y - height} ${width} ${height} re`;
 }
 
-export function createPdf(pages: PdfText[][]): Buffer {
-  const getPageId = (index: number): number => 5 + index * 2;
+function createOperators(content: PdfContent): string {
+  if (typeof content === "string") return content;
+  const { text, x, y, size = 10, isBold, state = "" } = content;
+  const hex = Buffer.from(text.replaceAll("€", "\x80"), "latin1").toString("hex");
+  const operators = `BT /${isBold ? "Bold" : "Regular"} ${size} Tf ${x} ${PAGE_HEIGHT - y} Td <${hex}> Tj ET`;
+  return state ? `q ${state} ${operators} Q` : operators;
+}
+
+function createStream(contents: PdfContent[], entries = ""): string {
+  const stream = contents.map(createOperators).join("\n");
+  return `<< ${entries} /Length ${stream.length} >>\nstream\n${stream}\nendstream`;
+}
+
+/** Creates a PDF. `annotation` is the appearance of a stamp that lies over each page. */
+export function createPdf(pages: PdfContent[][], annotation: PdfContent[] = []): Buffer {
+  const getPageId = (index: number): number => 8 + index * 2;
+  const pageBox = `[0 0 595 ${PAGE_HEIGHT}]`;
+  const annotations =
+    annotation.length > 0
+      ? `/Annots [<< /Subtype /Stamp /Rect ${pageBox} /AP << /N 7 0 R >> >>]`
+      : "";
   const objects = [
-    "<< /Type /Catalog /Pages 2 0 R /Lang (en-GB) >>",
+    `<< /Type /Catalog /Pages 2 0 R /Lang (en-GB)
+      /OCProperties << /OCGs [5 0 R] /D << /OFF [5 0 R] >> >> >>`,
     `<< /Type /Pages /Count ${pages.length} /Kids [${pages.map((_, index) => `${getPageId(index)} 0 R`).join(" ")}]
-      /MediaBox [0 0 595 842] /Resources << /Font << /Regular 3 0 R /Bold 4 0 R >> >> >>`,
+      /MediaBox ${pageBox} /Resources 6 0 R >>`,
     ...["Helvetica", "Helvetica-Bold"].map(
       (font) => `<< /Type /Font /Subtype /Type1 /BaseFont /${font} /Encoding /WinAnsiEncoding >>`,
     ),
-    ...pages.flatMap((texts, index) => [
-      `<< /Type /Page /Parent 2 0 R /Contents ${getPageId(index) + 1} 0 R >>`,
-      createContent(texts),
+    "<< /Type /OCG /Name (Hidden) >>",
+    `<< /Font << /Regular 3 0 R /Bold 4 0 R >> /Properties << /HiddenLayer 5 0 R >>
+      /ExtGState << /Transparent << /ca 0 >> /Translucent << /ca 0.5 >> >> >>`,
+    createStream(annotation, `/Subtype /Form /BBox ${pageBox} /Resources 6 0 R`),
+    ...pages.flatMap((contents, index) => [
+      `<< /Type /Page /Parent 2 0 R /Contents ${getPageId(index) + 1} 0 R ${annotations} >>`,
+      createStream(contents),
     ]),
   ];
-  let body = "%PDF-1.4\n";
+  let body = "%PDF-1.5\n";
   let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
   objects.forEach((object, index) => {
     table += `${String(body.length).padStart(10, "0")} 00000 n \n`;

@@ -1,0 +1,36 @@
+import type { TextBox } from "../text/words";
+import { createSpans } from "./create-spans";
+import { attachOffsetPrices, moveLeadingPrices } from "./offset-prices";
+import { resolvePriceGrids } from "./price-grids";
+import { assignProminence } from "./prominence";
+import { orderBlocks } from "./reading-order";
+import { shareSectionPrices } from "./section-prices";
+import { shareCenteredPrices } from "./centered-prices";
+import {
+  removeAllergenNumbers,
+  removeCaptionNumbers,
+  removeDetachedNumbers,
+  removeRunningLines,
+  removeVerticalTitles,
+} from "./stray-text";
+import { resolveSuperscripts } from "./superscripts";
+import { joinSurcharges } from "./surcharges";
+import type { TextLine } from "./text-lines";
+import { joinWrappedLines } from "./wrapped-lines";
+
+/** Turns each page's words into lines in reading order, with every price after its product's name. */
+export function createLines(pages: readonly TextBox[][]): TextLine[] {
+  const spanPages = createSpans(pages.map(resolveSuperscripts));
+  const blocks = removeCaptionNumbers(removeRunningLines(spanPages))
+    .map(removeVerticalTitles)
+    .map(assignProminence)
+    .flatMap(orderBlocks)
+    .map(removeAllergenNumbers)
+    .map(joinSurcharges)
+    .map(resolvePriceGrids)
+    .map(attachOffsetPrices);
+  const lines = removeDetachedNumbers(moveLeadingPrices(blocks))
+    .map(joinWrappedLines)
+    .flatMap(shareCenteredPrices);
+  return shareSectionPrices(lines);
+}
