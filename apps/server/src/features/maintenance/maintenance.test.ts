@@ -170,7 +170,7 @@ describe("hourly maintenance", () => {
 });
 
 describe("a daily schedule at 04:50", () => {
-  /** Returns how many jobs three workers enqueueJob, when all check the schedule at each of `times`. */
+  /** Returns how many jobs three workers enqueue, when all check the schedule at each of `times`. */
   async function countEnqueuedJobs(times) {
     const definitions = [{ ...dailyMaintenanceQueue, name: randomUUID() }];
     let jobCount = 0;
