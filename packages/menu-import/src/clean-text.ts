@@ -8,8 +8,12 @@ const PICTOGRAPH = /(?![©®™])\p{Extended_Pictographic}|\p{Regional_Indicator
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 /** Text without these needs neither of the two slower patterns above. */
 const RARE_CHARACTER = /[\0\u2030-\uffff]/;
-/** Diet marks and allergen codes after a name: `(V)`, `(GF, VG)`, `(a,c,g)`, `(1,3,7)`. */
-const TRAILING_CODES = /(?: ?\((?:v|vg|ve|gf|gfo|df|(?!0)\w{1,2}(?: ?, ?\w{1,2})+)\))+$/i;
+/** Diet marks and allergen codes after a name: `(V)`, `[GF/VG]`, `(a,c,g)`, `(1,3,7)`. */
+const BRACKETED_CODES =
+  /(?: ?[([](?:(?:v|vg|ve|gf|gfo|df)(?:\/\w{1,3})*|(?!0)\w{1,2}(?: ?, ?\w{1,2})+)[)\]])+$/i;
+/** `Naan a,c,g` or `Naan GF`. Codes that start with a number could be a quantity, as in `Cola 0,3`. */
+const UNBRACKETED_CODES =
+  / (?:[a-zA-Z](?:, ?(?:[a-zA-Z]|\d\d?))+|(?:V,? )?(?:GF|VG|DF)(?:,? (?:GF|VG?|DF))*)$/;
 
 export function collapseWhitespace(text: string): string {
   return text.trim().replace(IRREGULAR_WHITESPACE, " ").trim();
@@ -34,7 +38,7 @@ function trimDecoration(text: string): string {
 export function cleanName(text: string): string {
   const plainText = RARE_CHARACTER.test(text) ? text.replace(PICTOGRAPH, "") : text;
   const name = trimDecoration(collapseWhitespace(limitText(plainText, LIMITS.nameLength)));
-  return name.endsWith(")") ? name.replace(TRAILING_CODES, "") : name;
+  return name.replace(/[)\]]$/.test(name) ? BRACKETED_CODES : UNBRACKETED_CODES, "");
 }
 
 export function cleanDescription(text: string): string {

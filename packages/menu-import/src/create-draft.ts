@@ -7,7 +7,7 @@ import {
   type ImportDraft,
 } from "@cloche/domain";
 import { cleanDescription, cleanName, limitText } from "./clean-text";
-import { memoize } from "./collections";
+import { findMostFrequent, memoize } from "./collections";
 import { listProducts, type ParsedCategory, type ParsedProduct } from "./parsed-menu";
 import { detectCurrency, readPrice, type CurrencyHints } from "./price-reader";
 import { resolveWebUrl } from "./web-url";
@@ -17,8 +17,8 @@ interface DraftHints extends CurrencyHints {
   largeImageUrls?: ReadonlyMap<string, string>;
 }
 
-/** `9.50` or `9,50`: the usual printed amount, which needs no decimal arithmetic to be stored. */
-const AMOUNT_WITH_CENTS = /^[1-9]\d{0,2}[.,]\d\d$/;
+/** `9`, `9.5` or `9,50`: the usual printed amount, which needs no decimal arithmetic to be stored. */
+const PLAIN_AMOUNT = /^([1-9]\d{0,5})(?:[.,](\d\d?))?$/;
 
 function resolveImageUrl(
   reference: string | null | undefined,
@@ -27,11 +27,16 @@ function resolveImageUrl(
   return reference ? resolveWebUrl(reference, baseUrl)?.href : undefined;
 }
 
-/** A printed `25.000` is thousands, except in the currencies whose menus show three decimals. */
-function readPrintedPrice(text: string, currency: string): string | null {
-  if (AMOUNT_WITH_CENTS.test(text)) return text.replace(",", ".");
+/**
+ * A printed `25.000` is thousands, except in the currencies whose menus show three decimals. It is
+ * ambiguous if `centsSeparator`, which most of the menu's prices have, is its separator too.
+ */
+function readPrintedPrice(text: string, currency: string, centsSeparator: string): string | null {
+  const [, units, cents = ""] = PLAIN_AMOUNT.exec(text) ?? [];
+  if (units) return `${units}.${cents.padEnd(2, "0")}`;
   const [, separator] = /[1-9]\d*([.,])\d{3}$/.exec(text) ?? [];
   const showsThreeDecimals = getCurrencyDecimalCount(currency) === 3 && currency !== "IQD";
+  if (separator === centsSeparator && !showsThreeDecimals) return null;
   const decimalSeparator = (separator === ".") === showsThreeDecimals ? "." : ",";
   return readPrice(text, { fractionDigits: 3, decimalSeparator });
 }
@@ -70,12 +75,14 @@ function createDraftProduct(
 
 /** Cleans the text of a page's or PDF's menu, parses its prices and resolves its photo URLs. */
 export function createDraft(categories: readonly ParsedCategory[], hints: DraftHints): ImportDraft {
-  const symbols = listProducts(categories).map(
-    (product) => product.prices[0]?.currencySymbol ?? "",
+  const prices = listProducts(categories).map((product) => product.prices[0]);
+  const currency = detectCurrency(
+    prices.map((price) => price?.currencySymbol ?? ""),
+    hints,
   );
-  const currency = detectCurrency(symbols, hints);
+  const centsSeparator = findMostFrequent(prices.map((price) => price?.amountText?.at(-3))) ?? "";
   const readAmount = memoize((text: string) =>
-    readPrintedPrice(text, currency ?? hints.venueCurrency ?? ""),
+    readPrintedPrice(text, currency ?? hints.venueCurrency ?? "", centsSeparator),
   );
   return {
     currency,

@@ -17,16 +17,21 @@ function isVenueDirectory(categories: readonly ParsedCategory[]): boolean {
   );
 }
 
+/** Returns the share of the products whose text or category names a known food or drink. */
+export function getFoodRatio(categories: readonly ParsedCategory[]): number {
+  const texts = categories.flatMap((category) =>
+    category.products.map((product) => `${product.name} ${category.name} ${product.description}`),
+  );
+  return getRatio(texts.slice(0, 100), (text) => FOOD_WORD.test(text));
+}
+
 /** Tells a menu from other price lists, such as fees, plans and shop goods. */
 export function isMenu(categories: readonly ParsedCategory[], isTitledMenu: boolean): boolean {
   const names = listProducts(categories).map((product) => product.name);
   if (names.length < (isTitledMenu ? 2 : MIN_PRODUCT_COUNT)) return false;
   if (isVenueDirectory(categories)) return false;
   if (names.length >= LONG_PRICE_LIST_LENGTH && isTitledMenu) return true;
-  const texts = categories.flatMap((category) =>
-    category.products.map((product) => `${product.name} ${category.name} ${product.description}`),
-  );
-  const foodRatio = getRatio(texts.slice(0, 100), (text) => FOOD_WORD.test(text));
+  const foodRatio = getFoodRatio(categories);
   if (names.length >= LONG_PRICE_LIST_LENGTH) return foodRatio > 0.1;
   return (
     foodRatio > (isTitledMenu ? 0 : 0.25) &&

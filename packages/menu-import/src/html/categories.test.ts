@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { parsePage, renderMenu } from "../test/render-menu";
+import { EXPECTED_CATEGORIES, parsePage, renderMenu } from "../test/render-menu";
 import { summarizeDraft } from "../test/summarize-draft";
 
 function getCategoryNames(html: string) {
@@ -22,6 +22,44 @@ describe("categories", () => {
     expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
   });
 
+  it.each([
+    [
+      "an event handler",
+      `<div onclick="show(event, 'b')">Chilled</div><div onclick="show(event, 'a')">Warm</div>`,
+    ],
+    ["part of an ID", '<button data-tab="b">Chilled</button><button data-tab="a">Warm</button>'],
+  ])("come from tabs that name their panel by %s", (_kind, tabs) => {
+    const html = `<nav>${tabs}</nav>
+      <div id="tab-a">${renderProducts("", "Coffee", "Tea")}</div><div id="tab-b">${renderProducts("", "Cola", "Juice")}</div>`;
+    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
+  });
+
+  it("come from a row of labels before as many panels", () => {
+    const html = `<h1>Welcome</h1><ul><li>Hot drinks<li>Chilled</ul>
+      <div>${renderProducts("", "Coffee", "Tea")}</div><div>${renderProducts("", "Cola", "Juice")}</div>`;
+    expect(getCategoryNames(html)).toEqual(["Hot drinks", "Chilled"]);
+  });
+
+  it("come from the lines without a price in an unstyled list", () => {
+    const html = renderMenu("<p>NAME $PRICE</p>", "<p>TITLE</p>PRODUCTS")
+      .replace("begin", "Begin")
+      .replace("grill", "Grill");
+    expect(getCategoryNames(html)).toEqual(["To Begin", "From the Grill"]);
+  });
+
+  it("come from an unmarked label on each product if the page has no headings", () => {
+    const products = ["Coffee", "Brownie", "Tea", "Cake"].map(
+      (name, index) =>
+        `<div><small>${index % 2 ? "Baked" : "Drinks"}</small><h3>${name}</h3>$3</div>`,
+    );
+    expect(getCategoryNames(products.join(""))).toEqual(["Drinks", "Baked"]);
+  });
+
+  it("give their price to a plain list of dishes", () => {
+    const html = `${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}<h2>Soups $5</h2><p>Minestrone<p>Gazpacho<p>Borscht`;
+    expect(summarizeDraft(parsePage(html)).at(-1)).toBe("Soups: Borscht 5.00");
+  });
+
   it("come from filter buttons over one list", () => {
     const products = ["Coffee", "Cola", "Tea", "Juice"].map((name, index) =>
       renderProducts(`data-category="c${index % 2}"`, name),
@@ -33,6 +71,25 @@ describe("categories", () => {
   it("are read once from a page that holds its menu twice", () => {
     const menu = renderMenu("<div><h3>NAME</h3>$PRICE</div>");
     const html = `<div class="desktop">${menu}</div><div class="mobile">${menu}</div>`;
+    expect(getCategoryNames(html)).toEqual(["To begin", "From the grill"]);
+  });
+
+  it("combine the details of a grid view and a list view", () => {
+    const grid = renderMenu('<div><img src="PRICE.jpg"><h3>NAME</h3>$PRICE</div>');
+    const list = renderMenu("<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>");
+    expect(parsePage(grid + list).categories).toMatchObject(EXPECTED_CATEGORIES);
+  });
+
+  it("keep products of one name and price whose descriptions differ", () => {
+    const html = renderMenu(
+      "<div><h3>NAME</h3><p>with rice</p>$PRICE</div><div><h3>NAME</h3><p>with fries</p>$PRICE</div>",
+    );
+    expect(summarizeDraft(parsePage(html))).toHaveLength(12);
+  });
+
+  it("leave out an overview of all the others", () => {
+    const product = "<div><h3>NAME</h3>$PRICE</div>";
+    const html = `<h2>All</h2><div>${renderMenu(product, "PRODUCTS")}</div>${renderMenu(product)}`;
     expect(getCategoryNames(html)).toEqual(["To begin", "From the grill"]);
   });
 

@@ -1,13 +1,13 @@
 import type { Element } from "domhandler";
 import { createCounter, groupBy, memoize } from "../collections";
-import type { RoleHint } from "../layout/text-run";
+import { BOLD_PROMINENCE, HEADING_PROMINENCE, type RoleHint } from "../layout/text-run";
 
 /** What a `class` attribute says about its element, in the words that web authors share. */
 export interface ClassHints {
   /** The class names that other elements also have. Page builders add a unique one to each. */
   sharedNames: string;
   roleHint: RoleHint | null;
-  isBold: boolean;
+  prominence: number;
   isIgnored: boolean;
 }
 
@@ -15,20 +15,31 @@ export interface ClassHints {
 const ROLE_PATTERNS: [RoleHint, RegExp][] = [
   ["price", /(?:price|preis|prix|precio|preco|prezzo|prijs|pris|cena|cost|amount)(?: |$)/],
   ["description", /(?:\bdes|desc|descr|description|ingredients?|note|excerpt)(?: |$)/],
-  ["badge", /(?:badge|\btags?|_tags?|ribbon|allergens?|rating|eyebrow|kicker)(?: |$)/],
+  [
+    "badge",
+    /(?:badge|(?<!heading.|title.|price.|[a-z])tags?|ribbon|allergens?|rating|eyebrow|kicker)(?: |$)/,
+  ],
   [
     "heading",
-    /(?:section|category|categorie|cat|group)[-_]*(?:title|name|heading)(?: |$)|[-_]category$/,
+    /(?:section|category|categorie|cat|group)[-_]*(?:title|name|heading)(?: |$)|(?:^|[-_])category$/,
   ],
-  ["name", /(?<!sub[-_]?)(?:name|title|titel|titre|titulo|nombre|nome|naam|nazev)(?: |$)/],
+  [
+    "name",
+    /(?<!sub[-_]?)(?:name|item[-_]+heading|title|titel|titre|titulo|nombre|nome|naam|nazev)(?: |$)/,
+  ],
   ["control", /(?:\bbtn|\bbutton)(?: |$)/],
 ];
-const BOLD = /bold\b/;
+/** The names that CSS frameworks give to large and to bold text. */
+const PROMINENCE_PATTERNS: [number, RegExp][] = [
+  [HEADING_PROMINENCE, /(?:^| )(?:h[1-6]|display-\d|fs-[1-3]|text-[2-9]xl)(?: |$)/],
+  [BOLD_PROMINENCE, /bold\b/],
+];
 /** Text for screen readers only, ligature icons, and prices that no longer apply. */
 const IGNORED =
-  /\b(?:sr-only|visually-?hidden|screen-reader-text|material-(?:icons|symbols)|line-through|strike-?through|(?:old|was|original)[-_]?price|price[-_]+(?:old|was|original|compare)|breadcrumbs?)(?: |$|-outlined)/;
-/** Positions, states and animations, in which otherwise equal siblings differ. */
-const VARYING_CLASS = /^(?:odd|even|first|last|active|show|(?:fade|slide|zoom|delay|animate).*)$/i;
+  /\b(?:sr-only|visually-?hidden|screen-reader-text|screen-only|material-(?:icons|symbols)|line-through|strike-?through|(?:old|was|original|compare(?:[-_]at)?|cut)[-_]?price|(?<![-_])(?:old|strike)|price[-_]+(?:old|was|original|compare)|breadcrumbs?)(?: |$|-outlined)/;
+/** Positions, states, spacing and animations, in which otherwise equal siblings differ. */
+const VARYING_CLASS =
+  /^(?:odd|even|first|last|active|show|hidden|[mp][tblrsexy]?-?\d+|(?:fade|slide|zoom|delay|animate).*)$/i;
 
 /** Returns what class names that hold a record's ID, such as `post-207`, have in common. */
 function getIdFamily(name: string): string {
@@ -59,7 +70,7 @@ export function createClassHintReader(
     return {
       sharedNames: names.filter(isShared).join("."),
       roleHint: ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null,
-      isBold: BOLD.test(text),
+      prominence: PROMINENCE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 0,
       isIgnored: IGNORED.test(text),
     };
   });

@@ -6,11 +6,14 @@ import { getText, type HtmlDocument } from "./dom";
 import { findPhotoUrl } from "./images";
 import { findPanelLabel, indexPanels } from "./panel-labels";
 import { createRootPresentation, getPresentation, type Presentation } from "./presentation";
+import { findReplacedPrices } from "./replaced-prices";
+import { findShoppingCarts } from "./shopping-carts";
 import { findTranslations } from "./translations";
 
 // Rich-text editors often leave the first or last letter of a name outside its formatting.
 const STRAY_FIRST_LETTER = /^[\s\u200b]*[A-Z]$/;
 const STRAY_LAST_LETTER = /^[a-z]\s*(?:$|[\d$€£])/;
+const CENTS_CLASS = /(?:cents?|decimals?|fraction)$/;
 const PRICE_CELL = /^(?:\d+(?:[.,]\d\d?)?|[–—])$/;
 
 /**
@@ -38,6 +41,13 @@ function isBlankLine(element: Element): boolean {
   return name === "p" && children.every((child) => isBlankText(child) || isLineBreak(child));
 }
 
+function isSuperscript(element: Element): boolean {
+  return (
+    element.name === "sup" ||
+    (CENTS_CLASS.test(element.attribs.class ?? "") && /^\d\d$/.test(getText(element)))
+  );
+}
+
 function isPicturedHeading(element: Element): boolean {
   const { name, parent, attribs } = element;
   if (name !== "img" || !attribs.alt || !parent || !isTag(parent)) return false;
@@ -51,7 +61,11 @@ function isPicturedHeading(element: Element): boolean {
 export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
   const getClassHints = createClassHintReader(elements);
   const panels = indexPanels(elements);
-  const translations = findTranslations(elements);
+  const skippedElements = new Set([
+    ...findTranslations(elements),
+    ...findShoppingCarts(elements),
+    ...findReplacedPrices(elements),
+  ]);
   const runs: TextRun[] = [];
   let boundaryDepth = 0;
   let startsLine = true;
@@ -142,14 +156,14 @@ export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
     let siblingIndex = 0;
     for (const child of parent.children) {
       if (isText(child)) addLines(child.data, parentPresentation);
-      if (!isTag(child) || translations.has(child)) continue;
+      if (!isTag(child) || skippedElements.has(child)) continue;
       const presentation = getPresentation(
         parentPresentation,
         child,
         siblingIndex++,
         getClassHints,
       );
-      if (child.name === "sup") addSuperscript(getText(child), parentPresentation);
+      if (isSuperscript(child)) addSuperscript(getText(child), parentPresentation);
       else if (presentation.display === "formatting") visitChildren(child, presentation);
       else if (presentation.display !== "none") visitElement(child, presentation);
     }

@@ -1,14 +1,15 @@
 import { isTag, type Element } from "domhandler";
 import { findMaxBy } from "../collections";
 
-/** Lazy loaders keep the real address in one of these, and a placeholder in `src`. */
-const SOURCE_ATTRIBUTES = ["data-src", "data-lazy-src", "data-original", "data-lazy", "src"];
-const LAZY_SOURCE_ATTRIBUTE = /-.*src(?!set)/;
-const LAZY_BACKGROUND_ATTRIBUTE = /^data-.*(?:bg|background)|^data-original$/;
-const BACKGROUND_URL = /background[^;]*?url\(\s*(?:"([^"]+)"|'([^']+)'|([^)]+))/;
+/** Lazy loaders keep the real address in such an attribute, and a placeholder in `src`. */
+const LAZY_SOURCE_ATTRIBUTE =
+  /^(?!.*(?:hover|fallback|error|default)).*-(?:src|original|lazy(?:load)?)$/;
+const LAZY_BACKGROUND_ATTRIBUTE =
+  /^data-.*(?:bg|background)|^data-(?:original|src|image|img|photo)$/;
+const BACKGROUND_URL = /(?:background|--)[^;]*?url\(\s*(?:"([^"]+)"|'([^']+)'|([^)]+))/;
 const PHOTO_FILE = /\.(?:jpe?g|png|webp|avif)(?:$|\?)/i;
 const NON_PHOTO_URL =
-  /^data:|\.svg(?:$|\?)|(?:^|[/_.-])(?:icons?|logo|spacer|blank|placeholder|no[-_]?(?:image|photo)|coming[-_]?soon|divider)[/_.\d-]/i;
+  /^data:|\.svg(?:$|\?)|(?:^|[/_.-])(?:icons?|logo|spacer|blank|placeholder|no[-_]?(?:image|photo)|coming[-_]?soon|divider|(?:pre)?loader)[/_.\d-]/i;
 const MAX_ICON_SIZE = 40;
 
 function findLargestCandidate(attribs: Element["attribs"]): string | undefined {
@@ -30,7 +31,8 @@ function findLinkedPhoto(element: Element): string | undefined {
 
 function findLazyPhoto(attribs: Element["attribs"], namePattern: RegExp): string | undefined {
   for (const name in attribs) {
-    if (namePattern.test(name) && /\.[a-z]/i.test(attribs[name] ?? "")) return attribs[name];
+    if (namePattern.test(name) && /^(?!data:).*\.[a-z]/i.test(attribs[name] ?? ""))
+      return attribs[name];
   }
   return undefined;
 }
@@ -42,10 +44,8 @@ function findDisplayedImage({ name, attribs }: Element): string | undefined {
     return findLazyPhoto(attribs, LAZY_BACKGROUND_ATTRIBUTE);
   }
   if (Number(attribs.width || NaN) <= MAX_ICON_SIZE) return undefined;
-  const source = SOURCE_ATTRIBUTES.map((key) => attribs[key]).find(
-    (url) => url && !url.startsWith("data:"),
-  );
-  return source ?? findLargestCandidate(attribs) ?? findLazyPhoto(attribs, LAZY_SOURCE_ATTRIBUTE);
+  const sources = [attribs["data-src"], findLazyPhoto(attribs, LAZY_SOURCE_ATTRIBUTE), attribs.src];
+  return sources.find((url) => url && !url.startsWith("data:")) ?? findLargestCandidate(attribs);
 }
 
 /** Returns the address of the photo that `element` shows, as written in the page. */

@@ -66,6 +66,45 @@ describe("layouts", () => {
       '<div><h3>NAME</h3><p>DESCRIPTION</p><p class="price">QPRICE</p></div>',
     ],
     ["the last dot of a leader before the price", "<p><b>NAME</b> .PRICE<br>DESCRIPTION</p>"],
+    ["an unknown currency in unmarked text", "<p><b>NAME</b> PRICE kn<br>DESCRIPTION</p>"],
+    [
+      "headings in the style of the names",
+      "<p><b>NAME</b> $PRICE<br>DESCRIPTION</p>",
+      "<p><b>TITLE</b></p>PRODUCTS",
+    ],
+    [
+      "headings and names at one heading level",
+      "<h2>NAME</h2><p>DESCRIPTION</p><p>$PRICE</p>",
+      "<h2>TITLE</h2>PRODUCTS",
+    ],
+    [
+      "headings that only their font size marks",
+      "<div><h4>NAME</h4><p>DESCRIPTION</p>$PRICE</div>",
+      '<p style="font-size: 30px">TITLE</p><p>Homemade</p><div>PRODUCTS</div>',
+    ],
+    [
+      "descriptions in headings with a small font",
+      '<h3>NAME $PRICE</h3><h3><span class="text" style="font-size: 14px">DESCRIPTION</span></h3>',
+    ],
+    [
+      "headings with a count in brackets",
+      "<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>",
+      "<h2>TITLE (3)</h2><div>PRODUCTS</div>",
+    ],
+    [
+      "headings with a translation",
+      "<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>",
+      '<h2><span class="a">TITLE</span><span class="b">Essen</span></h2><div>PRODUCTS</div>',
+    ],
+    [
+      "headings above opening hours",
+      "<div><h4>NAME</h4><p>DESCRIPTION</p>$PRICE</div>",
+      "<h2>TITLE</h2><h3>Daily 11:30</h3><div>PRODUCTS</div>",
+    ],
+    [
+      "cards with a rating",
+      "<div><p>Rated <b>5.00</b> out of 5 by guests</p><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>",
+    ],
     ["one line for each product", "<p>NAME – DESCRIPTION $PRICE</p>"],
   ])("reads %s", (_layout, productTemplate, categoryTemplate?: string) => {
     expect(parsePage(renderMenu(productTemplate, categoryTemplate)).categories).toMatchObject(
@@ -176,6 +215,60 @@ describe("layouts", () => {
       "<header><ul><li><h3>Pepperoni pizza</h3>$15<li><h3>Cheese pizza</h3>$12</ul></header>";
     const html = header + renderMenu("<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>");
     expect(parsePage(html).categories).toMatchObject(EXPECTED_CATEGORIES);
+  });
+
+  it.each([
+    [
+      "a shopping cart",
+      '<div class="mini-cart"><div><h3>Cheese pizza</h3>$12</div><div><h3>Cola</h3>$3</div>Total: $15</div>',
+    ],
+    ["a row that prices an addition", "<div><h3>Add bacon</h3>$2</div>"],
+    [
+      "a price in a sentence",
+      "<h3>Is there cake?</h3><p>Yes, a whole one costs $30 if you order it two days ahead of your visit.</p>",
+    ],
+  ])("leaves out %s", (_kind, html) => {
+    const menu = renderMenu("<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>");
+    expect(parsePage(menu + html).categories).toMatchObject(EXPECTED_CATEGORIES);
+  });
+
+  it("does not read the counts in category links as prices", () => {
+    const links = [..."9472583916"].map(
+      (count, index) =>
+        `<a href="/${index}">Pizza ${"ABCDEFGHIJ"[index]} <span>${count}</span></a>`,
+    );
+    const html = `<aside>${links.join("")}</aside>${renderMenu("<div><h3>NAME</h3><p>DESCRIPTION</p>$PRICE</div>")}`;
+    expect(parsePage(html).categories).toMatchObject(EXPECTED_CATEGORIES);
+  });
+
+  it("does not read a column of weights as prices", () => {
+    const html = renderMenu(
+      "<tr><td>NAME<td>UNITS50<td>NUMBER",
+      "<h2>TITLE</h2><table><tr><th>Dish<th>Weight<th>Price PRODUCTS</table>",
+    );
+    expect(parsePage(html).categories[0]?.items[0]).toMatchObject({ price: "6.50", variants: [] });
+  });
+
+  it("does not take a section's heading for the name of its only product", () => {
+    const html = `<h2>This week</h2><h4>Fish pie</h4><p>$14</p>${renderMenu("<h3>NAME</h3><p>$PRICE</p>")}`;
+    expect(summarizeDraft(parsePage(html))[0]).toBe("This week: Fish pie 14.00");
+  });
+
+  it("splits a line at its dash if the other lines have a description there", () => {
+    const html = renderMenu("<p>NAME – DESCRIPTION $PRICE</p>").replace(
+      "with basil and croutons",
+      "Fresh basil",
+    );
+    expect(parsePage(html).categories[0]?.items[0]?.description).toBe("Fresh basil");
+  });
+
+  it("reads unstyled names and descriptions without prices", () => {
+    const names = ["Beef", "Lamb", "Fish", "Tofu"].flatMap((name) => [
+      `${name} curry`,
+      `${name} pie`,
+    ]);
+    const html = names.map((name) => `<p>${name}</p><p>with rice, peas, gravy</p>`).join("");
+    expect(parsePage(html).categories[0]?.items.map(({ name }) => name)).toEqual(names);
   });
 
   it("reads a name that is only a quantity", () => {

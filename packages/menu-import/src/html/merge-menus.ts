@@ -5,6 +5,7 @@ import {
   countPriced,
   listProducts,
   type ParsedCategory,
+  type ParsedPrice,
   type ParsedProduct,
 } from "../parsed-menu";
 
@@ -15,11 +16,26 @@ function getProductKey({ name }: ParsedProduct): string {
   return getNameKey(name);
 }
 
+/** Returns an amount's significant digits, in which `12.5` and `12,50 €` are equal. */
+function getDigits({ amountText }: ParsedPrice): string {
+  return amountText?.replace(/\D/g, "").replace(/^0+|0+$/g, "") ?? "";
+}
+
+/** Whether the page shows a price with its currency, and structured data has none of its prices. */
+function isOutdated(described: ParsedProduct, shown: ParsedProduct): boolean {
+  if (described.prices.length === 0) return true;
+  const shownAmounts = shown.prices.map(getDigits);
+  return (
+    !!shown.prices[0]?.currencySymbol &&
+    !described.prices.some((price) => shownAmounts.includes(getDigits(price)))
+  );
+}
+
 function mergeProducts(described: ParsedProduct, shown: ParsedProduct): ParsedProduct {
   return {
     ...described,
     description: described.description || shown.description,
-    prices: described.prices.length > 0 ? described.prices : shown.prices,
+    prices: isOutdated(described, shown) ? shown.prices : described.prices,
     imageUrl: described.imageUrl ?? shown.imageUrl,
   };
 }
@@ -50,7 +66,7 @@ function fillFromMarkup(
   return categories;
 }
 
-/** Combines a page's schema.org menu with the menu in its markup. Schema.org values win. */
+/** Combines a page's schema.org menu with the menu in its markup. Its values win unless outdated. */
 export function mergeMenus(
   structured: readonly ParsedCategory[],
   markup: readonly ParsedCategory[],
@@ -58,9 +74,7 @@ export function mergeMenus(
   const described = listProducts(structured);
   const describedByName = groupBy(described, getProductKey);
   const shownNames = new Set(listProducts(markup).map(getProductKey));
-  const isSubset =
-    shownNames.size > describedByName.size &&
-    [...describedByName.keys()].every((name) => shownNames.has(name));
+  const isSubset = [...describedByName.keys()].every((name) => shownNames.has(name));
   const lacksPrices = countPriced(structured) < countPriced(markup) / 2;
   if (!isSubset && !lacksPrices && described.length > shownNames.size * MIN_COVERAGE)
     return fillFromMarkup(structured, markup);

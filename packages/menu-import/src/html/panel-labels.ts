@@ -8,9 +8,13 @@ export interface PanelIndex {
   controls: Set<Element>;
 }
 
-const CONTROL_TAGS = new Set(["a", "button", "li", "label", "span"]);
 const TARGET_ATTRIBUTE =
-  /^(?:aria-controls|data-(?:.*-)?(?:target|filter|tab|cat|category|group))$/;
+  /^(?:aria-controls|data-(?:.*-)?(?:target|filter|tab|cat|[ck]ategor\w+|group|section|menu|type))$/;
+/** The first string argument in an event handler, as in `showTab(event, 'drinks')`. */
+const HANDLER_ARGUMENT = /[(,] ?['"][#.]?([^'"]+)/;
+/** What a panel's ID adds to its control's key, as in `tab-drinks`. */
+const PANEL_ID_AFFIX =
+  /^(?:tab|panel?|menu|cat|category|section|content)[-_]|[-_](?:tab|panel?|menu|section|content)$/;
 const GENERIC_KEY = /^(?:\*|all|top|main|content|menu|home|)$/i;
 const MAX_LABEL_LENGTH = 50;
 
@@ -18,18 +22,18 @@ function getControlKey({ attribs }: Element): string | undefined {
   for (const name in attribs) {
     if (TARGET_ATTRIBUTE.test(name)) return attribs[name]?.replace(/^[#.]/, "");
   }
-  return attribs.href?.startsWith("#") ? attribs.href.slice(1) : undefined;
+  if (attribs.href && /^#[^!]/.test(attribs.href)) return attribs.href.slice(1);
+  return attribs.onclick && HANDLER_ARGUMENT.exec(attribs.onclick)?.[1];
 }
 
 export function indexPanels(elements: readonly Element[]): PanelIndex {
   const index: PanelIndex = { labelsByKey: new Map(), controls: new Set() };
   for (const element of elements) {
-    if (!CONTROL_TAGS.has(element.name) && element.attribs.role !== "tab") continue;
     const key = getControlKey(element);
     if (key === undefined || GENERIC_KEY.test(key)) continue;
     const fullText = getShortText(element, MAX_LABEL_LENGTH);
     // A product card can carry the same attributes as a control; its price tells them apart.
-    if (!fullText || /\d[.,]\d|\d{3}|\p{Sc}/u.test(fullText)) continue;
+    if (!/\p{L}/u.test(fullText) || /\d[.,]\d|\d{3}|\p{Sc}/u.test(fullText)) continue;
     const heading = listElements(element).find((child) => /^h\d$/.test(child.name));
     if (!index.labelsByKey.has(key))
       index.labelsByKey.set(key, { text: heading ? getText(heading) : fullText });
@@ -49,7 +53,8 @@ export function findPanelLabel(
     if (name !== "id" && name !== "class" && !TARGET_ATTRIBUTE.test(name)) continue;
     const value = attribs[name] ?? "";
     for (const key of value.includes(" ") ? [value, ...value.split(" ")] : [value]) {
-      const label = labelsByKey.get(key);
+      const label =
+        labelsByKey.get(key) ?? (name === "id" && labelsByKey.get(key.replace(PANEL_ID_AFFIX, "")));
       if (label) return label;
     }
   }

@@ -4,6 +4,7 @@ import { parseMenu } from "../parse-menu";
 import { summarizeDraft } from "../test/summarize-draft";
 
 const CARDS = `<h2>Soups</h2><div><img src="tomato.jpg"><h3>Tomato</h3>$6</div><div><h3>Onion</h3>$7</div><div><h3>Fish</h3>$9</div>`;
+const STORY = `<h1>Harbour</h1><h2>Our story</h2><p>${"We opened by the sea and stayed there. ".repeat(40)}</p>`;
 const EXPECTED_LINES = ["Soups: Tomato 6.00", "Soups: Onion 7.00", "Soups: Fish 9.00"];
 
 function parsePage(html: string, options = {}) {
@@ -80,6 +81,11 @@ describe("structured data", () => {
 
   it("gives way to the markup when it has no prices", async () => {
     const data = renderJsonLd({ name: "Tomate" }, { name: "Oignon" }, { name: "Poisson" });
+    expect(summarizeDraft(await parsePage(data + CARDS))).toEqual(EXPECTED_LINES);
+  });
+
+  it("gives way to a different price that the page shows", async () => {
+    const data = renderJsonLd({ name: "Onion", offers: { price: 6.5 } });
     expect(summarizeDraft(await parsePage(data + CARDS))).toEqual(EXPECTED_LINES);
   });
 
@@ -199,6 +205,11 @@ it.each([
   expect(await parsePage(CARDS.replaceAll("$", symbol))).toMatchObject({ currency });
 });
 
+it("reads a thousands point in a menu without cents", async () => {
+  const draft = await parsePage(CARDS.replace(/\$(\d)/g, "Rp $1.500"));
+  expect(summarizeDraft(draft)[0]).toBe("Soups: Tomato 6500.00");
+});
+
 describe("a shared currency symbol", () => {
   it.each([
     ["the venue's currency", "", { venueCurrency: "NZD" }, "NZD"],
@@ -248,6 +259,16 @@ it.each([
     "script_rendered",
   ],
   ["a blog that mentions a few dishes", `<title>Blog | Harbour</title>${CARDS}`, "no_items"],
+  [
+    "an article that mentions a few dishes",
+    `<script type="application/ld+json">{"@type":"BlogPosting"}</script>${STORY}${CARDS}`,
+    "no_items",
+  ],
+  [
+    "a home page with a few dishes and a link to its menu",
+    `${STORY}${CARDS}<a href="/menu">Menu</a>`,
+    "no_items",
+  ],
   [
     "the page numbers of a pictured menu",
     `<h1>Grill menu</h1>${[1, 2, 3, 4, 5, 6].map((number) => `<p>Page ${number} / 6`).join("")}`,

@@ -3,8 +3,6 @@ import { groupBy } from "../collections";
 import { createDraft } from "../create-draft";
 import { isMenu } from "../is-menu";
 import { extractMenu } from "../layout/extract-menu";
-import { HEADING_PROMINENCE, type TextRun } from "../layout/text-run";
-import { CATEGORY_WORD, MENU_WORD, OTHER_PAGE_TITLE } from "../layout/vocabulary";
 import { MenuImportError } from "../menu-import-error";
 import { countPriced, type ParsedCategory } from "../parsed-menu";
 import { extractEmbeddedMenu } from "../structured/embedded-data";
@@ -17,6 +15,7 @@ import { flattenHtml } from "./flatten-html";
 import { indexLargeRenditions } from "./images";
 import { removeMenuCopies } from "./menu-copies";
 import { mergeMenus } from "./merge-menus";
+import { getTextLength, hasOtherPurpose, listMenuTitles } from "./page-purpose";
 import { suggestUrls } from "./suggest-urls";
 
 export interface HtmlMenuOptions {
@@ -51,35 +50,25 @@ function selectMenu(
     : categories;
 }
 
-function hasMenuTitle(title: string, pageUrl: URL, runs: readonly TextRun[]): boolean {
-  const headings = runs.filter((run) => run.prominence >= HEADING_PROMINENCE).slice(0, 2);
-  const text = [title, pageUrl.pathname, ...headings.map((run) => run.text)].join(" ");
-  return MENU_WORD.test(text) || CATEGORY_WORD.test(text);
-}
-
-/** Whether a page titled "Blog", "About us" or the like only mentions a few products. */
-function isTeaser(title: string, categories: readonly ParsedCategory[]): boolean {
-  return (
-    title.split(/ [-–—|·] /).some((part) => OTHER_PAGE_TITLE.test(part)) &&
-    !MENU_WORD.test(title) &&
-    countPriced(categories) < SPARSE_MARKUP_PRODUCT_COUNT
-  );
-}
-
 /** Reads the menu in a web page without running its scripts. Throws `MenuImportError` if it has none. */
 export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): ImportDraft {
   const document = loadDocument(bytes, options.charset);
   const elementsByTag = groupBy(document.elements, (element) => element.name);
-  const [html, title, base, script] = ["html", "title", "base", "script"].map(
-    (tag) => elementsByTag.get(tag)?.[0],
-  );
+  const [html, title, base] = ["html", "title", "base"].map((tag) => elementsByTag.get(tag)?.[0]);
+  const scripts = elementsByTag.get("script") ?? [];
   const pageUrl = new URL(options.url);
   const baseUrl = resolveWebUrl(base?.attribs.href ?? "", pageUrl) ?? pageUrl;
   const suggestedUrls = suggestUrls(document.elements, pageUrl, baseUrl);
 
   const runs = flattenHtml(document);
-  const titleText = title ? getText(title) : "";
-  const isTitledMenu = hasMenuTitle(titleText, pageUrl, runs);
+  const outline = {
+    title: title ? getText(title) : "",
+    url: pageUrl,
+    runs,
+    scripts,
+    linksToMenu: suggestedUrls.length > 0,
+  };
+  const isTitledMenu = listMenuTitles(outline).length > 0;
   const categories = selectMenu(document, extractMenu(runs, isTitledMenu), isTitledMenu);
   const draft = createDraft(categories, {
     baseUrl,
@@ -87,11 +76,11 @@ export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): Impo
     languageTag: html?.attribs.lang,
     venueCurrency: options.venueCurrency,
   });
-  if (draft.categories.length > 0 && !isTeaser(titleText, categories))
+  if (draft.categories.length > 0 && !hasOtherPurpose(outline, categories))
     return { ...draft, categories: removeMenuCopies(draft.categories), suggestedUrls };
 
-  const textLength = runs.reduce((sum, run) => sum + run.text.length, 0);
-  const isScripted = script && textLength < SCRIPTED_PAGE_TEXT_LENGTH && suggestedUrls.length === 0;
+  const isScripted =
+    scripts.length > 0 && getTextLength(runs) < SCRIPTED_PAGE_TEXT_LENGTH && !outline.linksToMenu;
   throw new MenuImportError(
     isScripted ? "script_rendered" : "no_items",
     "The page lists no products",

@@ -11,7 +11,7 @@ export interface Presentation extends Pick<
   display: "none" | "formatting" | "inline" | "block";
   /** The tag and first class of the nearest structural element, for its children's styles. */
   selector: string;
-  /** Whether a `footer` here belongs to a section or card, not to the page. */
+  /** Whether a `footer` or `nav` here belongs to a section or card, not to the page. */
   isInContent: boolean;
   isInPageHeader: boolean;
   children: Map<string, Presentation>;
@@ -30,21 +30,28 @@ function createTagSet(tags: string): Set<string> {
 }
 
 const SKIPPED_TAGS = createTagSet(
-  "title script style svg template iframe select textarea nav del s strike rt",
+  "title script style svg template iframe select textarea del s strike rt",
 );
 const FORMATTING_TAGS = createTagSet("b strong i em u font big mark abbr ins bdi wbr sup sub");
 const INLINE_TAGS = createTagSet("span a small label img picture source time data noscript");
 const CONTENT_TAGS = createTagSet("main article section li");
+/** The prominence of an `h1`. */
+export const TITLE_PROMINENCE = HEADING_PROMINENCE + 5 * 0.25;
 const TAG_PROMINENCE = new Map([
-  ...[6, 5, 4, 3, 2, 1].map(
-    (level, index) => [`h${level}`, HEADING_PROMINENCE + index * 0.25] as const,
+  ...[1, 2, 3, 4, 5, 6].map(
+    (level, index) => [`h${level}`, TITLE_PROMINENCE - index * 0.25] as const,
   ),
   ...["caption", "legend", "summary", "lh"].map((tag) => [tag, 2.4] as const),
   ...["b", "strong", "th", "dt", "big"].map((tag) => [tag, BOLD_PROMINENCE] as const),
 ]);
 const MAX_PAGE_HEADER_DEPTH = 4;
 const FONT_DECLARATION = /(?:font-size|font-weight|font-style|(?<!-)color) ?:[^;]+|line-through/g;
+const TEXT_DECLARATION = /^(?:font-|color|letter-spacing|text-decoration)/;
 const BOLD_DECLARATION = /font-weight ?: ?(?:bold|[6-9]00)/;
+const SMALL_FONT_DECLARATION = /font-size ?: ?1[0-5](?:\.\d+)?px/;
+/** At least 22px, 16pt or 1.4em, or size 5 of a `font` element. */
+const LARGE_FONT_DECLARATION =
+  /font-size ?: ?(?:(?:2[2-9]|[3-9]\d)[.\d]*px|(?:1[6-9]|[2-9]\d)[.\d]*pt|(?:1\.[4-9]|[2-9])[.\d]*r?em|x+-large)|size=(?:[5-7]|\+[2-4])/;
 
 export function createRootPresentation(elements: readonly Element[]): Presentation {
   const hasCardFooters = elements.filter(({ name }) => name === "footer").length > 2;
@@ -65,7 +72,12 @@ export function createRootPresentation(elements: readonly Element[]): Presentati
 function getKind({ name, attribs, children }: Element): Traits["kind"] {
   if (FORMATTING_TAGS.has(name)) return "formatting";
   const isPlainSpan = name === "span" && !attribs.class;
-  if (isPlainSpan && attribs.style !== undefined) return "formatting";
+  if (
+    name === "span" &&
+    attribs.style !== undefined &&
+    (isPlainSpan || TEXT_DECLARATION.test(attribs.style))
+  )
+    return "formatting";
   let blockCount = 0;
   for (const child of children) {
     if (!isTag(child) || INLINE_TAGS.has(child.name) || FORMATTING_TAGS.has(child.name)) continue;
@@ -79,7 +91,8 @@ function getKind({ name, attribs, children }: Element): Traits["kind"] {
 function getVariation({ name, attribs }: Element, siblingIndex: number): string {
   const font = attribs.style?.match(FONT_DECLARATION)?.join() ?? "";
   if (name === "td") return `${siblingIndex}:${attribs.colspan ?? ""}${font}`;
-  return name === "font" ? `${font}${attribs.size ?? ""}${attribs.color ?? ""}` : font;
+  const size = attribs.size ? `size=${attribs.size}` : "";
+  return name === "font" ? `${font}${size}${attribs.color ?? ""}` : font;
 }
 
 function getDisplay(
@@ -88,13 +101,19 @@ function getDisplay(
   hints: ClassHints,
   { kind, variation }: Traits,
 ): Presentation["display"] {
-  if (SKIPPED_TAGS.has(tag) || (tag === "footer" && !parent.isInContent)) return "none";
+  if (SKIPPED_TAGS.has(tag) || ((tag === "footer" || tag === "nav") && !parent.isInContent))
+    return "none";
   // A list in the page's header is navigation, even if it features a few products.
   if (tag === "ul" && parent.isInPageHeader) return "none";
   if (hints.isIgnored && tag !== "body") return "none";
   if (variation.includes("line-through")) return "none";
   if (kind === "formatting") return kind;
   return INLINE_TAGS.has(tag) ? "inline" : "block";
+}
+
+function getFontProminence(declarations: string): number {
+  if (LARGE_FONT_DECLARATION.test(declarations)) return HEADING_PROMINENCE;
+  return BOLD_DECLARATION.test(declarations) ? BOLD_PROMINENCE : 0;
 }
 
 function createPresentation(
@@ -104,9 +123,18 @@ function createPresentation(
   traits: Traits,
 ): Presentation {
   const { kind, variation } = traits;
-  const isBold = hints.isBold || BOLD_DECLARATION.test(variation);
-  const ownProminence = TAG_PROMINENCE.get(tag) ?? (isBold ? BOLD_PROMINENCE : 0);
-  const prominence = tag === "small" ? 0 : Math.max(parent.prominence, ownProminence);
+  const ownProminence = Math.max(
+    TAG_PROMINENCE.get(tag) ?? 0,
+    hints.prominence,
+    getFontProminence(variation),
+  );
+  // Rich-text editors let body text keep a heading's tag, and only reduce its size.
+  const isReduced =
+    tag === "small" ||
+    (kind === "formatting" &&
+      SMALL_FONT_DECLARATION.test(variation) &&
+      parent.prominence >= HEADING_PROMINENCE);
+  const prominence = Math.max(isReduced ? 0 : parent.prominence, ownProminence);
   // A hint describes one piece of text, so it does not pass through a container of several.
   const roleHint = kind === "container" ? null : (hints.roleHint ?? parent.roleHint);
   const isInContent = parent.isInContent || CONTENT_TAGS.has(tag);

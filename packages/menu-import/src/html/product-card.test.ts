@@ -35,7 +35,23 @@ describe("a product's price", () => {
     ["no currency symbol, unlike the others", "9", { price: "9.00" }],
     ["a surcharge before it", "With bread for $1 more! $9", { price: "9.00", variants: [] }],
     ["allergen numbers before it", "<span>3,11</span> $9", { price: "9.00", variants: [] }],
-    ["a thousands point", "$12.500", { price: "12500.00" }],
+    ["a thousands comma", "$12,500", { price: "12500.00" }],
+    ["three digits after the menu's decimal point", "$12.500", { price: "0.00", flagged: true }],
+    ["a euro sign before the cents", "9€50", { price: "9.50" }],
+    ["a space before the cents", "9, 50 €", { price: "9.50" }],
+    ["cents in their own element", '$9<span class="price-cents">50</span>', { price: "9.50" }],
+    ["a long dash for no cents", "179,—", { price: "179.00" }],
+    [
+      "a range and one currency symbol",
+      "9 - 12 €",
+      { variants: [{ price: "9.00" }, { price: "12.00" }] },
+    ],
+    ["a saving before it", "<i>Save $2</i> $9", { price: "9.00", variants: [] }],
+    [
+      "a regular price beside it",
+      '<p class="regular-price">$12</p><p class="sale-price">$9</p>',
+      { price: "9.00", variants: [] },
+    ],
     ["a thousands space", "12 990,-", { price: "12990.00" }],
     [
       "thousands spaces and one currency symbol",
@@ -60,6 +76,11 @@ describe("a product's price", () => {
 describe("a product's photo", () => {
   it.each([
     ["the lazily loaded source", '<img src="data:image/gif;base64,AAAA" data-src="full.jpg">'],
+    ["the source that replaces a placeholder file", '<img src="wait.jpg" data-x-src="full.jpg">'],
+    [
+      "the image after an allergen symbol",
+      '<img class="allergen" src="egg.png"><img src="full.jpg">',
+    ],
     ["a CSS background", `<div style="background-image: url('full.jpg')"></div>`],
     ["a lazily loaded background", '<div data-setbg="full.jpg"></div>'],
     ["the image after an icon", '<img src="chilli.png" width="16"><img src="full.jpg">'],
@@ -86,6 +107,13 @@ describe("a product's photo", () => {
     expect(parsePage(html).categories[0]?.items[0]?.imageUrl).toBe(expected);
   });
 
+  it("is the one after its description, where no element holds the product", () => {
+    const html = renderMenu('<h3>NAME $PRICE</h3><p>DESCRIPTION</p><p><img src="PRICE.jpg"></p>');
+    expect(parsePage(html).categories[0]?.items[1]?.imageUrl).toBe(
+      "https://example.com/menu/4.00.jpg",
+    );
+  });
+
   it("is never a URL other than HTTP or HTTPS", () => {
     expect(
       parseCard('<img src="file:///photo.jpg"><h3>Chowder</h3><div>$9</div>')?.imageUrl,
@@ -95,4 +123,12 @@ describe("a product's photo", () => {
 
 it("removes decoration and allergen codes from a name", () => {
   expect(parseCard("<h3>🔥 Chowder (a, g)<sup>1</sup> –</h3><div>$9</div>")?.name).toBe("Chowder");
+});
+
+it.each(["a,c,7", "GF V", "(GF/V)", "[V]"])("removes the codes %j after a name", (codes) => {
+  expect(parseCard(`<h3>Chowder ${codes}</h3><div>$9</div>`)?.name).toBe("Chowder");
+});
+
+it.each(["B-52", "Lemonade – diet"])("keeps the whole name %j", (name) => {
+  expect(parseCard(`<h3>${name}</h3><div>$9</div>`)?.name).toBe(name);
 });

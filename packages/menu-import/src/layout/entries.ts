@@ -3,9 +3,14 @@ import { FOOD_WORD } from "./food-words";
 import { findPriceGroups, type PriceGroup } from "./price-groups";
 import { selectNames, type NamedPriceGroup } from "./select-names";
 import { createStyleProfiles, type StyleProfiles } from "./style-profiles";
-import type { Token } from "./text-run";
+import { getCommonDepth, type Token } from "./text-run";
 import { getSentenceScore, splitNameAndDescription } from "./text-shape";
-import { findUnpricedMenuNames, findUnpricedSiblings } from "./unpriced-names";
+import {
+  findNamesUnderHeading,
+  findUnpricedMenuNames,
+  findUnpricedSiblings,
+} from "./unpriced-names";
+import { isCategoryName, SURCHARGE_NAME } from "./vocabulary";
 
 /** A product's name with the prices that belong to it, if it has any. */
 export interface Entry {
@@ -26,7 +31,7 @@ function isBareNumber({ first }: PriceGroup): boolean {
 function isPriceList(entries: readonly NamedPriceGroup[], profiles: StyleProfiles): boolean {
   if (entries.length >= FEW_PRICES_COUNT) return true;
   // The total in "1 / 6", "2 / 6" and so on is no price.
-  const isConstant = new Set(entries.map(({ group }) => group.first.text)).size === 1;
+  const isConstant = new Set(entries.map(({ group }) => group.last.text)).size === 1;
   if (isConstant && entries.every(({ group }) => isBareNumber(group))) return false;
   const getPattern = ({ name, group }: NamedPriceGroup): string => name.style + group.first.style;
   const countPattern = createCounter(entries.map(getPattern));
@@ -37,31 +42,40 @@ function isPriceList(entries: readonly NamedPriceGroup[], profiles: StyleProfile
   return getRatio(entries, isRepeated) > 0.5;
 }
 
-/** Whether two names are marked up as products of one list, even if a class such as a diet differs. */
-function isSiblingEntry(left: Entry, right: Entry): boolean {
+/** Whether two entries are built alike, even if a class or a heading level differs. */
+function isSiblingEntry(
+  tokens: readonly Token[],
+  left: NamedPriceGroup,
+  { name, group }: Entry,
+): boolean {
+  if (!group || left.name.depth !== name.depth || left.name.roleHint !== name.roleHint)
+    return false;
+  if (name.roleHint === "name" && left.name.prominence === name.prominence)
+    return left.group.first.style === group.first.style;
+  const cardDepth = getCommonDepth(tokens, name.index, group.first.index);
   return (
-    left.name.roleHint === "name" &&
-    right.name.roleHint === "name" &&
-    left.name.depth === right.name.depth &&
-    left.name.prominence === right.name.prominence &&
-    left.group?.first.style === right.group?.first.style
+    cardDepth < name.depth &&
+    cardDepth === getCommonDepth(tokens, left.name.index, left.group.first.index) &&
+    cardDepth >= getCommonDepth(tokens, left.name.index, name.index) + 1
   );
 }
 
 /** Whether `entry` is a heading or a remark that states a price, as in "Sides, $4 each". */
 function isPricedRemark(
+  tokens: readonly Token[],
   { name, group }: Entry,
   next: Entry | undefined,
   profiles: StyleProfiles,
 ): boolean {
   const profile = profiles.get(name.style);
   if (!group || !profile) return false;
+  if (SURCHARGE_NAME.test(name.text)) return true;
   // "Chicken $12, Beef $14" above dishes without prices gives the options of each.
   const isOption =
     profile.distinctRatio <= 0.5 || (next?.name.roleHint === "name" && !name.roleHint);
   if (isOption && next && !next.group && next.name.style !== name.style) return true;
   if (profile.nameRatio > 0.5 && profile.nameCount > 2) return false;
-  if (next && isSiblingEntry({ name, group }, next)) return false;
+  if (next && isSiblingEntry(tokens, { name, group }, next)) return false;
   const sentenceScore = getSentenceScore(splitNameAndDescription(name.text)[0]);
   if (sentenceScore >= (profile.nameCount > 5 ? 4 : 1)) return true;
   if (!next || next.name.index - group.last.index > 3) return false;
@@ -84,6 +98,21 @@ function trimOutliers(
   return entries.slice(entries.findIndex(belongsToMenu), entries.findLastIndex(belongsToMenu) + 1);
 }
 
+/** Finds the dishes listed under `entry`, if it is a category with one price for all of them. */
+function findNamesSharingPrice(
+  tokens: readonly Token[],
+  { name, group }: Entry,
+  next: Entry | undefined,
+): Token[] {
+  if (!group || (name.roleHint !== "heading" && !isCategoryName(name.text))) return [];
+  return findNamesUnderHeading(
+    tokens,
+    name,
+    group.last.index + 1,
+    next?.name.index ?? tokens.length,
+  );
+}
+
 function createUnpricedEntry(name: Token): Entry {
   return { name, group: null };
 }
@@ -100,7 +129,8 @@ export function findEntries(
   );
   const pricedEntries = isPriceList(candidates, profiles) ? trimOutliers(candidates, profiles) : [];
 
-  if (isTitledMenu && pricedEntries.length < FEW_PRICES_COUNT) {
+  const hasFewPrices = pricedEntries.length < Math.min(FEW_PRICES_COUNT, tokens.length * 0.2);
+  if (isTitledMenu && hasFewPrices) {
     const names = findUnpricedMenuNames(tokens);
     const sharesStyle =
       pricedEntries.filter(({ name }) => name.style === names[0]?.style).length > 2;
@@ -122,7 +152,11 @@ export function findEntries(
   );
   const entries: Entry[] = [];
   for (const entry of lastToFirst) {
-    if (!isPricedRemark(entry, entries.at(-1), profiles)) entries.push(entry);
+    const next = entries.at(-1);
+    const sharingNames = findNamesSharingPrice(tokens, entry, next);
+    for (const name of sharingNames.reverse()) entries.push(createUnpricedEntry(name));
+    if (sharingNames.length === 0 && !isPricedRemark(tokens, entry, next, profiles))
+      entries.push(entry);
   }
   return { entries: entries.reverse(), profiles };
 }

@@ -1,17 +1,21 @@
-import { groupBy } from "../collections";
+import { getRatio, groupBy } from "../collections";
 import { isMenu } from "../is-menu";
 import { appendProduct, listProducts, type ParsedCategory, type ParsedPrice } from "../parsed-menu";
-import { findPhotoUrls, findStatedCategories, getCardText } from "./card-content";
+import { findPhotoUrls, getCardText } from "./card-content";
 import { createCards, type Card } from "./cards";
+import { findCategoryNames } from "./category-names";
 import { findEntries } from "./entries";
-import { findHeadings, getHeadingText } from "./headings";
+import { findHeadings } from "./headings";
 import { bindLeadingPrices } from "./leading-prices";
 import { interleaveParallelColumns } from "./parallel-columns";
 import { findPriceGroups } from "./price-groups";
 import type { StyleProfiles } from "./style-profiles";
 import type { TextRun, Token } from "./text-run";
+import { splitNameAndDescription } from "./text-shape";
 import { tokenizeRuns } from "./tokenize";
 import { isPriceQualifier } from "./vocabulary";
+
+const SAMPLE_SIZE = 40;
 
 /** Labels a row of several prices with the sizes that head their columns. */
 function applyColumnLabels(prices: ParsedPrice[], labels: readonly string[]): ParsedPrice[] {
@@ -35,16 +39,13 @@ function createCategories(
 ): ParsedCategory[] {
   const headings = findHeadings(tokens, cards, profiles);
   const photoUrls = findPhotoUrls(tokens, cards);
-  const panelCount = new Set(cards.map((card) => card.name.panelLabel).filter(Boolean)).size;
-  const prefersPanels = panelCount > headings.size;
-  const headingTextCount = new Set([...headings.values()].map(({ text }) => text)).size;
-  const statedCategories = findStatedCategories(
-    tokens,
-    cards,
-    Math.max(panelCount, headingTextCount),
-  );
+  const { names, isInterleaved } = findCategoryNames(tokens, cards, headings);
+  const usesInlineDescriptions =
+    getRatio(
+      cards.slice(0, SAMPLE_SIZE),
+      ({ name }) => splitNameAndDescription(name.text)[1] !== "",
+    ) > 0.3;
   const categories: ParsedCategory[] = [];
-  let categoryName = "";
   let categoryPrices: ParsedPrice[] = [];
   let columnLabels: string[] = [];
 
@@ -52,22 +53,15 @@ function createCategories(
     const previous = cards[index - 1];
     const next = cards[index + 1];
     const heading = headings.get(card);
-    const { panelLabel } = card.name;
-    const entersPanel = panelLabel && panelCount > 1 && panelLabel !== previous?.name.panelLabel;
     const gap = tokens.slice(heading?.index ?? (previous?.end ?? -1) + 1, card.start);
-    if (entersPanel && prefersPanels && heading?.panelLabel !== panelLabel)
-      categoryName = panelLabel.text;
-    else if (heading) categoryName = getHeadingText(tokens, heading);
-    else if (entersPanel && card.listDepth > (tokens[card.start]?.boundaryDepth ?? 0))
-      categoryName = panelLabel.text;
     if (heading) categoryPrices = findCategoryPrices(gap);
     const sizes = gap.filter((token) => token.kind === "size" && !isPriceQualifier(token.text));
     if (heading || sizes.length > 1) columnLabels = sizes.map((token) => token.text);
 
     const endIndex = next ? (headings.get(next)?.index ?? next.start) : card.end + 2;
-    const { name, description } = getCardText(tokens, card, endIndex);
+    const { name, description } = getCardText(tokens, card, endIndex, usesInlineDescriptions);
     // Spreading the card's text would give each product its own hidden class in V8, which is slow.
-    appendProduct(categories, statedCategories[index] ?? categoryName, {
+    appendProduct(categories, names[index] ?? "", {
       name,
       description,
       prices:
@@ -75,8 +69,7 @@ function createCategories(
       imageUrl: photoUrls[index] ?? null,
     });
   });
-  if (!prefersPanels && statedCategories.length === 0) return categories;
-  // In one list that filter buttons or labels divide, a category's products need not be adjacent.
+  if (!isInterleaved) return categories;
   return [...groupBy(categories, (category) => category.name)].map(([name, parts]) => ({
     name,
     products: listProducts(parts),

@@ -12,6 +12,8 @@ const MIN_BARE_SECTION_LENGTH = 6;
 /** Two of the 14 allergen numbers, such as `3,11`, look like a price with cents. */
 const ALLERGEN_NUMBERS = /^\d{1,2},1[1-4]$/;
 const PRICE_LIST_SEPARATOR = /^ ?[/|] ?$/;
+const MIN_PROSE_LENGTH = 60;
+const PROSE_AFTER_PRICE = /\p{L}{3}/u;
 
 function isCurrencySymbol(text: string): boolean {
   return text.length <= MAX_SYMBOL_LENGTH && SYMBOL_ONLY.test(text);
@@ -61,13 +63,19 @@ function findBareNumberSections(pricedRuns: readonly ScannedRun[]): ScannedRun[]
   const hasCurrency = ({ matches }: ScannedRun): boolean => matches[0]?.evidence === "currency";
   const isLoneNumber = ({ run, matches }: ScannedRun): boolean =>
     matches[0]?.amountText === run.text;
-  return splitBefore(pricedRuns.slice(pricedRuns.findIndex(hasCurrency)), hasCurrency)
+  const numbers = splitBefore(pricedRuns.slice(pricedRuns.findIndex(hasCurrency)), hasCurrency)
     .filter((section) => section.length > MIN_BARE_SECTION_LENGTH)
     .flatMap((section) => [
       ...groupBy(section.filter(isLoneNumber), ({ run }) => run.style).values(),
     ])
     .filter((sameStyle) => sameStyle.length >= MIN_BARE_SECTION_LENGTH)
     .flat();
+  // A style that also occurs beside prices with a currency shows something else, such as allergens.
+  const countInSections = createCounter(numbers.map(({ run }) => run.style));
+  const countInDocument = createCounter(
+    pricedRuns.filter(isLoneNumber).map(({ run }) => run.style),
+  );
+  return numbers.filter(({ run }) => countInSections(run.style) > countInDocument(run.style) * 0.7);
 }
 
 /** Finds the tags that lack the currency or cents of most others in their style. */
@@ -110,6 +118,7 @@ function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
       if (match.evidence === "currency") {
         // A rare word is more likely a unit or part of a name, as in "6 ft sub".
         const symbol = match.currencySymbol.toLowerCase();
+        if (match.end - match.start === run.text.length && symbol.length > 2) return true;
         return !/^(?!eur)[a-z]+$/.test(symbol) || countSymbol(symbol) > allMatches.length * 0.1;
       }
       if (run.roleHint === "price" || isInPriceList(scannedRun, matchIndex)) return true;
@@ -173,6 +182,19 @@ function removeMentionedPrices(runs: readonly TextRun[], pricedRuns: readonly Sc
   }
 }
 
+/** Removes the prices in a few sentences, such as an answer or a footnote, of a menu that lists its own. */
+function removePricesInProse(pricedRuns: readonly ScannedRun[]): void {
+  const listedRuns = pricedRuns.filter(({ matches }) => matches.length > 0);
+  const sentences = listedRuns.filter(
+    ({ run, matches }) =>
+      run.text.length > MIN_PROSE_LENGTH &&
+      PROSE_AFTER_PRICE.test(run.text.slice(matches[0]?.end)) &&
+      /(?: \p{Ll}+){2} $/u.test(run.text.slice(0, matches[0]?.start)),
+  );
+  if (sentences.length > listedRuns.length * 0.2) return;
+  for (const sentence of sentences) sentence.matches = [];
+}
+
 /** Pairs each run with the product prices in it. */
 export function locatePrices(sourceRuns: readonly TextRun[]): ScannedRun[] {
   const runs = joinPriceFragments(sourceRuns);
@@ -186,5 +208,6 @@ export function locatePrices(sourceRuns: readonly TextRun[]): ScannedRun[] {
   removeNumberSeries(runs, pricedRuns);
   removeUnconventionalPrices(pricedRuns);
   removeMentionedPrices(runs, pricedRuns);
+  removePricesInProse(pricedRuns);
   return scannedRuns;
 }

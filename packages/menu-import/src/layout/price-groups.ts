@@ -54,7 +54,7 @@ export function findPriceGroups(tokens: readonly Token[]): PriceGroup[] {
       groups.push(openGroup);
     }
     const labelsPrecede = tokens[openGroup.first.index - 1]?.kind === "size";
-    const label = findSizeLabel(tokens, token.index, labelsPrecede ? -1 : 1);
+    const label = token.price.label || findSizeLabel(tokens, token.index, labelsPrecede ? -1 : 1);
     openGroup.last = token;
     openGroup.prices.push({ ...token.price, label });
   }

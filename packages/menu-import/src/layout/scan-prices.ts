@@ -23,6 +23,7 @@ const DIGIT = /\d/g;
 const NUMBER = new RegExp(
   [
     /\d+€\d\d(?![\d.,€])/, // 9€50
+    /(?<![\d,] ?)\d\d?, (?:00|[5-9]\d)(?= ?€)/, // 9, 50 €
     /\d{1,3}(?: \d\d0)+(?:,\d\d)?(?=[.,] ?[-–]| ?[^\d\s.,/|])/, // 2 500 Ft
     /(?<=^\D{0,3})(?:\d \d{3}|\d{2,3} \d00)(?:,\d\d)?(?![\d.])/, // 1 295, where no name precedes it
     /\d+(?:[.,']\d+)*(?:k(?![\wč]))?/, // 1.234,50 or 25k
@@ -34,18 +35,23 @@ const NUMBER = new RegExp(
 );
 const SYMBOL_BEFORE = new RegExp(`(?<![a-z](?=[a-z]))${SYMBOL}[.:]? ?$`, "i");
 const MAX_PREFIX_LENGTH = 10;
-const SYMBOL_AFTER = new RegExp(`(?:[.,][-–]+)? ?${SYMBOL}|[.,] ?[-–]+`, "iy");
+/** `9 €` or `9,-`, but not the start of a date range such as `3. - 7. 8.` */
+const SYMBOL_AFTER = new RegExp(
+  `(?:[.,][-–—]+)? ?${SYMBOL}|[.,] ?[-–—]+(?! ?\\d+\\. ?\\d+\\.)`,
+  "iy",
+);
 const UNMARKED_NUMBER = / ?\d[\d.,]*(?:$| ?[/|])/y;
 const TIME_RANGE =
   /(?:[01]?\d|2[0-3])[.:][03]0 ?(?:[-–—]|bis|to|tot|till|à|a) ?(?:[01]?\d|2[0-4])[.:][03]0/;
+const PRICE_RANGE = /^\d{1,3}(?:[.,]\d\d?)? ?[-–] ?\d{1,3}(?:[.,]\d\d?)? ?(\p{Sc})$/u;
 const SERVING_COUNT_PREFIX = /(?:\(for|serves|feeds) $/i;
 const DATE = /\b(?:19[1-9]|20[0-3])[1-9]\b|\b20[12]0\b/;
 /** After a number without a currency, these end the price. */
 const PRICE_END = new RegExp(
   [
-    /[.)*]*$| ?[/|•·]/, // the end of the text, or a list separator
+    /[.)*~+\]]*$| ?[/|•·]/, // the end of the text, or a list separator
     /(?:[ ,(]+(?:v|vg|ve|gf|df)\)?)+$/, // diet marks
-    / (?:each|ea|pp|per \w+|kn|lek[eë]?|تومان)\.?$/, // a qualifier, or a local unit of money
+    / (?:each|ea|pp|per \w+)\.?$/, // a qualifier
     / (?:glass|bottle|btl|cup|bowl|half|full|small|medium|large|sm|md|lg)(?:$| ?[/|\d])/, // a size
   ]
     .map((pattern) => pattern.source)
@@ -80,6 +86,14 @@ function classifyNumber(
   previousEnd: number,
 ): PriceMatch | null {
   const end = start + amountText.length;
+  if (amountText.includes("€"))
+    return {
+      start,
+      end,
+      amountText: amountText.replace("€", "."),
+      currencySymbol: "€",
+      evidence: "currency",
+    };
   const hasCents = /^(?:\d+|\d{1,3}[.,]\d{3})?[.,]\d\d$|\dk$|^\d+[.,]\d00$/i.test(amountText);
 
   const textBefore = text.slice(Math.max(previousEnd, start - MAX_PREFIX_LENGTH), start);
@@ -101,11 +115,15 @@ function classifyNumber(
     return {
       start,
       end: end + suffix.length,
-      amountText,
+      amountText: amountText.replace(", ", ","),
       currencySymbol: suffixSymbol,
       evidence: "currency",
     };
   }
+
+  const [, rangeSymbol] = (start === 0 && PRICE_RANGE.exec(text)) || [];
+  if (rangeSymbol)
+    return { start, end, amountText, currencySymbol: rangeSymbol, evidence: "currency" };
 
   const isPartOfCode = /(?:[\p{L}#]|\d[:-])$/u.test(text.slice(Math.max(0, start - 2), start));
   if (isPartOfCode || matchPattern(UNIT_SUFFIX, text, end)) return null;

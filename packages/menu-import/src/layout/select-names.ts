@@ -8,6 +8,7 @@ import {
   type Token,
 } from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
+import { isCategoryName } from "./vocabulary";
 
 interface Candidate {
   token: Token;
@@ -24,6 +25,7 @@ export interface NamedPriceGroup {
 }
 
 const MAX_CANDIDATES_PER_SIDE = 12;
+const MIN_NAME_RECURRENCE = 0.5;
 const MIN_TITLE_LIST_LENGTH = 3;
 /** An amount that remains in a text token was rejected as a product's price. */
 const SURCHARGE_AMOUNT = /[$£€] ?\d[\d.,]*$/;
@@ -92,13 +94,14 @@ function listsTitles(candidates: readonly Candidate[]): boolean {
   );
 }
 
-function scoreAppearance({ token, isInCard }: Candidate): number {
+function scoreAppearance({ token, isInCard, offset }: Candidate): number {
   const [name] = splitNameAndDescription(token.text);
   return (
     Math.min(2, token.prominence * 1.5) +
     (token.roleHint ? ROLE_HINT_SCORES[token.roleHint] : 0) +
     (isUppercase(name) ? 0.5 : 0) +
     (SURCHARGE_AMOUNT.test(name) ? -3 : 0) +
+    (!isInCard && offset < -1 && isCategoryName(name) ? -1.5 : 0) +
     (isInCard ? 1.5 : 0) -
     getSentenceScore(name) * (token.prominence > 0 || token.roleHint === "name" ? 0.4 : 1)
   );
@@ -120,6 +123,8 @@ interface Tally {
 interface StyleTally extends Tally {
   /** The number of price groups that have a candidate in this style. */
   groupCount: number;
+  /** The number of those groups that directly follow another. */
+  consecutiveCount: number;
   lastGroupIndex: number;
   texts: Set<string>;
   uppercaseCount: number;
@@ -129,6 +134,47 @@ type GetStyleTally = (style: string) => StyleTally;
 
 function isVaried({ texts, candidateCount }: StyleTally): boolean {
   return texts.size >= candidateCount * 0.3;
+}
+
+/** Returns how often a style recurs from one price to the next, as a name's does and no heading's. */
+function getRecurrence({ consecutiveCount, groupCount }: StyleTally): number {
+  return consecutiveCount / (groupCount + 1);
+}
+
+/** Whether `outer` heads the section that the later candidate `inner` is a name in. */
+function headsSection(outer: Candidate, inner: Candidate, getStyleTally: GetStyleTally): boolean {
+  if (outer.isInCard || inner.offset <= outer.offset) return false;
+  const { style, depth, prominence } = outer.token;
+  const tally = getStyleTally(style);
+  const isInnerTitle = inner.token.prominence >= HEADING_PROMINENCE;
+  if (inner.token.style === style) {
+    // Page builders give headings and names one style, and at most nest the names deeper.
+    if (inner.isInCard && inner.token.depth > depth) return true;
+    const isOncePerProduct = tally.candidateCount < tally.groupCount * 1.4;
+    return isInnerTitle && isOncePerProduct && inner.token.boundaryDepth < depth;
+  }
+  if (isInnerTitle && inner.isInCard && inner.token.depth > depth + 1) return true;
+  if (getRecurrence(tally) >= MIN_NAME_RECURRENCE || prominence <= inner.token.prominence)
+    return false;
+  if (isInnerTitle) return inner.offset < 0;
+  // Plain text that recurs beside prices is a list of names, or of options if it repeats itself.
+  const innerTally = getStyleTally(inner.token.style);
+  return (
+    inner.isInCard &&
+    tally.consecutiveCount === 0 &&
+    innerTally.texts.size > innerTally.candidateCount * 0.7 &&
+    getRecurrence(innerTally) >= MIN_NAME_RECURRENCE
+  );
+}
+
+/** Whether `token` continues a line without standing out from it, as a code or a mark does. */
+function continuesLine(token: Token, previous: Token | undefined): boolean {
+  return (
+    !token.startsLine &&
+    previous?.index === token.index - 1 &&
+    previous.prominence >= token.prominence &&
+    previous.roleHint === token.roleHint
+  );
 }
 
 /** Scores by appearance and by repetition: a name's style occurs beside most prices, a heading's few. */
@@ -148,15 +194,16 @@ function scoreCandidates(candidates: readonly Candidate[], getStyleTally: GetSty
     ({ token, isInCard }) => isInCard && token.prominence >= HEADING_PROMINENCE,
   );
   let orderBonus = 1;
-  for (const candidate of candidates) {
+  candidates.forEach((candidate, index) => {
     const { token, isInCard } = candidate;
     const tally = getStyleTally(token.style);
     const { groupCount, candidateCount, uppercaseCount } = tally;
-    // Page builders give headings and names one style, and only nest the names deeper.
-    const isAboveCard = !isInCard && cardTitle && token.depth < cardTitle.token.depth - 1;
-    const coverage = isAboveCard ? 0 : groupCount / (isInCard ? maxCountInCard : maxCount);
+    const coverage = candidates.some((other) => headsSection(candidate, other, getStyleTally))
+      ? 0
+      : Math.max(getRecurrence(tally), groupCount / (isInCard ? maxCountInCard : maxCount));
     const rarityPenalty = Math.max(0, 1 - coverage / 0.8) * (isInCard ? 3 : 5);
     candidate.score = scoreAppearance(candidate) - rarityPenalty;
+    if (continuesLine(token, candidates[index - 1]?.token)) candidate.score -= 1;
     if (candidates.some((other) => other !== candidate && other.token.style === token.style))
       candidate.score += scoreLetterCase(token.text, uppercaseCount / candidateCount);
     if (!isVaried(tally) && (hasVariedText || candidate !== cardTitle)) {
@@ -165,7 +212,7 @@ function scoreCandidates(candidates: readonly Candidate[], getStyleTally: GetSty
       candidate.score += orderBonus;
       orderBonus = 0;
     }
-  }
+  });
 }
 
 function getWinRate({ winCount, candidateCount }: Tally): number {
@@ -185,7 +232,8 @@ export function selectNames(
     candidateCount: 0,
     winCount: 0,
     groupCount: 0,
-    lastGroupIndex: -1,
+    consecutiveCount: 0,
+    lastGroupIndex: -Infinity,
     texts: new Set(),
     uppercaseCount: 0,
   }));
@@ -200,6 +248,7 @@ export function selectNames(
       const tally = getStyleTally(token.style);
       tally.candidateCount++;
       if (tally.lastGroupIndex !== index) tally.groupCount++;
+      if (tally.lastGroupIndex === index - 1) tally.consecutiveCount++;
       tally.lastGroupIndex = index;
       tally.texts.add(token.text);
       if (isUppercase(token.text)) tally.uppercaseCount++;

@@ -1,4 +1,4 @@
-import { createCounter, findMaxBy, getRatio, groupBy } from "../collections";
+import { createCounter, getRatio, groupBy } from "../collections";
 import { findListHeight, type Token } from "./text-run";
 import { isUppercase } from "./text-shape";
 
@@ -16,23 +16,31 @@ export interface StyleProfile {
 
 export type StyleProfiles = ReadonlyMap<string, StyleProfile>;
 
-/** Names in a scattered style, such as each category's first, are in the same lists as the others. */
-function adoptMainListHeight(profiles: StyleProfiles, names: readonly Token[]): void {
+/**
+ * Names in a scattered style, such as each category's first or those with a numbered class, are in
+ * the same lists as the other names at their depth. Options, which repeat their text, are not.
+ */
+function shareListHeights(
+  tokens: readonly Token[],
+  profiles: StyleProfiles,
+  names: readonly Token[],
+): void {
   if (profiles.size < 2) return;
-  const mainName = findMaxBy(names, ({ style }) => profiles.get(style)?.nameCount ?? 0);
-  const mainHeight = mainName && profiles.get(mainName.style)?.listHeight;
-  if (!mainHeight) return;
   const countAdjacent = createCounter(
     names.filter(({ style }, index) => style === names[index + 1]?.style).map(({ style }) => style),
   );
-  for (const { style, depth } of names) {
-    const profile = profiles.get(style);
-    if (
-      profile?.listHeight &&
-      depth === mainName.depth &&
-      countAdjacent(style) < profile.nameCount / 2
-    )
-      profile.listHeight = Math.min(profile.listHeight, mainHeight);
+  const variedNames = names.filter(({ style }) => (profiles.get(style)?.distinctRatio ?? 0) > 0.5);
+  for (const peers of groupBy(variedNames, (name) => `${name.depth} ${name.prominence}`).values()) {
+    const sharedHeight =
+      findListHeight(
+        tokens,
+        peers.map(({ index }) => index),
+      ) ?? Infinity;
+    for (const { style } of peers) {
+      const profile = profiles.get(style);
+      if (profile?.listHeight && countAdjacent(style) < profile.nameCount / 2)
+        profile.listHeight = Math.min(profile.listHeight, sharedHeight);
+    }
   }
 }
 
@@ -57,6 +65,6 @@ export function createStyleProfiles(
       ),
     });
   }
-  adoptMainListHeight(profiles, names);
+  shareListHeights(tokens, profiles, names);
   return profiles;
 }

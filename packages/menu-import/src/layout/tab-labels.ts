@@ -1,53 +1,70 @@
-import { splitBefore } from "../collections";
+import { getRatio, groupBy, splitBefore } from "../collections";
 import type { Card } from "./cards";
-import { getCommonDepth, type Token } from "./text-run";
+import { FOOD_WORD } from "./food-words";
+import { getCommonDepth, HEADING_PROMINENCE, type Token } from "./text-run";
+import { isCategoryName } from "./vocabulary";
 
-const MAX_LABEL_COUNT = 30;
-const MIN_CONTROL_ROW_LENGTH = 3;
+const MAX_LABEL_LENGTH = 35;
+const MAX_SINGLE_CARD_PANEL_RATIO = 0.4;
+/** So few texts can equal the number of panels by chance. */
+const MAX_AMBIGUOUS_ROW_LENGTH = 3;
 
-/** Returns `label` with the adjacent tokens that satisfy `isLabel`. */
-function getLabelRow(
-  tokens: readonly Token[],
-  label: Token,
-  isLabel: (token?: Token) => boolean,
-): Token[] {
-  let start = label.index;
-  let end = label.index + 1;
-  while (isLabel(tokens[start - 1]) && end - start < MAX_LABEL_COUNT) start--;
-  while (isLabel(tokens[end]) && end - start < MAX_LABEL_COUNT) end++;
-  return tokens.slice(start, end);
+function namesFood({ text }: Token): boolean {
+  return isCategoryName(text) || FOOD_WORD.test(text);
 }
 
-/** Whether `token` is one of several links or buttons, none of which heads the products after it. */
-export function isInControlRow(tokens: readonly Token[], token: Token): boolean {
-  const isSibling = (other?: Token): boolean =>
-    other?.kind === "text" &&
-    other.isControl &&
-    other.depth === token.depth &&
-    other.prominence === token.prominence;
-  return token.isControl && getLabelRow(tokens, token, isSibling).length >= MIN_CONTROL_ROW_LENGTH;
+/** Whether `labels` are short, and in an element of their own with no heading before `card`. */
+function isLabelRow(tokens: readonly Token[], labels: readonly Token[], card: Card): boolean {
+  const [first] = labels;
+  const last = labels.at(-1);
+  if (!first || !last || first === last) return false;
+  return (
+    getCommonDepth(tokens, first.index, last.index) >
+      getCommonDepth(tokens, last.index, card.start) &&
+    labels.every(({ text }) => text.length <= MAX_LABEL_LENGTH && /\p{L}/u.test(text)) &&
+    (labels.length > MAX_AMBIGUOUS_ROW_LENGTH || labels.some(namesFood)) &&
+    tokens
+      .slice(last.index + 1, card.start)
+      .every(({ prominence }) => prominence < HEADING_PROMINENCE)
+  );
 }
 
-/** Where a heading is in a row of labels, and as many panels follow, gives each panel its label. */
+/** Splits `cards` by the children of their nearest common ancestor. */
+function splitIntoPanels(tokens: readonly Token[], cards: readonly Card[]): Card[][] {
+  const depths = new Map(
+    cards.map((card, index) => [
+      card,
+      getCommonDepth(tokens, cards[index - 1]?.end ?? card.start, card.start),
+    ]),
+  );
+  const panelDepth = Math.min(...new Set(depths.values()));
+  return splitBefore(cards, (card) => depths.get(card) === panelDepth);
+}
+
+/**
+ * Where `gap` holds a row of labels and as many panels of `cards` follow it, returns the label of
+ * each panel by its first card.
+ */
 export function findTabLabels(
   tokens: readonly Token[],
+  gap: readonly Token[],
   cards: readonly Card[],
-  headings: ReadonlyMap<Card, Token>,
-): Map<Card, Token> {
-  const tabLabels = new Map<Card, Token>();
-  for (const section of splitBefore(cards, (card) => headings.has(card))) {
-    const heading = section[0] && headings.get(section[0]);
-    if (!heading) continue;
-    const labels = getLabelRow(tokens, heading, (token) => token?.style === heading.style);
-    const depths = section
-      .slice(1)
-      .map((card, index) => getCommonDepth(tokens, section[index]?.end ?? 0, card.start));
-    const panelDepth = Math.min(...depths);
-    const panelStarts = section.filter(
-      (_card, index) => index === 0 || depths[index - 1] === panelDepth,
-    );
-    if (panelStarts.length !== labels.length || panelStarts.length === section.length) continue;
-    panelStarts.forEach((card, index) => tabLabels.set(card, labels[index] ?? heading));
-  }
-  return tabLabels;
+): Map<Card, string> {
+  const [firstCard] = cards;
+  const texts = gap.filter(({ kind }) => kind === "text" || kind === "size");
+  if (!firstCard || texts.length < 2) return new Map();
+  const panels = splitIntoPanels(tokens, cards);
+  if (getRatio(panels, ({ length }) => length === 1) > MAX_SINGLE_CARD_PANEL_RATIO)
+    return new Map();
+  const rows = [
+    ...groupBy(texts, ({ prominence, depth }) => `${prominence} ${depth}`).values(),
+    ...groupBy(
+      texts.filter(({ roleHint }) => roleHint),
+      ({ roleHint }) => roleHint,
+    ).values(),
+  ];
+  const labels = rows.findLast(
+    (row) => row.length === panels.length && isLabelRow(tokens, row, firstCard),
+  );
+  return new Map(labels?.map(({ text }, index) => [panels[index]?.[0] ?? firstCard, text]));
 }

@@ -32,6 +32,8 @@ export interface TextRun {
    */
   boundaryDepth: number;
   panelLabel: PanelLabel | null;
+  /** The title of the table column that holds this run's price. */
+  priceLabel?: string;
 }
 
 /** A run, or the part of one before, between or after its prices. */

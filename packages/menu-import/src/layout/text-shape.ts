@@ -26,16 +26,30 @@ export function getSentenceScore(text: string): number {
   );
 }
 
-/** Splits text such as `Margherita – tomato, basil` into a name and a description. */
-export function splitNameAndDescription(text: string): [name: string, description: string] {
+/**
+ * Splits text such as `Margherita – tomato, basil` into a name and a description. Unless
+ * `expectsDescription` is set, the second part must read like one.
+ */
+export function splitNameAndDescription(
+  text: string,
+  expectsDescription = false,
+): [name: string, description: string] {
   const separator = NAME_SEPARATOR.exec(text.slice(0, LIMITS.nameLength));
   const title = text.slice(0, separator?.index);
   if (separator && /\p{L}{3}/u.test(title) && !OPEN_BRACKET.test(title)) {
     const description = text.slice(separator.index + separator[0].length);
-    if (getSentenceScore(description) >= 0.5) return [title, description];
+    // One word, as in "Lemonade – diet", tells products apart.
+    if (
+      /[ ,，、]/.test(description) &&
+      (expectsDescription || getSentenceScore(description) >= 0.5)
+    )
+      return [title, description];
   }
-  const name = text.length > 35 ? UPPERCASE_NAME.exec(text.slice(0, 80))?.[1] : undefined;
-  return name && name.length > 4 && text.length - name.length > 20
+  const name =
+    expectsDescription || text.length > 35
+      ? UPPERCASE_NAME.exec(text.slice(0, 80))?.[1]
+      : undefined;
+  return name && name.length > 4 && (expectsDescription || text.length - name.length > 20)
     ? [name, text.slice(name.length + 1)]
     : [text, ""];
 }

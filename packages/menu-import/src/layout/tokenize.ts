@@ -1,4 +1,4 @@
-import { getRatio, groupBy } from "../collections";
+import { getRatio, groupBy, memoize } from "../collections";
 import type { ParsedPrice } from "../parsed-menu";
 import { locatePrices } from "./locate-prices";
 import { HEADING_PROMINENCE, type TextRun, type Token } from "./text-run";
@@ -7,15 +7,23 @@ import { CONTROL_TEXT, isPriceQualifier, isSizeText } from "./vocabulary";
 
 /** Product numbers (`12a.`, `#4`, `A1`) and allergen codes (`(a, g)`, `1,3,7`). */
 const CODE =
-  /^(?:(?:#|N[or]\.? ?)?[A-Z]{0,2}-?\d{1,3} ?[a-f]?[.):]?|\(?\w{1,2}(?: ?, ?\w{1,2})+\)?|\((?![SML]\))\w{1,2}\))$/;
+  /^(?:(?:#|N[or]\.? ?)?[A-Z]{0,2}-?\d{1,3} ?[a-f]?[.):]?|\(?\w{1,2}(?: ?, ?\w{1,2})+\)?|\((?![SML]\))\w{1,2}\)|[一二三四五六七八九十]+、)$/;
 const LEADERS = /(?:[._…·] ?){2,}|…/g;
 const QUANTITY = /^\d[,.]\d+ ?l$/i;
 const ALPHANUMERIC = /[\p{L}\p{N}]/u;
 
-function classifyText(text: string, run: TextRun): "text" | "size" | null {
+function classifyText(
+  text: string,
+  run: TextRun,
+  isCodeStyle: (style: string) => boolean,
+): "text" | "size" | null {
   if (!ALPHANUMERIC.test(text) || CONTROL_TEXT.test(text)) return null;
-  if (CODE.test(text) && !QUANTITY.test(text)) return null;
   const isTitle = run.prominence >= HEADING_PROMINENCE && text === run.text;
+  if (CODE.test(text) && !QUANTITY.test(text)) {
+    // "B-52" is a name if the other text in its style is.
+    const mayBeName = /^[A-Z]/.test(text) && run.startsLine && (isTitle || run.roleHint === "name");
+    return mayBeName && !isCodeStyle(run.style) ? "text" : null;
+  }
   return !isTitle && isSizeText(text) ? "size" : "text";
 }
 
@@ -41,6 +49,11 @@ function findSizesUsedAsNames(tokens: readonly Token[]): Token[] {
 /** Splits `runs` into text, size, price and image tokens, and drops numbering and decoration. */
 export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
   const tokens: Token[] = [];
+  let runsByStyle: Map<string, TextRun[]> | undefined;
+  const isCodeStyle = memoize((style: string) => {
+    runsByStyle ??= groupBy(runs, (run) => run.style);
+    return getRatio(runsByStyle.get(style) ?? [], ({ text }) => CODE.test(text)) > 0.2;
+  });
   // The boundary before dropped text carries over to the next token.
   let boundaryDepth = 0;
   let startsLine = true;
@@ -68,7 +81,7 @@ export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
   function addText(run: TextRun, start: number, end = run.text.length): void {
     if (start === end) return;
     const text = run.text.slice(start, end).replace(LEADERS, " ").trim();
-    const kind = text && classifyText(text, run);
+    const kind = text && classifyText(text, run, isCodeStyle);
     if (kind) addToken(run, kind, text);
   }
 
@@ -79,7 +92,8 @@ export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
     let offset = 0;
     for (const { start, end, amountText, currencySymbol } of matches) {
       addText(run, offset, start);
-      addToken(run, "price", run.text.slice(start, end), { label: "", amountText, currencySymbol });
+      const label = run.priceLabel ?? "";
+      addToken(run, "price", run.text.slice(start, end), { label, amountText, currencySymbol });
       offset = end;
     }
     addText(run, offset);

@@ -1,13 +1,14 @@
 import { findMaxBy, getRatio, groupBy } from "../collections";
 import { FOOD_WORD } from "./food-words";
 import type { StyleProfiles } from "./style-profiles";
-import { HEADING_PROMINENCE, type Token } from "./text-run";
+import { getCommonDepth, HEADING_PROMINENCE, type Token } from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
-import { CATEGORY_WORD } from "./vocabulary";
+import { CATEGORY_WORD, isCategoryName } from "./vocabulary";
 
 const MIN_UNPRICED_MENU_SIZE = 8;
 const LONG_UNPRICED_MENU_SIZE = 20;
-const SAMPLE_SIZE = 100;
+const MIN_SHARED_PRICE_COUNT = 3;
+const SAMPLE_SIZE = 50;
 const MAX_DISTANCE_FROM_PRICED_NAMES = 12;
 
 /** Returns the index of the furthest text that continues the list of `name` in one direction. */
@@ -32,6 +33,24 @@ function getMinNameRatio(token: Token, nameDepths: ReadonlyMap<string, number>):
   return token.prominence > 0 ? 0.6 : 0.8;
 }
 
+/** Where a menu starts with a bare title in the style of its names, removes all such titles. */
+function removeHeadings(
+  tokens: readonly Token[],
+  siblings: Token[],
+  pricedNames: readonly Token[],
+): Token[] {
+  const nameIndexes = new Set(pricedNames.map(({ index }) => index));
+  const isBareTitle = ({ index, style }: Token): boolean =>
+    nameIndexes.has(index + 1) &&
+    tokens[index + 1]?.style === style &&
+    (tokens[index - 1]?.style !== style || tokens[index - 1]?.kind !== "text");
+  const firstTitle = tokens[(pricedNames[0]?.index ?? 0) - 1];
+  const products = siblings.filter((token) => !isBareTitle(token));
+  return firstTitle && isBareTitle(firstTitle) && siblings.length - products.length > 1
+    ? products
+    : siblings;
+}
+
 /** Finds the names without a price in a priced menu: text presented exactly like the priced names. */
 export function findUnpricedSiblings(
   tokens: readonly Token[],
@@ -42,7 +61,7 @@ export function findUnpricedSiblings(
   const nameDepths = new Map(names.map(({ style, depth }) => [style, depth]));
   const start = findListEnd(tokens, names[0], -1) - MAX_DISTANCE_FROM_PRICED_NAMES;
   const end = findListEnd(tokens, names.at(-1), 1) + MAX_DISTANCE_FROM_PRICED_NAMES;
-  return tokens.filter((token) => {
+  const siblings = tokens.filter((token) => {
     const profile = profiles.get(token.style);
     if (token.kind !== "text" || !profile || nameSet.has(token)) return false;
     if (profile.nameCount < 3 || profile.listHeight === null) return false;
@@ -54,19 +73,58 @@ export function findUnpricedSiblings(
         (previous?.style === token.style || previous?.kind === "price")) ||
       (next?.style === token.style && next.boundaryDepth > listDepth);
     if (sharesCard || /\+ ?\p{Sc}?\d/u.test(token.text)) return false;
+    if (isUppercase(token.text) && profile.uppercaseRatio < 0.3) return false;
     if (token.roleHint === "name" && profile.nameRatio > 0.6)
       return token.index >= start && token.index <= end + MAX_DISTANCE_FROM_PRICED_NAMES;
-
-    const isHeading =
-      (isUppercase(token.text) && profile.uppercaseRatio < 0.3) || CATEGORY_WORD.test(token.text);
     return (
       token.index >= start &&
       token.index <= end &&
       profile.nameRatio > getMinNameRatio(token, nameDepths) &&
       getSentenceScore(token.text) < 1 &&
-      !isHeading
+      ((next?.kind === "text" && next.roleHint === "price") || !isCategoryName(token.text))
     );
   });
+  return removeHeadings(tokens, siblings, names);
+}
+
+/** Finds the names between a category's `heading` with one price and the text at `endIndex`. */
+export function findNamesUnderHeading(
+  tokens: readonly Token[],
+  heading: Token,
+  startIndex: number,
+  endIndex: number,
+): Token[] {
+  const following = tokens.slice(startIndex, endIndex);
+  const sectionDepth = Math.ceil(getCommonDepth(tokens, heading.index, startIndex));
+  const sectionEnd = following.findIndex(
+    ({ text, boundaryDepth, prominence }) =>
+      Math.ceil(boundaryDepth) < sectionDepth ||
+      prominence >= (heading.prominence || Infinity) ||
+      isCategoryName(text),
+  );
+  const titles = following
+    .slice(0, sectionEnd < 0 ? undefined : sectionEnd)
+    .filter(
+      ({ kind, startsLine, isControl, roleHint, text }) =>
+        kind === "text" &&
+        startsLine &&
+        !isControl &&
+        (roleHint ?? "name") === "name" &&
+        getSentenceScore(splitNameAndDescription(text)[0]) < 0.5,
+    );
+  const names = titles.filter(({ style }) => style === titles[0]?.style);
+  return names.length >= MIN_SHARED_PRICE_COUNT ? names : [];
+}
+
+/** Removes the descriptions from text in which they alternate with names of the same style. */
+function removeDescriptions(sameStyle: Token[]): Token[] {
+  if (sameStyle.length < MIN_UNPRICED_MENU_SIZE * 2) return sameStyle;
+  const scores = sameStyle.map(({ text }) => getSentenceScore(text));
+  const names = sameStyle.filter(({ index }, position) => {
+    const followsTitle = sameStyle[position - 1]?.index === index - 1 && scores[position - 1] === 0;
+    return !followsTitle || scores[position] === 0;
+  });
+  return names.length < sameStyle.length * 0.7 ? names : sameStyle;
 }
 
 /** Whether text of one style reads like a list of dishes. */
@@ -100,7 +158,7 @@ export function findUnpricedMenuNames(tokens: readonly Token[]): Token[] {
   const texts = tokens.filter(
     (token) => token.kind === "text" && !token.isControl && (token.roleHint ?? "name") === "name",
   );
-  const styleGroups = [...groupBy(texts, (token) => token.style).values()];
+  const styleGroups = [...groupBy(texts, (token) => token.style).values()].map(removeDescriptions);
   const candidates = styleGroups.filter((sameStyle) => isDishList(tokens, sameStyle));
   const best = findMaxBy(candidates, (sameStyle) => {
     const isEmphasized = sameStyle.some(

@@ -5,7 +5,7 @@ export function joinAlternatives(words: string): string {
 }
 
 const UNITS = joinAlternatives(`
-  fl oz ounces? lbs? kg gr? grs grams? ml cl dl lt? ltr lit(?:er|re|ro)s? vol cc cm inch(?:es)?
+  fl oz ounces? lbs? kg gr? grs grams? ml cl dl lt? ltr lit lit(?:er|re|ro)s? vol cc cm inch(?:es)?
   pcs? pieces? pièces? pz pzas? uds? st stk stück stuks? ks szt db adet шт гр? мл л 個 本 人前
 `);
 
@@ -61,6 +61,22 @@ export const MONTH = new RegExp(
   "i",
 );
 
+export const COLUMN_TITLE = new RegExp(
+  `^(?:${joinAlternatives(`
+    items? name dish product description n[or]\\.? gericht produkt beschreibung zutaten
+    nom produit nombre producto descripción nome prodotto produto
+  `)})$`,
+  "i",
+);
+
+/** The title of a column whose plain numbers are not prices. */
+export const QUANTITY_TITLE = new RegExp(
+  `^(?:${joinAlternatives(`
+    weight calories kcal qty gewicht poids peso waga gramáž gramaj выход вес вага
+  `)})(?:$|,| \\()`,
+  "i",
+);
+
 export const MARKET_PRICE = new RegExp(
   `(?:^|[ .…($])(${joinAlternatives(`
     market_price market_value mkt\\.?(?:_price)? m[./]?p a\\.?q p\\.?o\\.?a s/m seasonal_price
@@ -72,7 +88,7 @@ export const MARKET_PRICE = new RegExp(
 
 /** Text before an amount that makes it a surcharge or a fee. */
 export const SURCHARGE_PREFIX = new RegExp(
-  `[+＋] ?$|プラス|(?:\\([^)]*|\\. )extra (?!large)[^.)]*$|(?:^|[ (*])(?:${joinAlternatives(`
+  `[+＋] ?$|\\bsave:? $|プラス|(?:\\([^)]*|\\. )extra (?!large)[^.)]*$|(?:^|[ (*])(?:${joinAlternatives(`
     add(?!_to_(?:cart|bag|basket|order)) substitute additional surcharge upgrade suppl[eé]ment suppl suplemento aufpreis zzgl
     minimum min\\._order orders?_(?:over|above) delivery_(?:fee|charge) shipping corkage
     gift_(?:card|certificate|voucher)s? (?:sub)?total mindestbestellwert liefer\\S+ livraison
@@ -81,9 +97,12 @@ export const SURCHARGE_PREFIX = new RegExp(
   "i",
 );
 
+/** The name of a row that prices an addition to another product, or a fee. */
+export const SURCHARGE_NAME = /^(?:add |substitute |(?:coperto|couvert|(?:sub ?)?total)\W*$)/i;
+
 /** Text after an amount that makes it a surcharge, a discount or a recurring charge. */
 export const SURCHARGE_SUFFIX = new RegExp(
-  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis|zuschlag|out of 5|stars)(?:$|[.,!)])|(?:delivery|service) (?:charge|fee)|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
+  `^ ?(?:(?:extra|more|off|surcharge|upcharge|aufpreis|zuschlag|stars)(?:$|[.,!)])|out of 5|(?:delivery|service) (?:charge|fee)|(?:/|per|a|pro|par|al|por) ?(?:${joinAlternatives(`
     mo month yr year night user seat hour monat jahr nacht mois nuit mes mês año noche
   `)})\\b)`,
   "i",
@@ -106,7 +125,7 @@ export const CONTROL_TEXT = new RegExp(
 
 export const MENU_WORD = new RegExp(
   joinAlternatives(`
-    men[uüúùy] \\bcart[ae]\\b karte kaart card[aá]pio l[ií]stek [eé]tlap jad[lł]ospis jelovnik
+    men[uüúùy] \\bmeniu?\\b \\bcart[ae]\\b karte kaart card[aá]pio l[ií]stek [eé]tlap jad[lł]ospis jelovnik
     ruokalista th[uự]c.[dđ][oơ]n \\bfood\\b \\bdrinks\\b wine.list \\blunch\\b \\bdinner\\b \\bbrunch\\b
     \\bbreakfast\\b \\bdesserts\\b \\bcocktails\\b speisen getr[aä]e?nke boissons bebidas меню μενού
     תפריט منيو قائمة メニュー 品書 菜单 菜單 메뉴 เมนู
@@ -114,23 +133,40 @@ export const MENU_WORD = new RegExp(
   "i",
 );
 
+const COMPOUND_ENDINGS = joinAlternatives(
+  "speisen gerichte getränke gerechten dranken r[äe]tter ételek",
+);
+
 export const CATEGORY_WORD = new RegExp(
-  `(?:^| )(?:${joinAlternatives(`
+  `(?:${COMPOUND_ENDINGS}|(?:^| )(?:${joinAlternatives(`
     appeti[sz]ers starters soups salads sandwiches burgers pizzas pastas entr[eé]es mains courses?
     sides desserts? beverages drinks specials specialties dishes plates wraps beers wines cocktails
-    seafood breakfast antipasti primi secondi contorni dolci pizze insalate bevande \\S*speisen
-    \\S*gerichte salate suppen \\S*getränke beilagen plats salades boissons vins entrantes entradas
-    ensaladas postres bebidas carnes pescados sobremesas \\S*gerechten \\S*rätter předkrmy polévky
-  `)})(?:$|[ :])`,
+    seafood breakfast antipasti primi secondi contorni dolci pizze insalate bevande
+    salate suppen beilagen plats salades boissons vins entrantes entradas
+    ensaladas postres bebidas carnes pescados sobremesas předkrmy polévky
+    sopas raciones tapas cervezas vinos saladas lanches zupy dania napoje desery levesek
+    salate pića çorbalar tatlılar içecekler makanan minuman салаты супы закуски блюда
+    напитки десерты
+  `)}))(?:$|[ :])`,
   "i",
 );
+
+const MAX_CATEGORY_NAME_LENGTH = 25;
+
+export function isCategoryName(text: string): boolean {
+  return (
+    text.length <= MAX_CATEGORY_NAME_LENGTH &&
+    (CATEGORY_WORD.test(text) || /^(?:lunch|dinner)/i.test(text)) &&
+    !/\d|course/i.test(text)
+  );
+}
 
 /** The whole title of a page that a venue's site has besides its menu. */
 export const OTHER_PAGE_TITLE = new RegExp(
   `^(?:${joinAlternatives(`
-    (?:our_)?blog news recipes? faqs? about(?:_us)? [ck]onta[ck]t[oi]?(?:_us)? cart checkout gallery
-    reservations? gift_cards? careers jobs privacy_policy impressum über_uns à_propos actualités
-    questions_fréquentes noticias nosotros
+    (?:our_)?blog news recipes? faqs? about(?:_us)? [ck]onta[ck]t[oi]?(?:_us)? (?:shopping_)?cart checkout wishlist gallery
+    reservations? gift_cards? careers jobs privacy_policy terms allergen[es] impressum über_uns à_propos actualités
+    (?:shop|product|blog)_details? questions_fréquentes noticias nosotros
   `)})$`,
   "i",
 );
