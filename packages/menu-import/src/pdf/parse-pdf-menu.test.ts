@@ -313,6 +313,18 @@ describe("typography", () => {
     expect(await parsePages(contents)).toMatchObject({ categories: [STARTERS] });
   });
 
+  it("reads a font that needs a predefined character map", async () => {
+    const name = "BT /Japanese 10 Tf 50 542 Td <5bff53f8> Tj ET";
+    expect(await parseSection([name, { text: "9,00 €", x: 240, y: 300 }])).toEqual(["寿司: 9.00"]);
+  });
+
+  it("tells slanted text from the upright name before it", async () => {
+    const translation = "BT /Regular 10 Tf 1 0 0.3 1 78 542 Tm (Agnello) Tj ET";
+    expect(await parseSection([...layOutRows([["Lamb", "19.00"]], 300), translation])).toEqual([
+      "Lamb: 19.00",
+    ]);
+  });
+
   it("joins raised cents to their price", async () => {
     const cents = { text: "50", x: 187, y: 297, size: 6 };
     expect(await parseSection([...layOutRows([["#Lamb", "€19"]], 300), cents])).toEqual([
@@ -349,6 +361,34 @@ describe("a price grid", () => {
         ["#Barolo", "", "", "54.00"],
       ),
     ).toEqual(["Rioja: Glass 6.50, Bottle 28.00", "Barolo: Bottle 54.00"]);
+  });
+
+  it("keeps rows with dashes for empty cells apart from two columns below", async () => {
+    const rows = [
+      ["#Lemonade", "", "-", "4.00"],
+      ["#Cola", "", "3.00", "-"],
+      ["#Ricard", "3.90", "#Cognac", "6.40"],
+      ["#Porto", "5.40", "#Calvados", "7.60"],
+    ];
+    expect((await parseRows(...rows)).slice(0, 2)).toEqual(["Lemonade: 4.00", "Cola: 3.00"]);
+  });
+
+  it("does not take the captions below prices for a column of names", async () => {
+    const rows = [
+      ["#Gin", "", "", "6.50"],
+      ["#Whisky", "", "", "7.50"],
+      ["#Rum", "", "", "7.90"],
+      ["#Ricard", "3.90", "#Cognac", "6.40"],
+      ["#Porto", "5.40", "#Calvados", "7.60"],
+    ];
+    const captions = ["Tanqueray", "Talisker", "Zacapa"].map((text, index) => ({
+      text,
+      x: 400,
+      y: 308 + index * 20,
+      size: 6,
+    }));
+    const items = await parseSection([...layOutRows(rows, 300), ...captions]);
+    expect(items.slice(0, 3)).toEqual(["Gin: 6.50", "Whisky: 7.50", "Rum: 7.90"]);
   });
 
   it("joins titles that take two lines", async () => {
@@ -494,6 +534,20 @@ describe("a product's name", () => {
     ]);
   });
 
+  it("may be a word for a size", async () => {
+    expect(await parseRows(["#Spritz", "5.00"], ["#Shot", "3.00"])).toEqual([
+      "Spritz: 5.00",
+      "Shot: 3.00",
+    ]);
+  });
+
+  it("is not another column's text on the same line", async () => {
+    expect(await parseRows(["#Live music", "#Napolitana", "21.00"])).toEqual([
+      "Live music: flagged",
+      "Napolitana: 21.00",
+    ]);
+  });
+
   it("may share its line with another product", async () => {
     expect(await parseRows(["#Cola €2.50 / Tonic €3.00"])).toEqual(["Cola: 2.50", "Tonic: 3.00"]);
   });
@@ -520,6 +574,13 @@ describe("a further price below a product", () => {
     ["a small amount for an extra", ["with an egg", "1.50"]],
   ])("is no variant if it is %s", async (_kind, row) => {
     expect(await parseRows(["#Caesar salad", "11.00"], row)).toEqual(["Caesar salad: 11.00"]);
+  });
+
+  it("is a product's own if its text is bolder than the name", async () => {
+    expect(await parseRows(["Noodles", "9.00"], ["#gazpacho with crab", "12.00"])).toEqual([
+      "Noodles: 9.00",
+      "gazpacho with crab: 12.00",
+    ]);
   });
 
   it("is a product's own if its text is styled like the names", async () => {

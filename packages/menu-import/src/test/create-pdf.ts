@@ -10,12 +10,16 @@ export interface PdfText {
 }
 
 /**
- * Text, or raw operators. These can use the graphics states `/Transparent` and `/Translucent`, and
- * the layer `/HiddenLayer`.
+ * Text, or raw operators. These can use the graphics states `/Transparent` and `/Translucent`, the
+ * layer `/HiddenLayer` and the font `/Japanese`.
  */
 export type PdfContent = PdfText | string;
 
 const PAGE_HEIGHT = 842;
+const JAPANESE_FONT = `<< /Type /Font /Subtype /Type0 /BaseFont /HeiseiMin-W3 /Encoding /UniJIS-UCS2-H
+  /DescendantFonts [<< /Type /Font /Subtype /CIDFontType0 /BaseFont /HeiseiMin-W3
+  /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >>
+  /FontDescriptor << /FontName /HeiseiMin-W3 /Flags 6 >> >>] >>`;
 
 /** Returns the path operator for a rectangle whose top left corner is at `x` and `y`. */
 export function createRectangle(x: number, y: number, width: number, height: number): string {
@@ -52,7 +56,7 @@ export function createPdf(pages: PdfContent[][], annotation: PdfContent[] = []):
       (font) => `<< /Type /Font /Subtype /Type1 /BaseFont /${font} /Encoding /WinAnsiEncoding >>`,
     ),
     "<< /Type /OCG /Name (Hidden) >>",
-    `<< /Font << /Regular 3 0 R /Bold 4 0 R >> /Properties << /HiddenLayer 5 0 R >>
+    `<< /Font << /Regular 3 0 R /Bold 4 0 R /Japanese ${JAPANESE_FONT} >> /Properties << /HiddenLayer 5 0 R >>
       /ExtGState << /Transparent << /ca 0 >> /Translucent << /ca 0.5 >> >> >>`,
     createStream(annotation, `/Subtype /Form /BBox ${pageBox} /Resources 6 0 R`),
     ...pages.flatMap((contents, index) => [

@@ -42,7 +42,11 @@ function findCenteredGroup(block: TextBlock, index: number): TextLine[] {
     getDistance(end + 1) < radius + CENTER_TOLERANCE
   )
     end++;
-  if (start === end || Math.abs(getDistance(end) - radius) > CENTER_TOLERANCE) return [];
+  if (
+    block[start]?.[0].y === block[end]?.[0].y ||
+    Math.abs(getDistance(end) - radius) > CENTER_TOLERANCE
+  )
+    return [];
 
   const group = block.slice(start, end + 1);
   if (group.length === 2) {

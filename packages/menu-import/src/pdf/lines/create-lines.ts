@@ -1,11 +1,13 @@
 import type { TextBox } from "../text/words";
+import { splitAdjacentNames } from "./adjacent-names";
+import { shareCenteredPrices } from "./centered-prices";
 import { createSpans } from "./create-spans";
 import { attachOffsetPrices, moveLeadingPrices } from "./offset-prices";
 import { resolvePriceGrids } from "./price-grids";
 import { assignProminence } from "./prominence";
 import { orderBlocks } from "./reading-order";
 import { shareSectionPrices } from "./section-prices";
-import { shareCenteredPrices } from "./centered-prices";
+import { markSizesUsedAsNames } from "./size-names";
 import {
   removeAllergenNumbers,
   removeCaptionNumbers,
@@ -24,12 +26,13 @@ export function createLines(pages: readonly TextBox[][]): TextLine[] {
   const blocks = removeCaptionNumbers(removeRunningLines(spanPages))
     .map(removeVerticalTitles)
     .map(assignProminence)
+    .map(markSizesUsedAsNames)
     .flatMap(orderBlocks)
     .map(removeAllergenNumbers)
     .map(joinSurcharges)
     .map(resolvePriceGrids)
     .map(attachOffsetPrices);
-  const lines = removeDetachedNumbers(moveLeadingPrices(blocks))
+  const lines = removeDetachedNumbers(moveLeadingPrices(splitAdjacentNames(blocks)))
     .map(joinWrappedLines)
     .flatMap(shareCenteredPrices);
   return shareSectionPrices(lines);

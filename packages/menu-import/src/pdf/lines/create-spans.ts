@@ -63,17 +63,18 @@ function scanLine(words: readonly TextBox[]): ScannedBox[] {
     const previousText = boxes[index - 1]?.text ?? "";
     const nextText = boxes[index + 1]?.text ?? "";
     const matches = scanPrices(box.text, nextText);
-    const text = matches.reduceRight(
-      (rest, { start, end }) => rest.slice(0, start) + rest.slice(end),
-      box.text,
-    );
+    const starts = [0, ...matches.map(({ end }) => end)];
+    const text = starts
+      .map((start, position) => box.text.slice(start, matches[position]?.start))
+      .filter((part) => !isSizeText(part))
+      .join(" ");
     // "V60" or "J&B" is a name if only a number shares its line.
     const isShortName =
       /\p{Lu}\S|\S\p{Lu}/u.test(text) && /\d/.test(nextText) && !WORD.test(previousText + nextText);
     return {
       box,
       matches,
-      hasWords: (WORD.test(text) || isShortName) && !isSizeText(text),
+      hasWords: WORD.test(text) || isShortName,
       isProductNumber: index === 0 && /^\d+$/.test(box.text) && WORD.test(nextText),
     };
   });

@@ -1,6 +1,6 @@
-import { getRatio, splitBefore } from "../../collections";
+import { getRatio } from "../../collections";
 import { areIndependentColumns, type Row } from "./independent-columns";
-import { isPriceTag, type Span, type TextLine } from "./text-lines";
+import { isHeading, isPriced, isPriceTag, isWorded, type Span, type TextLine } from "./text-lines";
 
 /** The white space that divides consecutive `lines` into two columns. The right one starts at `x`. */
 export interface Gutter {
@@ -13,42 +13,55 @@ export interface Gutter {
 // In multiples of the font size.
 const MAX_OVERHANG = 0.5;
 const MIN_GUTTER_WIDTH = 0.5;
-const MAX_PRICE_DROP = 3;
+const MAX_PRICE_DROP = 4;
 
-/** Whether any of `words` stands before `price`, or shortly above it. */
-function followsWords(price: Span, words: readonly Span[]): boolean {
-  const { y, right, fontSize } = price;
-  return words.some(
-    (span) => span.y < y + fontSize && span.y > y - fontSize * MAX_PRICE_DROP && span.left < right,
+/**
+ * Whether the right side of `row` is the price of its left side. `rightWords` is the text above it
+ * in the right column from the last price on.
+ */
+function hasPriceOfLeftSide({ left, right }: Row, rightWords: readonly Span[]): boolean {
+  const price = right.find(isPriceTag);
+  if (!price || isWorded(right)) return false;
+  const owners = rightWords.filter((span) => span.left < price.right);
+  if (owners.every(({ y }) => price.y - y > price.fontSize * MAX_PRICE_DROP)) return true;
+  // The captions below a table's prices are no names.
+  const name = isPriced(left) ? undefined : left.find((span) => span.hasWords && !isHeading(span));
+  return (
+    !!name &&
+    owners.every(
+      (span) =>
+        span.prominence === 0 && span.fontName !== name.fontName && span.fontSize < name.fontSize,
+    )
   );
 }
 
-function crossesGutter({ left, right }: Row, x: number, rightWords: readonly Span[]): boolean {
+function hasTextAcross({ left, right: [first] }: Row, x: number): boolean {
   const last = left.at(-1);
-  const [first] = right;
-  if (last && last.right > x + last.fontSize * MAX_OVERHANG) return true;
-  if (
-    last &&
-    first &&
-    first.left - last.right < Math.min(last.fontSize, first.fontSize) * MIN_GUTTER_WIDTH
-  )
-    return true;
-  // A price that nothing in the right column can own belongs to a name in the left one.
-  return right.every(isPriceTag) && right.some((price) => !followsWords(price, rightWords));
+  if (!last) return false;
+  if (last.right > x + last.fontSize * MAX_OVERHANG) return true;
+  return (
+    !!first && first.left - last.right < Math.min(last.fontSize, first.fontSize) * MIN_GUTTER_WIDTH
+  );
 }
 
 /** Splits `lines` into the runs that leave `x` clear. */
 function listClearRuns(lines: readonly TextLine[], x: number): Row[][] {
-  const rows = lines.map((line) => ({
-    line,
-    left: line.filter((span) => span.left < x),
-    right: line.filter((span) => span.left >= x),
-  }));
-  const rightWords = rows.flatMap(({ right }) => right.find((span) => span.hasWords) ?? []);
-  const crossingRows = new Set(rows.filter((row) => crossesGutter(row, x, rightWords)));
-  return splitBefore(rows, (row) => crossingRows.has(row)).map((run) =>
-    run.filter((row) => !crossingRows.has(row)),
-  );
+  const runs: Row[][] = [[]];
+  let rightWords: Span[] = [];
+  lines.forEach((line, index) => {
+    const left = line.filter((span) => span.left < x);
+    const row = { line, left, right: line.slice(left.length) };
+    // A price may stand slightly higher than its name.
+    const wordsBeside = (lines[index + 1] ?? []).filter(
+      (span) => span.hasWords && span.left >= x && span.y - line[0].y < span.fontSize,
+    );
+    if (hasTextAcross(row, x) || hasPriceOfLeftSide(row, [...rightWords, ...wordsBeside]))
+      runs.push([]);
+    else runs.at(-1)?.push(row);
+    rightWords.push(...row.right.filter((span) => span.hasWords));
+    if (isPriced(row.right)) rightWords = rightWords.slice(-1);
+  });
+  return runs;
 }
 
 /** Lists where a column may start: at words, or at the number before them. */

@@ -15,6 +15,8 @@ interface Side {
   leads: Span[];
   priceCount: number;
   leadingPriceRatio: number;
+  /** The share of the leads that are bold or large. */
+  emphasisRatio: number;
 }
 
 /** A side with less than this share of the other's prices counts as having none. */
@@ -30,9 +32,11 @@ function hasOwnPrice(spans: readonly Span[]): boolean {
 
 function describeSide(parts: readonly Span[][]): Side {
   const lines = parts.filter((spans) => spans.length > 0);
+  const leads = lines.flatMap((spans) => spans.find((span) => span.hasWords) ?? []);
   return {
     lines,
-    leads: lines.flatMap((spans) => spans.find((span) => span.hasWords) ?? []),
+    leads,
+    emphasisRatio: getRatio(leads, ({ prominence }) => prominence > 0),
     priceCount: lines.filter(hasOwnPrice).length,
     leadingPriceRatio: getRatio(lines.filter(isWorded), ([span]) => !!span && isPriceTag(span)),
   };
@@ -45,9 +49,7 @@ function endsWithNextName(spans: readonly Span[]): boolean {
 }
 
 function continuesPriceRow({ left, right }: Row): boolean {
-  return (
-    right.length > 0 && !left.every(isPriceTag) && [...left.slice(-1), ...right].every(isPriceTag)
-  );
+  return isPriced(right) && !isWorded([...left.slice(-1), ...right]) && !left.every(isPriceTag);
 }
 
 /** Whether a gutter between the sides would part prices from their names. */
@@ -74,6 +76,7 @@ export function areIndependentColumns(rows: readonly Row[]): boolean {
   if (sharedRowCount < lineCount * 0.7) {
     const mayNameRight =
       right.priceCount > left.priceCount &&
+      right.emphasisRatio < left.emphasisRatio + 0.5 &&
       getRatio(left.leads, ({ text }) => PROSE.test(text)) < 0.3;
     return lineCount >= MIN_SIDEBAR_LINE_COUNT && !mayNameRight;
   }

@@ -44,7 +44,7 @@ function findColumnTitles(line: TextLine, linesBelow: readonly TextLine[]): Span
   const sizes = candidates.filter(
     ({ text }) => isSizeText(text) && /[\p{L}"”″]/u.test(text) && !isPriceQualifier(text),
   );
-  const sizeCount = sizes.flatMap(({ text }) => text.split(LABEL_SEPARATOR)).length;
+  const sizeCount = sizes.flatMap(({ text }) => text.split(LABEL_SEPARATOR)).filter(Boolean).length;
   if (titles.size > 1) return line.filter((span) => titles.has(span));
   return sizeCount > 1 ? sizes : [];
 }

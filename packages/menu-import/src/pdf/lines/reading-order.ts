@@ -17,7 +17,7 @@ function isBelowHeading(span: Span, heading: Span): boolean {
  */
 function splitAtSharedHeadings({ lines, x }: Gutter, spansAbove: readonly Span[]): Span[][] {
   const spans = lines.flat();
-  const rightColumn = spans.filter((span) => span.left >= x);
+  const rightColumn = spans.filter((span) => span.left >= x && (span.hasWords || span.hasPrice));
   const startsBelowHeading = rightColumn.slice(0, 1).some((first) => {
     const heading = [...spansAbove, ...spans].findLast(
       (span) => isHeading(span) && span.y < first.y + span.fontSize,

@@ -1,3 +1,4 @@
+import { isUppercase } from "../../layout/text-shape";
 import { CONTINUATION } from "../../layout/vocabulary";
 import {
   getLead,
@@ -15,6 +16,7 @@ const TRAILING_HYPHEN = /\S-$/;
 const TRAILING_CONNECTIVE =
   /(?:[&+]| (?:and|with|or|of|in|und|mit|oder|vom|et|avec|aux?|de|du|y|con|com|al|alla|di|met|en))$/i;
 const LOWERCASE_START = /^[\p{Ll}&+]/u;
+const SHORT_ENDING = /^\p{Ll}[^,]{0,20}$/u;
 
 function findLastWords(line: TextLine): Span | undefined {
   return line.findLast((span) => span.hasWords);
@@ -42,14 +44,20 @@ function continuesLineAbove(block: TextBlock, index: number): boolean {
   const isDescription = start.text.endsWith(",") || getLead(above).prominence > start.prominence;
   if (isDescription) return LOWERCASE_START.test(rest.text) || !isPriced(line);
   // In body text, a second line is more likely a description than the rest of a name.
-  if (start.prominence === 0) return false;
+  if (start.prominence === 0 && !isUppercase(start.text + rest.text))
+    return !isPriced(above) && isPriced(line) && SHORT_ENDING.test(rest.text);
+  const isPriceBetween = above.some(
+    ({ hasPrice, y }) => hasPrice && y > start.y + (rest.y - start.y) / 3,
+  );
 
   const isSibling = (other: TextLine | undefined): other is TextLine =>
     !!other && isStyledAlike(getLead(other), rest);
   const isApart = (other: TextLine | undefined, { y }: Span): boolean =>
     !isSibling(other) || Math.abs(other[0].y - y) > (rest.y - start.y) * MIN_PARAGRAPH_SPACING;
   if (isPriced(above))
-    return isSibling(after) ? isApart(after, rest) : LOWERCASE_START.test(rest.text);
+    return isSibling(after)
+      ? isApart(after, rest)
+      : isPriceBetween || LOWERCASE_START.test(rest.text);
   if (CONTINUATION.test(rest.text)) return !CONTINUATION.test(after?.[0].text ?? "");
   return isApart(before, start) && isApart(after, rest);
 }

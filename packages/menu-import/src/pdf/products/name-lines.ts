@@ -1,6 +1,6 @@
 import { splitBefore } from "../../collections";
 import { CATEGORY_WORD, CONTINUATION } from "../../layout/vocabulary";
-import { MIN_PARAGRAPH_SPACING } from "../lines/text-lines";
+import { isBold, MIN_PARAGRAPH_SPACING } from "../lines/text-lines";
 import { takeWhile } from "../take-while";
 import {
   createStyleCounter,
@@ -18,6 +18,10 @@ const MIN_LIST_LENGTH = 3;
 const SHORT_TITLE = /^\p{Lu}[^ ,]+(?: [^ ,]+){0,2}$/u;
 const WORDS_AFTER_AMOUNT = /(?:\p{Sc} ?\d[\d.,]*|\d[.,]\d\d(?: ?\p{Sc})?) \p{L}{3}/u;
 
+function isPeer({ lead, style }: OutlineLine, name: OutlineLine): boolean {
+  return lead.hasWords && (style === name.style || (isBold(lead) && !isBold(name.lead)));
+}
+
 /** Finds the names of the priced lines. Options and remarks that state an amount have none. */
 function findPricedNames(
   outline: readonly OutlineLine[],
@@ -30,9 +34,11 @@ function findPricedNames(
 
   function isOptionOrRemark(line: OutlineLine, name: OutlineLine | undefined): boolean {
     const hasDescriptionStyle = countNames(line.style) < countLines(line.style) * MIN_NAME_RATIO;
-    const isProse = line.sentenceScore > 2 || WORDS_AFTER_AMOUNT.test(line.lead.text);
+    const isProse =
+      (line.sentenceScore > 2 && (line.lead.hasPrice || !line.followsPrice)) ||
+      WORDS_AFTER_AMOUNT.test(line.lead.text);
     if (isProse && (hasDescriptionStyle || countNames(line.style) <= 2)) return true;
-    if (!name || (line.lead.hasWords && line.style === name.style)) return false;
+    if (!name || isPeer(line, name)) return false;
     return isSubordinate(line, name) && (isFragment(line) || hasDescriptionStyle);
   }
 

@@ -22,12 +22,19 @@ export interface Glyph {
 /** The height of a glyph's centre above its baseline, as a fraction of the font size. */
 export const CENTER_HEIGHT = 0.35;
 
+const MIN_ITALIC_SLANT = 0.1;
 const RENDER_MODE = { fill: 0, stroke: 1, fillAndStroke: 2, invisible: 3 };
 
 function getTextAlpha({ renderMode, fillAlpha, strokeAlpha }: GraphicsState): number {
   if (renderMode === RENDER_MODE.invisible) return 0;
   if (renderMode === RENDER_MODE.fill) return fillAlpha;
   return renderMode === RENDER_MODE.stroke ? strokeAlpha : Math.max(fillAlpha, strokeAlpha);
+}
+
+/** Word processors imitate a bold font by stroking the text, and an italic one by slanting it. */
+function getFontName({ font, renderMode }: GraphicsState, slant: number): string {
+  const weight = renderMode === RENDER_MODE.fillAndStroke ? ",Bold" : "";
+  return font.name + weight + (Math.abs(slant) > MIN_ITALIC_SLANT ? ",Italic" : "");
 }
 
 /** Returns the glyphs of `operands` that lie inside the clip, and advances `state.textMatrix`. */
@@ -39,8 +46,7 @@ export function positionGlyphs(operands: readonly TextOperand[], state: Graphics
   // The determinant gives the height without the slant of a synthetic italic.
   const fontSize = Math.round(Math.abs((state.fontSize * (a * d - b * c)) / scale) * 2) / 2;
   const quarterTurns = (Math.round(Math.atan2(b * em, a * em) / (Math.PI / 2)) + 4) % 4;
-  const isSyntheticBold = state.renderMode === RENDER_MODE.fillAndStroke;
-  const fontName = isSyntheticBold ? `${state.font.name},Bold` : state.font.name;
+  const fontName = getFontName(state, (a * c + b * d) / (a * d - b * c));
   const isTransparent = getTextAlpha(state) * state.groupAlpha === 0;
 
   const glyphs: Glyph[] = [];

@@ -1,5 +1,7 @@
 // PDF.js needs this method to list a page's operators, and Node 20 lacks it.
 import "core-js/es/array-buffer/transfer-to-fixed-length.js";
+import { createRequire } from "node:module";
+import { dirname } from "node:path";
 import { IMPORT_LIMITS } from "@cloche/domain";
 import { getDocumentProxy, getResolvedPDFJS } from "unpdf";
 import { memoize } from "../../collections";
@@ -20,6 +22,8 @@ export interface PdfText {
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 type PdfPage = Awaited<ReturnType<PdfDocument["getPage"]>>;
 
+/** PDF.js omits the text in a Chinese, Japanese or Korean font without these, and unpdf lacks them. */
+const CMAP_DIRECTORY = `${dirname(createRequire(import.meta.url).resolve("pdfjs-dist/package.json"))}/cmaps/`;
 const SUBSET_PREFIX = /^[A-Z]{6}\+/;
 const DEFAULT_WIDTH_SCALE = 0.001;
 
@@ -65,7 +69,11 @@ export async function readPdfText(bytes: Uint8Array): Promise<PdfText> {
   let pdf: PdfDocument | undefined;
   try {
     // PDF.js detaches the buffer that it is given, so it gets a copy. It decodes no image.
-    pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0, maxImageSize: 0 });
+    pdf = await getDocumentProxy(new Uint8Array(bytes), {
+      verbosity: 0,
+      maxImageSize: 0,
+      cMapUrl: CMAP_DIRECTORY,
+    });
     return await readDocument(pdf);
   } catch (error) {
     if (error instanceof MenuImportError) throw error;

@@ -16,7 +16,7 @@ export interface TextBox {
 const MAX_BASELINE_STEP = 0.25;
 const MAX_KERNING = 0.5;
 const MAX_LETTER_SPACING = 0.9;
-const MAX_DIGIT_SPACING = 0.45;
+const MIN_CELL_GAP = 0.45;
 export const MIN_GAP_WITH_SPACE = 0.04;
 const MIN_GAP_WITHOUT_SPACE = 0.15;
 const MAX_SHADOW_OFFSET = 0.15;
@@ -92,11 +92,12 @@ function getLetterSpacing(phrase: readonly TextBox[]): number {
   });
   const wideGaps = gaps.filter((gap) => gap > MIN_GAP_WITH_SPACE).sort((a, b) => a - b);
   const medianGap = wideGaps[Math.floor(wideGaps.length / 2)] ?? 0;
-  // A few digits that stand far apart are the cells of a table.
+  // Digits or a few letters that stand far apart are the cells of a table.
   const isText =
     phrase.length >= MIN_LETTER_SPACED_LENGTH && phrase.some(({ text }) => /\D/.test(text));
-  const isNumber = medianGap < MAX_DIGIT_SPACING && phrase.some(({ text }) => /\d/.test(text));
-  return wideGaps.length > gaps.length * 0.7 && (isText || isNumber) ? medianGap : 0;
+  return wideGaps.length > gaps.length * 0.7 && (isText || medianGap < MIN_CELL_GAP)
+    ? medianGap
+    : 0;
 }
 
 function splitIntoWords(phrase: readonly TextBox[]): TextBox[] {
@@ -110,6 +111,7 @@ function splitIntoWords(phrase: readonly TextBox[]): TextBox[] {
       word.right = Math.max(word.right, letter.right);
     } else words.push(letter);
   }
+  for (const word of words.slice(0, -1)) word.right += letterSpacing * word.fontSize;
   return words;
 }
 
