@@ -132,3 +132,17 @@ it.each(["a,c,7", "GF V", "(GF/V)", "[V]"])("removes the codes %j after a name",
 it.each(["B-52", "Lemonade – diet"])("keeps the whole name %j", (name) => {
   expect(parseCard(`<h3>${name}</h3><div>$9</div>`)?.name).toBe(name);
 });
+
+it("takes the first size from the end of a name", () => {
+  expect(parseCard("<h3>Chowder cup $4 bowl $6</h3>")).toMatchObject({
+    name: "Chowder",
+    variants: [
+      { name: "cup", price: "4.00" },
+      { name: "bowl", price: "6.00" },
+    ],
+  });
+});
+
+it("keeps a name that is also a currency code", () => {
+  expect(parseCard('<h3 class="name">RON</h3><div>7.50</div>')?.name).toBe("RON");
+});

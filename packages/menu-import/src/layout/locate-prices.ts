@@ -22,7 +22,12 @@ function isCurrencySymbol(text: string): boolean {
 function continuesPrice(previous: TextRun, run: TextRun, next: TextRun | undefined): boolean {
   if (/^\d/.test(run.text)) {
     const endsMidPrice = !run.startsLine && /\d[.,]$|[$£+]$/.test(previous.text.slice(-2));
-    return isCurrencySymbol(previous.text) || (endsMidPrice && /^[\d.]+$/.test(run.text));
+    // "RON" is also rum.
+    const isName =
+      previous.roleHint === "name" && previous.startsLine && /^\p{L}+$/u.test(previous.text);
+    return (
+      (isCurrencySymbol(previous.text) && !isName) || (endsMidPrice && /^[\d.]+$/.test(run.text))
+    );
   }
   if (!/\d/.test(previous.text.slice(-1))) return false;
   const isPrefixOfNext = next && /^\d/.test(next.text) && next.boundaryDepth > run.boundaryDepth;

@@ -2,6 +2,7 @@ import { getRatio, groupBy, memoize } from "../collections";
 import type { ParsedPrice } from "../parsed-menu";
 import { locatePrices } from "./locate-prices";
 import { HEADING_PROMINENCE, type TextRun, type Token } from "./text-run";
+import { splitTrailingSizes } from "./trailing-sizes";
 import { findUnknownSizes } from "./unknown-sizes";
 import { CONTROL_TEXT, isPriceQualifier, isSizeText } from "./vocabulary";
 
@@ -103,5 +104,5 @@ export function tokenizeRuns(runs: readonly TextRun[]): Token[] {
   }
   for (const token of findSizesUsedAsNames(tokens)) token.kind = "text";
   for (const token of findUnknownSizes(tokens)) token.kind = "size";
-  return tokens;
+  return splitTrailingSizes(tokens);
 }
