@@ -325,6 +325,12 @@ describe("typography", () => {
     ]);
   });
 
+  it("joins a scan's words although their estimated sizes differ", async () => {
+    const word = { text: "special", x: 115, y: 130, size: 11, isBold: true };
+    const { categories } = await parsePages(["3 Tr", ...menu, word]);
+    expect(categories[0]?.items[0]?.name).toBe("Tomato soup special");
+  });
+
   it("joins raised cents to their price", async () => {
     const cents = { text: "50", x: 187, y: 297, size: 6 };
     expect(await parseSection([...layOutRows([["#Lamb", "€19"]], 300), cents])).toEqual([
@@ -337,7 +343,7 @@ describe("typography", () => {
   });
 
   it("ignores a footer that every page repeats", async () => {
-    const page = [...menu, { text: "Bread basket 2,00 €", x: 50, y: 800, isBold: true }];
+    const page = [...menu, { text: "Harbour Restaurant", x: 50, y: 800, isBold: true }];
     expect(summarizeDraft(await parsePages(page, page, page))).toHaveLength(9);
   });
 });
@@ -389,6 +395,16 @@ describe("a price grid", () => {
     }));
     const items = await parseSection([...layOutRows(rows, 300), ...captions]);
     expect(items.slice(0, 3)).toEqual(["Gin: 6.50", "Whisky: 7.50", "Rum: 7.90"]);
+  });
+
+  it("does not label the single prices of the next section", async () => {
+    const rows = [
+      ["", "Small", "Large"],
+      ["Fries", "4.00", "6.00"],
+      ["#Drinks"],
+      ["Soda", "", "1.50"],
+    ];
+    expect(await parseRows(...rows)).toContain("Soda: 1.50");
   });
 
   it("joins titles that take two lines", async () => {
@@ -574,6 +590,12 @@ describe("a further price below a product", () => {
     ["a small amount for an extra", ["with an egg", "1.50"]],
   ])("is no variant if it is %s", async (_kind, row) => {
     expect(await parseRows(["#Caesar salad", "11.00"], row)).toEqual(["Caesar salad: 11.00"]);
+  });
+
+  it("is a product's own if its line has a product number", async () => {
+    expect(
+      await parseRows(["25", "#Chop suey", "11.00"], ["26", "with peanut sauce", "12.00"]),
+    ).toEqual(["Chop suey: 11.00", "with peanut sauce: 12.00"]);
   });
 
   it("is a product's own if its text is bolder than the name", async () => {

@@ -2,10 +2,11 @@ import { findMaxBy, getRatio, splitBefore } from "../../collections";
 import { isPriceQualifier, isSizeText } from "../../layout/vocabulary";
 import { takeWhile } from "../take-while";
 import {
-  isHeading,
+  getLead,
   isLine,
   isPriced,
   isPriceTag,
+  isStyledAlike,
   isWorded,
   type Span,
   type TextBlock,
@@ -41,21 +42,23 @@ function findColumnTitles(line: TextLine, linesBelow: readonly TextLine[]): Span
   );
   const tags = linesBelow.flat().filter(isPriceTag);
   const titles = new Set(tags.flatMap((tag) => findTitle(candidates, tag) ?? []));
+  if (titles.size > 1) return line.filter((span) => titles.has(span));
   const sizes = candidates.filter(
     ({ text }) => isSizeText(text) && /[\p{L}"”″]/u.test(text) && !isPriceQualifier(text),
   );
   const sizeCount = sizes.flatMap(({ text }) => text.split(LABEL_SEPARATOR)).filter(Boolean).length;
-  if (titles.size > 1) return line.filter((span) => titles.has(span));
   return sizeCount > 1 ? sizes : [];
 }
 
 /** Labels the prices of each row. Past a heading the titles apply only to rows of several prices. */
 function labelRows(titles: readonly Span[], rows: readonly TextLine[]): Span[][] {
   let minPriceCount = 1;
-  let hasPricedRow = false;
+  let firstName: Span | undefined;
   return rows.map((row) => {
-    if (hasPricedRow && isHeading(row[0])) minPriceCount = 2;
-    hasPricedRow ||= isPriced(row);
+    const lead = getLead(row);
+    if (firstName && lead.hasWords && lead.prominence > 0 && !isStyledAlike(lead, firstName))
+      minPriceCount = 2;
+    if (isPriced(row)) firstName ??= lead;
     const tags = row.filter(isPriceTag);
     const rowTitles =
       tags.length === titles.length && tags.length > 1

@@ -4,6 +4,7 @@ import {
   getStyle,
   groupIntoLines,
   isLine,
+  isPriced,
   isWorded,
   type Span,
   type TextBlock,
@@ -23,11 +24,12 @@ function endsWithNumber({ text }: Span): boolean {
   return /\d\D{0,4}$/.test(text.slice(-6));
 }
 
-/** Removes the header and footer: a first or last line that most pages repeat. */
+/** Removes the header and footer: an unpriced first or last line that most pages repeat. */
 export function removeRunningLines(pages: readonly Span[][]): Span[][] {
   const outerLines = pages
     .map(groupIntoLines)
-    .flatMap((lines) => lines.filter((_line, index) => index === 0 || index === lines.length - 1));
+    .flatMap((lines) => lines.filter((_line, index) => index === 0 || index === lines.length - 1))
+    .filter((line) => !isPriced(line));
   const minCount = Math.max(MIN_RUNNING_LINE_PAGE_COUNT, pages.length * 0.7);
   const runningSpans = new Set(
     [...groupBy(outerLines, (line) => line.map(({ text }) => text).join(" "))]

@@ -18,8 +18,11 @@ const MIN_LIST_LENGTH = 3;
 const SHORT_TITLE = /^\p{Lu}[^ ,]+(?: [^ ,]+){0,2}$/u;
 const WORDS_AFTER_AMOUNT = /(?:\p{Sc} ?\d[\d.,]*|\d[.,]\d\d(?: ?\p{Sc})?) \p{L}{3}/u;
 
-function isPeer({ lead, style }: OutlineLine, name: OutlineLine): boolean {
-  return lead.hasWords && (style === name.style || (isBold(lead) && !isBold(name.lead)));
+/** Whether a line is presented as a product of the same rank as `name`. */
+function isPeer({ lead, style, isNumbered }: OutlineLine, name: OutlineLine): boolean {
+  return (
+    lead.hasWords && (isNumbered || style === name.style || (isBold(lead) && !isBold(name.lead)))
+  );
 }
 
 /** Finds the names of the priced lines. Options and remarks that state an amount have none. */

@@ -21,6 +21,7 @@ export interface OutlineLine {
   /** How much the style stands out. One unit equals 10% of font size. */
   emphasis: number;
   sentenceScore: number;
+  isNumbered: boolean;
   startsMidSentence: boolean;
   isPriced: boolean;
   followsPrice: boolean;
@@ -32,6 +33,7 @@ export const MIN_EMPHASIS_DIFFERENCE = 0.5;
 // In multiples of the font size.
 const MIN_COLUMN_WIDTH = 10;
 const MAX_LINE_SPACING = 3.5;
+const PRODUCT_NUMBER = /^[A-Z]?\.?\d{1,3}[a-f]?$/;
 const BULLET_OR_LEADER = /^[-–*•· ]+|(?: ?[.…_]){2}.*/g;
 
 function isMostlyUppercase(text: string): boolean {
@@ -63,6 +65,7 @@ function getSpaceAbove(lead: Span, above: Span | undefined): number {
 function describeLine(spans: TextLine, lineAbove: readonly Span[]): OutlineLine {
   const lead = getLead(spans);
   const [title] = splitNameAndDescription(lead.text.replace(BULLET_OR_LEADER, ""));
+  const isNumbered = PRODUCT_NUMBER.test(spans[0].text);
   const isUppercase = isMostlyUppercase(title);
   return {
     spans,
@@ -70,7 +73,8 @@ function describeLine(spans: TextLine, lineAbove: readonly Span[]): OutlineLine 
     style: `${getStyle(lead)} ${lead.color} ${isUppercase}`,
     emphasis: getFontEmphasis(lead) + (isUppercase ? 1 : 0),
     sentenceScore: getSentenceScore(title),
-    startsMidSentence: /^\p{Ll}/u.test(title) || CONTINUATION.test(title),
+    isNumbered,
+    startsMidSentence: !isNumbered && (/^\p{Ll}/u.test(title) || CONTINUATION.test(title)),
     isPriced: statesPrice(spans),
     followsPrice: statesPrice(lineAbove),
     spaceAbove: getSpaceAbove(lead, lineAbove[0]),

@@ -36,7 +36,7 @@ function splitSharedLabel(prices: ParsedPrice[]): ParsedPrice[] {
  * mentions. An option's group starts at its label.
  */
 export function findProductPrices(tokens: readonly Token[], name: Token): PriceGroup[] {
-  const groups = findPriceGroups(tokens);
+  const groups = findPriceGroups(tokens).filter(({ first }) => first.roleHint !== "description");
   const isInBrackets = ({ first }: PriceGroup): boolean =>
     OPEN_BRACKET.test(tokens[first.index - 1]?.text ?? "");
   const isProductNumber = ({ first }: PriceGroup): boolean =>

@@ -72,7 +72,8 @@ function measureStyleUsage(outline: readonly OutlineLine[], titles: readonly Tit
 function canName(title: OutlineLine, pricedLine: OutlineLine, usage: StyleUsage): boolean {
   const { lead, startsMidSentence, sentenceScore } = pricedLine;
   if (!lead.hasWords || (startsMidSentence && lead.prominence === 0)) return true;
-  if (usage.isHeadingStyle(title)) return false;
+  const isCategoryName = CATEGORY_WORD.test(title.lead.text) && !title.lead.text.includes(" ");
+  if (isCategoryName || usage.isHeadingStyle(title)) return false;
   const hasOwnFont = getStyle(title.lead) !== getStyle(lead);
   const nameCount = hasOwnFont ? usage.countNamesInFont(title) : usage.countNames(title);
   return nameCount * 2 >= usage.countNames(pricedLine) || sentenceScore >= title.sentenceScore + 1;

@@ -8,6 +8,7 @@ import { memoize } from "../../collections";
 import { assertWithinLimit, MenuImportError } from "../../menu-import-error";
 import type { Matrix } from "./geometry";
 import { createGraphicsState, type Font } from "./graphics-state";
+import { isOcrLayer, normalizeOcrWords } from "./ocr-layer";
 import { removeOverprintedWords } from "./overprinted-words";
 import { tracePage, type PageResources } from "./trace-page";
 import { findVisibleGlyphs } from "./visible-glyphs";
@@ -45,7 +46,9 @@ async function readPage(
     createGraphicsState(transform as unknown as Matrix, [0, 0, width, height]),
     { ...resources, getFont: memoize((id) => readFont(page, id)) },
   );
-  return createWordLists(findVisibleGlyphs(drawing)).map(removeOverprintedWords);
+  const isScan = isOcrLayer(drawing.glyphs);
+  const wordLists = createWordLists(findVisibleGlyphs(drawing, isScan)).map(removeOverprintedWords);
+  return isScan ? wordLists.map(normalizeOcrWords) : wordLists;
 }
 
 async function readDocument(pdf: PdfDocument): Promise<PdfText> {

@@ -1,18 +1,15 @@
-import { getRatio, memoize } from "../../collections";
+import { memoize } from "../../collections";
 import { containsPoint } from "./geometry";
 import type { Glyph } from "./glyphs";
 import type { PageDrawing, Shape } from "./trace-page";
 
 const PAPER_COLOR = "#ffffff";
-/** The rest may be a stamp, a footer or a corrected price. */
-const MIN_OCR_LAYER_RATIO = 0.8;
 
 /**
  * Leaves out the glyphs that are transparent, under an opaque box, or in their background's colour.
  * On a scanned page the transparent glyphs are the recognised text, and are kept.
  */
-export function findVisibleGlyphs({ glyphs, shapes }: PageDrawing): Glyph[] {
-  const isScan = getRatio(glyphs, (glyph) => glyph.isTransparent) >= MIN_OCR_LAYER_RATIO;
+export function findVisibleGlyphs({ glyphs, shapes }: PageDrawing, isScan: boolean): Glyph[] {
   const getShapesInRow = memoize((y: number) =>
     shapes.filter(({ bounds }) => bounds[1] <= y + 1 && bounds[3] >= y),
   );
