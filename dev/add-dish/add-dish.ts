@@ -34,17 +34,21 @@ async function signInAsDemoOwner(
   serverUrl: string,
 ): Promise<{ client: ApiClient; venueUrl: string }> {
   const body = { email: TEST_EMAILS.owner, password: TEST_PASSWORD };
-  const { token } = await new ApiClient(serverUrl).call(sessionApi.signInWithPassword, { body });
-  const { venues } = await new ApiClient(serverUrl, { token }).call(sessionApi.getCurrentUser);
+  const { token } = await new ApiClient(serverUrl).callEndpoint(sessionApi.signInWithPassword, {
+    body,
+  });
+  const { venues } = await new ApiClient(serverUrl, { token }).callEndpoint(
+    sessionApi.getCurrentUser,
+  );
   const venue = venues.find(({ slug }) => slug === DEMO_VENUE_SLUG);
   if (!venue) throw new StartupError(`${TEST_EMAILS.owner} has no venue "${DEMO_VENUE_SLUG}"`);
   return { client: new ApiClient(serverUrl, { token, venueId: venue.id }), venueUrl: venue.url };
 }
 
 async function getPublishedCategoryId(client: ApiClient): Promise<string> {
-  const { menus } = await client.call(menuApi.listMenus);
+  const { menus } = await client.callEndpoint(menuApi.listMenus);
   for (const { id } of menus.filter(({ published }) => published)) {
-    const { categories } = await client.call(menuApi.getMenu, { params: { id } });
+    const { categories } = await client.callEndpoint(menuApi.getMenu, { params: { id } });
     if (categories[0]) return categories[0].id;
   }
   throw new StartupError("The demo venue has no published menu with a category");
@@ -66,7 +70,7 @@ async function startJob(
   dishWidthCm: number,
 ): Promise<string> {
   const request = { id: randomUUID(), productId, photoUrls, capture: { dishWidthCm } };
-  const { body } = await client.send(jobApi.createJob, { body: request });
+  const { body } = await client.requestEndpoint(jobApi.createJob, { body: request });
   if (!("code" in body)) return body.id;
   throw new StartupError(
     body.code === "no_generations_left"
@@ -81,7 +85,7 @@ async function waitUntilJobReady(
   onProgress: ProgressListener,
 ): Promise<void> {
   for (;;) {
-    const job = await client.call(jobApi.getJob, { params: { id } });
+    const job = await client.callEndpoint(jobApi.getJob, { params: { id } });
     if (job.error) throw new StartupError(`${JOB_ERROR_MESSAGES[job.error]} (${job.error})`);
     if (job.status === "ready") return;
     onProgress(job);
@@ -102,7 +106,7 @@ export async function addDish(
   );
 
   const params = { id: randomUUID() };
-  await client.call(productApi.putProduct, {
+  await client.callEndpoint(productApi.putProduct, {
     params,
     body: { categoryId, names: { en: name }, price: null, isNew: true },
   });
@@ -110,7 +114,7 @@ export async function addDish(
     const jobId = await startJob(client, params.id, photoUrls, dishWidthCm);
     await waitUntilJobReady(client, jobId, onProgress);
   } catch (error) {
-    await client.call(productApi.deleteProduct, { params });
+    await client.callEndpoint(productApi.deleteProduct, { params });
     throw error;
   }
   return `${venueUrl}?dish=${params.id}`;

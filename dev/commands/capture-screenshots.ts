@@ -38,7 +38,7 @@ async function captureScenes(
 
   await Promise.all(Array.from({ length: CONCURRENT_SCENE_COUNT }, drainQueue));
   await browser.close();
-  await server.stop();
+  await server.close();
 }
 
 const { values: flags, positionals } = parseArgs({

@@ -26,7 +26,9 @@ async function getToken({ login = "owner" }: Scene, serverUrl: string): Promise<
   let token = tokensByLogin.get(login);
   if (token === undefined) {
     const body = { email: TEST_EMAILS[login], password: TEST_PASSWORD };
-    ({ token } = await new ApiClient(serverUrl).call(sessionApi.signInWithPassword, { body }));
+    ({ token } = await new ApiClient(serverUrl).callEndpoint(sessionApi.signInWithPassword, {
+      body,
+    }));
     tokensByLogin.set(login, token);
   }
   return token;

@@ -13,20 +13,20 @@ import { seedDemo } from "./seed-demo";
 const server = await setUpServer();
 await seedDemo(server.services);
 const venueId = await ensureDemoVenue(server.services);
-const { token } = await server.anonymous.call(sessionApi.signInWithPassword, {
+const { token } = await server.anonymous.callEndpoint(sessionApi.signInWithPassword, {
   body: { email: TEST_EMAILS.owner, password: TEST_PASSWORD },
 });
 const owner = new ApiClient(server.url, { token, venueId });
 
 async function readMainMenu() {
-  const { menus } = await owner.call(menuApi.listMenus);
-  return owner.call(menuApi.getMenu, { params: { id: menus[0].id } });
+  const { menus } = await owner.callEndpoint(menuApi.listMenus);
+  return owner.callEndpoint(menuApi.getMenu, { params: { id: menus[0].id } });
 }
 
 describe("the demo seed", () => {
   test("publishes a menu that guests see in the middle of the night", async () => {
     server.clock.setTime("2030-01-06T03:00:00Z");
-    const { body } = await server.anonymous.request({ url: "/m/demo" });
+    const { body } = await server.anonymous.sendRequest({ url: "/m/demo" });
     expect(body).toContain("Pizza Margherita");
   });
 
@@ -52,7 +52,7 @@ describe("the demo seed", () => {
   });
 
   test("spends none of the allowance", async () => {
-    const { venues } = await owner.call(sessionApi.getCurrentUser);
+    const { venues } = await owner.callEndpoint(sessionApi.getCurrentUser);
     expect(venues[0]).toMatchObject({ slug: "demo", genUsed: 0 });
   });
 });

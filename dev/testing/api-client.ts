@@ -53,21 +53,21 @@ export class ApiClient {
   }
 
   /** Resolves to the response's body, and rejects unless the status is 2xx. */
-  async call<E extends Endpoint>(
+  async callEndpoint<E extends Endpoint>(
     endpoint: E,
     input?: EndpointInput<E>,
   ): Promise<EndpointResponse<E>> {
-    return getSuccessBody(endpoint, await this.send(endpoint, input));
+    return getSuccessBody(endpoint, await this.requestEndpoint(endpoint, input));
   }
 
   /** Resolves for every status. */
-  send<E extends Endpoint>(
+  requestEndpoint<E extends Endpoint>(
     endpoint: E,
     input?: EndpointInput<E>,
     headers?: Record<string, string>,
   ): Promise<ApiResponse<EndpointResponse<E>>> {
     const { body } = (input ?? {}) as RequestParts;
-    return this.request({
+    return this.sendRequest({
       ...getRequestTarget(endpoint, input),
       data: body,
       headers: { "content-type": body !== undefined && "application/json", ...headers },
@@ -83,7 +83,7 @@ export class ApiClient {
   ): Promise<ApiResponse<EndpointResponse<E>>> {
     const boundary = randomUUID();
     const head = `--${boundary}\r\nContent-Disposition: form-data; name="file"; filename="${fileName}"\r\n\r\n`;
-    return this.request({
+    return this.sendRequest({
       ...getRequestTarget(endpoint, input),
       data: Buffer.concat([Buffer.from(head), bytes, Buffer.from(`\r\n--${boundary}--\r\n`)]),
       headers: { "content-type": `multipart/form-data; boundary=${boundary}` },
@@ -94,7 +94,7 @@ export class ApiClient {
     return getSuccessBody(mediaApi.uploadImage, await this.sendFile(mediaApi.uploadImage, bytes));
   }
 
-  async request<Body = unknown>(config: AxiosRequestConfig): Promise<ApiResponse<Body>> {
+  async sendRequest<Body = unknown>(config: AxiosRequestConfig): Promise<ApiResponse<Body>> {
     const { status, headers, data } = await this.#http.request<Body>(config);
     return { status, headers, body: data };
   }

@@ -28,5 +28,5 @@ export async function requestReservation(
   fields?: Partial<RequestBody>,
 ): Promise<string> {
   const body = createReservationRequest(venue.id, fields);
-  return (await venue.staff.call(reservationApi.requestReservation, { body })).statusUrl;
+  return (await venue.staff.callEndpoint(reservationApi.requestReservation, { body })).statusUrl;
 }

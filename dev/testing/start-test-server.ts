@@ -22,7 +22,7 @@ export interface TestServerAddress {
 
 export interface TestServer extends TestServerAddress {
   /** Ends the process and drops its database. The exit of the calling process does too. */
-  stop(): Promise<void>;
+  close(): Promise<void>;
 }
 
 /** Relative to the repository's root, where every command runs. */
@@ -38,7 +38,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   });
   return {
     ...address,
-    async stop(): Promise<void> {
+    async close(): Promise<void> {
       child.kill("SIGTERM");
       await exit;
     },
@@ -49,6 +49,8 @@ export async function createTestVenue(
   serverUrl: string,
   options: TestVenueOptions = {},
 ): Promise<TestVenue> {
-  const accounts = await new ApiClient(serverUrl).call(controlApi.createVenue, { body: options });
+  const accounts = await new ApiClient(serverUrl).callEndpoint(controlApi.createVenue, {
+    body: options,
+  });
   return new TestVenue(serverUrl, accounts);
 }

@@ -54,40 +54,40 @@ export class TestVenue implements TestVenueAccounts {
 
   createMenu(fields?: MenuFields): Promise<Menu> {
     const body = { name: "Dinner", ...fields };
-    return this.owner.call(menuApi.putMenu, { params: { id: randomUUID() }, body });
+    return this.owner.callEndpoint(menuApi.putMenu, { params: { id: randomUUID() }, body });
   }
 
   createCategory(menuId: string, fields?: CategoryFields): Promise<Category> {
     const body = { menuId, names: { en: "Mains" }, ...fields };
-    return this.owner.call(categoryApi.putCategory, { params: { id: randomUUID() }, body });
+    return this.owner.callEndpoint(categoryApi.putCategory, { params: { id: randomUUID() }, body });
   }
 
   createProduct(categoryId: string, fields?: ProductFields): Promise<Product> {
     const body = { categoryId, names: { en: "Risotto" }, price: "10.00", ...fields };
-    return this.owner.call(productApi.putProduct, { params: { id: randomUUID() }, body });
+    return this.owner.callEndpoint(productApi.putProduct, { params: { id: randomUUID() }, body });
   }
 
   updateProduct(id: string, body: ProductFields): Promise<Product> {
-    return this.owner.call(productApi.putProduct, { params: { id }, body });
+    return this.owner.callEndpoint(productApi.putProduct, { params: { id }, body });
   }
 
   attachPhoto(productId: string, url: string): Promise<Media> {
     const body = { productId, url };
-    return this.owner.call(mediaApi.attachPhoto, { params: { id: randomUUID() }, body });
+    return this.owner.callEndpoint(mediaApi.attachPhoto, { params: { id: randomUUID() }, body });
   }
 
   updateDesign(id: string, body: DesignFields): Promise<Design> {
-    return this.owner.call(designApi.updateDesign, { params: { id }, body });
+    return this.owner.callEndpoint(designApi.updateDesign, { params: { id }, body });
   }
 
   createCampaign(menuId: string, fields?: CampaignFields): Promise<Campaign> {
     const endsAt = new Date(Date.now() + HOUR_MS).toISOString();
     const body = { menuId, title: "Happy hour", endsAt, ...fields };
-    return this.owner.call(campaignApi.putCampaign, { params: { id: randomUUID() }, body });
+    return this.owner.callEndpoint(campaignApi.putCampaign, { params: { id: randomUUID() }, body });
   }
 
   createTable(menuId: string | null, label = "1"): Promise<Table> {
-    return this.owner.call(tableApi.putTable, {
+    return this.owner.callEndpoint(tableApi.putTable, {
       params: { id: randomUUID() },
       body: { menuId, label },
     });
@@ -104,16 +104,18 @@ export class TestVenue implements TestVenueAccounts {
   }
 
   getSnapshot(menuId: string): Promise<MenuSnapshot> {
-    return this.owner.call(menuApi.getMenu, { params: { id: menuId } });
+    return this.owner.callEndpoint(menuApi.getMenu, { params: { id: menuId } });
   }
 
   async listReservations(list: ReservationListName = "new"): Promise<Reservation[]> {
-    const page = await this.owner.call(reservationApi.listReservations, { query: { list } });
+    const page = await this.owner.callEndpoint(reservationApi.listReservations, {
+      query: { list },
+    });
     return page.reservations;
   }
 
   async getVenue(): Promise<UserVenue | undefined> {
-    const { venues } = await this.owner.call(sessionApi.getCurrentUser);
+    const { venues } = await this.owner.callEndpoint(sessionApi.getCurrentUser);
     return venues.find(({ id }) => id === this.id);
   }
 }

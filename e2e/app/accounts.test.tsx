@@ -37,25 +37,25 @@ async function openScreen(title, role = "owner") {
 function waitForOwnerMail(index = 0) {
   return waitFor(async () => {
     const query = { to: venue.logins.owner.email };
-    const { messages } = await venue.owner.call(controlApi.listMail, { query });
+    const { messages } = await venue.owner.callEndpoint(controlApi.listMail, { query });
     return parseMail(messages[index].text);
   });
 }
 
 async function getSignInStatus(password) {
   const body = { email: venue.logins.owner.email, password };
-  return (await venue.staff.send(sessionApi.signInWithPassword, { body })).status;
+  return (await venue.staff.requestEndpoint(sessionApi.signInWithPassword, { body })).status;
 }
 
 async function getMemberParams(role) {
-  const { members } = await venue.owner.call(teamApi.listMembers);
+  const { members } = await venue.owner.callEndpoint(teamApi.listMembers);
   return { id: members.find((member) => member.role === role).id };
 }
 
 async function inviteOwnerToOtherVenue() {
   const otherVenue = await createTestVenue({ name: "Harbour Bar" });
   const body = { email: venue.logins.owner.email, role: "manager" };
-  await otherVenue.owner.call(teamApi.inviteMember, { body });
+  await otherVenue.owner.callEndpoint(teamApi.inviteMember, { body });
   return otherVenue;
 }
 
@@ -78,7 +78,7 @@ describe("Sign-in by mail", () => {
 
   test("signs in with the link that started the app", async () => {
     const { email } = venue.logins.owner;
-    await venue.owner.call(verificationApi.requestVerification, { body: { email } });
+    await venue.owner.callEndpoint(verificationApi.requestVerification, { body: { email } });
     setLaunchLink((await waitForOwnerMail()).link);
     app = await launchApp();
     await screen.findByText("Sign in by e-mail");
@@ -149,7 +149,7 @@ describe("Settings", () => {
     await pressAlertButton("Decline");
 
     await waitUntilRemoved("Harbour Bar");
-    expect((await otherVenue.owner.call(teamApi.listMembers)).members).toHaveLength(3);
+    expect((await otherVenue.owner.callEndpoint(teamApi.listMembers)).members).toHaveLength(3);
   });
 
   test("leaves the venue", async () => {
@@ -158,7 +158,7 @@ describe("Settings", () => {
     await pressAlertButton("Leave");
 
     await screen.findByText("Create your venue");
-    expect((await venue.owner.call(teamApi.listMembers)).members).toHaveLength(2);
+    expect((await venue.owner.callEndpoint(teamApi.listMembers)).members).toHaveLength(2);
   });
 
   test("changes the name", async () => {
@@ -186,13 +186,13 @@ describe("Settings", () => {
 
   test("signs out everywhere", async () => {
     const body = { email: venue.logins.owner.email, password: venue.password };
-    await launchApp(await venue.owner.call(sessionApi.signInWithPassword, { body }));
+    await launchApp(await venue.owner.callEndpoint(sessionApi.signInWithPassword, { body }));
     await openDrawerEntry("Settings");
     await pressControls("Account", "Sign out everywhere");
     await pressAlertButton("Sign out");
 
     await screen.findByText("Welcome to Cloche");
-    expect((await venue.owner.send(sessionApi.getCurrentUser)).status).toBe(401);
+    expect((await venue.owner.requestEndpoint(sessionApi.getCurrentUser)).status).toBe(401);
   });
 
   test("deletes the venue only after the word is typed", async () => {
@@ -214,7 +214,9 @@ describe("Settings", () => {
     await pressControls("Make Manager the owner", "Delete my account");
 
     await screen.findByText("Welcome to Cloche");
-    expect((await venue.manager.call(sessionApi.getCurrentUser)).venues[0].role).toBe("owner");
+    expect((await venue.manager.callEndpoint(sessionApi.getCurrentUser)).venues[0].role).toBe(
+      "owner",
+    );
   });
 });
 
@@ -234,7 +236,7 @@ test("deleting an account removes its unsent changes and photos from the phone",
 describe("Team", () => {
   test("resends and revokes an invitation", async () => {
     const email = "new@example.com";
-    await venue.owner.call(teamApi.inviteMember, { body: { email, role: "staff" } });
+    await venue.owner.callEndpoint(teamApi.inviteMember, { body: { email, role: "staff" } });
     await openScreen("Team");
     await pressControls(email, "Resend invitation");
     await screen.findByText("Invitation sent again");
@@ -242,7 +244,7 @@ describe("Team", () => {
     await pressAlertButton("Revoke");
 
     await waitUntilRemoved(email);
-    expect((await venue.owner.call(teamApi.listMembers)).members).toHaveLength(3);
+    expect((await venue.owner.callEndpoint(teamApi.listMembers)).members).toHaveLength(3);
   });
 
   test("changes a member's role", async () => {
@@ -266,7 +268,7 @@ describe("Team", () => {
     app = await launchApp(venue.logins.manager);
     await pressControls("Dinner");
     const params = await getMemberParams("manager");
-    await venue.owner.call(teamApi.changeRole, { params, body: { role: "staff" } });
+    await venue.owner.callEndpoint(teamApi.changeRole, { params, body: { role: "staff" } });
 
     await screen.findByText("Your role at Test Kitchen is now Staff.");
     expect(await screen.findByLabelText("Open navigation")).toBeOnTheScreen();
@@ -276,7 +278,9 @@ describe("Team", () => {
   test("drops a removed member's cache, and offers Create venue", async () => {
     await venue.createMenuTree();
     app = await launchApp(venue.logins.staff);
-    await venue.owner.call(teamApi.removeMember, { params: await getMemberParams("staff") });
+    await venue.owner.callEndpoint(teamApi.removeMember, {
+      params: await getMemberParams("staff"),
+    });
 
     await screen.findByText("You no longer have access to Test Kitchen.");
     await screen.findByText("Create your venue");

@@ -127,7 +127,10 @@ describe("a purchase", () => {
 
   test("of credits is not charged once Premium has expired", async () => {
     const device = await startOwnerDevice();
-    await venue.owner.call(controlApi.updatePlan, { params: venue, body: { plan: "free" } });
+    await venue.owner.callEndpoint(controlApi.updatePlan, {
+      params: venue,
+      body: { plan: "free" },
+    });
     expect(await device.dispatch(buyProduct("credits_5"))).toEqual({ status: "premium_required" });
     expect(await device.billing.listPurchases()).toEqual([]);
   });
@@ -176,7 +179,7 @@ test.each([
   const device = await startOwnerDevice({ plan: "free" });
   await device.dispatch(buyProduct("premium_monthly"));
   await device.signIn((await createTestVenue({ plan: "free" })).logins.owner);
-  await venue.owner.call(venueApi.deleteVenue);
+  await venue.owner.callEndpoint(venueApi.deleteVenue);
   await device.billing.changeSubscription(event);
   expect(await device.dispatch(buyProduct("premium_yearly"))).toEqual(expected);
 });
@@ -202,8 +205,8 @@ describe("Profile", () => {
     app = await launchApp(venue.logins.owner);
     for (const sku of ["credits_40", ...Array(50).fill("credits_5")]) {
       const order = { store: "google", sku, venueId: venue.id };
-      const receipt = await venue.owner.call(fakeStoreApi.createPurchase, { body: order });
-      await venue.owner.call(billingApi.redeemReceipt, { body: receipt });
+      const receipt = await venue.owner.callEndpoint(fakeStoreApi.createPurchase, { body: order });
+      await venue.owner.callEndpoint(billingApi.redeemReceipt, { body: receipt });
     }
     await openDrawerEntry("Profile");
     await pressControls("Show more", "Show older");

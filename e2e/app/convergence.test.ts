@@ -62,7 +62,7 @@ const DEVICE_EVENTS = {
   goOffline: ({ device }) => device.goOffline(),
   restart: ({ device }) => device.restart(),
   async expireToken(member, venue) {
-    await venue.owner.call(controlApi.revokeSessions, { params: { id: member.userId } });
+    await venue.owner.callEndpoint(controlApi.revokeSessions, { params: { id: member.userId } });
     member.isTokenExpired = true;
   },
   async synchronize(member, { password }) {

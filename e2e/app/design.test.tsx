@@ -37,7 +37,10 @@ function uploadImage() {
 }
 
 function updateServerDesign(body) {
-  return venue.manager.call(designApi.updateDesign, { params: { id: menu.designId }, body });
+  return venue.manager.callEndpoint(designApi.updateDesign, {
+    params: { id: menu.designId },
+    body,
+  });
 }
 
 async function openScreen(name) {

@@ -28,10 +28,10 @@ async function seedRisotto(venueOptions?) {
 async function seedModel(error?) {
   const id = randomUUID();
   const { url } = await venue.owner.uploadImage(readFileSync(getSamplePhotoPath()));
-  await venue.owner.call(jobApi.createJob, {
+  await venue.owner.callEndpoint(jobApi.createJob, {
     body: { id, productId: product.id, photoUrls: [url, url, url] },
   });
-  await venue.owner.call(controlApi.finishJob, { params: { id }, body: { error } });
+  await venue.owner.callEndpoint(controlApi.finishJob, { params: { id }, body: { error } });
   return id;
 }
 
@@ -81,7 +81,7 @@ describe("charging", () => {
 
   it("Acceptance check 3: a failed job is refunded, and its slot offers Retry", async () => {
     await openCapture({ genUsed: 2 });
-    await venue.owner.call(controlApi.failNextJob, {
+    await venue.owner.callEndpoint(controlApi.failNextJob, {
       params: { id: venue.id },
       body: { error: "generation_failed" },
     });
@@ -182,7 +182,7 @@ describe("the camera", () => {
 test("a capture is discarded if another phone has deleted its item", async () => {
   await seedRisotto();
   const device = await startDevice(venue.logins.owner);
-  await venue.manager.call(productApi.deleteProduct, { params: { id: product.id } });
+  await venue.manager.callEndpoint(productApi.deleteProduct, { params: { id: product.id } });
   await submitSamplePhotos(device);
   await device.waitUntilSynced();
   expect(device.state.captures).toEqual([]);

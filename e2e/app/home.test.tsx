@@ -259,7 +259,7 @@ describe("a menu", () => {
     await screen.findByText("Menu deleted");
     await app.waitUntilSynced();
 
-    const { tables } = await venue.owner.call(tableApi.listTables);
+    const { tables } = await venue.owner.callEndpoint(tableApi.listTables);
     expect(tables).toMatchObject([{ code, menuId: drinks.id }]);
   });
 });

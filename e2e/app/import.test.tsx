@@ -45,7 +45,7 @@ async function runMenuAction(label) {
 async function confirmReview(countText) {
   await pressText(`Import ${countText}`);
   await screen.findByText(`Imported ${countText}`);
-  const { menus } = await venue.owner.call(menuApi.listMenus);
+  const { menus } = await venue.owner.callEndpoint(menuApi.listMenus);
   expect(menus).toHaveLength(1);
   return venue.getSnapshot(menus[0].id);
 }
@@ -54,7 +54,7 @@ test("Acceptance check 12: a page without a menu shows No menu found and writes 
   const { revision } = await venue.getVenue();
   await readLinkFromHome("/contact");
   expect(await screen.findByText("No menu found at this link")).toBeOnTheScreen();
-  expect(await venue.owner.call(menuApi.listMenus)).toEqual({ menus: [] });
+  expect(await venue.owner.callEndpoint(menuApi.listMenus)).toEqual({ menus: [] });
   expect(await venue.getVenue()).toMatchObject({ revision });
 });
 

@@ -33,8 +33,8 @@ test("an owner signs in, adds a dish, captures it, publishes and shows a table's
 
   const { products, media } = await venue.getSnapshot(menu.id);
   const model = media.find(({ kind }) => kind === "model");
-  const job = await venue.owner.call(jobApi.getJob, { params: { id: model.jobId } });
-  const guestPage = await venue.owner.request({ url: new URL(table.url).pathname });
+  const job = await venue.owner.callEndpoint(jobApi.getJob, { params: { id: model.jobId } });
+  const guestPage = await venue.owner.sendRequest({ url: new URL(table.url).pathname });
   expect(products).toMatchObject([{ names: { en: "Margherita" }, price: "9.50" }]);
   expect(media.map(({ kind }) => kind).toSorted()).toEqual(["model", "photo"]);
   expect(job.capture.dishWidthCm).toBeCloseTo(32, 1);

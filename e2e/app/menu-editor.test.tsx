@@ -253,7 +253,7 @@ describe("the Menu editor", () => {
     await app.dispatch(
       saveProduct(randomUUID(), { categoryId: mains.id, names: { en: "Hake" }, price: "19.00" }),
     );
-    await venue.owner.call(categoryApi.deleteCategory, { params: { id: mains.id } });
+    await venue.owner.callEndpoint(categoryApi.deleteCategory, { params: { id: mains.id } });
     app.goOnline();
 
     await pressText("Couldn't sync 1 change");

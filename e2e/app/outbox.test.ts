@@ -61,7 +61,7 @@ describe("a mutation made offline", () => {
 
   it("keeps a newer change to another field", async () => {
     const { device, venue, product, getServerProduct } = await setUpOfflineMutation();
-    await venue.manager.call(productApi.putProduct, {
+    await venue.manager.callEndpoint(productApi.putProduct, {
       params: { id: product.id },
       body: { allergens: ["milk"] },
     });
@@ -73,12 +73,14 @@ describe("a mutation made offline", () => {
   it("resumes after a 401 when the same user signs in", async () => {
     const { device, venue, menu } = await setUpOfflineMutation();
     const { userId, email } = venue.logins.owner;
-    await venue.owner.call(controlApi.revokeSessions, { params: { id: userId } });
+    await venue.owner.callEndpoint(controlApi.revokeSessions, { params: { id: userId } });
     device.goOnline();
     await device.waitUntil(selectIsSessionExpired);
     await device.dispatch(signInWithPassword({ email, password: venue.password }));
     await device.waitUntilSynced();
-    const { products } = await venue.manager.call(menuApi.getMenu, { params: { id: menu.id } });
+    const { products } = await venue.manager.callEndpoint(menuApi.getMenu, {
+      params: { id: menu.id },
+    });
     expect(products[0].price).toBe("12.50");
   });
 
@@ -119,7 +121,7 @@ describe("a mutation made offline", () => {
 
   it("fails with its reason and values when the product was deleted", async () => {
     const { device, venue, product } = await setUpOfflineMutation();
-    await venue.manager.call(productApi.deleteProduct, { params: { id: product.id } });
+    await venue.manager.callEndpoint(productApi.deleteProduct, { params: { id: product.id } });
     device.goOnline();
     await device.waitUntilSynced();
     expect(selectFailedMutations(device.state)).toMatchObject([

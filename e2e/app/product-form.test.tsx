@@ -171,7 +171,7 @@ describe("an existing product", () => {
     await seedRisotto();
     await openRisotto();
     typeValues({ Price: "12" });
-    await venue.manager.call(productApi.deleteProduct, { params: { id: product.id } });
+    await venue.manager.callEndpoint(productApi.deleteProduct, { params: { id: product.id } });
     await app.dispatch(refreshSnapshot());
     await screen.findByText(/Someone has deleted this item/);
 
@@ -200,7 +200,7 @@ describe("an existing product", () => {
     await openRisotto();
     typeValues({ "Price 1": "8" });
     await pressControls("Allergens", "Milk", "Done");
-    await venue.manager.call(productApi.putProduct, {
+    await venue.manager.callEndpoint(productApi.putProduct, {
       params: { id: product.id },
       body: { allergens: ["nuts"], variantPrices: { [bottle.id]: "29.00" } },
     });

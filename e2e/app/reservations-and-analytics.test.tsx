@@ -40,7 +40,7 @@ describe("Reservations", () => {
 
   async function acceptAsManager() {
     const [{ id }] = await venue.listReservations("new");
-    await venue.manager.call(reservationApi.answerReservation, {
+    await venue.manager.callEndpoint(reservationApi.answerReservation, {
       params: { id },
       body: { status: "accepted" },
     });
@@ -128,7 +128,7 @@ describe("Analytics", () => {
       lang: "de",
       ...fields,
     }));
-    await venue.owner.call(analyticsApi.sendEvents, { body: { events } });
+    await venue.owner.callEndpoint(analyticsApi.sendEvents, { body: { events } });
     await launchApp(venue.logins.manager);
     await openDrawerEntry("Analytics");
     await screen.findByText("Menu views");

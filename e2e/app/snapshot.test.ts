@@ -34,7 +34,10 @@ import { controlApi } from "./test/test-venue";
 const WITHOUT_POLLING = { timing: { snapshotPollMs: 600_000 } };
 
 function markSoldOut(venue, { id }) {
-  return venue.staff.call(productApi.setAvailability, { params: { id }, body: { soldOut: true } });
+  return venue.staff.callEndpoint(productApi.setAvailability, {
+    params: { id },
+    body: { soldOut: true },
+  });
 }
 
 describe("another person's mutation", () => {
@@ -110,7 +113,7 @@ describe("the stored snapshot", () => {
     const { venue } = await setUpSyncedDevice();
     const device = await startDevice(venue.logins.staff);
     expect(await readSnapshotFile(device)).toContain("Risotto");
-    await venue.owner.call(controlApi.removeMember, {
+    await venue.owner.callEndpoint(controlApi.removeMember, {
       params: { id: venue.id, userId: venue.logins.staff.userId },
     });
     await device.dispatch(refreshSnapshotIfStale());

@@ -14,14 +14,14 @@ async function openTables(labels, menuFields = { published: true }) {
   const venue = await createTestVenue();
   const { menu } = await venue.createMenuTree({}, menuFields);
   const otherMenu = await venue.createMenu({ name: "Drinks" });
-  const { tables } = await venue.owner.call(tableApi.createTables, {
+  const { tables } = await venue.owner.callEndpoint(tableApi.createTables, {
     body: { menuId: menu.id, tables: labels.map((label) => ({ id: randomUUID(), label })) },
   });
   const app = await launchApp(venue.logins.owner);
   await pressControls("QR codes");
   async function listStoredTables() {
     await app.waitUntilSynced();
-    return (await venue.owner.call(tableApi.listTables)).tables;
+    return (await venue.owner.callEndpoint(tableApi.listTables)).tables;
   }
   return { app, venue, menu, tables, otherMenu, listStoredTables };
 }

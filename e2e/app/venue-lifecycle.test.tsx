@@ -28,7 +28,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   process.env.TEST_SERVER_URL = sharedServerUrl;
-  await server?.stop();
+  await server?.close();
   await inbox?.close();
 });
 
@@ -63,7 +63,7 @@ test("a new user creates a venue, pays, invites the team, and renews after expir
   await createFirstProduct();
 
   const { url } = selectCurrentVenue(ownerApp.state);
-  const fetchGuestPage = async () => (await new ApiClient(server.url).request({ url })).body;
+  const fetchGuestPage = async () => (await new ApiClient(server.url).sendRequest({ url })).body;
 
   // Publishing leads through the paywall.
   await pressControls("Publish", /^Subscribe for/, "Publish now");

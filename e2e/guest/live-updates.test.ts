@@ -30,7 +30,7 @@ async function openPausedPage(url, deviceTime = Date.now()) {
 test("Acceptance check 6: staff mark a product sold out, and the next 5-second poll shows it", async () => {
   const { venue, products, url } = await publishMenu(SHORT_MENU);
   const page = await openPausedPage(url);
-  await venue.staff.call(productApi.setAvailability, {
+  await venue.staff.callEndpoint(productApi.setAvailability, {
     params: { id: products[0].id },
     body: { soldOut: true },
   });
@@ -105,7 +105,10 @@ test("an update keeps the typed search and its focus", async () => {
 test("the notice of an unpublished menu becomes a working menu on publication", async () => {
   const { venue, menu, url } = await publishMenu(SHORT_MENU, { published: false });
   const page = await openPage(url);
-  await venue.owner.call(menuApi.putMenu, { params: { id: menu.id }, body: { published: true } });
+  await venue.owner.callEndpoint(menuApi.putMenu, {
+    params: { id: menu.id },
+    body: { published: true },
+  });
   await expectAfterPolling(page, () => listProductNames(page)).toHaveLength(2);
   expect(await (await openProduct(page, "Risotto")).innerText()).toContain("€10.00");
 });

@@ -42,7 +42,7 @@ describe("reservations", () => {
 
   async function acceptRequest(venue) {
     const [{ id }] = await venue.listReservations();
-    return venue.staff.call(reservationApi.answerReservation, {
+    return venue.staff.callEndpoint(reservationApi.answerReservation, {
       params: { id },
       body: { status: "accepted" },
     });
@@ -111,7 +111,7 @@ describe("reservations", () => {
     async function loseResponse() {
       const form = await openFilledForm();
       async function dropResponse(route) {
-        await server.anonymous.call(reservationApi.requestReservation, {
+        await server.anonymous.callEndpoint(reservationApi.requestReservation, {
           body: route.request().postDataJSON(),
         });
         await route.abort();

@@ -122,7 +122,7 @@ describe("AR", () => {
     await getLaunchUrl(ANDROID, "Risotto");
     const query = getRangeEndingOn(addDays(getLocalDate(new Date(), "UTC"), 1), 3);
     await expect
-      .poll(() => venue.owner.call(analyticsApi.getReport, { query }))
+      .poll(() => venue.owner.callEndpoint(analyticsApi.getReport, { query }))
       .toSatisfy(({ totals }) => totals.modelViews > 0 && totals.arViews > 0);
   });
 

@@ -80,18 +80,19 @@ describe("errors", () => {
   test("a notification for a store that is off gets no 5xx", async () => {
     const body = { signedPayload: "text" };
     expect(
-      (await server.anonymous.send(billingApi.receiveAppleNotification, { body })).status,
+      (await server.anonymous.requestEndpoint(billingApi.receiveAppleNotification, { body }))
+        .status,
     ).toBe(404);
   });
 
   test("an unexpected failure tells the client nothing of its cause", async () => {
-    const { status, body } = await server.anonymous.request({ url: "/failing/1" });
+    const { status, body } = await server.anonymous.sendRequest({ url: "/failing/1" });
     expect(status).toBe(500);
     expect(JSON.stringify(body)).not.toContain("missing_function");
   });
 
   test("logs hold no token, path value, query string or SQL parameter", async () => {
-    await venue.owner.request({ url: "/failing/path-value?key=query-value" });
+    await venue.owner.sendRequest({ url: "/failing/path-value?key=query-value" });
     const log = logLines.join("");
     expect(log).toContain("missing_function");
     for (const secret of [venue.logins.owner.token, "path-value", "query-value"])
@@ -100,7 +101,7 @@ describe("errors", () => {
 });
 
 test("a plain-HTTP origin gets neither HSTS nor upgrade-insecure-requests", async () => {
-  const { headers } = await server.anonymous.request({ url: "/health" });
+  const { headers } = await server.anonymous.sendRequest({ url: "/health" });
   expect(headers["strict-transport-security"]).toBeUndefined();
   expect(headers["content-security-policy"]).not.toContain("upgrade-insecure-requests");
 });
@@ -111,13 +112,13 @@ describe("the database", () => {
     const sendRequests = async () =>
       (
         await Promise.all([
-          server.anonymous.request({ url: "/ready" }),
-          venue.owner.send(menuApi.listMenus),
-          venue.staff.send(productApi.setAvailability, {
+          server.anonymous.sendRequest({ url: "/ready" }),
+          venue.owner.requestEndpoint(menuApi.listMenus),
+          venue.staff.requestEndpoint(productApi.setAvailability, {
             params: product,
             body: { soldOut: true },
           }),
-          server.anonymous.send(sessionApi.signInWithPassword, {
+          server.anonymous.requestEndpoint(sessionApi.signInWithPassword, {
             body: { email: venue.logins.owner.email, password: venue.password },
           }),
         ])
@@ -134,7 +135,7 @@ describe("the database", () => {
       transaction.execute("select pg_terminate_backend(pg_backend_pid())"),
     ).catch(toApiError);
     expect(error.status).toBe(503);
-    expect(await venue.owner.call(venueApi.updateVenue, { body: {} })).toMatchObject({
+    expect(await venue.owner.callEndpoint(venueApi.updateVenue, { body: {} })).toMatchObject({
       revision: revision + 1,
     });
   });

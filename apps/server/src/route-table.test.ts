@@ -63,14 +63,16 @@ async function dumpVenue(venueId) {
 }
 
 function sendEmptyRequest({ method, url }, credentials, pathSegment: string = randomUUID()) {
-  return new ApiClient(server.url, credentials).request({
+  return new ApiClient(server.url, credentials).sendRequest({
     method,
     url: url.replace(/:\w+|\*/g, pathSegment),
   });
 }
 
 function sendRequest(client, { endpoint }, request, { file } = {}) {
-  return file ? client.sendFile(endpoint, file, "upload", request) : client.send(endpoint, request);
+  return file
+    ? client.sendFile(endpoint, file, "upload", request)
+    : client.requestEndpoint(endpoint, request);
 }
 
 test("only the listed routes are public", () => {
@@ -98,7 +100,7 @@ test("a route that declares no access stops the start", async () => {
 });
 
 test("OpenAPI marks exactly the public operations as needing no token", async () => {
-  const { body } = await server.anonymous.request({ url: "/openapi.json" });
+  const { body } = await server.anonymous.sendRequest({ url: "/openapi.json" });
   for (const { name, method, url, access } of routes.filter(({ endpoint }) => endpoint)) {
     const operation = body.paths[url.replace(/:(\w+)/g, "{$1}")][method.toLowerCase()];
     expect(operation.security, name).toEqual(access === "public" ? [] : [{ bearerToken: [] }]);
@@ -194,7 +196,11 @@ test.each(routes.filter(({ endpoint }) => endpoint?.body ?? endpoint?.query))(
       const searchParams = new URLSearchParams(
         Object.entries(query).filter(([, value]) => value !== undefined),
       );
-      const { status } = await venue.owner.send(endpoint, { params, query: searchParams, body });
+      const { status } = await venue.owner.requestEndpoint(endpoint, {
+        params,
+        query: searchParams,
+        body,
+      });
       expect(status, JSON.stringify({ query, body })).toBeLessThan(500);
     }
   },

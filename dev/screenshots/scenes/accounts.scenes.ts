@@ -21,10 +21,10 @@ async function signInAsStaff(
 ): Promise<string> {
   const venue = await createTestVenue(serverUrl, { name: "Café Almendra", type: "cafe" });
   const { email, token } = venue.logins.staff;
-  if (!hasVenue) await venue.staff.call(teamApi.leaveVenue);
+  if (!hasVenue) await venue.staff.callEndpoint(teamApi.leaveVenue);
   if (isInvited) {
     const { owner } = await createTestVenue(serverUrl, { name: "Harbour Bar" });
-    await owner.call(teamApi.inviteMember, { body: { email, role: "manager" } });
+    await owner.callEndpoint(teamApi.inviteMember, { body: { email, role: "manager" } });
   }
   return token;
 }
@@ -53,7 +53,9 @@ async function openDeletionLink({ page, serverUrl }: SceneContext): Promise<void
   let link: string | undefined;
   while (link === undefined) {
     await page.waitForTimeout(MAIL_POLL_INTERVAL_MS);
-    const { messages } = await new ApiClient(serverUrl).call(controlApi.listMail, { query });
+    const { messages } = await new ApiClient(serverUrl).callEndpoint(controlApi.listMail, {
+      query,
+    });
     link = messages.map(({ text }) => parseMail(text).link).find(Boolean);
   }
   await page.goto(link);

@@ -31,7 +31,9 @@ export const scenes: Scene[] = [
       const venue = await createTestVenue(serverUrl);
       const { menu } = await venue.createMenuTree({}, { published: true });
       const view = { type: "view", venueId: venue.id, menuId: menu.id, lang: "en" } as const;
-      await venue.owner.call(analyticsApi.sendEvents, { body: { events: [view, view, view] } });
+      await venue.owner.callEndpoint(analyticsApi.sendEvents, {
+        body: { events: [view, view, view] },
+      });
       return venue.logins.owner.token;
     },
     prepare: ({ page }) => openReport(page, "Today"),

@@ -14,11 +14,14 @@ async function createFreeVenue(serverUrl: string): Promise<TestVenue> {
 
 async function signInAfterEvent(serverUrl: string, event: FakeStoreEvent): Promise<string> {
   const { id: venueId, owner, logins } = await createFreeVenue(serverUrl);
-  const receipt = await owner.call(fakeStoreApi.createPurchase, {
+  const receipt = await owner.callEndpoint(fakeStoreApi.createPurchase, {
     body: { store: "google", sku: "premium_monthly", venueId },
   });
-  await owner.call(billingApi.redeemReceipt, { body: receipt });
-  await owner.call(fakeStoreApi.sendEvent, { params: { id: receipt.token }, body: { event } });
+  await owner.callEndpoint(billingApi.redeemReceipt, { body: receipt });
+  await owner.callEndpoint(fakeStoreApi.sendEvent, {
+    params: { id: receipt.token },
+    body: { event },
+  });
   return logins.owner.token;
 }
 

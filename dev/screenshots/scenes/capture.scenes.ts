@@ -26,10 +26,10 @@ function createLogin(
     if (jobResult) {
       const id = randomUUID();
       const { url } = await venue.owner.uploadImage(await readFile(getPhotoPath("oblique")));
-      await venue.owner.call(jobApi.createJob, {
+      await venue.owner.callEndpoint(jobApi.createJob, {
         body: { id, productId: product.id, photoUrls: [url, url, url] },
       });
-      await venue.owner.call(controlApi.finishJob, { params: { id }, body: jobResult });
+      await venue.owner.callEndpoint(controlApi.finishJob, { params: { id }, body: jobResult });
     }
     return venue.logins.owner.token;
   };

@@ -28,13 +28,19 @@ let demoMenu: Promise<DemoMenu> | undefined;
 
 async function readDemoMenu(serverUrl: string): Promise<DemoMenu> {
   const body = { email: TEST_EMAILS.owner, password: TEST_PASSWORD };
-  const { token } = await new ApiClient(serverUrl).call(sessionApi.signInWithPassword, { body });
-  const [venue] = (await new ApiClient(serverUrl, { token }).call(sessionApi.getCurrentUser))
-    .venues;
+  const { token } = await new ApiClient(serverUrl).callEndpoint(sessionApi.signInWithPassword, {
+    body,
+  });
+  const [venue] = (
+    await new ApiClient(serverUrl, { token }).callEndpoint(sessionApi.getCurrentUser)
+  ).venues;
   const client = new ApiClient(serverUrl, { token, venueId: venue?.id });
-  const [menu] = (await client.call(menuApi.listMenus)).menus;
+  const [menu] = (await client.callEndpoint(menuApi.listMenus)).menus;
   if (!venue || !menu) throw new Error("The demo venue has no menu");
-  return { venue, snapshot: await client.call(menuApi.getMenu, { params: { id: menu.id } }) };
+  return {
+    venue,
+    snapshot: await client.callEndpoint(menuApi.getMenu, { params: { id: menu.id } }),
+  };
 }
 
 /** Renders the demo menu in another design, without changing the demo venue. */

@@ -43,7 +43,9 @@ async function signInToVenueWithMenu(serverUrl: string, csvPath?: string): Promi
   await venue.createProduct(category.id, { names: { en: "Sea bream" }, price: "21.00" });
   await venue.createProduct(category.id, { names: { en: "Green salad" }, price: "5.00" });
   if (csvPath) {
-    const { csv } = await venue.owner.call(importApi.exportCsv, { params: { id: menu.id } });
+    const { csv } = await venue.owner.callEndpoint(importApi.exportCsv, {
+      params: { id: menu.id },
+    });
     resources[csvPath] = csv
       .replace("10.00", "12.50")
       .replace("6.50", "7")

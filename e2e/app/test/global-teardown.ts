@@ -1,3 +1,3 @@
 export default async function tearDownServer() {
-  await globalThis.testServer?.stop();
+  await globalThis.testServer?.close();
 }

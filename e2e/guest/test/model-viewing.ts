@@ -13,8 +13,8 @@ export async function generateModel(venue, product, { photos, capture }, timeout
   );
   const id = randomUUID();
   const body = { id, productId: product.id, photoUrls: uploads.map(({ url }) => url), capture };
-  await venue.owner.call(jobApi.createJob, { body });
-  const getJob = () => venue.owner.call(jobApi.getJob, { params: { id } });
+  await venue.owner.callEndpoint(jobApi.createJob, { body });
+  const getJob = () => venue.owner.callEndpoint(jobApi.getJob, { params: { id } });
   await vi.waitUntil(async () => /ready|failed/.test((await getJob()).status), {
     timeout,
     interval: 250,

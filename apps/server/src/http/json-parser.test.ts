@@ -8,7 +8,7 @@ const venue = await server.createVenue();
 
 function sendJson(data) {
   const headers = { "content-type": "application/json" };
-  return venue.owner.request({ method: "PUT", url: "/venue", data, headers });
+  return venue.owner.sendRequest({ method: "PUT", url: "/venue", data, headers });
 }
 
 function sendLargeImport(getName) {
@@ -19,7 +19,7 @@ function sendLargeImport(getName) {
   }));
   const categories = [{ names: { en: "Mains" }, products }];
   const body = { id: randomUUID(), menuId: randomUUID(), newMenuName: "New", categories };
-  return venue.owner.send(importApi.confirmImport, { body });
+  return venue.owner.requestEndpoint(importApi.confirmImport, { body });
 }
 
 test.each([

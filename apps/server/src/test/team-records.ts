@@ -27,11 +27,11 @@ export async function createTeamRecords(write: VenueWrite, text: string) {
 
 /** `loginName` is a key of `venue.logins`. */
 export async function getMemberId(venue, loginName) {
-  const { members } = await venue.owner.call(teamApi.listMembers);
+  const { members } = await venue.owner.callEndpoint(teamApi.listMembers);
   return members.find(({ userId }) => userId === venue.logins[loginName].userId).id;
 }
 
 export async function setRole(venue, loginName, role) {
   const params = { id: await getMemberId(venue, loginName) };
-  await venue.owner.call(teamApi.changeRole, { params, body: { role } });
+  await venue.owner.callEndpoint(teamApi.changeRole, { params, body: { role } });
 }

@@ -23,16 +23,16 @@ beforeEach(async () => {
 });
 
 async function listVenues(client) {
-  return (await client.call(sessionApi.getCurrentUser)).venues;
+  return (await client.callEndpoint(sessionApi.getCurrentUser)).venues;
 }
 
 async function hasAccount(client) {
-  return (await client.send(sessionApi.getCurrentUser)).status === 200;
+  return (await client.requestEndpoint(sessionApi.getCurrentUser)).status === 200;
 }
 
 async function buySubscription() {
   const purchase = { store: "apple", sku: "premium_monthly", venueId: venue.id };
-  await venue.owner.call(billingApi.redeemReceipt, {
+  await venue.owner.callEndpoint(billingApi.redeemReceipt, {
     body: await server.store.createPurchase(purchase),
   });
 }
@@ -40,7 +40,7 @@ async function buySubscription() {
 function createVenue(fields) {
   const locale = { defaultLang: "fr", timeZone: "Europe/Paris", currency: "EUR" };
   const body = { id: randomUUID(), name: "Le Zinc", type: "bar", ...locale, ...fields };
-  return venue.staff.call(venueApi.createVenue, { body });
+  return venue.staff.callEndpoint(venueApi.createVenue, { body });
 }
 
 describe("creating a venue", () => {
@@ -70,27 +70,27 @@ describe("deleting a venue", () => {
     expect(await hasFile()).toBe(true);
     // In the past, the job's delay has already ended.
     server.clock.setTime(new Date(Date.now() - 600_000).toISOString());
-    await venue.owner.call(venueApi.deleteVenue);
+    await venue.owner.callEndpoint(venueApi.deleteVenue);
     await expect.poll(hasFile).toBe(false);
   });
 
   test("stops its codes", async () => {
     const { menu } = await venue.createMenuTree({}, { published: true });
     const { url } = await venue.createTable(menu.id);
-    await venue.owner.call(venueApi.deleteVenue);
-    expect((await server.anonymous.request({ url })).status).toBe(404);
+    await venue.owner.callEndpoint(venueApi.deleteVenue);
+    expect((await server.anonymous.sendRequest({ url })).status).toBe(404);
   });
 
   test("leaves its slug to no other venue", async () => {
     const { id, slug } = await createVenue({ name: "Le Comptoir" });
     const owner = new ApiClient(server.url, { token: venue.logins.staff.token, venueId: id });
-    await owner.call(venueApi.deleteVenue);
+    await owner.callEndpoint(venueApi.deleteVenue);
     expect((await createVenue({ name: "Le Comptoir" })).slug).not.toBe(slug);
   });
 
   test("tells the owner where to cancel its subscription", async () => {
     await buySubscription();
-    await venue.owner.call(venueApi.deleteVenue);
+    await venue.owner.callEndpoint(venueApi.deleteVenue);
     const { text } = await waitForMail(server, venue.logins.owner.email, /was deleted/);
     expect(text).toContain(MANAGE_SUBSCRIPTION_URLS.apple);
   });
@@ -102,7 +102,7 @@ describe("deleting an account", () => {
       venueId: venue.id,
       successorMemberId,
     }));
-    return client.send(accountApi.deleteAccount, { body: { decisions } });
+    return client.requestEndpoint(accountApi.deleteAccount, { body: { decisions } });
   }
 
   test("needs no decision from a member who is not an owner", async () => {
@@ -141,7 +141,7 @@ describe("deleting an account", () => {
 
 describe("the deletion page", () => {
   function postForm(url, fields) {
-    return server.anonymous.request({ method: "POST", url, data: new URLSearchParams(fields) });
+    return server.anonymous.sendRequest({ method: "POST", url, data: new URLSearchParams(fields) });
   }
 
   async function requestLink() {
@@ -152,13 +152,13 @@ describe("the deletion page", () => {
 
   test("warns about codes and billing, and deletes nothing when opened", async () => {
     await buySubscription();
-    const { body } = await server.anonymous.request({ url: (await requestLink()).link });
+    const { body } = await server.anonymous.sendRequest({ url: (await requestLink()).link });
     expect(body).toMatch(/QR codes stop working.*billed until you cancel/s);
     expect(await hasAccount(venue.owner)).toBe(true);
   });
 
   test("keeps a venue's name as text", async () => {
-    const { body } = await server.anonymous.request({ url: (await requestLink()).link });
+    const { body } = await server.anonymous.sendRequest({ url: (await requestLink()).link });
     expect(body).toContain("Fish &lt;b&gt;&amp; Chips");
     expect(body).not.toContain("Fish <b>");
   });
@@ -173,7 +173,7 @@ describe("the deletion page", () => {
 
   test("refuses the token of a sign-in link", async () => {
     const { email } = venue.logins.staff;
-    await server.anonymous.request({ method: "POST", url: "/auth/magic", data: { email } });
+    await server.anonymous.sendRequest({ method: "POST", url: "/auth/magic", data: { email } });
     const { token } = await waitForMail(server, email);
     expect((await postForm("/account/delete/confirm", { token })).body).toContain("has expired");
     expect(await hasAccount(venue.staff)).toBe(true);

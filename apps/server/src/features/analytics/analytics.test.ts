@@ -30,7 +30,7 @@ function createEvent(fields) {
 }
 
 function sendEvents(...batch) {
-  return server.anonymous.send(analyticsApi.sendEvents, {
+  return server.anonymous.requestEndpoint(analyticsApi.sendEvents, {
     body: { events: batch.map(createEvent) },
   });
 }
@@ -40,7 +40,7 @@ function createSearch(query, resultCount = 0) {
 }
 
 function getReport(query = {}) {
-  return venue.manager.call(analyticsApi.getReport, {
+  return venue.manager.callEndpoint(analyticsApi.getReport, {
     query: { from: TODAY, to: TODAY, ...query },
   });
 }
@@ -67,7 +67,7 @@ describe("POST /events", () => {
     ["an array of events", (event) => [event]],
   ])("accepts %s", async (_description, createBody) => {
     const body = createBody(createEvent(createSearch("xyz")));
-    await server.anonymous.call(analyticsApi.sendEvents, { body });
+    await server.anonymous.callEndpoint(analyticsApi.sendEvents, { body });
     expect(await listStoredEvents()).toMatchObject([{ query: "xyz" }]);
   });
 
@@ -162,7 +162,7 @@ describe("GET /analytics", () => {
 
   test("leaves a deleted product out of the ranking", async () => {
     await sendEvents({ type: "item_view", productId: product.id });
-    await venue.owner.call(productApi.deleteProduct, { params: { id: product.id } });
+    await venue.owner.callEndpoint(productApi.deleteProduct, { params: { id: product.id } });
     expect(await getReport()).toMatchObject({ totals: { itemViews: 1 }, topProducts: [] });
   });
 
@@ -171,9 +171,9 @@ describe("GET /analytics", () => {
     ["2028-01-01", "2030-01-01"],
     ["2030-02-30", "2030-03-05"],
   ])("refuses the range from %s to %s", async (from, to) => {
-    expect((await venue.owner.send(analyticsApi.getReport, { query: { from, to } })).status).toBe(
-      422,
-    );
+    expect(
+      (await venue.owner.requestEndpoint(analyticsApi.getReport, { query: { from, to } })).status,
+    ).toBe(422);
   });
 });
 

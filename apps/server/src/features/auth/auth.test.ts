@@ -30,7 +30,7 @@ describe("password sign-in", () => {
     const { id, logins, password } = await server.createVenue();
     const response = await signIn(` ${logins.manager.email.toUpperCase()} `, password);
     expect(
-      await new ApiClient(server.url, response.json()).call(sessionApi.getCurrentUser),
+      await new ApiClient(server.url, response.json()).callEndpoint(sessionApi.getCurrentUser),
     ).toEqual({
       user: { id: logins.manager.userId, email: logins.manager.email, displayName: "Manager" },
       venues: [
@@ -91,9 +91,9 @@ describe("sessions", () => {
   ])("after sign-out with the body %j, another session gets %i", async (body, status) => {
     const venue = await server.createVenue();
     const otherSession = await signInAgain(venue);
-    await venue.owner.call(sessionApi.signOut, { body });
-    expect((await venue.owner.send(sessionApi.getCurrentUser)).status).toBe(401);
-    expect((await otherSession.send(sessionApi.getCurrentUser)).status).toBe(status);
+    await venue.owner.callEndpoint(sessionApi.signOut, { body });
+    expect((await venue.owner.requestEndpoint(sessionApi.getCurrentUser)).status).toBe(401);
+    expect((await otherSession.requestEndpoint(sessionApi.getCurrentUser)).status).toBe(status);
   });
 
   test("an expired session gets 401", async () => {
@@ -102,7 +102,7 @@ describe("sessions", () => {
       .update(sessions)
       .set({ expiresAt: sql`now() - interval '1 second'` })
       .where(eq(sessions.userId, venue.logins.owner.userId));
-    expect((await venue.owner.send(sessionApi.getCurrentUser)).status).toBe(401);
+    expect((await venue.owner.requestEndpoint(sessionApi.getCurrentUser)).status).toBe(401);
   });
 
   test("use extends a session", async () => {
@@ -112,7 +112,7 @@ describe("sessions", () => {
       .update(sessions)
       .set({ expiresAt: sql`now() + interval '1 day'` })
       .where(isOwnerSession);
-    await venue.owner.call(sessionApi.getCurrentUser);
+    await venue.owner.callEndpoint(sessionApi.getCurrentUser);
     expect(
       await database.$count(
         sessions,
@@ -127,17 +127,17 @@ describe("sessions", () => {
       .update(members)
       .set({ status: "invited" })
       .where(eq(members.userId, venue.logins.manager.userId));
-    expect((await venue.manager.send(venueApi.updateVenue, { body: {} })).body.code).toBe(
-      "not_a_member",
-    );
-    expect((await venue.manager.call(sessionApi.getCurrentUser)).venues).toEqual([]);
+    expect(
+      (await venue.manager.requestEndpoint(venueApi.updateVenue, { body: {} })).body.code,
+    ).toBe("not_a_member");
+    expect((await venue.manager.callEndpoint(sessionApi.getCurrentUser)).venues).toEqual([]);
   });
 });
 
 describe("the user's venues", () => {
   test("a rename keeps the slug and the other settings", async () => {
     const venue = await server.createVenue({ phone: "030 123" });
-    await venue.manager.call(venueApi.updateVenue, { body: { name: " Renamed " } });
+    await venue.manager.callEndpoint(venueApi.updateVenue, { body: { name: " Renamed " } });
     expect(await venue.getVenue()).toMatchObject({
       name: "Renamed",
       phone: "030 123",
@@ -147,7 +147,7 @@ describe("the user's venues", () => {
 
   test("settings cannot change the plan, credits or owner", async () => {
     const venue = await server.createVenue({ plan: "free" });
-    await venue.owner.call(venueApi.updateVenue, {
+    await venue.owner.callEndpoint(venueApi.updateVenue, {
       body: { plan: "premium", credits: 9, ownerId: randomUUID() },
     });
     expect(await venue.getVenue()).toMatchObject({

@@ -44,7 +44,7 @@ async function verifyEmail(proof) {
 }
 
 function getAccount({ token }) {
-  return new ApiClient(server.url, { token }).call(sessionApi.getCurrentUser);
+  return new ApiClient(server.url, { token }).callEndpoint(sessionApi.getCurrentUser);
 }
 
 async function getSignInStatus(password) {
@@ -86,7 +86,7 @@ describe("a mailed link", () => {
 
   test("survives a request for its page, which links to the app", async () => {
     const { link, token } = await requestMail();
-    const page = await server.anonymous.request({ url: link });
+    const page = await server.anonymous.sendRequest({ url: link });
     expect(page.body).toContain(`href="cloche:///auth/link?purpose=sign_in&amp;token=${token}"`);
     expect(await verifyEmail({ token })).toHaveProperty("token");
   });
@@ -116,10 +116,10 @@ describe("a mailed link", () => {
   });
 
   test("is claimed for the app on both platforms", async () => {
-    const apple = await server.anonymous.request({
+    const apple = await server.anonymous.sendRequest({
       url: "/.well-known/apple-app-site-association",
     });
-    const android = await server.anonymous.request({ url: "/.well-known/assetlinks.json" });
+    const android = await server.anonymous.sendRequest({ url: "/.well-known/assetlinks.json" });
     expect(apple.body.applinks.details).toEqual([
       { appIDs: ["ABCDE12345.app.cloche.owner"], components: [{ "/": "/auth/link" }] },
     ]);
@@ -216,7 +216,7 @@ describe("a password reset", () => {
     const venue = await createOwnVenue();
     const { token } = await requestMail();
     await resetPassword();
-    expect((await venue.owner.send(sessionApi.getCurrentUser)).status).toBe(401);
+    expect((await venue.owner.requestEndpoint(sessionApi.getCurrentUser)).status).toBe(401);
     expect(await verifyEmail({ token })).toMatchObject({ code: "invalid_link" });
   });
 
@@ -230,7 +230,7 @@ describe("a password reset", () => {
     const venue = await createOwnVenue();
     resetDuringNextPasswordCheck();
     const body = { currentPassword: venue.password, newPassword: "another password" };
-    await venue.owner.send(accountApi.changePassword, { body });
+    await venue.owner.requestEndpoint(accountApi.changePassword, { body });
     expect(await getSignInStatus(PASSWORD)).toBe(200);
   });
 
@@ -253,7 +253,7 @@ describe("a password reset", () => {
 describe("a password change", () => {
   function changePassword(venue, currentPassword) {
     const body = { currentPassword, newPassword: PASSWORD };
-    return venue.owner.send(accountApi.changePassword, { body });
+    return venue.owner.requestEndpoint(accountApi.changePassword, { body });
   }
 
   test("needs the current password", async () => {
@@ -266,7 +266,7 @@ describe("a password change", () => {
     const venue = await createOwnVenue();
     const token = await createSession(server.services.database, venue.logins.owner.userId);
     await changePassword(venue, venue.password);
-    expect((await venue.owner.send(sessionApi.getCurrentUser)).status).toBe(200);
+    expect((await venue.owner.requestEndpoint(sessionApi.getCurrentUser)).status).toBe(200);
     await expect(getAccount({ token })).rejects.toThrow("unauthenticated");
   });
 });

@@ -63,7 +63,7 @@ class BillingScenario {
       ? await this.venue.createProduct(this.product.categoryId)
       : this.product;
     const photoUrls = Array(3).fill(this.photoUrl);
-    const { status, body } = await this.venue.owner.send(jobApi.createJob, {
+    const { status, body } = await this.venue.owner.requestEndpoint(jobApi.createJob, {
       body: { id: randomUUID(), productId, photoUrls },
     });
     expect(this.isPremium ? [200, 402] : [402]).toContain(status);

@@ -34,7 +34,7 @@ async function createSubscriber(venueFields = {}) {
 async function sendEvent({ token }, event) {
   await store.applyEvent(token, event);
   const body = { signedPayload: token };
-  await server.anonymous.call(billingApi.receiveAppleNotification, { body });
+  await server.anonymous.callEndpoint(billingApi.receiveAppleNotification, { body });
   await waitUntilIdle(server);
 }
 
@@ -235,5 +235,5 @@ test.each([
   ["/terms", "Terms of use"],
   ["/privacy", "Privacy policy"],
 ])("the paywall's link %s opens a page", async (url, title) => {
-  expect((await server.anonymous.request({ url })).body).toContain(`<h1>${title}</h1>`);
+  expect((await server.anonymous.sendRequest({ url })).body).toContain(`<h1>${title}</h1>`);
 });

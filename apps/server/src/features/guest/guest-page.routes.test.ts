@@ -63,7 +63,7 @@ describe("menu selection", () => {
   test("a deleted table's code opens the venue's first menu", async () => {
     const { venue } = await createPublishedVenue();
     const table = await venue.createTable((await publishMenu(venue, "Negroni")).menu.id);
-    await venue.owner.call(tableApi.deleteTable, { params: { id: table.id } });
+    await venue.owner.callEndpoint(tableApi.deleteTable, { params: { id: table.id } });
     expect(await getContent(`/t/${table.code}`)).toContain("Risotto");
   });
 
@@ -72,7 +72,7 @@ describe("menu selection", () => {
     const table = await venue.createTable(menu.id);
     await getPage(`/t/${table.code}`);
     const body = { menuId: (await publishMenu(venue, "Negroni")).menu.id };
-    await venue.owner.call(tableApi.putTable, { params: { id: table.id }, body });
+    await venue.owner.callEndpoint(tableApi.putTable, { params: { id: table.id }, body });
     await expect.poll(() => getContent(`/t/${table.code}`)).toContain("Negroni");
   });
 
@@ -151,7 +151,7 @@ describe("notices", () => {
   test("unpublishing replaces a cached menu with a notice", async () => {
     const { venue, menu, url } = await createPublishedVenue();
     await getPage(url);
-    await venue.owner.call(menuApi.putMenu, {
+    await venue.owner.callEndpoint(menuApi.putMenu, {
       params: { id: menu.id },
       body: { published: false },
     });

@@ -31,7 +31,7 @@ describe("POST /import/confirm", () => {
       SOUP,
       { names: { en: "Wine" }, price: "0", flagged: true, containsAlcohol: true },
     ]);
-    await venue.owner.call(importApi.confirmImport, { body });
+    await venue.owner.callEndpoint(importApi.confirmImport, { body });
     expect(await venue.getSnapshot(body.menuId)).toMatchObject({
       menu: { name: "Imported", published: false },
       products: [
@@ -44,7 +44,7 @@ describe("POST /import/confirm", () => {
   it("appends to the menu's category of the same name", async () => {
     const venue = await server.createVenue();
     const { menu, category } = await venue.createMenuTree();
-    await venue.owner.call(importApi.confirmImport, {
+    await venue.owner.callEndpoint(importApi.confirmImport, {
       body: createConfirmation([SOUP], { menuId: menu.id, newMenuName: undefined }),
     });
     expect(await venue.getSnapshot(menu.id)).toMatchObject({
@@ -56,14 +56,16 @@ describe("POST /import/confirm", () => {
   it("adds the imported language to the menu", async () => {
     const venue = await server.createVenue();
     const body = createConfirmation([{ names: { de: "Suppe" } }]);
-    await venue.owner.call(importApi.confirmImport, { body });
+    await venue.owner.callEndpoint(importApi.confirmImport, { body });
     expect((await venue.getSnapshot(body.menuId)).menu.languages).toEqual(["en", "de"]);
   });
 
   it("writes once when sent twice at the same time", async () => {
     const venue = await server.createVenue();
     const body = createConfirmation([SOUP]);
-    await Promise.all([1, 2].map(() => venue.owner.call(importApi.confirmImport, { body })));
+    await Promise.all(
+      [1, 2].map(() => venue.owner.callEndpoint(importApi.confirmImport, { body })),
+    );
     expect((await venue.getSnapshot(body.menuId)).products).toHaveLength(1);
   });
 
@@ -73,17 +75,17 @@ describe("POST /import/confirm", () => {
     const body = createConfirmation([SOUP], {
       updates: [{ id: product.id, patch: { price: "1.00" } }],
     });
-    expect(await venue.owner.send(importApi.confirmImport, { body })).toMatchObject({
+    expect(await venue.owner.requestEndpoint(importApi.confirmImport, { body })).toMatchObject({
       status: 404,
     });
-    expect(await venue.owner.call(menuApi.listMenus)).toEqual({ menus: [menu] });
+    expect(await venue.owner.callEndpoint(menuApi.listMenus)).toEqual({ menus: [menu] });
   });
 
   it("refuses to grow a menu past its product limit", async () => {
     const venue = await server.createVenue();
     const { menu } = await venue.createMenuTree();
     const body = createConfirmation(Array(LIMITS.productsPerMenu).fill(SOUP), { menuId: menu.id });
-    expect(await venue.owner.send(importApi.confirmImport, { body })).toMatchObject({
+    expect(await venue.owner.requestEndpoint(importApi.confirmImport, { body })).toMatchObject({
       body: { code: "limit_exceeded" },
     });
   });
@@ -92,7 +94,7 @@ describe("POST /import/confirm", () => {
     const venue = await server.createVenue();
     const { menu, product } = await venue.createMenuTree({ allergens: ["gluten"], soldOut: true });
     const updates = [{ id: product.id, patch: { price: "12.00", allergens: [], soldOut: false } }];
-    await venue.owner.call(importApi.confirmImport, {
+    await venue.owner.callEndpoint(importApi.confirmImport, {
       body: { id: randomUUID(), menuId: menu.id, categories: [], updates },
     });
     expect((await venue.getSnapshot(menu.id)).products).toEqual([{ ...product, price: "12.00" }]);
@@ -102,7 +104,7 @@ describe("POST /import/confirm", () => {
     const venue = await server.createVenue();
     const { menu } = await venue.createMenuTree();
     const names = { en: "Mains", de: "Hauptgerichte" };
-    await venue.owner.call(importApi.confirmImport, {
+    await venue.owner.callEndpoint(importApi.confirmImport, {
       body: { id: randomUUID(), menuId: menu.id, categories: [{ names, products: [] }] },
     });
     expect((await venue.getSnapshot(menu.id)).categories).toMatchObject([{ names }]);
@@ -111,7 +113,9 @@ describe("POST /import/confirm", () => {
   it("refuses a free venue", async () => {
     const venue = await server.createVenue({ plan: "free" });
     expect(
-      await venue.owner.send(importApi.confirmImport, { body: createConfirmation([SOUP]) }),
+      await venue.owner.requestEndpoint(importApi.confirmImport, {
+        body: createConfirmation([SOUP]),
+      }),
     ).toMatchObject({ status: 402 });
   });
 });
@@ -125,7 +129,7 @@ describe("the photo copy", () => {
       runJob: () => copyPhotos(server.services, venue.id, [photo]),
       listMedia: async () => (await venue.getSnapshot(menu.id)).media,
       deleteProduct: () =>
-        venue.owner.call(productApi.deleteProduct, { params: { id: product.id } }),
+        venue.owner.callEndpoint(productApi.deleteProduct, { params: { id: product.id } }),
     };
   }
 
@@ -134,7 +138,7 @@ describe("the photo copy", () => {
     const body = createConfirmation(
       ["/missing.jpg", "/text.jpg", "/soup.jpg"].map((path) => ({ imageUrl: site.url + path })),
     );
-    await venue.owner.call(importApi.confirmImport, { body });
+    await venue.owner.callEndpoint(importApi.confirmImport, { body });
     const { products } = await venue.getSnapshot(body.menuId);
     await server.startWorker();
     await expect

@@ -21,7 +21,7 @@ afterAll(() => site.close());
 
 async function readLink(url: string) {
   const venue = await server.createVenue();
-  return venue.manager.send(importApi.readLink, { body: { url } });
+  return venue.manager.requestEndpoint(importApi.readLink, { body: { url } });
 }
 
 describe("POST /import", () => {
@@ -73,7 +73,7 @@ describe("POST /import", () => {
 
   it("refuses a free venue before fetching", async () => {
     const venue = await server.createVenue({ plan: "free" });
-    const { status } = await venue.owner.send(importApi.readLink, {
+    const { status } = await venue.owner.requestEndpoint(importApi.readLink, {
       body: { url: `${site.url}/free` },
     });
     expect(status).toBe(402);
@@ -82,7 +82,8 @@ describe("POST /import", () => {
 
   it("answers 429 past the venue's hourly limit", async () => {
     const venue = await server.createVenue();
-    const sendRequest = () => venue.owner.send(importApi.readLink, { body: { url: "no link" } });
+    const sendRequest = () =>
+      venue.owner.requestEndpoint(importApi.readLink, { body: { url: "no link" } });
     const responses = await Promise.all(
       Array.from({ length: IMPORT_LIMITS.readsPerHour + 1 }, sendRequest),
     );
@@ -115,7 +116,7 @@ describe("a published Cloche menu", () => {
         ],
       });
 
-      const draft = await venue.owner.call(importApi.readLink, {
+      const draft = await venue.owner.callEndpoint(importApi.readLink, {
         body: { url: `${server.url}/m/${venue.slug}` },
       });
 
@@ -146,7 +147,9 @@ describe("files", () => {
       { names: { en: "Soup", de: "Suppe" } },
       { languages: ["en", "de"] },
     );
-    const { csv } = await venue.owner.call(importApi.exportCsv, { params: { id: menu.id } });
+    const { csv } = await venue.owner.callEndpoint(importApi.exportCsv, {
+      params: { id: menu.id },
+    });
     const { body } = await venue.owner.sendFile(importApi.readFile, Buffer.from(csv));
     expect(body).toMatchObject({
       categories: [
@@ -162,7 +165,9 @@ describe("files", () => {
   it("exports a free venue's menu", async () => {
     const venue = await server.createVenue({ plan: "free" });
     const { menu } = await venue.createMenuTree();
-    const { csv } = await venue.owner.call(importApi.exportCsv, { params: { id: menu.id } });
+    const { csv } = await venue.owner.callEndpoint(importApi.exportCsv, {
+      params: { id: menu.id },
+    });
     expect(csv).toContain("Risotto");
   });
 

@@ -25,21 +25,23 @@ async function setUpCapture(venueFields = {}) {
     photoUrls: [url, url, url],
     ...fields,
   });
-  const getJob = (job) => venue.owner.call(jobApi.getJob, { params: job });
+  const getJob = (job) => venue.owner.callEndpoint(jobApi.getJob, { params: job });
   return {
     venue,
     menu,
     product,
     url,
     getJob,
-    sendJob: (fields?) => venue.owner.send(jobApi.createJob, { body: createBody(fields) }),
-    createJob: (fields?) => venue.owner.call(jobApi.createJob, { body: createBody(fields) }),
+    sendJob: (fields?) =>
+      venue.owner.requestEndpoint(jobApi.createJob, { body: createBody(fields) }),
+    createJob: (fields?) =>
+      venue.owner.callEndpoint(jobApi.createJob, { body: createBody(fields) }),
     finishJob: (job, result?) => {
       server.modelGenerator.finishJob(job.id, result);
       return getJob(job);
     },
     attachPhoto: () =>
-      venue.owner.send(mediaApi.attachPhoto, {
+      venue.owner.requestEndpoint(mediaApi.attachPhoto, {
         params: { id: randomUUID() },
         body: { productId: product.id, url },
       }),
@@ -278,7 +280,7 @@ test.each([
     await expect.poll(getMedia).toMatchObject([{ status: "processing" }]);
     const directoriesBefore = await readdir(server.storageDirectory);
 
-    await venue.owner.call(endpoint, { params: { id: getId({ job, menu }) } });
+    await venue.owner.callEndpoint(endpoint, { params: { id: getId({ job, menu }) } });
     server.modelGenerator.finishJob(job.id);
     await expect.poll(() => getQueueState(job.id)).toBe("completed");
 

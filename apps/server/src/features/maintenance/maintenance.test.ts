@@ -36,7 +36,7 @@ describe("an upload", () => {
     const { product } = await venue.createMenuTree();
     const { url } = await venue.owner.uploadImage(SMALL_PHOTO);
     const attachPhoto = () =>
-      venue.owner.call(mediaApi.attachPhoto, {
+      venue.owner.callEndpoint(mediaApi.attachPhoto, {
         params: { id: randomUUID() },
         body: { productId: product.id, url },
       });
@@ -66,7 +66,7 @@ describe("an upload", () => {
     const { venue, attachPhoto } = await createUpload();
     await runMaintenanceAfterDays(0);
     await runMaintenanceAfterDays(29);
-    await venue.owner.call(mediaApi.deleteMedia, { params: await attachPhoto() });
+    await venue.owner.callEndpoint(mediaApi.deleteMedia, { params: await attachPhoto() });
     await runMaintenanceAfterDays(30);
     await runMaintenanceAfterDays(59);
     expect(await countRows("uploads", venue)).toBe(1);
@@ -88,7 +88,11 @@ describe("idempotency keys", () => {
   async function sendWrites(client, writeCount) {
     for (let index = 0; index < writeCount; index++) {
       server.clock.setTime(new Date(Date.now() + index * 1000).toISOString());
-      await client.send(venueApi.updateVenue, { body: {} }, { "idempotency-key": randomUUID() });
+      await client.requestEndpoint(
+        venueApi.updateVenue,
+        { body: {} },
+        { "idempotency-key": randomUUID() },
+      );
     }
   }
 
@@ -106,10 +110,10 @@ describe("idempotency keys", () => {
     const { menu, product } = await venue.createMenuTree({ price: "10.00" });
     const body = { productIds: [product.id], action: { type: "adjustPrices", percent: 10 } };
     const headers = { "idempotency-key": randomUUID() };
-    await venue.manager.send(productApi.applyBulkAction, { body }, headers);
+    await venue.manager.requestEndpoint(productApi.applyBulkAction, { body }, headers);
     await sendWrites(venue.owner, 25);
     await runMaintenanceAfterDays(730);
-    await venue.manager.send(productApi.applyBulkAction, { body }, headers);
+    await venue.manager.requestEndpoint(productApi.applyBulkAction, { body }, headers);
     expect((await venue.getSnapshot(menu.id)).products[0].price).toBe("11.00");
   });
 });
@@ -121,7 +125,7 @@ describe("hourly maintenance", () => {
     await database.execute(sql`update sessions set expires_at = '2020-01-01' where ${isStaff}`);
     await runHourlyMaintenance(server.services);
     expect((await database.execute(sql`select from sessions where ${isStaff}`)).rowCount).toBe(0);
-    expect((await venue.owner.send(sessionApi.getCurrentUser)).status).toBe(200);
+    expect((await venue.owner.requestEndpoint(sessionApi.getCurrentUser)).status).toBe(200);
   });
 
   test("deletes an ended rate limit and keeps a running one", async () => {
@@ -154,7 +158,7 @@ describe("hourly maintenance", () => {
     const [abandonedId, queuedId] = [randomUUID(), randomUUID()];
     for (const id of [abandonedId, queuedId]) {
       const body = { id, productId: product.id, photoUrls: [url, url, url] };
-      await venue.owner.call(jobApi.createJob, { body });
+      await venue.owner.callEndpoint(jobApi.createJob, { body });
     }
     await database.execute(sql`delete from pgboss.job where data ->> 'jobId' = ${abandonedId}`);
     await database.execute("update pgboss.job set start_after = 'infinity' where name = 'model'");

@@ -102,7 +102,7 @@ describe("uploads", () => {
       422,
     ],
   ])("refuses a malformed %s body (%#)", async (contentType, data, status) => {
-    const response = await venue.owner.request({
+    const response = await venue.owner.sendRequest({
       method: "POST",
       url: "/media",
       data,
@@ -138,7 +138,7 @@ describe("slots", () => {
       product,
       upload,
       attachPhoto: (url = upload.url, id = randomUUID()) =>
-        venue.owner.send(mediaApi.attachPhoto, {
+        venue.owner.requestEndpoint(mediaApi.attachPhoto, {
           params: { id },
           body: { productId: product.id, url },
         }),
@@ -175,11 +175,11 @@ describe("slots", () => {
       (await attachPhoto()).body.id,
       (await attachPhoto()).body.id,
     ];
-    await venue.owner.call(mediaApi.reorderMedia, {
+    await venue.owner.callEndpoint(mediaApi.reorderMedia, {
       params: product,
       body: { ids: [third, second, first] },
     });
-    await venue.owner.call(mediaApi.deleteMedia, { params: { id: third } });
+    await venue.owner.callEndpoint(mediaApi.deleteMedia, { params: { id: third } });
     expect(await readMedia()).toMatchObject([
       { id: second, position: 0 },
       { id: first, position: 1 },
@@ -189,11 +189,11 @@ describe("slots", () => {
   test("a duplicated product keeps its photo after the source is deleted", async () => {
     const { product, upload, attachPhoto, readMedia } = await setUpSlots();
     await attachPhoto();
-    const copy = await venue.owner.call(productApi.duplicateProduct, {
+    const copy = await venue.owner.callEndpoint(productApi.duplicateProduct, {
       params: product,
       body: { id: randomUUID() },
     });
-    await venue.owner.call(productApi.deleteProduct, { params: product });
+    await venue.owner.callEndpoint(productApi.deleteProduct, { params: product });
     expect(await readMedia()).toMatchObject([{ productId: copy.id, ...upload }]);
     expect((await fetch(upload.url)).status).toBe(200);
   });

@@ -25,7 +25,7 @@ function setPlan(venue, plan) {
 }
 
 async function listMenus(venue) {
-  return (await venue.staff.call(menuApi.listMenus)).menus;
+  return (await venue.staff.callEndpoint(menuApi.listMenus)).menus;
 }
 
 async function createFullMenu() {
@@ -36,7 +36,7 @@ async function createFullMenu() {
   );
   const { url } = await venue.owner.uploadImage(SMALL_PHOTO);
   const putRecord = (endpoint, body, id = randomUUID()) =>
-    venue.owner.call(endpoint, { params: { id }, body });
+    venue.owner.callEndpoint(endpoint, { params: { id }, body });
   return {
     venue,
     url,
@@ -61,7 +61,7 @@ describe("plans", () => {
     async function createSimultaneously(endpoint, body, feature) {
       const responses = await Promise.all(
         Array.from({ length: 8 }, () =>
-          venue.owner.send(endpoint, { params: { id: randomUUID() }, body }),
+          venue.owner.requestEndpoint(endpoint, { params: { id: randomUUID() }, body }),
         ),
       );
       const [created, ...refused] = responses.sort((first, second) => first.status - second.status);
@@ -86,17 +86,18 @@ describe("plans", () => {
     const venue = await server.createVenue({ plan: "free" });
     const { menu, product } = await venue.createMenuTree();
     const body = { id: randomUUID(), name: "Copy" };
-    expect((await venue.owner.send(menuApi.duplicateMenu, { params: menu, body })).status).toBe(
-      402,
-    );
     expect(
-      (await venue.owner.send(productApi.duplicateProduct, { params: product, body })).status,
+      (await venue.owner.requestEndpoint(menuApi.duplicateMenu, { params: menu, body })).status,
+    ).toBe(402);
+    expect(
+      (await venue.owner.requestEndpoint(productApi.duplicateProduct, { params: product, body }))
+        .status,
     ).toBe(402);
   });
 
   test("the free plan cannot publish", async () => {
     const venue = await server.createVenue({ plan: "free" });
-    const response = await venue.owner.send(menuApi.putMenu, {
+    const response = await venue.owner.requestEndpoint(menuApi.putMenu, {
       params: await venue.createMenu(),
       body: { published: true },
     });
@@ -112,7 +113,7 @@ describe("plans", () => {
     await venue.createMenu();
     await setPlan(venue, "free");
     expect(
-      await venue.owner.call(menuApi.putMenu, { params: menu, body: { name: "Late" } }),
+      await venue.owner.callEndpoint(menuApi.putMenu, { params: menu, body: { name: "Late" } }),
     ).toMatchObject({ name: "Late", published: false });
     await setPlan(venue, "premium");
     expect(await listMenus(venue)).toMatchObject([{ published: true }, { published: false }]);
@@ -132,7 +133,7 @@ describe("menus", () => {
   test("a duplicate equals the copy that a phone derives offline", async () => {
     const { venue, menu } = await createFullMenu();
     const body = { id: randomUUID(), name: "Copy" };
-    await venue.owner.call(menuApi.duplicateMenu, { params: menu, body });
+    await venue.owner.callEndpoint(menuApi.duplicateMenu, { params: menu, body });
     expect(await venue.getSnapshot(body.id)).toEqual(
       duplicateMenuSnapshot(await venue.getSnapshot(menu.id), { ...body, position: 1 }),
     );
@@ -142,8 +143,10 @@ describe("menus", () => {
     const venue = await server.createVenue();
     const ids = [];
     for (const name of ["A", "B", "C", "D"]) ids.push((await venue.createMenu({ name })).id);
-    await venue.owner.call(menuApi.deleteMenu, { params: { id: ids[1] } });
-    await venue.owner.call(menuApi.reorderMenus, { body: { ids: [ids[3], ids[1], ids[2]] } });
+    await venue.owner.callEndpoint(menuApi.deleteMenu, { params: { id: ids[1] } });
+    await venue.owner.callEndpoint(menuApi.reorderMenus, {
+      body: { ids: [ids[3], ids[1], ids[2]] },
+    });
     expect((await listMenus(venue)).map(({ position, name }) => position + name)).toEqual([
       "0D",
       "1C",
@@ -153,7 +156,7 @@ describe("menus", () => {
 
   test("after a menu's deletion, each of its records gets 410 for PUT and 204 for DELETE", async () => {
     const { venue, url, menu, category, product, photo, campaign } = await createFullMenu();
-    await venue.owner.call(menuApi.deleteMenu, { params: menu });
+    await venue.owner.callEndpoint(menuApi.deleteMenu, { params: menu });
     for (const [params, putEndpoint, deleteEndpoint] of [
       [menu, menuApi.putMenu, menuApi.deleteMenu],
       [category, categoryApi.putCategory, categoryApi.deleteCategory],
@@ -162,10 +165,14 @@ describe("menus", () => {
       [campaign, campaignApi.putCampaign, campaignApi.deleteCampaign],
     ]) {
       expect(
-        (await venue.owner.send(putEndpoint, { params, body: { productId: product.id, url } }))
-          .status,
+        (
+          await venue.owner.requestEndpoint(putEndpoint, {
+            params,
+            body: { productId: product.id, url },
+          })
+        ).status,
       ).toBe(410);
-      expect((await venue.owner.send(deleteEndpoint, { params })).status).toBe(204);
+      expect((await venue.owner.requestEndpoint(deleteEndpoint, { params })).status).toBe(204);
     }
   });
 });
@@ -174,10 +181,14 @@ describe("a menu's ETag", () => {
   async function getStatusAfter(mutate) {
     const records = await createFullMenu();
     const { venue, menu } = records;
-    const { headers } = await venue.owner.send(menuApi.getMenu, { params: menu });
+    const { headers } = await venue.owner.requestEndpoint(menuApi.getMenu, { params: menu });
     await mutate(records);
     return (
-      await venue.owner.send(menuApi.getMenu, { params: menu }, { "if-none-match": headers.etag })
+      await venue.owner.requestEndpoint(
+        menuApi.getMenu,
+        { params: menu },
+        { "if-none-match": headers.etag },
+      )
     ).status;
   }
 
@@ -196,7 +207,7 @@ describe("a menu's ETag", () => {
   ])("changes with its %s", async (recordName, endpoint, body) => {
     expect(
       await getStatusAfter((records) =>
-        records.venue.owner.call(endpoint, { params: records[recordName], body }),
+        records.venue.owner.callEndpoint(endpoint, { params: records[recordName], body }),
       ),
     ).toBe(200);
   });
@@ -206,7 +217,7 @@ describe("designs and campaigns", () => {
   test("a design update keeps the fields not sent, and null removes an image", async () => {
     const { venue, design, url } = await createFullMenu();
     expect(
-      await venue.owner.call(designApi.updateDesign, {
+      await venue.owner.callEndpoint(designApi.updateDesign, {
         params: design,
         body: { logoUrl: null, coverUrl: url },
       }),
@@ -215,11 +226,11 @@ describe("designs and campaigns", () => {
 
   test("a design applies to all menus", async () => {
     const { venue, menu, url } = await createFullMenu();
-    const design = await venue.owner.call(designApi.updateDesign, {
+    const design = await venue.owner.callEndpoint(designApi.updateDesign, {
       params: await venue.createMenu(),
       body: { layout: "cards", logoUrl: null, darkBgUrl: url },
     });
-    await venue.owner.call(designApi.applyDesignToAllMenus, { params: design });
+    await venue.owner.callEndpoint(designApi.applyDesignToAllMenus, { params: design });
     expect((await venue.getSnapshot(menu.id)).design).toEqual({ ...design, id: menu.id });
   });
 
@@ -228,7 +239,7 @@ describe("designs and campaigns", () => {
     const { category } = await venue.createMenuTree();
     expect(
       (
-        await venue.owner.send(campaignApi.putCampaign, {
+        await venue.owner.requestEndpoint(campaignApi.putCampaign, {
           params: campaign,
           body: { categoryId: category.id },
         })
@@ -238,7 +249,7 @@ describe("designs and campaigns", () => {
 
   test("a campaign outlives its target category", async () => {
     const { venue, menu, category, campaign } = await createFullMenu();
-    await venue.owner.call(categoryApi.deleteCategory, { params: category });
+    await venue.owner.callEndpoint(categoryApi.deleteCategory, { params: category });
     expect(await venue.getSnapshot(menu.id)).toMatchObject({
       products: [],
       campaigns: [{ ...campaign, endsAt: "2030-01-01T19:00:00.000Z", categoryId: null }],
@@ -253,7 +264,7 @@ describe("a menu's tables", () => {
     const venue = await server.createVenue();
     const table = await venue.createTable(null);
     const body = { label: "Terrace", menuId: (await venue.createMenu()).id };
-    expect(await venue.owner.call(tableApi.putTable, { params: table, body })).toEqual({
+    expect(await venue.owner.callEndpoint(tableApi.putTable, { params: table, body })).toEqual({
       ...table,
       ...body,
     });
@@ -262,19 +273,21 @@ describe("a menu's tables", () => {
   test("a table's URL comes from PUBLIC_URL, not from the Host header", async () => {
     const venue = await server.createVenue();
     const { code } = await venue.createTable(null);
-    const { body } = await venue.owner.send(tableApi.listTables, {}, { host: "other.invalid" });
+    const { body } = await venue.owner.requestEndpoint(
+      tableApi.listTables,
+      {},
+      { host: "other.invalid" },
+    );
     expect(body.tables[0].url).toBe(`${server.url}/t/${code}`);
   });
 
   test("tables are listed in natural order", async () => {
     const venue = await server.createVenue();
     const tables = ["Table 10", "Bar", "Table 2"].map((label) => ({ id: randomUUID(), label }));
-    await venue.owner.call(tableApi.createTables, { body: { menuId: null, tables } });
-    expect((await venue.owner.call(tableApi.listTables)).tables.map(({ label }) => label)).toEqual([
-      "Bar",
-      "Table 2",
-      "Table 10",
-    ]);
+    await venue.owner.callEndpoint(tableApi.createTables, { body: { menuId: null, tables } });
+    expect(
+      (await venue.owner.callEndpoint(tableApi.listTables)).tables.map(({ label }) => label),
+    ).toEqual(["Bar", "Table 2", "Table 10"]);
   });
 
   test("a range that passes the limit creates no table", async () => {
@@ -285,15 +298,16 @@ describe("a menu's tables", () => {
       label: `${index}`,
     }));
     expect(
-      (await venue.owner.send(tableApi.createTables, { body: { menuId: null, tables } })).body.code,
+      (await venue.owner.requestEndpoint(tableApi.createTables, { body: { menuId: null, tables } }))
+        .body.code,
     ).toBe("limit_exceeded");
-    expect((await venue.owner.call(tableApi.listTables)).tables).toHaveLength(1);
+    expect((await venue.owner.callEndpoint(tableApi.listTables)).tables).toHaveLength(1);
   });
 
   test("a deleted table's code still resolves to its venue", async () => {
     const venue = await server.createVenue();
     const table = await venue.createTable((await venue.createMenu()).id);
-    await venue.owner.call(tableApi.deleteTable, { params: table });
+    await venue.owner.callEndpoint(tableApi.deleteTable, { params: table });
     expect(await findTableCodeTarget(database, table.code.toUpperCase())).toEqual({
       venueId: venue.id,
       tableId: null,
@@ -305,7 +319,7 @@ describe("a menu's tables", () => {
     const venue = await server.createVenue();
     const [menu, replacement] = [await venue.createMenu(), await venue.createMenu()];
     const { id, code } = await venue.createTable(menu.id);
-    await venue.owner.call(menuApi.deleteMenu, {
+    await venue.owner.callEndpoint(menuApi.deleteMenu, {
       params: menu,
       query: { replacementMenuId: replacement.id },
     });
@@ -313,7 +327,7 @@ describe("a menu's tables", () => {
       tableId: id,
       menuId: replacement.id,
     });
-    await venue.owner.call(menuApi.deleteMenu, { params: replacement });
+    await venue.owner.callEndpoint(menuApi.deleteMenu, { params: replacement });
     expect(await findTableCodeTarget(database, code)).toMatchObject({ tableId: id, menuId: null });
   });
 });

@@ -13,7 +13,7 @@ async function setUpProduct(fields?) {
     ...tree,
     venue,
     updateProduct: (body, headers?) =>
-      venue.owner.send(productApi.putProduct, { params: tree.product, body }, headers),
+      venue.owner.requestEndpoint(productApi.putProduct, { params: tree.product, body }, headers),
     readProduct: async () => (await venue.getSnapshot(tree.menu.id)).products[0],
   };
 }
@@ -39,7 +39,7 @@ async function setUpLayout(...layout) {
     );
   }
   const applyAction = (productIds, action) =>
-    venue.owner.send(productApi.applyBulkAction, { body: { productIds, action } });
+    venue.owner.requestEndpoint(productApi.applyBulkAction, { body: { productIds, action } });
   return { venue, menu, categoryIds, ids, readLayout, applyAction };
 }
 
@@ -102,7 +102,7 @@ describe("saving", () => {
 
   test("a creation that lacks a field names it", async () => {
     const venue = await server.createVenue();
-    const response = await venue.owner.send(productApi.putProduct, {
+    const response = await venue.owner.requestEndpoint(productApi.putProduct, {
       params: { id: randomUUID() },
       body: { names: { en: "Soup" } },
     });
@@ -114,7 +114,7 @@ describe("saving", () => {
 
   test("staff change availability and nothing else", async () => {
     const { venue, product, readProduct } = await setUpProduct();
-    await venue.staff.call(productApi.setAvailability, {
+    await venue.staff.callEndpoint(productApi.setAvailability, {
       params: product,
       body: { soldOut: true, price: "0.01", hidden: true },
     });
@@ -139,7 +139,7 @@ describe("Idempotency-Key", () => {
     const headers = { "idempotency-key": randomUUID() };
     const responses = await Promise.all(
       Array.from({ length: 5 }, () =>
-        venue.owner.send(productApi.applyBulkAction, { body }, headers),
+        venue.owner.requestEndpoint(productApi.applyBulkAction, { body }, headers),
       ),
     );
     expect(responses).toMatchObject(Array(5).fill({ status: 204 }));
@@ -163,7 +163,7 @@ describe("Idempotency-Key", () => {
 describe("positions", () => {
   test("a moved product goes last, and its old siblings move up", async () => {
     const { venue, ids, categoryIds, readLayout } = await setUpLayout("ab", "c");
-    await venue.owner.call(productApi.putProduct, {
+    await venue.owner.callEndpoint(productApi.putProduct, {
       params: { id: ids.a },
       body: { categoryId: categoryIds[1] },
     });
@@ -183,7 +183,7 @@ describe("positions", () => {
 
   test("a reorder ignores products of another category", async () => {
     const { venue, ids, categoryIds, readLayout } = await setUpLayout("abc", "de");
-    await venue.owner.call(productApi.reorderProducts, {
+    await venue.owner.callEndpoint(productApi.reorderProducts, {
       params: { id: categoryIds[0] },
       body: { ids: [ids.e, ids.c, ids.a] },
     });
@@ -192,7 +192,7 @@ describe("positions", () => {
 
   test("a duplicate follows its source", async () => {
     const { venue, ids, readLayout } = await setUpLayout("ab");
-    await venue.owner.call(productApi.duplicateProduct, {
+    await venue.owner.callEndpoint(productApi.duplicateProduct, {
       params: { id: ids.a },
       body: { id: randomUUID() },
     });
@@ -201,7 +201,7 @@ describe("positions", () => {
 
   test("a deletion moves the rest up", async () => {
     const { venue, ids, readLayout } = await setUpLayout("abc");
-    await venue.owner.call(productApi.deleteProduct, { params: { id: ids.a } });
+    await venue.owner.callEndpoint(productApi.deleteProduct, { params: { id: ids.a } });
     expect(await readLayout()).toEqual(["0b 1c"]);
   });
 });
@@ -228,7 +228,7 @@ describe("bulk actions", () => {
       price: "9.50",
       variants: [{ id: randomUUID(), names: { en: "Large" }, price: "20" }],
     });
-    await venue.owner.call(productApi.applyBulkAction, {
+    await venue.owner.callEndpoint(productApi.applyBulkAction, {
       body: {
         productIds: [product.id, product.id],
         action: { type: "adjustPrices", percent: -15 },
@@ -245,7 +245,9 @@ describe("bulk actions", () => {
       variants: [{ id: randomUUID(), names: {}, price: "9999999999" }],
     });
     const body = { productIds: [product.id], action: { type: "adjustPrices", percent: 50 } };
-    expect((await venue.owner.send(productApi.applyBulkAction, { body })).status).toBe(422);
+    expect((await venue.owner.requestEndpoint(productApi.applyBulkAction, { body })).status).toBe(
+      422,
+    );
   });
 });
 
@@ -255,17 +257,17 @@ test("query counts do not depend on the menu's size", async () => {
     const productIds = Object.values(ids);
     const query = vi.spyOn(pg.Client.prototype, "query");
     await venue.getSnapshot(menu.id);
-    await venue.owner.call(menuApi.duplicateMenu, {
+    await venue.owner.callEndpoint(menuApi.duplicateMenu, {
       params: menu,
       body: { id: randomUUID(), name: "Copy" },
     });
     await applyAction(productIds, { type: "adjustPrices", percent: 5 });
     await applyAction(productIds, { type: "update", patch: { categoryId: categoryIds[0] } });
-    await venue.owner.call(productApi.reorderProducts, {
+    await venue.owner.callEndpoint(productApi.reorderProducts, {
       params: { id: categoryIds[0] },
       body: { ids: productIds.toReversed() },
     });
-    await venue.owner.call(menuApi.deleteMenu, { params: menu });
+    await venue.owner.callEndpoint(menuApi.deleteMenu, { params: menu });
     const queryCount = query.mock.calls.length;
     query.mockRestore();
     return queryCount;

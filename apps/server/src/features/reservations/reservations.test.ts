@@ -28,11 +28,13 @@ beforeEach(async () => {
 
 function sendRequest(fields = {}) {
   const body = createReservationRequest(venue.id, fields);
-  return server.anonymous.send(reservationApi.requestReservation, { body });
+  return server.anonymous.requestEndpoint(reservationApi.requestReservation, { body });
 }
 
 function getPage(list = "new", afterReservationId = undefined) {
-  return venue.staff.call(reservationApi.listReservations, { query: { list, afterReservationId } });
+  return venue.staff.callEndpoint(reservationApi.listReservations, {
+    query: { list, afterReservationId },
+  });
 }
 
 async function createReservation(fields = {}) {
@@ -44,16 +46,16 @@ async function createReservation(fields = {}) {
 }
 
 function sendAnswer({ id }, body, client = venue.staff) {
-  return client.send(reservationApi.answerReservation, { params: { id }, body });
+  return client.requestEndpoint(reservationApi.answerReservation, { params: { id }, body });
 }
 
 function openStatusPage({ statusUrl }) {
-  return server.anonymous.request({ url: statusUrl });
+  return server.anonymous.sendRequest({ url: statusUrl });
 }
 
 function cancelAsGuest({ statusUrl }) {
   const headers = { "content-type": "text/plain" };
-  return server.anonymous.request({ method: "POST", url: statusUrl, data: "", headers });
+  return server.anonymous.sendRequest({ method: "POST", url: statusUrl, data: "", headers });
 }
 
 /** Mail is queued in the request's transaction, so this needs no waiting. */
@@ -89,7 +91,7 @@ describe("a request", () => {
   test("keeps its local time when the venue corrects its time zone", async () => {
     server.clock.setTime("2030-06-01T12:00:00Z");
     await createReservation({ at: "2030-06-02T19:30" });
-    await venue.owner.call(venueApi.updateVenue, { body: { timeZone: "Asia/Tokyo" } });
+    await venue.owner.callEndpoint(venueApi.updateVenue, { body: { timeZone: "Asia/Tokyo" } });
     expect((await getPage()).reservations).toMatchObject([{ at: "2030-06-02T10:30:00.000Z" }]);
   });
 
@@ -105,7 +107,7 @@ describe("a request", () => {
   });
 
   test("is refused when reservations are switched off", async () => {
-    await venue.owner.call(venueApi.updateVenue, { body: { acceptsReservations: false } });
+    await venue.owner.callEndpoint(venueApi.updateVenue, { body: { acceptsReservations: false } });
     expect((await sendRequest()).body.code).toBe("reservations_disabled");
   });
 
@@ -135,7 +137,7 @@ describe("a repeated token", () => {
   test("with the same values succeeds after reservations were switched off", async () => {
     const token = randomUUID();
     await sendRequest({ token });
-    await venue.owner.call(venueApi.updateVenue, { body: { acceptsReservations: false } });
+    await venue.owner.callEndpoint(venueApi.updateVenue, { body: { acceptsReservations: false } });
     expect((await sendRequest({ token })).status).toBe(200);
   });
 
@@ -285,7 +287,9 @@ describe("the lists", () => {
   ])("at %s count %i of yesterday's requests as pending", async (time, expectedCount) => {
     await createReservation({ at: "2030-06-01T23:30" });
     server.clock.setTime(`2030-06-02T${time}:00+02:00`);
-    expect((await venue.staff.call(reservationApi.getSummary)).pendingCount).toBe(expectedCount);
+    expect((await venue.staff.callEndpoint(reservationApi.getSummary)).pendingCount).toBe(
+      expectedCount,
+    );
   });
 
   test.each([

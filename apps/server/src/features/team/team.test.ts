@@ -25,7 +25,7 @@ describe("an invitation", () => {
     email = login.email;
     invitee = new ApiClient(server.url, { token: login.token, venueId: venue.id });
     const body = { email: ` ${email.toUpperCase()}`, role: "manager" };
-    params = { id: (await venue.owner.call(teamApi.inviteMember, { body })).id };
+    params = { id: (await venue.owner.callEndpoint(teamApi.inviteMember, { body })).id };
   });
 
   test("says how to get the app", async () => {
@@ -33,47 +33,53 @@ describe("an invitation", () => {
   });
 
   test("is listed for its address", async () => {
-    expect(await invitee.call(invitationApi.listInvitations)).toEqual({
+    expect(await invitee.callEndpoint(invitationApi.listInvitations)).toEqual({
       invitations: [{ ...params, venueId: venue.id, venueName: "Test Kitchen", role: "manager" }],
     });
   });
 
   test("gives access only once accepted", async () => {
-    expect((await invitee.send(tableApi.listTables)).status).toBe(403);
-    await invitee.call(invitationApi.acceptInvitation, { params });
-    expect((await invitee.send(tableApi.listTables)).status).toBe(200);
+    expect((await invitee.requestEndpoint(tableApi.listTables)).status).toBe(403);
+    await invitee.callEndpoint(invitationApi.acceptInvitation, { params });
+    expect((await invitee.requestEndpoint(tableApi.listTables)).status).toBe(200);
   });
 
   test("works for no other address", async () => {
     const { owner: stranger } = await server.createVenue();
-    expect((await stranger.send(invitationApi.acceptInvitation, { params })).status).toBe(404);
+    expect(
+      (await stranger.requestEndpoint(invitationApi.acceptInvitation, { params })).status,
+    ).toBe(404);
   });
 
   test("does not reveal that its address has an account", async () => {
-    const { members } = await venue.owner.call(teamApi.listMembers);
+    const { members } = await venue.owner.callEndpoint(teamApi.listMembers);
     expect(members.at(-1)).toMatchObject({ ...params, userId: null, displayName: null });
   });
 
   test("stops working when revoked", async () => {
-    await venue.owner.call(teamApi.removeMember, { params });
-    expect((await invitee.send(invitationApi.acceptInvitation, { params })).status).toBe(404);
+    await venue.owner.callEndpoint(teamApi.removeMember, { params });
+    expect((await invitee.requestEndpoint(invitationApi.acceptInvitation, { params })).status).toBe(
+      404,
+    );
   });
 
   test("leaves the team list when declined", async () => {
-    await invitee.call(invitationApi.declineInvitation, { params });
-    expect((await venue.owner.call(teamApi.listMembers)).members).toHaveLength(3);
+    await invitee.callEndpoint(invitationApi.declineInvitation, { params });
+    expect((await venue.owner.callEndpoint(teamApi.listMembers)).members).toHaveLength(3);
   });
 
   test("is resent up to a limit", async () => {
     for (let count = 0; count < 3; count++)
-      await venue.owner.call(teamApi.resendInvitation, { params });
-    expect((await venue.owner.send(teamApi.resendInvitation, { params })).status).toBe(429);
+      await venue.owner.callEndpoint(teamApi.resendInvitation, { params });
+    expect((await venue.owner.requestEndpoint(teamApi.resendInvitation, { params })).status).toBe(
+      429,
+    );
     expect((await waitForMail(server, email, /^Join/, 3)).text).toContain("Manager");
   });
 
   test("is refused for a member", async () => {
     const body = { email: venue.logins.staff.email, role: "owner" };
-    expect((await venue.owner.send(teamApi.inviteMember, { body })).body.code).toBe(
+    expect((await venue.owner.requestEndpoint(teamApi.inviteMember, { body })).body.code).toBe(
       "already_member",
     );
   });
@@ -81,29 +87,29 @@ describe("an invitation", () => {
 
 test("a role change applies on the next request", async () => {
   await setRole(venue, "manager", "staff");
-  expect((await venue.manager.send(tableApi.listTables)).body.code).toBe("forbidden");
+  expect((await venue.manager.requestEndpoint(tableApi.listTables)).body.code).toBe("forbidden");
 });
 
 test("a removal applies on the next request", async () => {
-  await venue.owner.call(teamApi.removeMember, {
+  await venue.owner.callEndpoint(teamApi.removeMember, {
     params: { id: await getMemberId(venue, "staff") },
   });
-  expect((await venue.staff.send(menuApi.listMenus)).body.code).toBe("not_a_member");
+  expect((await venue.staff.requestEndpoint(menuApi.listMenus)).body.code).toBe("not_a_member");
 });
 
 describe("the last owner", () => {
   const operations = {
     demoteMember: (client, id) =>
-      client.send(teamApi.changeRole, { params: { id }, body: { role: "staff" } }),
-    removeMember: (client, id) => client.send(teamApi.removeMember, { params: { id } }),
-    leaveVenue: (client) => client.send(teamApi.leaveVenue),
+      client.requestEndpoint(teamApi.changeRole, { params: { id }, body: { role: "staff" } }),
+    removeMember: (client, id) => client.requestEndpoint(teamApi.removeMember, { params: { id } }),
+    leaveVenue: (client) => client.requestEndpoint(teamApi.leaveVenue),
   };
 
   test.each(Object.keys(operations))(
     "is kept from %s, although another owner is invited",
     async (name) => {
       const body = { email: `${randomUUID()}@example.com`, role: "owner" };
-      await venue.owner.call(teamApi.inviteMember, { body });
+      await venue.owner.callEndpoint(teamApi.inviteMember, { body });
       const response = await operations[name](venue.owner, await getMemberId(venue, "owner"));
       expect(response.body.code).toBe("last_owner");
       expect((await venue.getVenue()).role).toBe("owner");

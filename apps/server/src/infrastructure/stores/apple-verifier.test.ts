@@ -101,7 +101,7 @@ function createNotification(notificationType, transaction?) {
 }
 
 async function sendNotification(signedPayload) {
-  const { status } = await server.anonymous.send(billingApi.receiveAppleNotification, {
+  const { status } = await server.anonymous.requestEndpoint(billingApi.receiveAppleNotification, {
     body: { signedPayload },
   });
   await waitUntilIdle(server);
@@ -143,7 +143,7 @@ test("an expired sandbox subscription leaves a paid one with the same ID active"
 test("a signed receipt that Apple's API does not know yet gets 503, so the app retries", async () => {
   const venue = await server.createVenue();
   const body = toReceipt({ ...addTransaction(venue, "credits_5"), transactionId: "1" });
-  expect((await venue.owner.send(billingApi.redeemReceipt, { body })).status).toBe(503);
+  expect((await venue.owner.requestEndpoint(billingApi.redeemReceipt, { body })).status).toBe(503);
   expect((await venue.getVenue()).credits).toBe(0);
 });
 
@@ -158,7 +158,7 @@ test.each([
   const venue = await server.createVenue();
   const transaction = addTransaction(venue, "credits_5");
   const body = toReceipt(transaction, forgeToken(transaction));
-  expect((await venue.owner.send(billingApi.redeemReceipt, { body })).body.code).toBe(
+  expect((await venue.owner.requestEndpoint(billingApi.redeemReceipt, { body })).body.code).toBe(
     "invalid_receipt",
   );
   expect((await venue.getVenue()).credits).toBe(0);
@@ -234,6 +234,8 @@ test("a notification without a transaction is accepted", async () => {
 test.each([401, 429, 500])("Apple's status %i gives 503, and leaves the plan", async (status) => {
   const { venue, receipt } = await buyProduct("premium_monthly");
   outageStatus = status;
-  expect((await venue.owner.send(billingApi.redeemReceipt, { body: receipt })).status).toBe(503);
+  expect(
+    (await venue.owner.requestEndpoint(billingApi.redeemReceipt, { body: receipt })).status,
+  ).toBe(503);
   expect((await venue.getVenue()).plan).toBe("premium");
 });

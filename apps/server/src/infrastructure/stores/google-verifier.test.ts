@@ -109,7 +109,7 @@ async function sendNotification(field, { token }, secret = SECRET) {
   const data = btoa(
     JSON.stringify({ packageName: PACKAGE_NAME, [field]: { purchaseToken: token } }),
   );
-  const { status } = await server.anonymous.send(billingApi.receiveGoogleNotification, {
+  const { status } = await server.anonymous.requestEndpoint(billingApi.receiveGoogleNotification, {
     query: { secret },
     body: { message: { data } },
   });
@@ -138,7 +138,7 @@ describe("a pack", () => {
   test("with a forged token is refused", async () => {
     const venue = await server.createVenue();
     const body = { store: "google", sku: "credits_5", token: "forged" };
-    const response = await venue.owner.send(billingApi.redeemReceipt, { body });
+    const response = await venue.owner.requestEndpoint(billingApi.redeemReceipt, { body });
     expect(response.body.code).toBe("invalid_receipt");
   });
 
@@ -222,7 +222,9 @@ describe("a subscription", () => {
   test.each([403, 429, 500])("keeps its plan when Google answers %i", async (status) => {
     const { venue, receipt } = await createSubscriber();
     outageStatus = status;
-    expect((await venue.owner.send(billingApi.redeemReceipt, { body: receipt })).status).toBe(503);
+    expect(
+      (await venue.owner.requestEndpoint(billingApi.redeemReceipt, { body: receipt })).status,
+    ).toBe(503);
     expect((await venue.getVenue()).plan).toBe("premium");
   });
 });

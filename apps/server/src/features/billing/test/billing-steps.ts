@@ -2,13 +2,13 @@ import { billingApi, DAY_MS } from "@cloche/domain";
 import { expect } from "vitest";
 
 export function redeemReceipt(venue, receipt) {
-  return venue.owner.call(billingApi.redeemReceipt, { body: receipt });
+  return venue.owner.callEndpoint(billingApi.redeemReceipt, { body: receipt });
 }
 
 /** Returns the entries of every page from `offset` on. */
 export async function listHistory(venue, offset = 0) {
   const query = { offset };
-  const { entries, nextOffset } = await venue.owner.call(billingApi.listHistory, { query });
+  const { entries, nextOffset } = await venue.owner.callEndpoint(billingApi.listHistory, { query });
   return nextOffset === null ? entries : [...entries, ...(await listHistory(venue, nextOffset))];
 }
 
