@@ -3,6 +3,7 @@ import { OBLIQUE } from "../calibration/calibration";
 import { scaleVector, type Vector3 } from "../geometry/vector";
 import { clamp } from "../grid/sample-grid";
 import { blendPhotos } from "./blend-photos";
+import { estimateWhiteBalance } from "./estimate-white-balance";
 import { getProjectedColor, getVisibility, type Projector } from "./projector";
 import type { Surfel } from "./surfel";
 
@@ -60,14 +61,18 @@ function brightenPhotos(projectors: Projector[], surfels: Surfel[]): Projector[]
   }));
 }
 
-/** Brings the photos to one exposure and to their mean white balance. */
+/** Brings the photos to one exposure and one white balance. */
 export function matchGains(projectors: Projector[], surfels: Surfel[]): Projector[] {
   const gains = projectors.map((projector) =>
     measureGain(projector, projectors[OBLIQUE]!, surfels),
   );
+  const balance = estimateWhiteBalance(projectors.map(({ photo }) => photo.image));
   const matched = projectors.map((projector, index) => ({
     ...projector,
-    gain: mapChannels((channel) => gains[index]![channel]! / mean(gains, (gain) => gain[channel])!),
+    gain: mapChannels(
+      (channel) =>
+        (balance[channel]! * gains[index]![channel]!) / mean(gains, (gain) => gain[channel])!,
+    ),
   }));
   return brightenPhotos(matched, surfels);
 }
