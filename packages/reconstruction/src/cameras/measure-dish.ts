@@ -13,6 +13,9 @@ const RIM_ATTRACTION = 0.05;
 /** How far below the visual hull's front edge the foot of a bowl can reach. */
 const MAX_FOOT_HEIGHT = 0.16;
 const OUTLINE_TOLERANCE = 0.02;
+const BASE_RADII = range(0, 1, FINE_SPACING);
+const BASE_HEIGHTS = range(0, MAX_FOOT_HEIGHT, FINE_SPACING);
+const BASE_ANGLES_RAD = range(0, 2 * Math.PI, Math.PI / 12);
 /** The outlines that bound each photo's rays. Oblique rays are needed before the front is known. */
 const BOUNDING_PHOTOS: PerPhoto<PhotoIndex[]> = [[OBLIQUE, TOP], [TOP], [FRONT, OBLIQUE]];
 
@@ -68,6 +71,33 @@ export function locateTopOutline(
   return priors[TOP].outline.vertices.map(
     (vertex) => least(measureRay(priors, cameras, TOP, vertex, FINE_SPACING), getCost)!.point,
   );
+}
+
+/**
+ * Returns the diameter of the widest level circle around `center` (X and Z) that is near the table and
+ * inside every outline. It measures a plate that tall food hides in the top photo.
+ */
+export function measureBaseDiameter(
+  priors: PerPhoto<CameraPrior>,
+  cameras: PerPhoto<Camera>,
+  [centerX, centerZ]: Vector2,
+  tableHeight: number,
+): number {
+  const isInOutlines = (radius: number, height: number): boolean =>
+    BASE_ANGLES_RAD.every((angle) => {
+      const point: Vector3 = [
+        centerX + radius * Math.cos(angle),
+        tableHeight + height,
+        centerZ + radius * Math.sin(angle),
+      ];
+      return priors.every(
+        ({ outline }, index) => getOutlineDistance(cameras[index]!, outline, point) <= 0,
+      );
+    });
+  const radius = BASE_RADII.findLast((candidate) =>
+    BASE_HEIGHTS.some((height) => isInOutlines(candidate, height)),
+  );
+  return 2 * (radius ?? 0);
 }
 
 /** The table is under the point at which the front photo's lowest ray enters the visual hull. */

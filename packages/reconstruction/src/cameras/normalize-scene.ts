@@ -4,7 +4,7 @@ import type { Camera } from "../geometry/camera";
 import { getDiameter } from "../geometry/convex-polygon";
 import { scaleVector } from "../geometry/vector";
 import type { CameraPrior } from "./camera-prior";
-import { locateTopOutline } from "./measure-dish";
+import { locateTopOutline, measureBaseDiameter } from "./measure-dish";
 import { orbitCamera, translateCamera } from "./transform-camera";
 
 /**
@@ -20,7 +20,11 @@ export function normalizeScene(
   const outlinePoints = locateTopOutline(priors, cameras);
   const centerX = mean(extent(outlinePoints, ([x]) => x))!;
   const centerZ = mean(extent(outlinePoints, ([, , z]) => z))!;
-  const scale = dishWidthM / getDiameter(outlinePoints.map(([x, , z]) => [x, z]));
+  const width = Math.max(
+    getDiameter(outlinePoints.map(([x, , z]) => [x, z])),
+    measureBaseDiameter(priors, cameras, [centerX, centerZ], tableHeight),
+  );
+  const scale = dishWidthM / width;
   const [frontX, , frontZ] = cameras[FRONT].position;
   const frontAzimuthRad = Math.atan2(frontX - centerX, frontZ - centerZ);
   return mapPhotos(cameras, (camera) => {

@@ -18,6 +18,11 @@ const HEIGHT_STEP_WIDTHS = 0.004;
 const CIRCLE_HEIGHT_OFFSETS_WIDTHS = [-0.03, 0, 0.03, 0.06];
 /** A free-form outline, such as a boat's, is not quite level. */
 const OUTLINE_HEIGHT_OFFSETS_WIDTHS = [-0.04, -0.02, 0, 0.02, 0.04];
+const MIN_HIDDEN_RIM_WIDTHS = 0.04;
+const MIN_HIDING_HEIGHT_WIDTHS = 0.2;
+const HIDDEN_RIM_HEIGHTS_WIDTHS = [0.02, 0.06, 0.1];
+/** The near half of a hidden rim is on the front and oblique outlines. */
+const MIN_HIDDEN_RIM_CONTACT = 0.8;
 
 /**
  * Adds up, over the photos, the fraction of `points` that lies on the dish's outline, less a
@@ -65,6 +70,37 @@ export function findFreeRim(views: FramedView[]): Footprint {
   });
 }
 
+function getMeanRadius({ outline }: Footprint): number {
+  return mean(outline, ({ position }) => Math.hypot(...position)) ?? 0.5;
+}
+
+function listCirclePoints({ center, radius, height }: Circle): Vector3[] {
+  return CIRCLE_ANGLES_RAD.map((angle) => [
+    center[0] + radius * Math.cos(angle),
+    height,
+    center[1] + radius * Math.sin(angle),
+  ]);
+}
+
+/** Maximises `scoreContact` over the parameters of `createCircle`, from each of `starts`. */
+function fitCircle(
+  views: FramedView[],
+  createCircle: (parameters: number[]) => Circle,
+  starts: number[][],
+): { circle: Circle; score: number } {
+  const optima = starts.map((start) => {
+    let optimum = { parameters: start, score: 0 };
+    for (const tolerance of [LOOSE_TOLERANCE_WIDTHS, CONTACT_TOLERANCE_WIDTHS]) {
+      const getScore = (parameters: number[]): number =>
+        scoreContact(views, listCirclePoints(createCircle(parameters)), tolerance);
+      optimum = maximizeScore(getScore, optimum.parameters, tolerance, tolerance / 10);
+    }
+    return optimum;
+  });
+  const { parameters, score } = greatest(optima, (optimum) => optimum.score)!;
+  return { circle: createCircle(parameters), score };
+}
+
 /** Returns the level circle near `freeRim` that follows the three outlines most closely. */
 export function findRimCircle(views: FramedView[], freeRim: Footprint): Circle {
   const { position, forward } = getTopView(views).camera;
@@ -81,25 +117,26 @@ export function findRimCircle(views: FramedView[], freeRim: Footprint): Circle {
       height,
     };
   };
-  const scoreCircle = ({ center, radius, height }: Circle, tolerance: number): number =>
-    scoreContact(
-      views,
-      CIRCLE_ANGLES_RAD.map((angle) => [
-        center[0] + radius * Math.cos(angle),
-        height,
-        center[1] + radius * Math.sin(angle),
-      ]),
-      tolerance,
-    );
-  const meanRadius = mean(freeRim.outline, (point) => Math.hypot(...point.position)) ?? 0.5;
-  const optima = CIRCLE_HEIGHT_OFFSETS_WIDTHS.map((offset) => {
-    let optimum = { parameters: [0, 0, meanRadius, freeRim.height + offset], score: 0 };
-    for (const tolerance of [LOOSE_TOLERANCE_WIDTHS, CONTACT_TOLERANCE_WIDTHS]) {
-      const getScore = (parameters: number[]): number =>
-        scoreCircle(createCircle(parameters), tolerance);
-      optimum = maximizeScore(getScore, optimum.parameters, tolerance, tolerance / 10);
-    }
-    return optimum;
-  });
-  return createCircle(greatest(optima, ({ score }) => score)!.parameters);
+  const meanRadius = getMeanRadius(freeRim);
+  const starts = CIRCLE_HEIGHT_OFFSETS_WIDTHS.map((offset) => [
+    0,
+    0,
+    meanRadius,
+    freeRim.height + offset,
+  ]);
+  return fitCircle(views, createCircle, starts).circle;
+}
+
+/** Returns the rim of a plate that is wider than `food`, but hidden by it in the top photo. */
+export function findHiddenRim(views: FramedView[], food: Footprint): Circle | null {
+  if (food.height < MIN_HIDING_HEIGHT_WIDTHS) return null;
+  const { circle, score } = fitCircle(
+    views,
+    ([x = 0, z = 0, radius = 0, height = 0]) => ({ center: [x, z], radius, height }),
+    HIDDEN_RIM_HEIGHTS_WIDTHS.map((height) => [0, 0, 0.5, height]),
+  );
+  const isWider = circle.radius > getMeanRadius(food) + MIN_HIDDEN_RIM_WIDTHS;
+  return isWider && circle.height < MIN_HIDING_HEIGHT_WIDTHS && score >= MIN_HIDDEN_RIM_CONTACT
+    ? circle
+    : null;
 }

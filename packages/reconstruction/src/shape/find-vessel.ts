@@ -1,7 +1,13 @@
 import { mean, range } from "d3-array";
 import type { FramedView } from "../stereo/frame-view";
 import { fitBody, getHeightRange, getWallInset, PROFILE_STEP_WIDTHS, type Body } from "./body";
-import { createOutlineProjector, findFreeRim, findRimCircle, scoreContact } from "./find-rim";
+import {
+  createOutlineProjector,
+  findFreeRim,
+  findHiddenRim,
+  findRimCircle,
+  scoreContact,
+} from "./find-rim";
 import { createRoundFootprint, getInset, type Footprint } from "./footprint";
 
 /** The share of a vessel's wall that must be inside the visual hull; masks have dents. */
@@ -19,6 +25,8 @@ const MIN_RIM_CONTACT = 1.6;
 const RIM_INSET_WIDTHS = 0.015;
 const RIM_PROBE_HEIGHT_WIDTHS = 0.04;
 const MIN_RIM_NARROWING_WIDTHS = 0.045;
+/** A circle this low is a rim even under food that is as wide, as a cake is on its board. */
+const MAX_BOARD_HEIGHT_WIDTHS = 0.08;
 
 function fitVesselBody(views: FramedView[], footprint: Footprint): Body {
   const wallInsets = fitBody(views, footprint, WALL_INSIDE_FRACTION).wallInsets.map(
@@ -69,9 +77,12 @@ function measureContact(views: FramedView[], { outline, height }: Footprint): nu
  */
 export function findVessel(views: FramedView[]): Body | null {
   const freeRim = findFreeRim(views);
+  const hiddenRim = findHiddenRim(views, freeRim);
+  if (hiddenRim) return fitVesselBody(views, createRoundFootprint(hiddenRim));
   const roundBody = fitVesselBody(views, createRoundFootprint(findRimCircle(views, freeRim)));
   if (measureOutlineFit(views, roundBody) >= MIN_ROUND_FRACTION) {
-    return measureNarrowing(roundBody) >= MIN_RIM_NARROWING_WIDTHS ? roundBody : null;
+    const isBoard = roundBody.footprint.height < MAX_BOARD_HEIGHT_WIDTHS;
+    return isBoard || measureNarrowing(roundBody) >= MIN_RIM_NARROWING_WIDTHS ? roundBody : null;
   }
   return measureContact(views, freeRim) >= MIN_RIM_CONTACT ? fitVesselBody(views, freeRim) : null;
 }

@@ -30,6 +30,8 @@ const MIN_FOOD_AFFINITY = 0.01;
 const RESTING_WEIGHT = 0.00002;
 const OUTLINE_WEIGHT = 0.05;
 const OUTLINE_BAND_PX = 1.5;
+/** Taller food that forms the outline hides its own side, and does not slope down to the rim. */
+const MAX_OUTLINE_DROP_WIDTHS = 0.25;
 const HULL_WEIGHT = 0.1;
 const RAY_WEIGHT = 0.2;
 /** Ties food to the bare vessel beside it where the two are alike in colour and height. */
@@ -110,8 +112,10 @@ export function fitFoodHeights(survey: Survey, labels: FloatImage, rimHeight: nu
     for (const sample of samples) {
       const { pixel, vesselHeight } = sample;
       const restingHeight = clampHeight(sample, vesselHeight ?? rimHeight);
-      const restingWeight =
-        view.silhouette.data[pixel]! < OUTLINE_BAND_PX ? OUTLINE_WEIGHT : RESTING_WEIGHT;
+      const isLowOutline =
+        view.silhouette.data[pixel]! < OUTLINE_BAND_PX &&
+        heights[pixel]! - restingHeight < MAX_OUTLINE_DROP_WIDTHS;
+      const restingWeight = isLowOutline ? OUTLINE_WEIGHT : RESTING_WEIGHT;
       addObservation(observations, pixel, restingHeight, classes[pixel] === 1 ? restingWeight : 1);
       if (classes[pixel] === 1) observeFood(observations, sample, heights[pixel]!, round);
     }

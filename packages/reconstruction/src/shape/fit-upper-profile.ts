@@ -4,7 +4,7 @@ import { blurAxis } from "../grid/blur-grid";
 import { sampleColor, smoothStep } from "../grid/sample-grid";
 import type { FramedView } from "../stereo/frame-view";
 import type { SurfacePoint } from "../stereo/select-points";
-import { getHeightRange, PROFILE_STEP_WIDTHS, type Body } from "./body";
+import { getHeightRange, getWallInset, PROFILE_STEP_WIDTHS, type Body } from "./body";
 import { createColorHistogram, getColorBin } from "./color-histogram";
 import { findCheapestPath } from "./find-cheapest-path";
 import { getInset } from "./footprint";
@@ -17,6 +17,9 @@ export const WALL_THICKNESS_WIDTHS = 0.016;
 const SECTOR_COUNT = 48;
 const MIN_SECTOR_POINT_COUNT = 2;
 const SUPPORT_TOLERANCE_WIDTHS = 0.01;
+const WALL_TOLERANCE_WIDTHS = 0.025;
+const MIN_WALL_SECTOR_COUNT = 8;
+const MIN_WALL_FRACTION = 0.85;
 /**
  * Points on a bare vessel are scattered by reflections, so they also support it from further off.
  */
@@ -84,6 +87,19 @@ function listRingColors({ camera, image }: FramedView, body: Body, ring: number)
   });
 }
 
+/** Whether a ring's points confirm the wall that the outlines show, as on a tapering cake. */
+function isOnSlopingWall(body: Body, ring: number, measuredHeights: number[]): boolean {
+  const inset = (ring + 0.5) * RING_WIDTH_WIDTHS;
+  const onWall = measuredHeights.filter(
+    (height) =>
+      height > body.footprint.height + MAX_RIM_DEPTH_WIDTHS &&
+      inset - getWallInset(body, height) < WALL_TOLERANCE_WIDTHS,
+  );
+  return (
+    onWall.length >= Math.max(MIN_WALL_SECTOR_COUNT, MIN_WALL_FRACTION * measuredHeights.length)
+  );
+}
+
 /** `bareFraction` is the share of the ring that has the rim's colours. */
 function computeRingCosts(
   body: Body,
@@ -93,12 +109,15 @@ function computeRingCosts(
 ): Float32Array {
   const [bottom, top] = getRingRange(body, ring);
   const circumferenceFraction = 1 - (ring * RING_WIDTH_WIDTHS) / body.footprint.maxInset;
+  const heights = isOnSlopingWall(body, ring, measuredHeights)
+    ? new Array<number>(SECTOR_COUNT).fill(top)
+    : measuredHeights;
   return body.wallInsets.map((_, layer) => {
     const height = (layer + 1) * PROFILE_STEP_WIDTHS;
     let cost =
       OUT_OF_RANGE_COST * Math.max(0, bottom - height, height - top) +
       HOLLOW_COST * bareFraction * height;
-    for (const measured of measuredHeights) {
+    for (const measured of heights) {
       const gap = height - measured;
       const bareSupport = BARE_SUPPORT * smoothStep(BARE_TOLERANCE_WIDTHS, 0, Math.abs(gap));
       const support =

@@ -25,6 +25,8 @@ const LABEL_BLUR_PX = 1.2;
 /** A smaller island of food that has the vessel's colours is a mismatched highlight or shadow. */
 const MAX_SPECK_FRACTION = 0.015;
 const MAX_SPECK_COLOR_VOTE = 0.25;
+/** An island this close to the outline is a shadow or a reflection that the mask included. */
+const MAX_SHADOW_WIDTH_PX = 18;
 
 function collectVotes({ view, samples }: Survey, colorVotes: Float32Array): Observations {
   const observations = createObservations(colorVotes.length);
@@ -70,7 +72,10 @@ export function labelFood(survey: Survey): FloatImage {
     const isSpeck =
       pixels.length < MAX_SPECK_FRACTION * survey.samples.length &&
       mean(pixels, (pixel) => colorVotes[pixel])! < MAX_SPECK_COLOR_VOTE;
-    if (isSpeck) for (const pixel of pixels) labels.data[pixel] = -1;
+    const isShadow = pixels.every(
+      (pixel) => survey.view.silhouette.data[pixel]! < MAX_SHADOW_WIDTH_PX,
+    );
+    if (isSpeck || isShadow) for (const pixel of pixels) labels.data[pixel] = -1;
   }
   return labels;
 }
