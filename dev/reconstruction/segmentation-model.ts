@@ -3,10 +3,11 @@ import { existsSync } from "node:fs";
 import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
+import { makeSizeDynamic } from "./make-size-dynamic";
 
 const RESOURCE_INDEX_SPECIFIER = "@imgly/background-removal-data/dist/resources.json";
 const MODEL_RESOURCE_KEY = "/models/medium";
-const MODEL_PATH = path.resolve(import.meta.dirname, "../../.cache/isnet.onnx");
+const MODEL_PATH = path.resolve(import.meta.dirname, "../../.cache/isnet-dynamic.onnx");
 
 type ResourceIndex = Record<typeof MODEL_RESOURCE_KEY, { chunks: { hash: string }[] }>;
 
@@ -24,7 +25,7 @@ export async function ensureSegmentationModel(): Promise<string> {
     // Renaming is atomic, so a concurrent process never reads a partial file.
     const temporaryPath = `${MODEL_PATH}.${randomUUID()}.tmp`;
     await mkdir(path.dirname(MODEL_PATH), { recursive: true });
-    await writeFile(temporaryPath, await readModelChunks());
+    await writeFile(temporaryPath, makeSizeDynamic(Buffer.concat(await readModelChunks())));
     await rename(temporaryPath, MODEL_PATH);
   }
   return MODEL_PATH;

@@ -27,7 +27,7 @@ function calibrateCapture(
 ) {
   let pass = 0;
   const segmenter = {
-    segment: (image: RgbImage) => Promise.resolve(createMatte(image, pass++)),
+    segmentImage: (image: RgbImage) => Promise.resolve(createMatte(image, pass++)),
     dispose: () => Promise.resolve(),
   };
   return calibrateViews(input, { segmenter, pool });

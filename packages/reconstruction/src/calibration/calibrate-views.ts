@@ -19,6 +19,8 @@ import type { WorkingPhoto } from "./reconcile-masks";
 import { solveCapture } from "./solve-capture";
 
 const CENTIMETRES_PER_METRE = 100;
+/** ISNet was trained at 1024 px. This size takes 77% of that time, and smaller ones miss dishes. */
+const SEGMENTATION_SIZE_PX = 896;
 
 export interface CalibrationInput {
   /** Encoded images. */
@@ -51,12 +53,12 @@ async function segmentPhoto(
   { segmenter, pool }: CalibrationContext,
 ): Promise<WorkingPhoto> {
   const [matte, intensity] = await Promise.all([
-    segmenter.segment(image),
+    segmenter.segmentImage(image, SEGMENTATION_SIZE_PX),
     pool.run("computeIntensity", image),
   ]);
   const mask = await pool.run("extractDishMask", { matte, isTopView });
   checkDishFound(mask, matte);
-  return { image, intensity, mask };
+  return { image, intensity, matte, mask };
 }
 
 /**

@@ -3,7 +3,7 @@ import { getSilhouetteErrors } from "../cameras/adjust-bundle";
 import { isTargetMatched, selectDishTracks, TARGET_INDICES } from "../cameras/scene";
 import { countStrongFeatures } from "../features/select-seeds";
 import { ReconstructionError } from "../reconstruction-error";
-import { countBorderPixels, countMaskPixels } from "../segmentation/measure-mask";
+import { countBorderPixels, countMaskPixels, measureSolidity } from "../segmentation/measure-mask";
 import { FRONT, OBLIQUE, TOP, type PerPhoto, type SegmentedPhoto } from "./calibration";
 import { getColorSimilarity } from "./compare-colors";
 import type { CaptureEstimate } from "./reconcile-masks";
@@ -22,6 +22,8 @@ const MAX_PLAIN_TABLE_TRACK_COUNT = 150;
 const MAX_SILHOUETTE_ERROR = 0.04;
 /** How much of each mask must remain after trimming. Clutter overlaps most in the front photo. */
 const MIN_SUPPORTED_FRACTIONS: PerPhoto<number> = [0.4, 0.8, 0.85];
+/** Trimming that makes a mask this much more convex removed clutter, not a part of the vessel. */
+const MIN_SOLIDITY_GAIN = 0.03;
 
 function checkDishInFrame({ photos, priors }: CaptureEstimate): void {
   for (const [index, { mask }] of photos.entries()) {
@@ -107,8 +109,10 @@ export function checkMasksSupported(
   trimmedPhotos: PerPhoto<SegmentedPhoto>,
 ): void {
   for (const [index, { mask }] of photos.entries()) {
-    const fraction = countMaskPixels(trimmedPhotos[index]!.mask) / countMaskPixels(mask);
-    if (fraction < MIN_SUPPORTED_FRACTIONS[index]!) {
+    const trimmedMask = trimmedPhotos[index]!.mask;
+    const fraction = countMaskPixels(trimmedMask) / countMaskPixels(mask);
+    const hadProtrusion = measureSolidity(trimmedMask) - measureSolidity(mask) > MIN_SOLIDITY_GAIN;
+    if (fraction < MIN_SUPPORTED_FRACTIONS[hadProtrusion ? FRONT : index]!) {
       throw new ReconstructionError(
         "cameras_not_recovered",
         `The other photos support ${fraction.toFixed(2)} of mask ${index}`,

@@ -7,8 +7,9 @@ import { selectDishTracks, type Scene, type SceneEstimate } from "../cameras/sce
 import { triangulateTrack } from "../cameras/triangulate-track";
 import type { FeatureImage } from "../features/feature-image";
 import type { Mask } from "../image/raster";
+import { isMatteUncertain } from "../segmentation/extract-dish-mask";
 import { recoverVessel } from "../segmentation/recover-vessel";
-import type { Segmenter } from "../segmentation/segmenter";
+import type { Matte, Segmenter } from "../segmentation/segmenter";
 import type { TaskPool } from "../workers/task-pool";
 import {
   FRONT,
@@ -27,7 +28,7 @@ const OUTLINE_TOLERANCE = 0.025;
 const DISH_POINT_TOLERANCE = 0.01;
 const SIDE_INDICES: PhotoIndex[] = [OBLIQUE, FRONT];
 
-export type WorkingPhoto = SegmentedPhoto & FeatureImage;
+export type WorkingPhoto = SegmentedPhoto & FeatureImage & { matte: Matte };
 
 /** Segmented photos and the cameras estimated from them. */
 export interface CaptureEstimate extends SceneEstimate {
@@ -68,15 +69,16 @@ export async function addMissingVessels(
   const outlines = mapPhotos(priors, ({ outline }) => outline);
   const masks: PerPhoto<Mask | null> = [null, null, null];
   // Outlines also agree if all three lack the vessel, but then they have no rim.
-  if (
+  const isVesselDoubtful =
     scene.rimHeight === null ||
-    SIDE_INDICES.some((index) => isOutlineNarrower(outlines, scene, TOP, index))
-  ) {
+    SIDE_INDICES.some((index) => isOutlineNarrower(outlines, scene, TOP, index));
+  if (isVesselDoubtful) {
     masks[TOP] = await recoverVessel(photos[TOP], true, segmenter, pool);
     outlines[TOP] = getMaskOutline(masks[TOP] ?? photos[TOP].mask);
   }
   for (const index of SIDE_INDICES) {
-    if (!isOutlineNarrower(outlines, scene, index, TOP)) continue;
+    const isDoubtful = isVesselDoubtful && isMatteUncertain(photos[index].matte);
+    if (!isDoubtful && !isOutlineNarrower(outlines, scene, index, TOP)) continue;
     masks[index] = await recoverVessel(photos[index], false, segmenter, pool);
   }
   return replaceMasks(photos, masks);

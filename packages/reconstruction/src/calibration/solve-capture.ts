@@ -3,7 +3,8 @@ import { createCameraPrior } from "../cameras/camera-prior";
 import { estimateCameras } from "../cameras/estimate-cameras";
 import { getMaskOutline } from "../cameras/outline";
 import { rebaseScene } from "../cameras/rebase-scene";
-import { isTargetMatched, TARGET_INDICES } from "../cameras/scene";
+import { isTableMatched, isTargetMatched, TARGET_INDICES } from "../cameras/scene";
+import { countMaskPixels } from "../segmentation/measure-mask";
 import type { Segmenter } from "../segmentation/segmenter";
 import type { TaskPool } from "../workers/task-pool";
 import { mapPhotos, type PerPhoto } from "./calibration";
@@ -22,6 +23,19 @@ import {
 
 /** Clutter disturbs the first cameras, so the masks are trimmed again with the corrected ones. */
 const TRIMMING_ROUND_COUNT = 2;
+const MAX_AREA_CHANGE = 0.15;
+
+/** Cameras that the table does not determine depend on the outlines, and may be far off. */
+function canRefineEstimate(previous: CaptureEstimate, photos: PerPhoto<WorkingPhoto>): boolean {
+  if (isTableMatched(previous.tracks)) return true;
+  const areaChanges = mapPhotos(photos, ({ mask }, index) =>
+    Math.abs(countMaskPixels(mask) / countMaskPixels(previous.photos[index].mask) - 1),
+  );
+  return (
+    Math.max(...areaChanges) < MAX_AREA_CHANGE &&
+    TARGET_INDICES.every((index) => isTargetMatched(previous.tracks, index))
+  );
+}
 
 /** Estimates the cameras, corrects the masks with them, and checks the result. */
 export async function solveCapture(
@@ -37,10 +51,7 @@ export async function solveCapture(
     const priors = mapPhotos(photos, ({ mask }, index) =>
       createCameraPrior(mask, getMaskOutline(mask), readings[index]),
     );
-    if (
-      previous === undefined ||
-      !TARGET_INDICES.every((index) => isTargetMatched(previous.tracks, index))
-    ) {
+    if (previous === undefined || !canRefineEstimate(previous, photos)) {
       return { photos, priors, ...(await estimateCameras(photos, priors, pool)) };
     }
     const scene = rebaseScene(previous.scene, previous.priors, priors);

@@ -45,7 +45,7 @@ export function getSilhouetteErrors(
   );
 }
 
-function getResiduals(bundle: Bundle, scene: Scene, lossScale: number): number[] {
+export function getResiduals(bundle: Bundle, scene: Scene, lossScale: number): number[] {
   // Clutter can displace a tangent, so tangents count less until the loss can reject one.
   const tangentSigma = (TANGENT_SIGMA * lossScale) / FINAL_LOSS_SCALE;
   const { priors, targetIndices, tracks } = bundle;

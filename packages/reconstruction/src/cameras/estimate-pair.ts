@@ -6,6 +6,7 @@ import type { CameraPrior } from "./camera-prior";
 import { createRandomSampler, type RandomSampler } from "./random-sampler";
 import {
   selectDishTracks,
+  selectTableTracks,
   subsampleTracks,
   type Scene,
   type SceneEstimate,
@@ -46,6 +47,8 @@ export interface PairTask {
 export interface PairEstimate extends SceneEstimate {
   /** Whether the dish was turned or moved on the table between the two photos. */
   hasDishMoved: boolean;
+  /** The pose that the matches off the dish give alone. */
+  onTable: SceneEstimate | null;
 }
 
 function createBundle({ priors, targetIndex }: PairTask, tracks: Track[]): Bundle {
@@ -116,9 +119,8 @@ function explainsTracks(estimate: SceneEstimate, part: SceneEstimate): boolean {
 /** Estimates the pose of one target relative to the oblique photo, in the frame of the dish. */
 export function estimatePair(task: PairTask): PairEstimate {
   const dishMatches = selectDishTracks(task.matches);
-  const tableMatches = task.matches.filter(({ surface }) => surface !== "dish");
   const onDish = findConsensus({ ...task, matches: dishMatches });
-  const onTable = findConsensus({ ...task, matches: tableMatches });
+  const onTable = findConsensus({ ...task, matches: selectTableTracks(task.matches) });
   const parts = [onDish, onTable].filter((part) => part !== null);
   const tracks = parts.flatMap((part) => part.tracks);
   const overall =
@@ -133,11 +135,12 @@ export function estimatePair(task: PairTask): PairEstimate {
       scene: createInitialScene({ ...task, matches: [] }, 0),
       tracks: [],
       hasDishMoved: false,
+      onTable,
     };
 
   const hasDishMoved =
     onDish !== null &&
     onDish.tracks.length > MIN_MOVED_DISH_FRACTION * dishMatches.length &&
     !parts.every((part) => explainsTracks(overall, part));
-  return { ...(hasDishMoved ? onDish : overall), hasDishMoved };
+  return { ...(hasDishMoved ? onDish : overall), hasDishMoved, onTable };
 }

@@ -27,15 +27,11 @@ const RIM_WEIGHT = 0.3;
 const CONTACT_DISTANCE = 0.012;
 /** The fraction of a rim that lies on the oblique outline. Food without a vessel has less. */
 const MIN_RIM_SUPPORT = 0.5;
-/** Some tilted plane passes near the outline of any thick object, so a tilt needs more support. */
+/** Some tilted plane passes near the outline of any thick object, so a free tilt needs more. */
 const MIN_TILTED_RIM_SUPPORT = 0.62;
 const CANDIDATE_HEIGHTS = range(-0.5, 0.5, 0.008);
-/** Corrections of gravity, as rotation vectors in radians. */
-const CANDIDATE_TILTS = cross(range(-0.21, 0.22, 0.07), [-0.06, 0, 0.06], (x, z): Vector3 => [
-  x,
-  0,
-  z,
-]);
+/** Corrections of gravity's elevation and roll, in standard deviations of the prior. */
+const CANDIDATE_TILTS = cross(range(-1.2, 1.3, 0.4), [-1, 0, 1]);
 
 /** Returns how far `point` projects outside the outline, in dish widths; negative inside. */
 export function getOutlineDistance(camera: Camera, outline: Outline, point: Vector3): number {
@@ -108,12 +104,13 @@ function testRim(
     : null;
 }
 
-/** Sets the scene's `rimHeight` if the dish has a rim, levelling by it if gravity is unknown. */
+/** Sets the scene's `rimHeight` if the dish has a rim, levelling by it if no table was found. */
 export function fitRim(priors: PerPhoto<CameraPrior>, scene: Scene): Scene {
-  const isLevel = scene.tableHeight !== null || priors[OBLIQUE].isTiltMeasured;
-  const tiltedScenes = (isLevel ? [] : CANDIDATE_TILTS).flatMap(
-    (tilt) => testRim(priors, scene, tilt, MIN_TILTED_RIM_SUPPORT) ?? [],
-  );
+  const { elevationSigmaRad, rollSigmaRad, isTiltMeasured } = priors[OBLIQUE];
+  const minSupport = isTiltMeasured ? MIN_RIM_SUPPORT : MIN_TILTED_RIM_SUPPORT;
+  const tiltedScenes = (scene.tableHeight === null ? CANDIDATE_TILTS : [])
+    .map(([elevation, roll]): Vector3 => [elevation * elevationSigmaRad, 0, roll * rollSigmaRad])
+    .flatMap((tilt) => testRim(priors, scene, tilt, minSupport) ?? []);
   return (
     least(tiltedScenes, ({ cameras, rimHeight }) => getRimCost(priors, cameras, rimHeight!)) ??
     testRim(priors, scene, [0, 0, 0], MIN_RIM_SUPPORT) ?? { ...scene, rimHeight: null }

@@ -18,7 +18,7 @@ const DISH_PLANE_SIDE = 1.4;
 /** The side of the table's plane as it appears in the oblique photo. */
 const TABLE_PLANE_SIDE_PX = 1800;
 /** More than a repeated pattern yields for a wrong pose. */
-const SUFFICIENT_INLIER_COUNT = 36;
+export const SUFFICIENT_INLIER_COUNT = 36;
 
 interface MatchingAttempt {
   /** The sides of the rectified images. */

@@ -4,7 +4,7 @@ import { alignBaselines } from "./align-baselines";
 import type { CameraPrior } from "./camera-prior";
 import { findTable, labelTableTracks, levelFlatTop } from "./find-table";
 import { fitRim } from "./fit-rim";
-import { isTargetMatched, TARGET_INDICES, type Scene, type SceneEstimate } from "./scene";
+import { isTableMatched, TARGET_INDICES, type Scene, type SceneEstimate } from "./scene";
 import { COARSE_INLIER_ERROR, INLIER_ERROR, selectInliers } from "./triangulate-track";
 
 export interface RefinementTask extends SceneEstimate {
@@ -14,9 +14,8 @@ export interface RefinementTask extends SceneEstimate {
 function adjustWithRim(bundle: Bundle, scene: Scene): Scene {
   const { priors, tracks } = bundle;
   const withRim = fitRim(priors, scene);
-  const tableTracks = tracks.filter(({ surface }) => surface === "table");
   // A rim may be slightly warped, so it does not move cameras that the table determines.
-  if (TARGET_INDICES.every((index) => isTargetMatched(tableTracks, index))) {
+  if (isTableMatched(tracks)) {
     return { ...adjustBundle(bundle, scene), rimHeight: withRim.rimHeight };
   }
   const adjusted = adjustBundle(bundle, withRim);

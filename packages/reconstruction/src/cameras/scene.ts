@@ -52,8 +52,19 @@ export function isTargetMatched(tracks: Track[], targetIndex: TargetIndex): bool
   return observed.length >= MIN_MATCHED_TRACK_COUNT;
 }
 
+/** Whether the tracks on the table determine every camera. */
+export function isTableMatched(tracks: Track[]): boolean {
+  const tableTracks = tracks.filter(({ surface }) => surface === "table");
+  return TARGET_INDICES.every((index) => isTargetMatched(tableTracks, index));
+}
+
 export function selectDishTracks<Item extends Track>(tracks: Item[]): Item[] {
   return tracks.filter(({ surface }) => surface === "dish");
+}
+
+/** Includes the background, which is not told from the table until the cameras are known. */
+export function selectTableTracks<Item extends Track>(tracks: Item[]): Item[] {
+  return tracks.filter(({ surface }) => surface !== "dish");
 }
 
 /** Returns at most `maxCount` evenly spaced elements of `tracks`. */

@@ -1,7 +1,14 @@
 import { greatest } from "d3-array";
 import { createMask, type Mask } from "../image/raster";
-import { findComponents, getMeanValue, paintComponent } from "./find-components";
-import { countMaskPixels, downsampleToCells, measureSolidity } from "./measure-mask";
+import { findComponents, getMeanValue, paintComponent, type Component } from "./find-components";
+import {
+  CELL_SIZE_PX,
+  computeCellDistances,
+  countMaskPixels,
+  downsampleToCells,
+  measureSolidity,
+  sampleCells,
+} from "./measure-mask";
 import { removeClutter } from "./remove-clutter";
 import type { Matte } from "./segmenter";
 
@@ -10,20 +17,35 @@ const FOREGROUND_THRESHOLD = 128;
 /** The network is often unsure of part of a plate. A lower threshold can complete it. */
 const LOW_THRESHOLDS = [48, 16];
 const MIN_SOLIDITY_GAIN = 0.004;
-/** A hole is real, as in a cup's handle, only if it is this small and its matte is this low. */
+/** Of a certain matte, the lowest threshold adds only a soft edge. */
+const MAX_CERTAIN_AREA_RATIO = 1.05;
+// A hole is real, as in a cup's handle, only if it is small, definite and near the outline.
 const MAX_OPENING_AREA_FRACTION = 0.03;
 const MAX_OPENING_MATTE = 20;
+/** As a fraction of the square root of the area. */
+const MAX_HANDLE_THICKNESS = 0.07;
 
 export interface MaskExtractionTask {
   matte: Matte;
   isTopView: boolean;
 }
 
-function thresholdMatte({ width, height, data }: Matte, threshold: number): Mask {
+export function thresholdMatte(
+  { width, height, data }: Matte,
+  threshold: number = FOREGROUND_THRESHOLD,
+): Mask {
   const mask = createMask(width, height);
   for (let pixel = 0; pixel < data.length; pixel++)
     mask.data[pixel] = data[pixel]! >= threshold ? 1 : 0;
   return mask;
+}
+
+/** Whether the network was unsure of a large area, which is often a part of the plate. */
+export function isMatteUncertain(matte: Matte): boolean {
+  const area = countMaskPixels(thresholdMatte(matte));
+  return (
+    countMaskPixels(thresholdMatte(matte, LOW_THRESHOLDS.at(-1))) > MAX_CERTAIN_AREA_RATIO * area
+  );
 }
 
 function measureLargestSolidity(matte: Matte, threshold: number): number {
@@ -43,16 +65,24 @@ function chooseThreshold(matte: Matte): number {
   )![1];
 }
 
+function selectOpenings(holes: Component[], filledMask: Mask, matte: Matte): Component[] {
+  const area = countMaskPixels(filledMask);
+  const depths = computeCellDistances(filledMask);
+  const maxDepth = (MAX_HANDLE_THICKNESS * Math.sqrt(area)) / CELL_SIZE_PX;
+  return holes.filter(
+    (hole) =>
+      hole.pixels.length < MAX_OPENING_AREA_FRACTION * area &&
+      getMeanValue(matte, hole) < MAX_OPENING_MATTE &&
+      hole.pixels.some((pixel) => sampleCells(depths, filledMask, pixel) < maxDepth),
+  );
+}
+
 /** Turns the network's matte into the mask of one solid dish. The mask is empty if there is none. */
 export function extractDishMask({ matte, isTopView }: MaskExtractionTask): Mask {
   const mask = thresholdMatte(matte, chooseThreshold(matte));
-  const area = countMaskPixels(mask);
   const holes = findComponents(mask, 0).filter(({ touchesBorder }) => !touchesBorder);
   for (const hole of holes) paintComponent(mask, hole, 1);
   removeClutter(mask, matte, isTopView);
-  for (const hole of holes) {
-    const isSmall = hole.pixels.length < MAX_OPENING_AREA_FRACTION * area;
-    if (isSmall && getMeanValue(matte, hole) < MAX_OPENING_MATTE) paintComponent(mask, hole, 0);
-  }
+  for (const opening of selectOpenings(holes, mask, matte)) paintComponent(mask, opening, 0);
   return mask;
 }

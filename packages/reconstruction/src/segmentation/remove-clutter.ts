@@ -2,7 +2,7 @@ import { greatest, max, range } from "d3-array";
 import { computeSignedDistance } from "../grid/signed-distance";
 import { replaceData, type FloatImage, type Mask } from "../image/raster";
 import { findComponents, getMeanValue, paintComponent, type Component } from "./find-components";
-import { computeCellDistances, filterMask, sampleCells } from "./measure-mask";
+import { computeCellDistances, downsampleToCells, filterMask, sampleCells } from "./measure-mask";
 import type { Matte } from "./segmenter";
 
 // Radii are fractions of the largest circle that fits in the mask.
@@ -34,11 +34,11 @@ function findWaistRadius(depths: FloatImage, maxDepth: number): number | undefin
   );
 }
 
-/** Returns the component's area, with each cell weighted by its closeness to the image centre. */
-function getCentralArea({ width, height }: FloatImage, { pixels }: Component): number {
+/** Returns the component's area, weighting each cell by its matte and its closeness to the centre. */
+function getCentralArea({ width, height, data }: Matte, { pixels }: Component): number {
   return pixels.reduce((sum, cell) => {
     const offset = Math.hypot((cell % width) / width - 0.5, cell / width / height - 0.5);
-    return sum + (1 - Math.SQRT2 * offset) ** 4;
+    return sum + data[cell]! * (1 - Math.SQRT2 * offset) ** 4;
   }, 0);
 }
 
@@ -50,7 +50,10 @@ export function removeClutter(mask: Mask, matte: Matte, isTopView: boolean): voi
   const waistRadius = isTopView ? findWaistRadius(depths, maxDepth) : undefined;
   const neckRadius = (waistRadius === undefined ? NECK_RADIUS : WAIST_CUT_RADIUS) * maxDepth;
   const maxLobeRadius = isTopView ? (waistRadius ?? neckRadius) : MAX_GARNISH_RADIUS * maxDepth;
-  const dishCore = greatest(findCores(depths, neckRadius), (core) => getCentralArea(depths, core));
+  const cellMatte = downsampleToCells(matte);
+  const dishCore = greatest(findCores(depths, neckRadius), (core) =>
+    getCentralArea(cellMatte, core),
+  );
   if (dishCore === undefined) return;
 
   const coreCoverage = replaceData(depths, new Float32Array(depths.data.length));

@@ -16,6 +16,8 @@ export interface TaskPool {
 
 /** No stage splits into more tasks than this, and each thread costs memory. */
 const MAX_THREAD_COUNT = 6;
+/** Tasks create many short-lived vectors, so the default of 48 spends more time collecting them. */
+const YOUNG_GENERATION_MB = 144;
 
 /** Resolves once the threads have loaded their code, and rejects if they cannot. */
 export async function createTaskPool(
@@ -29,6 +31,7 @@ export async function createTaskPool(
       extension === ".ts" ? ["--import", new URL("register-tsx.js", import.meta.url).href] : [],
     minThreads: threadCount,
     maxThreads: threadCount,
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
   });
   const pool: TaskPool = {
     run: (name, input) => piscina.run({ name, input }),

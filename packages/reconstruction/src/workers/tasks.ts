@@ -1,7 +1,9 @@
 // The tasks of the worker pool. Each takes one structured-cloneable argument.
+export { fitDishMotion } from "../cameras/dish-motion";
 export { estimatePair } from "../cameras/estimate-pair";
 export { mergePairs } from "../cameras/merge-pairs";
 export { refineScene } from "../cameras/refine-scene";
+export { searchFrontTurn } from "../cameras/search-front-turn";
 export { sweepTableHeight } from "../cameras/sweep-table-height";
 export { exportModel } from "../export/export-model";
 export { computeIntensity } from "../features/feature-image";
@@ -14,7 +16,8 @@ export { measureAgreement } from "../quality/measure-agreement";
 export { renderShadow } from "../render/render-shadow";
 export { shadeRows } from "../render/shade-rows";
 export { extractDishMask } from "../segmentation/extract-dish-mask";
-export { inpaintMask } from "../segmentation/inpaint-mask";
+export { extractVesselMask } from "../segmentation/extract-vessel-mask";
+export { inpaintForeground } from "../segmentation/inpaint-foreground";
 export { trimMask } from "../segmentation/trim-mask";
 export { buildShape } from "../shape/build-shape";
 export { findVessel } from "../shape/find-vessel";

@@ -1,13 +1,14 @@
 import { range } from "d3-array";
-import type { SegmentedPhoto } from "../calibration/calibration";
 import type { Vector3 } from "../geometry/vector";
 import { sampleColor } from "../grid/sample-grid";
 import { createRgbImage, type RgbImage } from "../image/raster";
+import { thresholdMatte } from "./extract-dish-mask";
 import { CELL_SIZE_PX, computeCellDistances, sampleCells } from "./measure-mask";
+import type { Matte } from "./segmenter";
 
-// Distances are in cells outside the mask.
-const PAINT_DISTANCE = 1.5;
-const SAMPLE_DISTANCE = 2.5;
+// Distances outside the foreground.
+export const PAINT_DISTANCE_CELLS = 1.5;
+const SAMPLE_DISTANCE_CELLS = 2.5;
 const SAMPLE_STRIDE = 5;
 
 interface ColorSample {
@@ -32,12 +33,13 @@ function interpolateColor(samples: ColorSample[], x: number, y: number): Vector3
   return [red / weightSum, green / weightSum, blue / weightSum];
 }
 
-/** Returns the photo with the masked object painted over in the colours that surround it. */
-export function inpaintMask({ image, mask }: SegmentedPhoto): RgbImage {
+/** Returns `image` with every object of `matte` painted over in the colours that surround it. */
+export function inpaintForeground({ image, matte }: { image: RgbImage; matte: Matte }): RgbImage {
+  const mask = thresholdMatte(matte);
   const depths = computeCellDistances(mask);
   const { width } = depths;
   const samples = range(depths.data.length)
-    .filter((cell) => Math.abs(depths.data[cell]! + SAMPLE_DISTANCE) <= 0.5)
+    .filter((cell) => Math.abs(depths.data[cell]! + SAMPLE_DISTANCE_CELLS) <= 0.5)
     .filter((_, index) => index % SAMPLE_STRIDE === 0)
     .map((cell): ColorSample => {
       const x = cell % width;
@@ -51,14 +53,14 @@ export function inpaintMask({ image, mask }: SegmentedPhoto): RgbImage {
 
   const fill = createRgbImage(width, depths.height);
   for (const [cell, depth] of depths.data.entries()) {
-    if (depth < -2 * SAMPLE_DISTANCE) continue;
+    if (depth < -2 * SAMPLE_DISTANCE_CELLS) continue;
     fill.data.set(interpolateColor(samples, cell % width, Math.floor(cell / width)), 3 * cell);
   }
 
   const result = createRgbImage(image.width, image.height);
   result.data.set(image.data);
   for (let pixel = 0; pixel < mask.data.length; pixel++) {
-    if (sampleCells(depths, mask, pixel) < -PAINT_DISTANCE) continue;
+    if (sampleCells(depths, mask, pixel) < -PAINT_DISTANCE_CELLS) continue;
     const color = sampleColor(
       fill,
       (pixel % mask.width) / CELL_SIZE_PX,
