@@ -24,6 +24,11 @@ export interface ParsedCategory {
   products: ParsedProduct[];
 }
 
+/** Returns an amount for comparing with the document's others, or `NaN` for a market price. */
+export function estimateAmount({ amountText }: Pick<ParsedPrice, "amountText">): number {
+  return Number(amountText?.replace(/\D(?=\d{3})/g, "").replace(",", "."));
+}
+
 export function listProducts(categories: readonly ParsedCategory[]): ParsedProduct[] {
   return concatLists(categories.map((category) => category.products));
 }

@@ -34,6 +34,30 @@ describe("categories", () => {
     expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
   });
 
+  it("come from the labels of the radio buttons that show them", () => {
+    const html = `<label for="b">Chilled</label><label for="a">Warm</label>
+      <input type="radio" id="a"><div>${renderProducts("", "Coffee", "Tea")}</div>
+      <input type="radio" id="b"><div>${renderProducts("", "Cola", "Juice")}</div>`;
+    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
+  });
+
+  it("come from an unmarked style that opens each of them", () => {
+    const html = renderMenu("<div><h3>NAME</h3>$PRICE</div>", '<p class="a">TITLE</p>PRODUCTS');
+    expect(getCategoryNames(html)).toEqual(["To begin", "From the grill"]);
+  });
+
+  it.each([
+    ["says that it is a set menu", "Three courses", "20.00"],
+    ["costs far more than any dish", "Harbour feast", "65.00"],
+  ])("keep a price from their dishes if the heading %s", (_kind, title, price) => {
+    const html = `${renderMenu("<div><h3>NAME</h3>$PRICE</div>")}<h2>${title} $${price}</h2><div><div><h3>Oysters</h3></div><div><h3>Turbot</h3></div></div>`;
+    expect(parsePage(html).categories.at(-1)?.items).toMatchObject([
+      { name: title, price },
+      { name: "Oysters", flagged: true },
+      { name: "Turbot", flagged: true },
+    ]);
+  });
+
   it("come from a row of labels before as many panels", () => {
     const html = `<h1>Welcome</h1><ul><li>Hot drinks<li>Chilled</ul>
       <div>${renderProducts("", "Coffee", "Tea")}</div><div>${renderProducts("", "Cola", "Juice")}</div>`;

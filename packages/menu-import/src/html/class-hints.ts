@@ -37,9 +37,18 @@ const PROMINENCE_PATTERNS: [number, RegExp][] = [
 /** Text for screen readers only, ligature icons, and prices that no longer apply. */
 const IGNORED =
   /\b(?:sr-only|visually-?hidden|screen-reader-text|screen-only|material-(?:icons|symbols)|line-through|strike-?through|(?:old|was|original|compare(?:[-_]at)?|cut)[-_]?price|(?<![-_])(?:old|strike)|price[-_]+(?:old|was|original|compare)|breadcrumbs?)(?: |$|-outlined)/;
+/** What CSS modules append to a class name, as in `Card_title__x7Yz2`. */
+const MODULE_HASH = /__(?=[\w-]{0,4}[A-Z\d])[\w-]{5}(?= |$)|_[a-z\d]{5}_\d+(?= |$)/g;
 /** Positions, states, spacing and animations, in which otherwise equal siblings differ. */
 const VARYING_CLASS =
   /^(?:odd|even|first|last|active|show|hidden|[mp][tblrsexy]?-?\d+|(?:fade|slide|zoom|delay|animate).*)$/i;
+
+/** Returns the class names of `element`, and the name that tests know it by where classes are hashed. */
+export function getClassNames({ attribs }: Element): string {
+  const testName = attribs["data-testid"] ?? attribs["data-hook"] ?? attribs.itemprop;
+  const classNames = attribs.class ?? "";
+  return testName && !/\d/.test(testName) ? `${classNames} ${testName}` : classNames;
+}
 
 /** Returns what class names that hold a record's ID, such as `post-207`, have in common. */
 function getIdFamily(name: string): string {
@@ -66,7 +75,7 @@ export function createClassHintReader(
       (useCounts.get(name) ?? 0) > Math.max(2, countIdFamily(getIdFamily(name))));
   return memoize((classAttribute) => {
     const names = classAttribute.split(/\s+/);
-    const text = names.join(" ").toLowerCase();
+    const text = names.join(" ").replace(MODULE_HASH, "").toLowerCase();
     return {
       sharedNames: names.filter(isShared).join("."),
       roleHint: ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null,

@@ -1,9 +1,10 @@
 import { isTag, type Element } from "domhandler";
 import { findMaxBy } from "../collections";
+import { listElements } from "./dom";
 
 /** Lazy loaders keep the real address in such an attribute, and a placeholder in `src`. */
 const LAZY_SOURCE_ATTRIBUTE =
-  /^(?!.*(?:hover|fallback|error|default)).*-(?:src|original|lazy(?:load)?)$/;
+  /^(?!.*(?:hover|fallback|error|default|srcset)).*-(?:src(?:lazy)?|original|lazy(?:load)?)$/;
 const LAZY_BACKGROUND_ATTRIBUTE =
   /^data-.*(?:bg|background)|^data-(?:original|src|image|img|photo)$/;
 const BACKGROUND_URL = /(?:background|--)[^;]*?url\(\s*(?:"([^"]+)"|'([^']+)'|([^)]+))/;
@@ -12,8 +13,15 @@ const NON_PHOTO_URL =
   /^data:|\.svg(?:$|\?)|(?:^|[/_.-])(?:icons?|logo|spacer|blank|placeholder|no[-_]?(?:image|photo)|coming[-_]?soon|divider|(?:pre)?loader)[/_.\d-]/i;
 const MAX_ICON_SIZE = 40;
 
-function findLargestCandidate(attribs: Element["attribs"]): string | undefined {
-  const srcset = attribs["data-srcset"] ?? attribs.srcset;
+function findSrcset({ attribs }: Element): string | undefined {
+  return findLazyPhoto(attribs, /-srcset/) ?? findLazyPhoto(attribs, /^srcset$/);
+}
+
+/** Returns the largest candidate in the `srcset` of `element`, or of its `picture`. */
+function findLargestCandidate(element: Element): string | undefined {
+  const { parent } = element;
+  const sources = parent && isTag(parent) && parent.name === "picture" ? listElements(parent) : [];
+  const srcset = findSrcset(element) ?? sources.map(findSrcset).findLast(Boolean);
   const candidates = srcset
     ?.split(/(?<=\d[wx]),|, /)
     .map((candidate) => candidate.trim().split(/\s+/));
@@ -37,7 +45,8 @@ function findLazyPhoto(attribs: Element["attribs"], namePattern: RegExp): string
   return undefined;
 }
 
-function findDisplayedImage({ name, attribs }: Element): string | undefined {
+function findDisplayedImage(element: Element): string | undefined {
+  const { name, attribs } = element;
   if (name !== "img") {
     const match = attribs.style?.includes("url(") ? BACKGROUND_URL.exec(attribs.style) : null;
     if (match) return match[1] ?? match[2] ?? match[3];
@@ -45,7 +54,7 @@ function findDisplayedImage({ name, attribs }: Element): string | undefined {
   }
   if (Number(attribs.width || NaN) <= MAX_ICON_SIZE) return undefined;
   const sources = [attribs["data-src"], findLazyPhoto(attribs, LAZY_SOURCE_ATTRIBUTE), attribs.src];
-  return sources.find((url) => url && !url.startsWith("data:")) ?? findLargestCandidate(attribs);
+  return sources.find((url) => url && !NON_PHOTO_URL.test(url)) ?? findLargestCandidate(element);
 }
 
 /** Returns the address of the photo that `element` shows, as written in the page. */
@@ -59,7 +68,7 @@ export function indexLargeRenditions(elements: readonly Element[]): Map<string, 
   const largeUrls = new Map<string, string>();
   for (const element of elements) {
     const url = findPhotoUrl(element);
-    const largeUrl = url && (findLinkedPhoto(element) ?? findLargestCandidate(element.attribs));
+    const largeUrl = url && (findLinkedPhoto(element) ?? findLargestCandidate(element));
     if (largeUrl) largeUrls.set(url, largeUrl);
   }
   return largeUrls;

@@ -1,10 +1,10 @@
 import type { Element } from "domhandler";
-import { splitBefore } from "../collections";
+import { getRatio, splitBefore } from "../collections";
 import { getFoodRatio } from "../is-menu";
 import { HEADING_PROMINENCE, type TextRun } from "../layout/text-run";
 import { CATEGORY_WORD, MENU_WORD, OTHER_PAGE_TITLE } from "../layout/vocabulary";
-import { countPriced, listProducts, type ParsedCategory } from "../parsed-menu";
-import { getRawText } from "./dom";
+import { listProducts, type ParsedCategory, type ParsedProduct } from "../parsed-menu";
+import { getRawText, getShortText } from "./dom";
 import { TITLE_PROMINENCE } from "./presentation";
 
 /** What a page shows and says of itself, besides its products. */
@@ -12,7 +12,7 @@ export interface PageOutline {
   title: string;
   url: URL;
   runs: readonly TextRun[];
-  scripts: readonly Element[];
+  elements: readonly Element[];
   linksToMenu: boolean;
 }
 
@@ -65,6 +65,29 @@ function hasScatteredAmounts(categories: readonly ParsedCategory[]): boolean {
   return (digitCounts.at(-1 - outlierCount) ?? 0) - (digitCounts[outlierCount] ?? 0) > 2;
 }
 
+function declaresArticle(element: Element): boolean {
+  return element.name === "script" && ARTICLE_TYPE.test(getRawText(element));
+}
+
+function isInSidebar(
+  { elements, runs }: PageOutline,
+  categories: readonly ParsedCategory[],
+): boolean {
+  // A class such as `has-sidebar` is on an element that holds the whole page.
+  const maxLength = getTextLength(runs) * 0.6;
+  const sidebarText = elements
+    .filter(
+      ({ name, attribs }) => name === "aside" || /sidebar/i.test(`${attribs.class} ${attribs.id}`),
+    )
+    .map((element) => getShortText(element, maxLength))
+    .join();
+  return getRatio(listProducts(categories), ({ name }) => sidebarText.includes(name)) > 0.7;
+}
+
+function hasEvidentPrice({ prices: [price] }: ParsedProduct): boolean {
+  return !!price?.currencySymbol || /[.,]\d\d/.test(price?.amountText ?? "");
+}
+
 /** Whether a page is an article, a cart or a home page that only mentions the products found in it. */
 export function hasOtherPurpose(
   outline: PageOutline,
@@ -74,7 +97,7 @@ export function hasOtherPurpose(
   const hasMenuTitle = listMenuTitles(outline).some(
     (part) => part.split(/[ -]/).length <= MAX_TITLE_WORD_COUNT,
   );
-  const { title, runs, scripts, linksToMenu } = outline;
+  const { title, runs, elements, linksToMenu } = outline;
   const mainHeadings = runs
     .filter((run) => run.prominence === TITLE_PROMINENCE)
     .map((run) => run.text);
@@ -84,7 +107,7 @@ export function hasOtherPurpose(
   if (hasMenuTitle && !hasOtherTitle) return false;
 
   const productCount = listProducts(categories).length;
-  const pricedCount = countPriced(categories);
+  const pricedCount = listProducts(categories).filter(hasEvidentPrice).length;
   const foodRatio = getFoodRatio(categories);
   const isTeaser =
     linksToMenu &&
@@ -92,7 +115,8 @@ export function hasOtherPurpose(
     getTextLength(runs) > MIN_TEASER_PAGE_LENGTH;
   const score =
     (hasOtherTitle ? 2 : 0) +
-    (scripts.some((script) => ARTICLE_TYPE.test(getRawText(script))) ? 1 : 0) +
+    (elements.some(declaresArticle) ? 1 : 0) +
+    (isInSidebar(outline, categories) ? 2 : 0) +
     (isMostlyProse(runs, productCount) ? 1 : 0) +
     (pricedCount === 0 ? 1 : 0) +
     (isTeaser ? 1 : 0) +

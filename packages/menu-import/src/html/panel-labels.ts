@@ -1,4 +1,5 @@
 import type { Element } from "domhandler";
+import { DomUtils } from "htmlparser2";
 import type { PanelLabel } from "../layout/text-run";
 import { getShortText, getText, listElements } from "./dom";
 
@@ -23,7 +24,7 @@ function getControlKey({ attribs }: Element): string | undefined {
     if (TARGET_ATTRIBUTE.test(name)) return attribs[name]?.replace(/^[#.]/, "");
   }
   if (attribs.href && /^#[^!]/.test(attribs.href)) return attribs.href.slice(1);
-  return attribs.onclick && HANDLER_ARGUMENT.exec(attribs.onclick)?.[1];
+  return attribs.for ?? (attribs.onclick && HANDLER_ARGUMENT.exec(attribs.onclick)?.[1]);
 }
 
 export function indexPanels(elements: readonly Element[]): PanelIndex {
@@ -58,5 +59,7 @@ export function findPanelLabel(
       if (label) return label;
     }
   }
-  return undefined;
+  // Tabs without a script show the panel that follows their label's radio button.
+  const { type, id = "" } = DomUtils.prevElementSibling(element)?.attribs ?? {};
+  return type === "radio" ? labelsByKey.get(id) : undefined;
 }

@@ -35,6 +35,7 @@ function selectMenu(
   { root, elements }: HtmlDocument,
   markup: ParsedCategory[],
   isTitledMenu: boolean,
+  venueCurrency: string | undefined,
 ): ParsedCategory[] {
   const scripts = elements.filter((element) => element.name === "script");
   const jsonLd = extractSchemaOrgMenu(readSchemaOrgData(scripts));
@@ -44,7 +45,7 @@ function selectMenu(
   const categories = structured.length > 0 ? mergeMenus(structured, markup) : markup;
   const pricedCount = countPriced(categories);
   if (pricedCount >= SPARSE_MARKUP_PRODUCT_COUNT) return categories;
-  const embedded = extractEmbeddedMenu(readEmbeddedData(elements));
+  const embedded = extractEmbeddedMenu(readEmbeddedData(elements), venueCurrency);
   return countPriced(embedded) > pricedCount * 2 && isMenu(embedded, isTitledMenu)
     ? embedded
     : categories;
@@ -65,11 +66,12 @@ export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): Impo
     title: title ? getText(title) : "",
     url: pageUrl,
     runs,
-    scripts,
+    elements: document.elements,
     linksToMenu: suggestedUrls.length > 0,
   };
   const isTitledMenu = listMenuTitles(outline).length > 0;
-  const categories = selectMenu(document, extractMenu(runs, isTitledMenu), isTitledMenu);
+  const markup = extractMenu(runs, isTitledMenu);
+  const categories = selectMenu(document, markup, isTitledMenu, options.venueCurrency);
   const draft = createDraft(categories, {
     baseUrl,
     largeImageUrls: indexLargeRenditions(document.elements),

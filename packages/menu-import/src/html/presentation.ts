@@ -1,6 +1,6 @@
 import { isTag, type Element } from "domhandler";
 import { BOLD_PROMINENCE, HEADING_PROMINENCE, type TextRun } from "../layout/text-run";
-import type { ClassHints } from "./class-hints";
+import { getClassNames, type ClassHints } from "./class-hints";
 
 /** How an element shows its text. Like elements under like ancestors share one object. */
 export interface Presentation extends Pick<
@@ -30,7 +30,7 @@ function createTagSet(tags: string): Set<string> {
 }
 
 const SKIPPED_TAGS = createTagSet(
-  "title script style svg template iframe select textarea del s strike rt",
+  "title script style svg template iframe select textarea del s strike rt rss feed",
 );
 const FORMATTING_TAGS = createTagSet("b strong i em u font big mark abbr ins bdi wbr sup sub");
 const INLINE_TAGS = createTagSet("span a small label img picture source time data noscript");
@@ -170,13 +170,15 @@ export function getPresentation(
   siblingIndex: number,
   getClassHints: (classAttribute: string) => ClassHints,
 ): Presentation {
-  const classAttribute = element.attribs.class ?? "";
+  const classAttribute = getClassNames(element);
+  const { role, "aria-level": level = "2" } = element.attribs;
+  const tag = role === "heading" ? `h${level}` : element.name;
   const kind = getKind(element);
   const variation = getVariation(element, siblingIndex);
-  const key = element.name + (classAttribute && `.${classAttribute}`) + kind + variation;
+  const key = tag + (classAttribute && `.${classAttribute}`) + kind + variation;
   let presentation = parent.children.get(key);
   if (!presentation) {
-    presentation = createPresentation(parent, element.name, getClassHints(classAttribute), {
+    presentation = createPresentation(parent, tag, getClassHints(classAttribute), {
       kind,
       variation,
     });

@@ -52,6 +52,27 @@ describe("a product's price", () => {
       '<p class="regular-price">$12</p><p class="sale-price">$9</p>',
       { price: "9.00", variants: [] },
     ],
+    [
+      "a higher price in another style before it",
+      '<span class="a">$12</span> $9',
+      { price: "9.00", variants: [] },
+    ],
+    [
+      "a higher price nested after it",
+      '$9 <span class="a">$12</span>',
+      { price: "9.00", variants: [] },
+    ],
+    [
+      "a higher price in a like element after it",
+      '<span class="a">$9</span> <span class="b">$12</span>',
+      { variants: [{ price: "9.00" }, { price: "12.00" }] },
+    ],
+    [
+      "sizes without the currency symbol",
+      "cup 4 / bowl 6",
+      { variants: [{ name: "cup" }, { name: "bowl" }] },
+    ],
+    ["a cent sign", "50¢", { price: "0.50" }],
     ["a thousands space", "12 990,-", { price: "12990.00" }],
     [
       "thousands spaces and one currency symbol",
@@ -65,6 +86,24 @@ describe("a product's price", () => {
       name: "Chowder",
       ...expected,
     });
+  });
+
+  it("is read in pence in a menu priced in pounds", () => {
+    const html = renderMenu("<div><h3>NAME</h3>£PRICE</div>").replace("£6.50", "50p");
+    expect(parsePage(html).categories[0]?.items[0]?.price).toBe("0.50");
+  });
+
+  it("is flagged if every product has a higher price before it", () => {
+    const html = renderMenu('<div><h3>NAME</h3><span class="a">$UNITS.90</span> $PRICE</div>');
+    expect(parsePage(html).categories[0]?.items[0]?.flagged).toBe(true);
+  });
+
+  it("does not include the prices that open the next card", () => {
+    const html = renderMenu("<div><span>$PRICE / $40</span><h3>NAME</h3><p>$PRICE / $40</p></div>");
+    expect(parsePage(html).categories[0]?.items[0]?.variants).toMatchObject([
+      { price: "6.50" },
+      { price: "40.00" },
+    ]);
   });
 
   it("is not a surcharge in its description", () => {
@@ -81,6 +120,11 @@ describe("a product's photo", () => {
       "the image after an allergen symbol",
       '<img class="allergen" src="egg.png"><img src="full.jpg">',
     ],
+    [
+      "the source of a picture",
+      '<picture><source srcset="full.jpg"><img src="blank.gif"></picture>',
+    ],
+    ["the JPEG file after a sticker", '<img src="new.png"><img src="full.jpg">'],
     ["a CSS background", `<div style="background-image: url('full.jpg')"></div>`],
     ["a lazily loaded background", '<div data-setbg="full.jpg"></div>'],
     ["the image after an icon", '<img src="chilli.png" width="16"><img src="full.jpg">'],
@@ -112,6 +156,31 @@ describe("a product's photo", () => {
     expect(parsePage(html).categories[0]?.items[1]?.imageUrl).toBe(
       "https://example.com/menu/4.00.jpg",
     );
+  });
+
+  it("is the one in a wrapper that only this product has", () => {
+    const html = renderMenu("<div><h3>NAME</h3>$PRICE</div>").replace(
+      /<div><h3>.*?<\/div>/,
+      '<figure><img src="full.jpg">$&</figure>',
+    );
+    expect(parsePage(html).categories[0]?.items[0]?.imageUrl).toBe(
+      "https://example.com/menu/full.jpg",
+    );
+  });
+
+  it("is not the one below its category's heading", () => {
+    const html = renderMenu(
+      "<div><h3>NAME</h3>$PRICE</div>",
+      '<h2>TITLE</h2><img src="banner.jpg">PRODUCTS',
+    );
+    expect(parsePage(html).categories[0]?.items[0]?.imageUrl).toBeNull();
+  });
+
+  it("is not a symbol that follows several names", () => {
+    const html = ["Tomato", "Onion", "Fish"].map(
+      (name) => `<div><h3>${name}</h3><p><img src="celery.png"></p>$6</div>`,
+    );
+    expect(parsePage(html.join("")).categories[0]?.items[0]?.imageUrl).toBeNull();
   });
 
   it("is never a URL other than HTTP or HTTPS", () => {

@@ -4,7 +4,7 @@ import { listGapTokens } from "./heading-candidates";
 import { getHeadingText } from "./headings";
 import { findTabLabels } from "./tab-labels";
 import { getBoundaryDepth, type Token } from "./text-run";
-import { isCategoryName } from "./vocabulary";
+import { isCategoryName, MENU_WORD } from "./vocabulary";
 
 export interface CategoryNames {
   /** The category of each card. */
@@ -65,9 +65,10 @@ export function findCategoryNames(
     const heading = headings.get(firstCard);
     const labelledCards = section.filter(({ name }) => name.panelLabel);
     const sectionPanelCount = countPanels(labelledCards);
+    const isUntitled = !heading || (MENU_WORD.test(heading.text) && firstCard === cards[0]);
     // Links that each lead to one card name no category.
     const hasPanels =
-      (heading ? sectionPanelCount : panelCount) > 1 && sectionPanelCount < labelledCards.length;
+      (isUntitled ? panelCount : sectionPanelCount) > 1 && sectionPanelCount < labelledCards.length;
     const gap = hasPanels ? [] : listGapTokens(tokens, firstCard, cards[names.length - 1]);
     const tabLabels = findTabLabels(tokens, gap, section);
     let name = heading ? getHeadingText(tokens, heading) : "";

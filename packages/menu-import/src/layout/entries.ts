@@ -1,4 +1,4 @@
-import { createCounter, getRatio } from "../collections";
+import { createCounter, getRatio, groupBy, memoize } from "../collections";
 import { FOOD_WORD } from "./food-words";
 import { findPriceGroups, type PriceGroup } from "./price-groups";
 import { selectNames, type NamedPriceGroup } from "./select-names";
@@ -20,6 +20,7 @@ export interface Entry {
 
 /** Fewer prices than this may be incidental to the page, unless they are presented alike. */
 const FEW_PRICES_COUNT = 20;
+const MAX_FIGURE_COUNT = 7;
 const MIN_REPETITION_COUNT = 2;
 /** Plain integers are common outside menus, so they need more repetition to count as prices. */
 const MIN_BARE_REPETITION_COUNT = 5;
@@ -29,10 +30,11 @@ function isBareNumber({ first }: PriceGroup): boolean {
 }
 
 function isPriceList(entries: readonly NamedPriceGroup[], profiles: StyleProfiles): boolean {
-  if (entries.length >= FEW_PRICES_COUNT) return true;
+  const isBareList = entries.every(({ group }) => isBareNumber(group));
+  if (entries.length >= FEW_PRICES_COUNT && !isBareList) return true;
   // The total in "1 / 6", "2 / 6" and so on is no price.
   const isConstant = new Set(entries.map(({ group }) => group.last.text)).size === 1;
-  if (isConstant && entries.every(({ group }) => isBareNumber(group))) return false;
+  if (isConstant && isBareList) return false;
   const getPattern = ({ name, group }: NamedPriceGroup): string => name.style + group.first.style;
   const countPattern = createCounter(entries.map(getPattern));
   const isRepeated = (entry: NamedPriceGroup): boolean =>
@@ -85,16 +87,29 @@ function isPricedRemark(
   );
 }
 
-/** Removes the one-off prices before and after the menu, such as offers, fees and addresses. */
+/**
+ * Removes the figures before and after the menu: one-off offers and fees, and lists of numbers
+ * with neither a currency nor a food, such as statistics, dates and ratings.
+ */
 function trimOutliers(
+  tokens: readonly Token[],
   entries: readonly NamedPriceGroup[],
   profiles: StyleProfiles,
 ): NamedPriceGroup[] {
-  const countPriceStyle = createCounter(entries.map(({ group }) => group.first.style));
-  const belongsToMenu = ({ name, group }: NamedPriceGroup): boolean =>
-    Math.max(profiles.get(name.style)?.nameCount ?? 0, countPriceStyle(group.first.style)) >=
-      Math.min(3, entries.length) ||
-    (FOOD_WORD.test(name.text) && !isBareNumber(group));
+  const namesFood = ({ name }: NamedPriceGroup): boolean =>
+    [-1, 0, 1].some((offset) => FOOD_WORD.test(tokens[name.index + offset]?.text ?? ""));
+  const lists = groupBy(entries, ({ group }) => group.first.style);
+  const isMenuList = memoize(
+    (list: NamedPriceGroup[]) =>
+      list.length > Math.min(MAX_FIGURE_COUNT, entries.length * 0.4) ||
+      getRatio(list, (entry) => !isBareNumber(entry.group) || namesFood(entry)) > 0.2,
+  );
+  function belongsToMenu({ name, group }: NamedPriceGroup): boolean {
+    if (name.prominence > 0 && FOOD_WORD.test(name.text) && !isBareNumber(group)) return true;
+    const list = lists.get(group.first.style) ?? [];
+    const count = Math.max(profiles.get(name.style)?.nameCount ?? 0, list.length);
+    return count >= Math.min(3, entries.length) && isMenuList(list);
+  }
   return entries.slice(entries.findIndex(belongsToMenu), entries.findLastIndex(belongsToMenu) + 1);
 }
 
@@ -127,7 +142,9 @@ export function findEntries(
     tokens,
     candidates.map((entry) => entry.name),
   );
-  const pricedEntries = isPriceList(candidates, profiles) ? trimOutliers(candidates, profiles) : [];
+  const pricedEntries = isPriceList(candidates, profiles)
+    ? trimOutliers(tokens, candidates, profiles)
+    : [];
 
   const hasFewPrices = pricedEntries.length < Math.min(FEW_PRICES_COUNT, tokens.length * 0.2);
   if (isTitledMenu && hasFewPrices) {

@@ -1,14 +1,15 @@
-import { getRatio, groupBy } from "../collections";
+import { concatLists, getRatio, groupBy } from "../collections";
 import { isMenu } from "../is-menu";
 import { appendProduct, listProducts, type ParsedCategory, type ParsedPrice } from "../parsed-menu";
-import { findPhotoUrls, getCardText } from "./card-content";
+import { getCardText } from "./card-content";
 import { createCards, type Card } from "./cards";
 import { findCategoryNames } from "./category-names";
+import { findCategoryPrices, isSetMenu } from "./category-prices";
 import { findEntries } from "./entries";
 import { findHeadings } from "./headings";
 import { bindLeadingPrices } from "./leading-prices";
 import { interleaveParallelColumns } from "./parallel-columns";
-import { findPriceGroups } from "./price-groups";
+import { findPhotoUrls } from "./photos";
 import type { StyleProfiles } from "./style-profiles";
 import type { TextRun, Token } from "./text-run";
 import { splitNameAndDescription } from "./text-shape";
@@ -23,22 +24,13 @@ function applyColumnLabels(prices: ParsedPrice[], labels: readonly string[]): Pa
   return prices.map((price, index) => ({ ...price, label: price.label || (labels[index] ?? "") }));
 }
 
-/** Returns the prices between a heading and its first product, for the products that have none. */
-function findCategoryPrices(gap: readonly Token[]): ParsedPrice[] {
-  const groups = findPriceGroups(gap.map((token, index) => ({ ...token, index })));
-  if (groups.length === 1) return groups[0]?.prices ?? [];
-  return groups.flatMap(({ first, prices }) =>
-    prices.map((price) => ({ ...price, label: price.label || (gap[first.index - 1]?.text ?? "") })),
-  );
-}
-
 function createCategories(
   tokens: readonly Token[],
   cards: readonly Card[],
   profiles: StyleProfiles,
 ): ParsedCategory[] {
   const headings = findHeadings(tokens, cards, profiles);
-  const photoUrls = findPhotoUrls(tokens, cards);
+  const photoUrls = findPhotoUrls(tokens, cards, headings);
   const { names, isInterleaved } = findCategoryNames(tokens, cards, headings);
   const usesInlineDescriptions =
     getRatio(
@@ -46,6 +38,7 @@ function createCategories(
       ({ name }) => splitNameAndDescription(name.text)[1] !== "",
     ) > 0.3;
   const categories: ParsedCategory[] = [];
+  const ownPrices = concatLists(cards.map(({ prices }) => prices));
   let categoryPrices: ParsedPrice[] = [];
   let columnLabels: string[] = [];
 
@@ -55,6 +48,16 @@ function createCategories(
     const heading = headings.get(card);
     const gap = tokens.slice(heading?.index ?? (previous?.end ?? -1) + 1, card.start);
     if (heading) categoryPrices = findCategoryPrices(gap);
+    if (heading && card.prices.length === 0 && isSetMenu(gap, ownPrices)) {
+      const name = names[index] ?? "";
+      appendProduct(categories, name, {
+        name,
+        description: "",
+        prices: categoryPrices,
+        imageUrl: null,
+      });
+      categoryPrices = [];
+    }
     const sizes = gap.filter((token) => token.kind === "size" && !isPriceQualifier(token.text));
     if (heading || sizes.length > 1) columnLabels = sizes.map((token) => token.text);
 

@@ -3,7 +3,7 @@ import type { Card } from "./cards";
 import type { StyleProfiles } from "./style-profiles";
 import { getCommonDepth, HEADING_PROMINENCE, type RoleHint, type Token } from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
-import { CATEGORY_WORD, COLUMN_TITLE } from "./vocabulary";
+import { CATEGORY_WORD, COLUMN_TITLE, isCategoryName } from "./vocabulary";
 
 export interface HeadingCandidate {
   token: Token;
@@ -114,27 +114,37 @@ export function listHeadingCandidates(
   cards: readonly Card[],
   profiles: StyleProfiles,
 ): HeadingCandidate[][] {
-  // The first text after a name is usually its description, so a style frequent there is no heading.
-  const countDescriptions = createCounter(
-    cards.map((card, index) => {
-      const following = tokens.slice(card.name.index + 1, cards[index + 1]?.start ?? card.end + 1);
-      return following.find((token) => token.kind === "text")?.style;
-    }),
+  // Text in a style that follows most cards is a description, whatever its markup.
+  const descriptions = cards.map((card, index) =>
+    tokens
+      .slice(card.name.index + 1, cards[index + 1]?.start ?? card.end + 1)
+      .find((token) => token.kind === "text"),
   );
+  const countDescriptions = createCounter(
+    descriptions.map(
+      (token, index) => token && token.index > (cards[index]?.end ?? 0) && token.style,
+    ),
+  );
+  const isDescription = (token: Token, cardIndex: number): boolean =>
+    token === descriptions[cardIndex] &&
+    countDescriptions(token.style) > Math.max(5, cards.length * 0.5) &&
+    !isCategoryName(token.text);
   return cards.map((card, index) => {
     const previous = cards[index - 1];
     if (card.start === (previous?.end ?? -1) + 1) return [];
     const texts = listGapTokens(tokens, card, previous).filter(
       (token) =>
-        token.kind === "text" && !COLUMN_TITLE.test(token.text) && !continuesHeading(tokens, token),
+        token.kind === "text" &&
+        !isDescription(token, index - 1) &&
+        !COLUMN_TITLE.test(token.text) &&
+        !continuesHeading(tokens, token),
     );
     const countInGap = createCounter(texts.map(({ style, depth }) => style + depth));
     function scoreStyle({ style, depth, isControl }: Token): number {
       // Text that has several like it before one card is in a list of links, tiles or remarks.
       if (countInGap(style + depth) > 2) return isControl ? -4 : -2;
       // A line without a price, in a style whose other lines nearly all have one, stands out.
-      if (style === card.name.style) return (profiles.get(style)?.nameRatio ?? 0) > 0.7 ? 1 : 0;
-      return countDescriptions(style) > Math.max(2, cards.length * 0.35) ? 0 : 1;
+      return style !== card.name.style || (profiles.get(style)?.nameRatio ?? 0) > 0.7 ? 1 : 0;
     }
     return texts
       .map((token) => ({

@@ -1,4 +1,4 @@
-import { createCounter, findMaxBy } from "../collections";
+import { createCounter, findMaxBy, groupBy } from "../collections";
 import type { Card } from "./cards";
 import {
   continuesHeading,
@@ -7,7 +7,7 @@ import {
   type HeadingCandidate,
 } from "./heading-candidates";
 import type { StyleProfiles } from "./style-profiles";
-import type { Token } from "./text-run";
+import { HEADING_PROMINENCE, type Token } from "./text-run";
 import { getSentenceScore, splitNameAndDescription } from "./text-shape";
 import { isCategoryName } from "./vocabulary";
 
@@ -30,6 +30,31 @@ function removeSharedSubtitles(candidateLists: HeadingCandidate[][]): HeadingCan
   });
 }
 
+/**
+ * Where the markup marks no heading, raises the candidates in a style that opens several sections,
+ * more so if it names a known category.
+ */
+function rewardRecurringStyles(candidateLists: readonly HeadingCandidate[][]): void {
+  const isUnmarked = ({ token }: HeadingCandidate): boolean =>
+    token.prominence < HEADING_PROMINENCE && token.roleHint !== "heading";
+  const sections = candidateLists.filter(
+    (candidates) => candidates.length > 0 && candidates.every(isUnmarked),
+  );
+  if (sections.length < candidateLists.filter((candidates) => !candidates.every(isUnmarked)).length)
+    return;
+  const soleCandidates = sections.flatMap((candidates) =>
+    [...groupBy(candidates, ({ token }) => token.style).values()]
+      .filter(({ length }) => length === 1)
+      .flat(),
+  );
+  for (const sameStyle of groupBy(soleCandidates, ({ token }) => token.style).values()) {
+    const texts = [...new Set(sameStyle.map(({ token }) => token.text))];
+    if (texts.length < 2) continue;
+    const bonus = texts.length / sections.length + (texts.some(isCategoryName) ? 1 : 0);
+    for (const candidate of sameStyle) candidate.score += bonus;
+  }
+}
+
 /** Finds the category heading, if there is one, between each card and the card before it. */
 export function findHeadings(
   tokens: readonly Token[],
@@ -37,6 +62,7 @@ export function findHeadings(
   profiles: StyleProfiles,
 ): Map<Card, Token> {
   const candidateLists = removeSharedSubtitles(listHeadingCandidates(tokens, cards, profiles));
+  rewardRecurringStyles(candidateLists);
   const strongest = candidateLists.map(
     (candidates) =>
       findMaxBy(
@@ -89,6 +115,7 @@ export function getHeadingText(tokens: readonly Token[], heading: Token): string
   if (next?.kind !== "text" || !continuesHeading(tokens, next)) return title;
   const isSeparatePart =
     next.roleHint === "badge" ||
+    heading.panelLabel?.text === title ||
     next.boundaryDepth < Math.min(heading.depth, next.depth) ||
     LATIN_LETTER.test(title) !== LATIN_LETTER.test(next.text) ||
     /\d/.test(next.text);

@@ -1,6 +1,7 @@
 import { CURRENCY_SYMBOL_PATTERN } from "@cloche/domain";
 import { concatLists, createCounter, groupBy, splitBefore } from "../collections";
-import { removeNumberSeries } from "./number-series";
+import { removeNumberSeries, removeOpeningHours } from "./number-series";
+import { removeOldPrices } from "./sale-prices";
 import { scanPrices, type PriceMatch, type ScannedRun } from "./scan-prices";
 import { findListHeight, getBoundaryDepth, type TextRun } from "./text-run";
 import { addUnknownCurrencyPrices } from "./unknown-currency";
@@ -52,9 +53,10 @@ function joinPriceFragments(runs: readonly TextRun[]): TextRun[] {
   return joinedRuns;
 }
 
-/** Whether the match at `index` shares a neighbour's currency symbol, as in `$9 / 12`. */
+/** Whether the match at `index` is in a list such as `$9 / 12` or `cup 4 / bowl 6`. */
 function isInPriceList({ run, matches }: ScannedRun, index: number): boolean {
   if (matches.length < 2) return false;
+  if (/^\p{L}/u.test(run.text) && isSizeText(run.text)) return true;
   const isJoined = (left?: PriceMatch, right?: PriceMatch): boolean =>
     !!left && !!right && PRICE_LIST_SEPARATOR.test(run.text.slice(left.end, right.start));
   return (
@@ -63,9 +65,12 @@ function isInPriceList({ run, matches }: ScannedRun, index: number): boolean {
   );
 }
 
+function hasCurrency({ matches }: ScannedRun): boolean {
+  return matches[0]?.evidence === "currency";
+}
+
 /** Finds the sections, such as a wine list, that drop the currency used earlier in the menu. */
 function findBareNumberSections(pricedRuns: readonly ScannedRun[]): ScannedRun[] {
-  const hasCurrency = ({ matches }: ScannedRun): boolean => matches[0]?.evidence === "currency";
   const isLoneNumber = ({ run, matches }: ScannedRun): boolean =>
     matches[0]?.amountText === run.text;
   const numbers = splitBefore(pricedRuns.slice(pricedRuns.findIndex(hasCurrency)), hasCurrency)
@@ -97,7 +102,7 @@ function findBarePriceTags(pricedRuns: readonly ScannedRun[]): ScannedRun[] {
 /** Whether words surround `match`, as in "vodka, 18.21 bitters". */
 function isInsideSentence(text: string, { start, end }: PriceMatch): boolean {
   const nextWord = /^ (\p{Ll}{3,})/u.exec(text.slice(end))?.[1];
-  return !!nextWord && !isSizeText(nextWord) && !isSizeText(text.slice(0, start));
+  return !!nextWord && !isSizeText(nextWord) && start > 0;
 }
 
 /** Removes the matches that are not written the way this document writes its prices. */
@@ -105,7 +110,10 @@ function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
   const allMatches = concatLists(pricedRuns.map(({ matches }) => matches));
   const countEvidence = createCounter(allMatches.map((match) => match.evidence));
   const countSymbol = createCounter(allMatches.map((match) => match.currencySymbol.toLowerCase()));
-  const usesCurrency = countEvidence("currency") > allMatches.length * 0.4;
+  const usesCurrency =
+    countEvidence("currency") > allMatches.length * 0.4 ||
+    pricedRuns.filter((tag) => hasCurrency(tag) && isPriceTag(tag)).length >
+      allMatches.length * 0.15;
   const usesBareNumbers = !usesCurrency && countEvidence("bare") > allMatches.length * 0.2;
   const hasFewCents = countEvidence("cents") < allMatches.length * 0.3;
   const bareNumberRuns = new Set(
@@ -123,6 +131,7 @@ function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
       if (match.evidence === "currency") {
         // A rare word is more likely a unit or part of a name, as in "6 ft sub".
         const symbol = match.currencySymbol.toLowerCase();
+        if (symbol === "p") return countSymbol("£") > 0;
         if (match.end - match.start === run.text.length && symbol.length > 2) return true;
         return !/^(?!eur)[a-z]+$/.test(symbol) || countSymbol(symbol) > allMatches.length * 0.1;
       }
@@ -187,17 +196,13 @@ function removeMentionedPrices(runs: readonly TextRun[], pricedRuns: readonly Sc
   }
 }
 
-/** Removes the prices in a few sentences, such as an answer or a footnote, of a menu that lists its own. */
-function removePricesInProse(pricedRuns: readonly ScannedRun[]): void {
-  const listedRuns = pricedRuns.filter(({ matches }) => matches.length > 0);
-  const sentences = listedRuns.filter(
-    ({ run, matches }) =>
-      run.text.length > MIN_PROSE_LENGTH &&
-      PROSE_AFTER_PRICE.test(run.text.slice(matches[0]?.end)) &&
-      /(?: \p{Ll}+){2} $/u.test(run.text.slice(0, matches[0]?.start)),
+/** Whether a run mentions its price in the middle of a sentence, as an answer or a footnote does. */
+function isPricedSentence({ run: { text }, matches: [match] }: ScannedRun): boolean {
+  return (
+    text.length > MIN_PROSE_LENGTH &&
+    PROSE_AFTER_PRICE.test(text.slice(match?.end)) &&
+    /(?: \p{Ll}+){2} $/u.test(text.slice(0, match?.start))
   );
-  if (sentences.length > listedRuns.length * 0.2) return;
-  for (const sentence of sentences) sentence.matches = [];
 }
 
 /** Pairs each run with the product prices in it. */
@@ -210,9 +215,11 @@ export function locatePrices(sourceRuns: readonly TextRun[]): ScannedRun[] {
   }));
   addUnknownCurrencyPrices(scannedRuns);
   const pricedRuns = scannedRuns.filter(({ matches }) => matches.length > 0);
+  removeOpeningHours(runs, pricedRuns);
   removeNumberSeries(runs, pricedRuns);
   removeUnconventionalPrices(pricedRuns);
   removeMentionedPrices(runs, pricedRuns);
-  removePricesInProse(pricedRuns);
+  for (const sentence of pricedRuns.filter(isPricedSentence)) sentence.matches = [];
+  removeOldPrices(pricedRuns);
   return scannedRuns;
 }

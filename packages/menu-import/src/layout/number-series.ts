@@ -1,10 +1,12 @@
 import { createCounter, getRatio, groupBy } from "../collections";
 import type { ScannedRun } from "./scan-prices";
 import type { TextRun } from "./text-run";
-import { MONTH, QUANTITY_TITLE } from "./vocabulary";
+import { QUANTITY_TITLE, WEEKDAYS } from "./vocabulary";
 
 const MIN_SERIES_LENGTH = 5;
 const MAX_COLUMN_TITLE_DISTANCE = 12;
+const TIME = /^(?:[01]?\d|2[0-4])\.(?:[03]0|[14]5)$/;
+const MAX_WEEKDAY_DISTANCE = 7;
 
 /** A wine list may ascend by price, so numbering with gaps counts only beside other prices. */
 export function isNumbering(amounts: readonly string[], hasOtherPrices: boolean): boolean {
@@ -21,7 +23,7 @@ function isRatings(amounts: readonly string[], hasOtherPrices: boolean): boolean
   );
 }
 
-/** Removes the bare numbers of a style that shows product numbers, ratings, counts or days. */
+/** Removes the bare numbers of a style that shows product numbers, ratings or counts. */
 export function removeNumberSeries(
   runs: readonly TextRun[],
   pricedRuns: readonly ScannedRun[],
@@ -30,8 +32,6 @@ export function removeNumberSeries(
     ({ run, matches }) => matches[0]?.evidence === "bare" && run.roleHint !== "price",
   );
   if (numberedRuns.length === 0) return;
-  const isDay = ({ index }: ScannedRun): boolean =>
-    MONTH.test(runs[index - 1]?.text ?? "") || MONTH.test(runs[index + 1]?.text ?? "");
   const isCountInLink = ({ run, index }: ScannedRun): boolean =>
     run.isControl && !run.startsLine && (runs[index - 1]?.depth ?? Infinity) < run.depth;
   // A style whose numbers rarely follow each other alternates with other prices.
@@ -55,9 +55,22 @@ export function removeNumberSeries(
       isRatings(amounts, hasOtherPrices) ||
       amounts.every((amount) => amount === "1") ||
       (hasMarkedPrices && sameStyle.every(isCountInLink)) ||
-      isQuantityColumn(sameStyle) ||
-      getRatio(sameStyle, isDay) > 0.6
+      isQuantityColumn(sameStyle)
     )
       sameStyle.forEach(({ matches }) => matches.shift());
+  }
+}
+
+/** Removes the times that follow weekdays, such as `22.00`, which look like prices with cents. */
+export function removeOpeningHours(
+  runs: readonly TextRun[],
+  pricedRuns: readonly ScannedRun[],
+): void {
+  for (const { index, matches } of pricedRuns) {
+    if (matches[0]?.evidence !== "cents" || !TIME.test(matches[0].amountText ?? "")) continue;
+    const label = runs
+      .slice(Math.max(0, index - MAX_WEEKDAY_DISTANCE), index + 1)
+      .findLast(({ text }) => /\p{L}{2}/u.test(text));
+    if (label && WEEKDAYS.test(label.text)) matches.splice(0);
   }
 }

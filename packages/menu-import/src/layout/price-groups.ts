@@ -37,19 +37,27 @@ function isRepeatedPrice(
   );
 }
 
+/** Whether the price `token` lies further from `group` than from the text on both sides of them. */
+function startsCard(tokens: readonly Token[], group: PriceGroup, token: Token): boolean {
+  const depth = getCommonDepth(tokens, group.last.index, token.index);
+  const isNearerToText = (start: number, direction: 1 | -1): boolean => {
+    let index = start;
+    while (tokens[index] && getCommonDepth(tokens, index, index + direction) > depth) {
+      index += direction;
+      if (tokens[index]?.kind === "text") return true;
+    }
+    return false;
+  };
+  return isNearerToText(token.index, 1) && isNearerToText(group.first.index, -1);
+}
+
 export function findPriceGroups(tokens: readonly Token[]): PriceGroup[] {
   const groups: PriceGroup[] = [];
   let openGroup: PriceGroup | null = null;
   for (const token of tokens) {
     if (token.kind === "text" || token.kind === "image") openGroup = null;
     if (!token.price) continue;
-    // A price that lies further from the previous one than from the text on both sides starts a card.
-    const startsCard =
-      openGroup &&
-      token.boundaryDepth < openGroup.first.boundaryDepth &&
-      tokens[token.index + 1]?.kind === "text" &&
-      token.boundaryDepth < (tokens[token.index + 1]?.boundaryDepth ?? 0);
-    if (!openGroup || startsCard) {
+    if (!openGroup || startsCard(tokens, openGroup, token)) {
       openGroup = { first: token, last: token, prices: [] };
       groups.push(openGroup);
     }

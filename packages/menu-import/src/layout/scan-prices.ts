@@ -40,18 +40,20 @@ const SYMBOL_AFTER = new RegExp(
   `(?:[.,][-–—]+)? ?${SYMBOL}|[.,] ?[-–—]+(?! ?\\d+\\. ?\\d+\\.)`,
   "iy",
 );
+const MINOR_UNIT = /(?<=(?:^|[ .])\d\d)(?:¢|p(?![\p{L}.]))/uy;
 const UNMARKED_NUMBER = / ?\d[\d.,]*(?:$| ?[/|])/y;
 const TIME_RANGE =
   /(?:[01]?\d|2[0-3])[.:][03]0 ?(?:[-–—]|bis|to|tot|till|à|a) ?(?:[01]?\d|2[0-4])[.:][03]0/;
 const PRICE_RANGE = /^\d{1,3}(?:[.,]\d\d?)? ?[-–] ?\d{1,3}(?:[.,]\d\d?)? ?(\p{Sc})$/u;
-const SERVING_COUNT_PREFIX = /(?:\(for|serves|feeds) $/i;
+/** Text before a serving count or an allergen number. */
+const COUNT_PREFIX = /(?:\(for|serves|feeds|rg[eé]n\w*:) $/i;
 const DATE = /\b(?:19[1-9]|20[0-3])[1-9]\b|\b20[12]0\b/;
 /** After a number without a currency, these end the price. */
 const PRICE_END = new RegExp(
   [
     /[.)*~+\]]*$| ?[/|•·]/, // the end of the text, or a list separator
     /(?:[ ,(]+(?:v|vg|ve|gf|df)\)?)+$/, // diet marks
-    / (?:each|ea|pp|per \w+)\.?$/, // a qualifier
+    / ?(?:each|ea|pp|per \w+)\.?$/, // a qualifier
     / (?:glass|bottle|btl|cup|bowl|half|full|small|medium|large|sm|md|lg)(?:$| ?[/|\d])/, // a size
   ]
     .map((pattern) => pattern.source)
@@ -94,6 +96,15 @@ function classifyNumber(
       currencySymbol: "€",
       evidence: "currency",
     };
+  const [minorUnit] = matchPattern(MINOR_UNIT, text, end) ?? [];
+  if (minorUnit)
+    return {
+      start,
+      end: end + 1,
+      amountText: `0.${amountText.slice(-2)}`,
+      currencySymbol: minorUnit,
+      evidence: "currency",
+    };
   const hasCents = /^(?:\d+|\d{1,3}[.,]\d{3})?[.,]\d\d$|\dk$|^\d+[.,]\d00$/i.test(amountText);
 
   const textBefore = text.slice(Math.max(previousEnd, start - MAX_PREFIX_LENGTH), start);
@@ -133,7 +144,7 @@ function classifyNumber(
     matchPattern(PRICE_END, text, end) &&
     /^[1-9]\d{0,5}(?:[.,]\d| \d{3})?$/.test(amountText) &&
     !/(?:\(|\d[, ] ?)$/.test(text.slice(Math.max(0, start - 3), start)) &&
-    !SERVING_COUNT_PREFIX.test(textBefore) &&
+    !COUNT_PREFIX.test(textBefore) &&
     !/^1\/[2-4](?!\d)/.test(text.slice(start, start + 4)) &&
     !DATE.test(text);
   return isBare ? { start, end, amountText, currencySymbol: "", evidence: "bare" } : null;

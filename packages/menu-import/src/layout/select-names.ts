@@ -8,7 +8,7 @@ import {
   type Token,
 } from "./text-run";
 import { getSentenceScore, isUppercase, splitNameAndDescription } from "./text-shape";
-import { isCategoryName } from "./vocabulary";
+import { isCategoryName, isSizeText } from "./vocabulary";
 
 interface Candidate {
   token: Token;
@@ -27,10 +27,10 @@ export interface NamedPriceGroup {
 const MAX_CANDIDATES_PER_SIDE = 12;
 const MIN_NAME_RECURRENCE = 0.5;
 const MIN_TITLE_LIST_LENGTH = 3;
-/** An amount that remains in a text token was rejected as a product's price. */
-const SURCHARGE_AMOUNT = /[$£€] ?\d[\d.,]*$/;
+/** A time, an energy value, or an amount that was rejected as a price. */
+const DETAIL = /\d(?::\d\d| ?(?:[ap]m|k?cal|mins?)\b)|[$£€] ?\d[\d.,]*$/i;
 const ROLE_HINT_SCORES: Record<RoleHint, number> = {
-  name: 1.5,
+  name: 2,
   heading: -1,
   price: -2,
   description: -2,
@@ -100,7 +100,7 @@ function scoreAppearance({ token, isInCard, offset }: Candidate): number {
     Math.min(2, token.prominence * 1.5) +
     (token.roleHint ? ROLE_HINT_SCORES[token.roleHint] : 0) +
     (isUppercase(name) ? 0.5 : 0) +
-    (SURCHARGE_AMOUNT.test(name) ? -3 : 0) +
+    (DETAIL.test(name) || (/^\d/.test(name) && isSizeText(name)) ? -3 : 0) +
     (!isInCard && offset < -1 && isCategoryName(name) ? -1.5 : 0) +
     (isInCard ? 1.5 : 0) -
     getSentenceScore(name) * (token.prominence > 0 || token.roleHint === "name" ? 0.4 : 1)
@@ -207,7 +207,7 @@ function scoreCandidates(candidates: readonly Candidate[], getStyleTally: GetSty
     if (candidates.some((other) => other !== candidate && other.token.style === token.style))
       candidate.score += scoreLetterCase(token.text, uppercaseCount / candidateCount);
     if (!isVaried(tally) && (hasVariedText || candidate !== cardTitle)) {
-      candidate.score -= 2;
+      candidate.score -= 3;
     } else if (coverage > 0.6 && token.roleHint !== "badge") {
       candidate.score += orderBonus;
       orderBonus = 0;

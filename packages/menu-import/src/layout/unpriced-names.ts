@@ -9,29 +9,6 @@ const MIN_UNPRICED_MENU_SIZE = 8;
 const LONG_UNPRICED_MENU_SIZE = 20;
 const MIN_SHARED_PRICE_COUNT = 3;
 const SAMPLE_SIZE = 50;
-const MAX_DISTANCE_FROM_PRICED_NAMES = 12;
-
-/** Returns the index of the furthest text that continues the list of `name` in one direction. */
-function findListEnd(tokens: readonly Token[], name: Token | undefined, direction: 1 | -1): number {
-  if (!name) return 0;
-  let end = name.index;
-  for (
-    let index = end;
-    Math.abs(index - end) <= MAX_DISTANCE_FROM_PRICED_NAMES;
-    index += direction
-  ) {
-    const token = tokens[index];
-    if (token?.style === name.style && token.depth === name.depth) end = index;
-  }
-  return end;
-}
-
-/** Returns the share of its style that must be priced names for `token` to be a name too. */
-function getMinNameRatio(token: Token, nameDepths: ReadonlyMap<string, number>): number {
-  if (token.prominence >= HEADING_PROMINENCE && token.depth === nameDepths.get(token.style))
-    return 0.4;
-  return token.prominence > 0 ? 0.6 : 0.8;
-}
 
 /** Where a menu starts with a bare title in the style of its names, removes all such titles. */
 function removeHeadings(
@@ -58,9 +35,9 @@ export function findUnpricedSiblings(
   profiles: StyleProfiles,
 ): Token[] {
   const nameSet = new Set(names);
-  const nameDepths = new Map(names.map(({ style, depth }) => [style, depth]));
-  const start = findListEnd(tokens, names[0], -1) - MAX_DISTANCE_FROM_PRICED_NAMES;
-  const end = findListEnd(tokens, names.at(-1), 1) + MAX_DISTANCE_FROM_PRICED_NAMES;
+  const nameKeys = new Set(names.map(({ style, depth }) => style + depth));
+  const start = names[0]?.index ?? 0;
+  const end = names.at(-1)?.index ?? 0;
   const siblings = tokens.filter((token) => {
     const profile = profiles.get(token.style);
     if (token.kind !== "text" || !profile || nameSet.has(token)) return false;
@@ -74,14 +51,16 @@ export function findUnpricedSiblings(
       (next?.style === token.style && next.boundaryDepth > listDepth);
     if (sharesCard || /\+ ?\p{Sc}?\d/u.test(token.text)) return false;
     if (isUppercase(token.text) && profile.uppercaseRatio < 0.3) return false;
-    if (token.roleHint === "name" && profile.nameRatio > 0.6)
-      return token.index >= start && token.index <= end + MAX_DISTANCE_FROM_PRICED_NAMES;
+    const isAtNameDepth = nameKeys.has(token.style + token.depth);
+    if (!isAtNameDepth && (token.index < start || token.index > end)) return false;
+    if (token.roleHint === "name" && profile.nameRatio > 0.6) return true;
+    const isTitle = token.roleHint === "name" || token.prominence >= HEADING_PROMINENCE;
+    const minNameRatio = token.prominence > 0 ? 0.6 : 0.8;
     return (
-      token.index >= start &&
-      token.index <= end &&
-      profile.nameRatio > getMinNameRatio(token, nameDepths) &&
+      profile.nameRatio >
+        (isTitle && isAtNameDepth ? (token.prominence === 0 ? 0.2 : 0.4) : minNameRatio) &&
       getSentenceScore(token.text) < 1 &&
-      ((next?.kind === "text" && next.roleHint === "price") || !isCategoryName(token.text))
+      !isCategoryName(token.text)
     );
   });
   return removeHeadings(tokens, siblings, names);
@@ -131,7 +110,8 @@ function removeDescriptions(sameStyle: Token[]): Token[] {
 function isDishList(tokens: readonly Token[], sameStyle: readonly Token[]): boolean {
   if (new Set(sameStyle.map(({ text }) => text)).size < MIN_UNPRICED_MENU_SIZE) return false;
   const sample = sameStyle.slice(0, SAMPLE_SIZE);
-  const mentionsFood = ({ text, index }: Token): boolean =>
+  const mentionsFood = ({ text, index, roleHint }: Token): boolean =>
+    (roleHint === "name" && tokens[index - 1]?.kind === "image") ||
     FOOD_WORD.test(`${text} ${tokens[index + 1]?.text.slice(0, 120) ?? ""}`);
   return (
     getRatio(sample, ({ text }) => getSentenceScore(splitNameAndDescription(text)[0]) < 1.5) >
@@ -141,16 +121,6 @@ function isDishList(tokens: readonly Token[], sameStyle: readonly Token[]): bool
     getRatio(sample, ({ text }) => CATEGORY_WORD.test(text)) < 0.25 &&
     getRatio(sample, mentionsFood) > (sameStyle.length >= LONG_UNPRICED_MENU_SIZE ? 0.25 : 0.5)
   );
-}
-
-/** Whether `sameStyle` holds more dishes, at the heading level of `names` but in another card design. */
-function continuesDishList([name]: readonly Token[], sameStyle: readonly Token[]): boolean {
-  const isDish = ({ text, prominence }: Token): boolean =>
-    prominence >= HEADING_PROMINENCE &&
-    prominence === name?.prominence &&
-    FOOD_WORD.test(text) &&
-    !CATEGORY_WORD.test(text);
-  return sameStyle.length > 2 && getRatio(sameStyle.slice(0, SAMPLE_SIZE), isDish) > 0.7;
 }
 
 /** Finds the names in a menu that shows no prices: the repeated style that reads most like dishes. */
@@ -166,9 +136,5 @@ export function findUnpricedMenuNames(tokens: readonly Token[]): Token[] {
     );
     return sameStyle.length * (isEmphasized ? 2 : 1);
   });
-  if (!best) return [];
-  return styleGroups
-    .filter((sameStyle) => sameStyle === best || continuesDishList(best, sameStyle))
-    .flat()
-    .sort((left, right) => left.index - right.index);
+  return best ?? [];
 }

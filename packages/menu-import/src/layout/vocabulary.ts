@@ -6,7 +6,7 @@ export function joinAlternatives(words: string): string {
 
 const UNITS = joinAlternatives(`
   fl oz ounces? lbs? kg gr? grs grams? ml cl dl lt? ltr lit lit(?:er|re|ro)s? vol cc cm inch(?:es)?
-  pcs? pieces? pièces? pz pzas? uds? st stk stück stuks? ks szt db adet шт гр? мл л 個 本 人前
+  count ct pcs? pieces? pièces? pz pzas? uds? st stk stück stuks? ks szt db adet шт гр? мл л 個 本 人前
 `);
 
 const SIZES = joinAlternatives(`
@@ -53,11 +53,15 @@ export function isPriceQualifier(text: string): boolean {
   return PRICE_QUALIFIER.test(text);
 }
 
-export const MONTH = new RegExp(
-  `^(?:${joinAlternatives(`
-    jan(?:uary?)? feb(?:ruary?)? mar(?:ch)? apr(?:il)? ma[iy] jun[ei]? jul[iy]? aug(?:ust)?
-    sept?(?:ember)? o[ck]t(?:ober)? nov(?:ember)? de[cz](?:ember)?
-  `)})\\.?$`,
+const WEEKDAY = joinAlternatives(`
+  (?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun|week)(?:days?)? daily open(?:ing_hours)?
+  mo di mi do fr sa so [a-zåäöø]{2,7}[dt]ags? mittwochs? täglich (?:lun|mar|mercre|jeu|vendre|same)di dimanche
+  lunes martes miércoles jueves viernes s[aá]ba[dt]o domingo [a-zåäöø]{2,7}dì domenica [a-zåäöø]{2,7}-feira
+`);
+
+/** Text that names days and nothing else before a time: `Mon – Fri: from 11.30`. */
+export const WEEKDAYS = new RegExp(
+  `^(?:${WEEKDAY})(?:[ .,:&/–-]+(?:${WEEKDAY}|to|from|until|till?|bis|von|ab|tot|t/m|a[ul]?|de))*[ .:–-]*(?:$|\\d)`,
   "i",
 );
 
@@ -98,7 +102,8 @@ export const SURCHARGE_PREFIX = new RegExp(
 );
 
 /** The name of a row that prices an addition to another product, or a fee. */
-export const SURCHARGE_NAME = /^(?:add |substitute |(?:coperto|couvert|(?:sub ?)?total)\W*$)/i;
+export const SURCHARGE_NAME =
+  /^(?:add |substitute |make it |upgrade |meerprijs |aufpreis |suppl[eé]ment |(?:coperto|couvert|(?:sub ?)?total)\W*$)/i;
 
 /** Text after an amount that makes it a surcharge, a discount or a recurring charge. */
 export const SURCHARGE_SUFFIX = new RegExp(
@@ -108,25 +113,39 @@ export const SURCHARGE_SUFFIX = new RegExp(
   "i",
 );
 
+/** Text that makes a category's price that of each of its dishes. */
+export const PRICE_FOR_EACH =
+  /\b(?:each|ea|alle?|any|je|chaque|tou(?:te)?s|cada|tod[ao]s|tutt[ei])\b/i;
+
+/** Text that makes a category's price that of a whole meal. */
+export const SET_MENU_TITLE = new RegExp(
+  joinAlternatives(`
+    (?:\\d|two|three|four|five|six|seven)[_-]course set_(?:menu|meal|lunch|dinner) prix_fixe tasting
+    banquet buffet per_(?:person|head|guest) ^p\\.?p\\b for_(?:two|2|four|4)\\b formule d[eé]gusta
+    ^men[uüúù]_ gänge gangen (?:pro|par|por|per|a)_perso
+  `),
+  "i",
+);
+
 /** The start of a phrase that continues a name, and so begins a description. */
 export const CONTINUATION =
   /^(?:[(（+&*※]|(?:with|w\/|served|choice|choose|includes?|topped|all|mit|dazu|alle|avec|servi|con|com|met|med) )/i;
 
 export const CONTROL_TEXT = new RegExp(
-  `^(?:${joinAlternatives(`
+  `^\\(?(?:${joinAlternatives(`
     add(?:_to_\\w+)? order(?:_now|_online)? buy(?:_now)? (?:read|view|see|learn|show)_(?:more|details|all)
     details quick_view select(?:_options)? back_to_top sold_out out_of_stock sale! new popular
     bestellen in_den_warenkorb commander ajouter(?:_au_panier)? pedir añadir adicionar comprar
     в_корзину заказать đặt_(?:món|hàng|mua) mua_ngay v|vg|ve|gf|df
     close fermer schließen cerrar rated out_of_5 \\d+_(?:items?|dishes|products|gerichte|plats|platos)
-  `)})[ :·–-]*$`,
+  `)})[ ):·–-]*$`,
   "i",
 );
 
 export const MENU_WORD = new RegExp(
   joinAlternatives(`
     men[uüúùy] \\bmeniu?\\b \\bcart[ae]\\b karte kaart card[aá]pio l[ií]stek [eé]tlap jad[lł]ospis jelovnik
-    ruokalista th[uự]c.[dđ][oơ]n \\bfood\\b \\bdrinks\\b wine.list \\blunch\\b \\bdinner\\b \\bbrunch\\b
+    ruokalista th[uự]c.[dđ][oơ]n \\bfood\\b \\bdrinks\\b wine.list happy.hour \\blunch\\b \\bdinner\\b \\bbrunch\\b
     \\bbreakfast\\b \\bdesserts\\b \\bcocktails\\b speisen getr[aä]e?nke boissons bebidas меню μενού
     תפריט منيو قائمة メニュー 品書 菜单 菜單 메뉴 เมนู
   `),

@@ -1,6 +1,9 @@
-import { getRatio, groupBy } from "../collections";
-import type { ParsedCategory, ParsedPrice, ParsedProduct } from "../parsed-menu";
+import { groupBy } from "../collections";
+import type { ParsedCategory, ParsedProduct } from "../parsed-menu";
+import { findPrices, usesMinorUnits } from "./embedded-prices";
 import {
+  findText,
+  findValue,
   getImageUrl,
   getPlainText,
   isJsonObject,
@@ -10,78 +13,34 @@ import {
 } from "./json-values";
 
 interface FoundProduct {
+  id: string;
   product: ParsedProduct;
-  source: JsonObject;
-  /** The name of the object that lists the product. */
-  parentName: string;
-  /** The property that lists the product. */
-  parentKey: string;
+  /** The name or ID of the category that the product states. */
+  categoryReference: string;
+  /** The name of the object or property that lists the product. */
+  listName: string;
 }
 
+const ID_KEY = /^(?:_?id|[ug]uid|__ref)$/;
 const NAME_KEY =
-  /^(?:(?:item|product|dish|display|category|section)_?)?(?:name|title|label|nombre|nome|nom|naam|namn|nazev|nama|titulo)$/i;
+  /^(?:(?:item|product|dish|display)_?)?(?:name|title|titel|label|nombre|nome|nom|naam|namn|nazev|nama|titulo)(?:_[a-z]{2}|en)?$/i;
 const DESCRIPTION_KEY =
   /^(?:item|product|short)?_?(?:desc|descri\w+|beschreibung|ingredients|popis)$/i;
-const PRICE_KEY =
-  /^(?:base|unit|item|display|formatted)?_?(?:prices?|preis|prix|precio|preco|prezzo|prijs|pris|cena|harga|fiyat)_?(?:info|money|(?:in_?)?cents)?$/i;
-const AMOUNT_KEY = /^(?:price|amount|value|formatted)$/i;
-const VARIANTS_KEY = /^(?:variants|variations|sizes|portions)$/i;
-const MODIFIERS_KEY = /modifier|add_?ons|toppings|choices|option_?(?:groups|sets|lists)/i;
-const IMAGE_KEY = /image|photo|picture|thumb|^img|^foto/i;
+const MODIFIERS_KEY = /modifier|add_?ons|toppings|choices|option_?(?:groups|sets|lists)|^options$/i;
+const IMAGE_KEY = /image|photo|picture|thumb|^img|^foto|^media|^file/i;
 const LARGE_IMAGE_KEY = /original|large|full/i;
-const CATEGORY_KEY = /^(?:cat|categor\w*|kategor\w*|section|group)_?(?:name|id)?$/i;
+const CATEGORY_KEY = /^(?:menu_?)?(?:cat|[ck]ategor\w*|section|group)_?(?:name|id)?s?$/i;
 const CURRENCY_KEY = /^(?:price_?)?currency_?(?:code|iso)?$/i;
-/** Currencies in which most dishes cost far less than 200. */
-const HIGH_VALUE_CURRENCY = /^(?:EUR|USD|GBP|CHF|CAD|AUD|NZD|SGD|PLN|€|£)$/i;
-const GENERIC_LIST_KEY = /items|products|dishes|data|menu|nodes?|edges|results|\d/i;
+const GENERIC_LIST_KEY = /item|product|dishes|data|menu|nodes|edges|results|ids$|\d/i;
 
-function findValue(object: JsonObject, keyPattern: RegExp): unknown {
-  for (const key in object) {
-    if (object[key] !== null && keyPattern.test(key)) return object[key];
-  }
-  return undefined;
+/** Returns the ID of `value`, without the type that a normalized cache puts before it. */
+function getId(value: unknown): string {
+  return getPlainText(isJsonObject(value) ? findValue(value, ID_KEY) : value).replace(/^\w+:/, "");
 }
 
 function getName(object: JsonObject): string {
   const name = findValue(object, NAME_KEY);
   return getPlainText(isJsonObject(name) ? Object.values(name)[0] : name);
-}
-
-/** Reads an amount, a money object, a list of either, or an object that maps sizes to amounts. */
-function readPrices(value: unknown, label: string): ParsedPrice[] {
-  const createPrices = (amount: unknown, amountLabel: string): ParsedPrice[] => {
-    const amountText = getPlainText(amount);
-    return /\d/.test(amountText) ? [{ label: amountLabel, amountText, currencySymbol: "" }] : [];
-  };
-  return [value].flat().flatMap((entry) => {
-    if (!isJsonObject(entry)) return createPrices(entry, label);
-    const amount = findValue(entry, AMOUNT_KEY);
-    if (amount !== undefined)
-      return createPrices(amount, getName(entry) || getPlainText(entry.size) || label);
-    return Object.entries(entry).flatMap(([size, sizeAmount]) => createPrices(sizeAmount, size));
-  });
-}
-
-function findPrices(object: JsonObject): ParsedPrice[] {
-  const key = Object.keys(object).find((name) => PRICE_KEY.test(name)) ?? "";
-  const value = object[key];
-  const prices = readPrices(
-    /cents/i.test(key) && typeof value === "number" ? value / 100 : value,
-    "",
-  );
-  if (prices.length > 0) return prices;
-  return listObjects(findValue(object, VARIANTS_KEY)).flatMap((variant) =>
-    readPrices(findValue(variant, PRICE_KEY), getName(variant) || getPlainText(variant.size)),
-  );
-}
-
-/** Whether the data counts in minor units without saying so, as in `1250` for 12.50 EUR. */
-function isInCents(prices: readonly ParsedPrice[], currencySymbol: string): boolean {
-  return (
-    HIGH_VALUE_CURRENCY.test(currencySymbol) &&
-    prices.every(({ amountText }) => /^\d+$/.test(amountText ?? "")) &&
-    getRatio(prices, ({ amountText }) => Number(amountText) >= 200) > 0.7
-  );
 }
 
 function findImageUrl(object: JsonObject): string | null {
@@ -91,76 +50,94 @@ function findImageUrl(object: JsonObject): string | null {
 
 function listOptionIds(modifierGroups: unknown): string[] {
   return listObjects(modifierGroups)
-    .flatMap((group) => Object.values(group).flatMap((value) => listObjects(value)))
-    .map((option) => getPlainText(option.id))
+    .flatMap((group) => listObjects(Object.values(group)))
+    .map(getId)
     .filter(Boolean);
 }
 
+/** Application state often holds a product twice: under its category and in a flat list. */
+function listDistinctProducts(members: readonly FoundProduct[]): ParsedProduct[] {
+  const getKey = ({ id, product }: FoundProduct): string =>
+    [id, product.name, product.prices[0]?.amountText].join();
+  return [...new Map(members.map((found) => [getKey(found), found.product])).values()];
+}
+
 /** Finds products, as objects with a name and a price, anywhere in an application's data. */
-export function extractEmbeddedMenu(documents: readonly unknown[]): ParsedCategory[] {
+export function extractEmbeddedMenu(
+  documents: readonly unknown[],
+  venueCurrency = "",
+): ParsedCategory[] {
   const foundProducts: FoundProduct[] = [];
   /** Names by their object's ID, and by the IDs that their object lists. */
   const namesById = new Map<string, string>();
   const namesByMemberId = new Map<string, string>();
   const optionIds = new Set<string>();
+  const visitedValues = new Set<unknown>();
   let currencySymbol = "";
 
-  function visitValue(value: unknown, parentName: string, parentKey: string, depth: number): void {
-    if (depth > MAX_JSON_DEPTH) return;
-    for (const source of listObjects(value)) {
-      const name = getName(source);
-      const prices = name ? findPrices(source) : [];
-      currencySymbol ||= getPlainText(findValue(source, CURRENCY_KEY));
-      if (prices.length > 0) {
-        const description = getPlainText(findValue(source, DESCRIPTION_KEY));
-        const product = { name, description, prices, imageUrl: findImageUrl(source) };
-        foundProducts.push({ product, source, parentName, parentKey });
-        continue;
-      }
-      if (name && source.id !== undefined) namesById.set(getPlainText(source.id), name);
-      const listName = name || getPlainText(findValue(source, CATEGORY_KEY));
-      for (const [key, child] of Object.entries(source)) {
-        if (name && Array.isArray(child) && /ids$/i.test(key)) {
-          for (const id of child) namesByMemberId.set(getPlainText(id), name);
-        }
-        if (typeof child !== "object") continue;
-        if (MODIFIERS_KEY.test(key)) listOptionIds(child).forEach((id) => optionIds.add(id));
-        else visitValue(child, listName, key, depth + 1);
+  /** Below a product `listName` is `null`, and only a currency is looked for. */
+  function visitValue(value: unknown, key: string, listName: string | null, depth: number): void {
+    if (typeof value !== "object" || depth > MAX_JSON_DEPTH || visitedValues.has(value)) return;
+    visitedValues.add(value);
+    if (Array.isArray(value)) {
+      const name = listName === "" && !GENERIC_LIST_KEY.test(key) ? key : listName;
+      for (const item of value) visitValue(item, key, name, depth + 1);
+    } else if (isJsonObject(value)) {
+      currencySymbol ||= findText(findValue(value, CURRENCY_KEY), /code$/i);
+      const name = listName === null ? null : readObject(value, key, listName);
+      for (const [childKey, child] of Object.entries(value)) {
+        if (MODIFIERS_KEY.test(childKey)) listOptionIds(child).forEach((id) => optionIds.add(id));
+        else visitValue(child, childKey, name, depth + 1);
       }
     }
   }
 
-  function getCategoryName({ source, parentName, parentKey }: FoundProduct): string {
+  /** Records `source` as a product or a possible category. Returns its children's `listName`. */
+  function readObject(source: JsonObject, key: string, listName: string): string | null {
+    const name = getName(source);
     const category = findValue(source, CATEGORY_KEY);
-    const reference = isJsonObject(category) ? getName(category) : getPlainText(category);
-    const ownName = namesById.get(reference) ?? (/\d/.test(reference) ? "" : reference);
-    return (
-      namesByMemberId.get(getPlainText(source.id)) ??
-      (ownName || parentName || (GENERIC_LIST_KEY.test(parentKey) ? "" : parentKey))
-    );
+    if (!name) return typeof category === "string" ? category : listName;
+    const id = getId(source) || key;
+    const prices = findPrices(source);
+    if (prices.length > 0) {
+      const description = getPlainText(findValue(source, DESCRIPTION_KEY));
+      const product = { name, description, prices, imageUrl: findImageUrl(source) };
+      foundProducts.push({
+        id,
+        product,
+        categoryReference: findText(category, NAME_KEY),
+        listName,
+      });
+      return null;
+    }
+    // Other tables, such as tags, can use the same IDs as categories.
+    if (CATEGORY_KEY.test(key) || !namesById.has(id)) namesById.set(id, name);
+    for (const [childKey, child] of Object.entries(source)) {
+      if (!Array.isArray(child) || !GENERIC_LIST_KEY.test(childKey)) continue;
+      const references = child.filter((member) => !isJsonObject(member) || !getName(member));
+      for (const reference of references) namesByMemberId.set(getId(reference), name);
+    }
+    return name;
   }
 
-  for (const document of documents) visitValue(document, "", "", 0);
+  function getCategoryName({ id, categoryReference, listName }: FoundProduct): string {
+    const statedName = /\d/.test(categoryReference) ? "" : categoryReference;
+    return namesByMemberId.get(id) ?? namesById.get(categoryReference) ?? (statedName || listName);
+  }
+
+  visitValue(documents, "", "", 0);
   const prices = foundProducts.flatMap(({ product }) => product.prices);
-  const usesCents = isInCents(prices, currencySymbol);
+  const isInCents = usesMinorUnits(prices, currencySymbol || venueCurrency);
   for (const price of prices) {
     price.currencySymbol = currencySymbol;
-    if (usesCents) price.amountText = (Number(price.amountText) / 100).toFixed(2);
+    if (isInCents) price.amountText = (Number(price.amountText) / 100).toFixed(2);
   }
   // A flat list of products can include their options, which no category lists.
   const menuProducts = foundProducts.filter(
-    (found) => !optionIds.has(getPlainText(found.source.id)) || getCategoryName(found) !== "",
+    (found) => !optionIds.has(found.id) || getCategoryName(found) !== "",
   );
-  // Application state often holds a product twice: under its category and in a flat list.
   return [...groupBy(menuProducts, getCategoryName)].map(([name, members]) => ({
     name,
-    products: [
-      ...new Map(
-        members.map(({ product, source }) => [
-          `${getPlainText(source.id)} ${product.name} ${product.prices[0]?.amountText ?? ""}`,
-          product,
-        ]),
-      ).values(),
-    ],
+    products: listDistinctProducts(members),
   }));
 }

@@ -1,6 +1,7 @@
 import { MARKET_PRICE } from "../layout/vocabulary";
 import { appendProduct, type ParsedCategory, type ParsedPrice } from "../parsed-menu";
 import {
+  findValue,
   getImageUrl,
   getPlainText,
   listObjects,
@@ -18,7 +19,7 @@ function listPrices(item: JsonObject): ParsedPrice[] {
   );
   return offers.flatMap<ParsedPrice>((offer) => {
     const [specification] = listObjects(offer.priceSpecification);
-    const amountText = getPlainText(offer.price ?? offer.lowPrice ?? specification?.price);
+    const amountText = getPlainText(findValue(offer, /^(?:low)?price$/i) ?? specification?.price);
     const currencySymbol = getPlainText(offer.priceCurrency ?? specification?.priceCurrency);
     const label = offer === item ? "" : getPlainText(offer.name ?? offer.description);
     if (MARKET_PRICE.test(amountText || label))

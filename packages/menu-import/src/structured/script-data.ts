@@ -1,9 +1,15 @@
 import type { Element } from "domhandler";
 import JSON5 from "json5";
 import { getRawText } from "../html/dom";
+import { PRICE_WORDS } from "./embedded-prices";
+import { isJsonObject } from "./json-values";
 
-const PRICE_PROPERTY =
-  /(?:price|preis|prix|precio|preco|prezzo|prijs|pris|cena|harga|fiyat)\w{0,20}\\?["']?\s*:/i;
+const PRICE_PROPERTY = new RegExp(`(?:${PRICE_WORDS})\\w{0,20}\\\\?["']?\\s*:`, "i");
+/** A chunk of the rows, each an ID and JSON, in which React streams its server components. */
+const STREAMED_CHUNK = /^[\w.]+\.push\(\[1, ?(".*")\]\);?$/s;
+const STREAMED_ROW = /(?<=[\da-f]:)[[{].*/;
+/** Minifiers write booleans as `!0` and `!1`. */
+const NON_JSON_VALUE = /(?<=: ?)(?:undefined|![01])(?=\s*[,}])/g;
 const QUOTED_JSON = /JSON\.parse\(("(?:[^"\\\n]|\\.)*"|'(?:[^'\\\n]|\\.)*')/g;
 const ASSIGNED_LITERAL = /=\s*(?=\[\s*(?:\{|\/[/*])|\{\s*["'\w])/g;
 /** A bracket, or a string or comment whose brackets do not count. */
@@ -42,13 +48,39 @@ function parseAssignedLiterals(script: string): unknown[] {
     const start = ASSIGNED_LITERAL.lastIndex;
     ASSIGNED_LITERAL.lastIndex = findLiteralEnd(script, start);
     const source = script.slice(start, ASSIGNED_LITERAL.lastIndex);
-    if (PRICE_PROPERTY.test(source)) values.push(...parseLiteral(source));
+    if (PRICE_PROPERTY.test(source))
+      values.push(...parseLiteral(source.replace(NON_JSON_VALUE, "null")));
   }
   return values;
 }
 
-function isJsonLd(script: Element): boolean {
-  return script.attribs.type?.includes("ld+json") ?? false;
+/** Templates leave line breaks in strings unescaped. */
+function parseJsonScript(source: string): unknown[] {
+  return parseLiteral(source.replace(/[\n\r\t]/g, " "));
+}
+
+/** Some frameworks serialise data as one array, whose objects hold indexes in place of values. */
+function resolveIndexes(table: unknown): unknown {
+  if (!Array.isArray(table)) return table;
+  const holdsIndexes = (entry: object): boolean => Object.values(entry).every(Number.isInteger);
+  if (!table.filter(isJsonObject).every(holdsIndexes)) return table;
+  for (const entry of table.filter((entry) => entry instanceof Object)) {
+    for (const [key, index] of Object.entries(entry)) {
+      if (typeof index === "number") Reflect.set(entry, key, table[index]);
+    }
+  }
+  return table[0];
+}
+
+function readStreamedData(scripts: readonly Element[]): unknown[] {
+  return scripts
+    .flatMap((script) => STREAMED_CHUNK.exec(getRawText(script).trim())?.[1] ?? [])
+    .flatMap((chunk) => parseLiteral(chunk))
+    .join("")
+    .split("\n")
+    .filter((row) => PRICE_PROPERTY.test(row))
+    .map((row) => row.replaceAll('"$undefined"', "null").replaceAll('"$$', '"$'))
+    .flatMap((row) => parseLiteral(STREAMED_ROW.exec(row)?.[0] ?? ""));
 }
 
 /** Returns the JSON that mentions schema.org's `MenuItem`, whether or not it is typed as JSON-LD. */
@@ -57,13 +89,13 @@ export function readSchemaOrgData(scripts: readonly Element[]): unknown[] {
     .filter((script) => script.attribs.type?.includes("json"))
     .map(getRawText)
     .filter((source) => source.includes('MenuItem"'))
-    .flatMap((source) => parseLiteral(source));
+    .flatMap(parseJsonScript);
 }
 
 function readScriptData(script: Element): unknown[] {
-  const source = isJsonLd(script) ? "" : getRawText(script);
+  const source = getRawText(script);
   if (!PRICE_PROPERTY.test(source)) return [];
-  if (script.attribs.type?.includes("json")) return parseLiteral(source);
+  if (script.attribs.type?.includes("json")) return parseJsonScript(source).map(resolveIndexes);
   const quotedData = [...source.matchAll(QUOTED_JSON)]
     .flatMap(([, literal = ""]) => parseLiteral(literal))
     .flatMap((json) => parseLiteral(String(json)));
@@ -84,7 +116,10 @@ function readAttributeData({ attribs }: Element): unknown[] {
 
 /** Returns the data in scripts and attributes that mentions a price. */
 export function readEmbeddedData(elements: readonly Element[]): unknown[] {
-  return elements.flatMap((element) =>
-    element.name === "script" ? readScriptData(element) : readAttributeData(element),
-  );
+  const scripts = elements.filter((element) => element.name === "script");
+  return [
+    ...scripts.flatMap(readScriptData),
+    ...readStreamedData(scripts),
+    ...elements.flatMap(readAttributeData),
+  ];
 }
