@@ -31,10 +31,11 @@ export async function parsePdfMenu(
   options: { venueCurrency?: string } = {},
 ): Promise<ImportDraft> {
   const { pages, languageTag } = await readPdfText(bytes);
-  if (countCharacters(pages.flat()) < MIN_TEXT_LAYER_LENGTH) {
+  const wordLists = pages.map(({ words }) => words);
+  if (countCharacters(wordLists.flat()) < MIN_TEXT_LAYER_LENGTH) {
     throw new MenuImportError("scanned_pdf", "The PDF has no text layer");
   }
-  const categories = readCategories(createLines(pages));
+  const categories = readCategories(createLines(wordLists));
   const draft = createDraft(categories, { languageTag, venueCurrency: options.venueCurrency });
   if (draft.categories.length === 0)
     throw new MenuImportError("no_items", "The PDF lists no products");

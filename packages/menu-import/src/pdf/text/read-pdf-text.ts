@@ -1,9 +1,7 @@
-// PDF.js needs this method to list a page's operators, and Node 20 lacks it.
-import "core-js/es/array-buffer/transfer-to-fixed-length.js";
 import { createRequire } from "node:module";
 import { dirname } from "node:path";
 import { IMPORT_LIMITS } from "@cloche/domain";
-import { getDocumentProxy, getResolvedPDFJS } from "unpdf";
+import type { PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { memoize } from "../../collections";
 import { assertWithinLimit, MenuImportError } from "../../menu-import-error";
 import type { Matrix } from "./geometry";
@@ -14,21 +12,24 @@ import { tracePage, type PageResources } from "./trace-page";
 import { findVisibleGlyphs } from "./visible-glyphs";
 import { createWordLists, type TextBox } from "./words";
 
+/** The text of a page, or of its part in one writing direction. */
+export interface PageText {
+  /** The visible words, in drawing order. */
+  words: TextBox[];
+  /** Whether the words were recognised in a scan. */
+  isScan: boolean;
+}
+
 export interface PdfText {
-  /** Each page's visible words, in drawing order. */
-  pages: TextBox[][];
+  pages: PageText[];
   languageTag: string | undefined;
 }
 
-type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
-type PdfPage = Awaited<ReturnType<PdfDocument["getPage"]>>;
-
-/** PDF.js omits the text in a Chinese, Japanese or Korean font without these, and unpdf lacks them. */
-const CMAP_DIRECTORY = `${dirname(createRequire(import.meta.url).resolve("pdfjs-dist/package.json"))}/cmaps/`;
+const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve("pdfjs-dist/package.json"));
 const SUBSET_PREFIX = /^[A-Z]{6}\+/;
 const DEFAULT_WIDTH_SCALE = 0.001;
 
-function readFont(page: PdfPage, id: string): Font {
+function readFont(page: PDFPageProxy, id: string): Font {
   const { name, fontMatrix } = page.commonObjs.get(id) as { name?: string; fontMatrix?: Matrix };
   return {
     name: name?.replace(SUBSET_PREFIX, "") ?? id,
@@ -37,27 +38,30 @@ function readFont(page: PdfPage, id: string): Font {
 }
 
 async function readPage(
-  page: PdfPage,
+  page: PDFPageProxy,
   resources: Omit<PageResources, "getFont">,
-): Promise<TextBox[][]> {
+): Promise<PageText[]> {
   const { transform, width, height } = page.getViewport({ scale: 1 });
+  const operatorList = await page.getOperatorList();
   const drawing = tracePage(
-    await page.getOperatorList(),
+    operatorList,
     createGraphicsState(transform as unknown as Matrix, [0, 0, width, height]),
     { ...resources, getFont: memoize((id) => readFont(page, id)) },
   );
   const isScan = isOcrLayer(drawing.glyphs);
-  const wordLists = createWordLists(findVisibleGlyphs(drawing, isScan)).map(removeOverprintedWords);
-  return isScan ? wordLists.map(normalizeOcrWords) : wordLists;
+  return createWordLists(findVisibleGlyphs(drawing, isScan))
+    .map(removeOverprintedWords)
+    .map((words) => ({ words: isScan ? normalizeOcrWords(words) : words, isScan }));
 }
 
-async function readDocument(pdf: PdfDocument): Promise<PdfText> {
+async function readDocument(
+  pdf: PDFDocumentProxy,
+  operatorNames: PageResources["operatorNames"],
+): Promise<PdfText> {
   assertWithinLimit("PDF page count", pdf.numPages, IMPORT_LIMITS.pdfPageCount);
-  const { OPS } = await getResolvedPDFJS();
-  const operatorNames = new Map(Object.entries(OPS).map(([name, operator]) => [operator, name]));
   const layers = await pdf.getOptionalContentConfig();
   const isLayerVisible = (layer: unknown): boolean => Boolean(layers.isVisible(layer));
-  const pages: TextBox[][] = [];
+  const pages: PageText[] = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const page = await pdf.getPage(pageNumber);
     pages.push(...(await readPage(page, { operatorNames, isLayerVisible })));
@@ -67,21 +71,35 @@ async function readDocument(pdf: PdfDocument): Promise<PdfText> {
   return { pages, languageTag: (info as { Language?: string | null }).Language ?? undefined };
 }
 
+/** PDF.js would read a truncated file as a part of the menu, or as an earlier revision of it. */
+function assertComplete(bytes: Uint8Array): void {
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  if (buffer.lastIndexOf("%%EOF") < buffer.lastIndexOf(" 0 obj"))
+    throw new MenuImportError("unreadable_file", "The PDF has no %%EOF after its last object");
+}
+
 /** Reads the text that a viewer shows of a PDF. */
 export async function readPdfText(bytes: Uint8Array): Promise<PdfText> {
-  let pdf: PdfDocument | undefined;
+  assertComplete(bytes);
+  // This is PDF.js's build for Node. It is slow to load, so pages and CSV files do not load it.
+  const { getDocument, OPS } = await import("pdfjs-dist/legacy/build/pdf.mjs");
+  const operatorNames = new Map(Object.entries(OPS).map(([name, operator]) => [operator, name]));
+  const loadingTask = getDocument({
+    // PDF.js detaches the buffer that it is given, so it gets a copy.
+    data: new Uint8Array(bytes),
+    // Text in a Chinese, Japanese or Korean font needs these character maps.
+    cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
+    // No image is decoded.
+    maxImageSize: 0,
+    isEvalSupported: false,
+    verbosity: 0,
+  });
   try {
-    // PDF.js detaches the buffer that it is given, so it gets a copy. It decodes no image.
-    pdf = await getDocumentProxy(new Uint8Array(bytes), {
-      verbosity: 0,
-      maxImageSize: 0,
-      cMapUrl: CMAP_DIRECTORY,
-    });
-    return await readDocument(pdf);
+    return await readDocument(await loadingTask.promise, operatorNames);
   } catch (error) {
     if (error instanceof MenuImportError) throw error;
     throw new MenuImportError("unreadable_file", `The PDF cannot be read: ${String(error)}`);
   } finally {
-    await pdf?.loadingTask.destroy();
+    await loadingTask.destroy();
   }
 }
