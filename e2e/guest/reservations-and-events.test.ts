@@ -138,13 +138,18 @@ describe("reservations", () => {
       expect(await venue.listReservations()).toMatchObject([{ partySize: 5 }]);
     });
 
-    test("a request for another visit leaves the accepted one", async () => {
+    test.each([
+      ["for another evening", "Date", addDays(VALID_VALUES.Date, 7)],
+      ["by another guest", "Name", "Grace"],
+    ])("a request %s leaves the first one unchanged", async (_, label, value) => {
       const { page, venue, submitButton } = await loseResponse();
-      const accepted = await acceptRequest(venue);
-      await page.getByLabel("Date").fill(addDays(VALID_VALUES.Date, 7));
+      const [firstReservation] = await venue.listReservations();
+      await page.getByLabel(label, { exact: true }).fill(value);
       await submitButton.click();
       await waitForStatus(page);
-      expect(await venue.listReservations("accepted")).toEqual([accepted]);
+      const reservations = await venue.listReservations();
+      expect(reservations).toHaveLength(2);
+      expect(reservations).toContainEqual(firstReservation);
     });
   });
 

@@ -24,7 +24,7 @@ export const reservationTokenSchema = z
   .regex(/^[\w-]+$/);
 
 export const reservationRequestSchema = z.object({
-  /** Becomes the private link. A repeated token creates nothing: other values correct the request. */
+  /** Becomes the private link. A repeated token creates nothing, and may correct its request. */
   token: reservationTokenSchema,
   /** Identifies the browser to the rate limit, and is not stored with the reservation. */
   browserKey: reservationTokenSchema,

@@ -2,7 +2,7 @@ import type { ErrorBody, ErrorCode } from "@cloche/domain";
 import { getPageData } from "./page-data";
 import { postJson } from "./post-json";
 import { type FieldValues, type FormError, parsePartySize } from "./reservation-validation";
-import { readStoredValue, writeStoredValue } from "./storage";
+import { deleteStoredValue, readStoredValue, writeStoredValue } from "./storage";
 
 const BROWSER_KEY_NAME = "reservation-browser";
 const TIMEOUT_MS = 20_000;
@@ -35,7 +35,7 @@ function getStoredToken(key: string): string {
 
 function deleteStoredToken(key: string): void {
   tokensByKey.delete(key);
-  writeStoredValue("localStorage", key, null);
+  deleteStoredValue("localStorage", key);
 }
 
 function getStatusPathKey(): string {
@@ -53,9 +53,9 @@ export async function sendReservationRequest(
   values: FieldValues,
 ): Promise<{ statusPath: string } | { error: FormError }> {
   const { name, contact, note, date, time } = values;
-  // The token stays until a response confirms it. After a lost response, the server therefore
+  // A date's token stays until a response confirms it. After a lost response, the server therefore
   // recognises the request, even if the guest has reloaded the page or edited the form.
-  const tokenKey = `reservation-token.${getPageData().venueId ?? ""}`;
+  const tokenKey = `reservation-token.${getPageData().venueId ?? ""}.${date}`;
   const token = getStoredToken(tokenKey);
   const body = {
     token,
@@ -79,9 +79,8 @@ export async function sendReservationRequest(
     const response = await postJson("/reservations", body, { signal: controller.signal });
     if (!response.ok) {
       const { code } = (await response.json()) as ErrorBody;
-      if (code !== "already_answered")
-        return { error: ERRORS_BY_CODE[code] ?? { message: "failed" } };
-      // The venue has answered the earlier request, and this one is for another visit.
+      if (code !== "conflict") return { error: ERRORS_BY_CODE[code] ?? { message: "failed" } };
+      // The token belongs to another guest's request, or to another visit.
       deleteStoredToken(tokenKey);
       return await sendReservationRequest(values);
     }

@@ -28,3 +28,11 @@ export function writeStoredValue(storageName: StorageName, key: string, value: u
     // Storage is blocked: callers keep `value` in memory until the page closes.
   }
 }
+
+export function deleteStoredValue(storageName: StorageName, key: string): void {
+  try {
+    window[storageName].removeItem(KEY_PREFIX + key);
+  } catch {
+    // Storage is blocked, so it holds no value.
+  }
+}

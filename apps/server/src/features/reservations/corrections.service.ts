@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { ApiError } from "@cloche/domain";
+import { ApiError, HOUR_MS } from "@cloche/domain";
 import { eq, sql } from "drizzle-orm";
 import type { Queue } from "../../infrastructure/queue";
 import { inVenue } from "../venues/records.repository";
@@ -8,6 +8,9 @@ import { sendCorrectionMail } from "./reservations.mail";
 import { readReservation } from "./reservations.repository";
 import { type NewReservationRow, type ReservationRow, reservations } from "./reservations.table";
 
+/** Lunch and dinner on one day are further apart than this. */
+const MAX_TIME_CORRECTION_HOURS = 2;
+
 function isSameVisit(stored: ReservationRow, row: NewReservationRow): boolean {
   return stored.at.getTime() === row.at.getTime() && stored.partySize === row.partySize;
 }
@@ -15,6 +18,21 @@ function isSameVisit(stored: ReservationRow, row: NewReservationRow): boolean {
 export function isSameRequest(stored: ReservationRow, row: NewReservationRow): boolean {
   const textFields = ["venueId", "name", "contact", "note"] as const;
   return isSameVisit(stored, row) && textFields.every((field) => stored[field] === row[field]);
+}
+
+/** Rejects what may be another guest's or another meal's request, and changes to an answered visit. */
+function assertCorrectable(stored: ReservationRow, row: NewReservationRow): void {
+  if (stored.name !== row.name || stored.contact !== row.contact) {
+    throw new ApiError("conflict", "token belongs to a request with another name or contact");
+  }
+  if (Math.abs(stored.at.getTime() - row.at.getTime()) > MAX_TIME_CORRECTION_HOURS * HOUR_MS) {
+    const message = `token belongs to a request more than ${MAX_TIME_CORRECTION_HOURS} hours from at`;
+    throw new ApiError("conflict", message);
+  }
+  if (stored.status !== "new" && !isSameVisit(stored, row)) {
+    const message = `at and partySize cannot change in a request with status "${stored.status}"`;
+    throw new ApiError("conflict", message);
+  }
 }
 
 /**
@@ -31,15 +49,10 @@ export async function correctReservation(
   const [stored] = await transaction.select().from(reservations).where(where).for("update");
   if (!stored) throw new ApiError("conflict", "token belongs to a request with another venueId");
   if (isSameRequest(stored, row)) return false;
+  assertCorrectable(stored, row);
 
-  const isNewVisit = !isSameVisit(stored, row);
-  const { status } = stored;
-  if (isNewVisit && status !== "new") {
-    const message = `at and partySize cannot change in a reservation with status "${status}"`;
-    throw new ApiError("already_answered", message, { status });
-  }
   // With a new ID, a phone that still shows the previous visit cannot accept this one.
-  const id = isNewVisit ? randomUUID() : stored.id;
+  const id = isSameVisit(stored, row) ? stored.id : randomUUID();
   const previous = await readReservation(scope, stored.id);
   await transaction
     .update(reservations)

@@ -153,15 +153,36 @@ describe("a repeated token", () => {
   test("with a larger party cannot be accepted by someone who saw the smaller one", async () => {
     const token = randomUUID();
     const original = await createReservation({ token });
-    await sendRequest({ token, partySize: 12 });
+    await sendRequest({ token, contact: original.contact, partySize: 12 });
     expect((await sendAnswer(original, { status: "accepted" })).status).toBe(404);
   });
 
   test("with another note keeps the answer", async () => {
     const token = randomUUID();
-    await sendAnswer(await createReservation({ token }), { status: "accepted" });
-    await sendRequest({ token, note: "Wheelchair" });
+    const original = await createReservation({ token });
+    await sendAnswer(original, { status: "accepted" });
+    await sendRequest({ token, contact: original.contact, note: "Wheelchair" });
     expect((await getPage("accepted")).reservations).toMatchObject([{ note: "Wheelchair" }]);
+  });
+
+  test.each([
+    ["another evening", { at: "2030-06-03T19:30" }],
+    ["lunch on the same day", { at: "2030-06-02T13:00" }],
+    ["another name", { name: "Grace" }],
+    ["another contact", { contact: "grace@example.com" }],
+  ])("is refused for %s", async (_, changedFields) => {
+    server.clock.setTime("2030-06-01T12:00:00Z");
+    const fields = { token: randomUUID(), at: "2030-06-02T19:30" };
+    await sendRequest(fields);
+    expect((await sendRequest({ ...fields, ...changedFields })).body.code).toBe("conflict");
+  });
+
+  test("cannot enlarge an accepted party", async () => {
+    const token = randomUUID();
+    const original = await createReservation({ token });
+    await sendAnswer(original, { status: "accepted" });
+    const { body } = await sendRequest({ token, contact: original.contact, partySize: 12 });
+    expect(body.code).toBe("conflict");
   });
 
   test("is refused for another venue", async () => {
