@@ -6,6 +6,6 @@ export { getPageExpiry, listCategories } from "./page/menu-content";
 export type { AssetUrls, ImageSize } from "./page/page-context";
 export { QUERY_PARAMETERS } from "./page/page-contract";
 export { embedEtag } from "./page/render-document";
-export { renderGuestPage } from "./render-guest-page";
+export { renderGuestPage, renderGuestPageInSteps } from "./render-guest-page";
 export { type NoticePageOptions, renderNoticePage } from "./render-notice-page";
 export { renderReservationNotice, renderReservationPage } from "./render-reservation-page";

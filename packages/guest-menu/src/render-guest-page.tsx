@@ -10,6 +10,7 @@ import { ReservationButton } from "./components/ReservationButton";
 import { listCategories, type ListedCategory } from "./page/menu-content";
 import { createPageContext, type GuestVenue, type PageOptions } from "./page/page-context";
 import { createMenuMetadata, createProductMetadata } from "./page/page-metadata";
+import { renderCategories, type RenderSteps } from "./page/render-categories";
 import { renderDocument } from "./page/render-document";
 import { describeMenu } from "./page/structured-data";
 
@@ -36,8 +37,8 @@ function findExcerpt(categories: ListedCategory[], productId?: string): ListedCa
     .find(({ products }) => products.length > 0);
 }
 
-/** Returns the HTML of a menu as it is at `options.now`. Pure, and runs on Node and Hermes. */
-export function renderGuestPage(options: GuestPageOptions): string {
+/** As `renderGuestPage`, for a server that answers other requests between the steps. */
+export function* renderGuestPageInSteps(options: GuestPageOptions): RenderSteps {
   const { venue, snapshot, menuTabs = [] } = options;
   const { menu, design } = snapshot;
   const context = createPageContext(options, design, venue.defaultLang);
@@ -50,6 +51,8 @@ export function renderGuestPage(options: GuestPageOptions): string {
     ...createMenuMetadata(venue, menu, categories, context),
     ...(linkedProduct && createProductMetadata(venue, linkedProduct, context)),
   };
+  const menuData = describeMenu(venue, menu, context);
+  const categoriesHtml = yield* renderCategories(context, categories, menuData);
 
   return renderDocument(
     { context, metadata, venue, menuId: menu.id, isExcerpt },
@@ -66,7 +69,7 @@ export function renderGuestPage(options: GuestPageOptions): string {
           context={context}
           snapshot={snapshot}
           categories={categories}
-          menuData={describeMenu(venue, menu, context)}
+          categoriesHtml={categoriesHtml}
           isExcerpt={isExcerpt}
         />
         <ReservationButton context={context} venue={venue} />
@@ -74,4 +77,12 @@ export function renderGuestPage(options: GuestPageOptions): string {
       <MenuSheets context={context} venue={venue} />
     </>,
   );
+}
+
+/** Returns the HTML of a menu as it is at `options.now`. Pure, and runs on Node and Hermes. */
+export function renderGuestPage(options: GuestPageOptions): string {
+  const steps = renderGuestPageInSteps(options);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

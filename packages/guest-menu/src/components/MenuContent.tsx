@@ -8,7 +8,6 @@ import { createPageLink } from "../page/page-links";
 import { describeServingTimes } from "../page/schedule-text";
 import { AgeGate } from "./AgeGate";
 import { Banners } from "./Banners";
-import { CategoryList } from "./CategoryList";
 import { MenuNavigation } from "./MenuNavigation";
 import { Notice } from "./Notice";
 
@@ -16,8 +15,8 @@ interface MenuContentProps {
   context: PageContext;
   snapshot: MenuSnapshot;
   categories: ListedCategory[];
-  /** From `describeMenu`. */
-  menuData: object;
+  /** From `renderCategories`. */
+  categoriesHtml: string;
   isExcerpt: boolean;
 }
 
@@ -25,7 +24,7 @@ export function MenuContent({
   context,
   snapshot,
   categories,
-  menuData,
+  categoriesHtml,
   isExcerpt,
 }: MenuContentProps): VNode {
   const { notice, page } = context.messages;
@@ -33,10 +32,18 @@ export function MenuContent({
     const paragraphs = [describeServingTimes(snapshot, context), notice.askStaff];
     return <Notice title={notice.nothingServedTitle} paragraphs={paragraphs} headingTag="h2" />;
   }
+  const categoryList = (
+    <div
+      class={isExcerpt ? "menu is-excerpt" : "menu"}
+      id="menu"
+      tabindex={-1}
+      dangerouslySetInnerHTML={{ __html: categoriesHtml }}
+    />
+  );
   if (isExcerpt) {
     return (
       <>
-        <CategoryList context={context} categories={categories} menuData={menuData} isExcerpt />
+        {categoryList}
         <a
           class="button"
           href={createPageLink({ menuId: snapshot.menu.id, language: context.language })}
@@ -55,7 +62,7 @@ export function MenuContent({
       <Banners context={context} campaigns={campaigns} />
       <MenuNavigation context={context} categories={categories} />
       {hasAgeGate && <AgeGate context={context} />}
-      <CategoryList context={context} categories={categories} menuData={menuData} />
+      {categoryList}
     </>
   );
 }

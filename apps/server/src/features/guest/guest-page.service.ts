@@ -1,7 +1,8 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import {
   embedEtag,
   type NoticePageOptions,
-  renderGuestPage,
+  renderGuestPageInSteps,
   renderNoticePage,
 } from "@cloche/guest-menu";
 import type { Venue } from "@cloche/domain";
@@ -46,7 +47,20 @@ async function renderMenuPage(
       isServed: servedMenuIds.includes(visibleMenu.menu.id),
     })),
   ]);
-  return renderGuestPage({ ...options, snapshot, menuTabs, venue, now, assets: ASSET_URLS });
+  const steps = renderGuestPageInSteps({
+    ...options,
+    snapshot,
+    menuTabs,
+    venue,
+    now,
+    assets: ASSET_URLS,
+  });
+  let step = steps.next();
+  while (!step.done) {
+    await yieldToEventLoop();
+    step = steps.next();
+  }
+  return step.value;
 }
 
 async function runRenderTask({ renderPage, encoding }: RenderTask): Promise<RenderedPage> {
