@@ -4,7 +4,7 @@ const ISOLATED_TESTS = [
   // Reconstruction holds gigabytes of memory.
   "e2e/guest/photos-to-table.test.ts",
   // The compression budget belongs to the process.
-  "apps/server/src/features/guest/compressed-body.test.ts",
+  "apps/server/src/features/guest/compression.test.ts",
 ];
 
 export default defineConfig({
