@@ -10,6 +10,22 @@ describe("listPastedUrls", () => {
     ["https://example.com/Dinner menu.pdf", "https://example.com/Dinner%20menu.pdf"],
     ["See www.example.com/menu, thanks!", "https://www.example.com/menu"],
     ["Lunch is 9.50 at café.example:8443/carte", "https://café.example:8443/carte"],
+    ["\u200ehttps://example.com/menu\u200b", "https://example.com/menu"],
+    ["https://example.com/menu🍕", "https://example.com/menu"],
+    ["菜单：https://example.com/menu。谢谢", "https://example.com/menu"],
+    ["https://example.com/菜单（新）.pdf", "https://example.com/菜单%EF%BC%88新%EF%BC%89.pdf"],
+    ["„example.com/karte“", "https://example.com/karte"],
+    ["*https://example.com/menu*", "https://example.com/menu"],
+    ["[https://example.com/menu](https://example.com/menu)", "https://example.com/menu"],
+    ["https://http://example.com/menu", "http://example.com/menu"],
+    ["https//example.com/menu", "https://example.com/menu"],
+    ["https:// example.com/menu", "https://example.com/menu"],
+    [
+      "https://example.com/go?to=http://example.org",
+      "https://example.com/go?to=http://example.org",
+    ],
+    ["Menu:www.example.com", "https://www.example.com"],
+    ["St.Pauli Grill example.com/menu", "https://example.com/menu"],
   ])("finds the link in %j", (text, expectedUrl) => {
     expect(listPastedUrls(text)[0]).toBe(expectedUrl);
   });

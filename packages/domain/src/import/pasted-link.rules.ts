@@ -1,13 +1,17 @@
-const URL_WITH_SCHEME = /https?:\/{1,2}([^\s<>"“”]+)/i;
-const OTHER_SCHEME = /^[a-z][a-z\d+.-]*:(?:\/|[^\d\s])/i;
+/** The invisible characters of copied text, except the non-joiner that Persian words contain. */
+const FORMAT_CHARACTERS = /(?!\u200c)\p{Cf}/gu;
+/** What ends a link: spaces, quotation marks, CJK punctuation, emoji and the middle of `[text](url)`. */
+const WORD_SEPARATOR = /[\s<>"“”„«»。，、：！？（）「」【】\p{Extended_Pictographic}]|\]\(/gu;
+/** Pasting after a typed `https://` repeats the scheme; the last one counts. */
+const URL_WITH_SCHEME = /(?:(https?)(?::\/\/?|\/\/))+([^/].*)/i;
 /** A host with a dot, then an optional port and path. An e-mail address does not match. */
 const URL_WITHOUT_SCHEME =
   /^[^\s./:@]+(?:\.[^\s./:@]+)*\.(?:[^\s./:@\d]{2,}|xn--\w+|\d+\.\d+\.\d+)(?::\d+)?(?:[/?#].*)?$/;
 
-/** Removes the punctuation of the sentence around a link, keeping brackets that belong to it. */
+/** Removes the label and punctuation around a link, keeping brackets that belong to it. */
 function trimPunctuation(word: string): string {
-  const link = word.replace(/^[(<["'“‘«]+/, "");
-  return link.replace(link.includes("(") ? /[.,;:!?>"'”’»]+$/ : /[.,;:!?>"'”’»)\]]+$/, "");
+  const link = word.replace(/^[(['‘*]+|^\p{L}+:(?=www\.)/iu, "");
+  return link.replace(link.includes("(") ? /[.,;:!?'’*]+$/ : /[.,;:!?'’*)\]]+$/, "");
 }
 
 /**
@@ -15,17 +19,19 @@ function trimPunctuation(word: string): string {
  * and then HTTP if it has none, and none if the text holds no web link.
  */
 export function listPastedUrls(text: string): string[] {
-  // A file name may contain spaces, which elsewhere end the link.
-  const trimmedText = text
+  const words = text
+    .replace(FORMAT_CHARACTERS, "")
     .trim()
-    .replace(/\/[^/:]+\.pdf$/i, (fileName) => fileName.replace(/ /g, "%20"));
-  const [url, address] = URL_WITH_SCHEME.exec(trimmedText) ?? [];
-  if (url && address)
-    return [`${/^https/i.test(url) ? "https" : "http"}://${trimPunctuation(address)}`];
+    // A file name may contain spaces and punctuation, which elsewhere end the link.
+    .replace(/\/[^/:]+\.pdf$/i, (fileName) => fileName.replace(WORD_SEPARATOR, encodeURI))
+    .split(WORD_SEPARATOR);
+  for (const word of words) {
+    const [, scheme, address] = URL_WITH_SCHEME.exec(word) ?? [];
+    if (scheme && address) return [`${scheme.toLowerCase()}://${trimPunctuation(address)}`];
+  }
 
-  const link = trimmedText
-    .split(/\s+/)
-    .map(trimPunctuation)
-    .find((word) => URL_WITHOUT_SCHEME.test(word) && !OTHER_SCHEME.test(word));
+  const links = words.map(trimPunctuation).filter((word) => URL_WITHOUT_SCHEME.test(word));
+  // An abbreviation such as "St.Pauli" looks like a bare host.
+  const link = links.find((candidate) => /^www\.|\//i.test(candidate)) ?? links[0];
   return link ? [`https://${link}`, `http://${link}`] : [];
 }

@@ -19,6 +19,8 @@ const internalSite = await startLoopbackSite({ "/": "internal" });
 const site = await startLoopbackSite({
   "/menu": "menu",
   "/moved": redirectTo("/menu"),
+  "/men%C3%BC": "menu",
+  "/to-umlaut": redirectTo(Buffer.from("/menü").toString("latin1")),
   "/loop": redirectTo("/loop"),
   "/to-internal-name": redirectTo(`http://internal.test:${internalSite.port}/`),
   "/to-internal-address": redirectTo(`http://[::ffff:127.0.0.1]:${internalSite.port}/`),
@@ -90,9 +92,14 @@ describe("a download", () => {
     expect(url).toBe(`${siteUrl}/menu`);
   });
 
+  it("follows a Location that is not percent-encoded", async () => {
+    const { url } = await fetcher.fetchResource(`${siteUrl}/to-umlaut`, MAX_BYTE_COUNT);
+    expect(url).toBe(`${siteUrl}/men%C3%BC`);
+  });
+
   it.each([
     ["/compressed", "too_large"],
-    ["/loop", "unreachable"],
+    ["/loop", "access_denied"],
     ["/missing", "not_found"],
     ["/forbidden", "access_denied"],
   ])("of %s fails as %s", async (path, reason) => {

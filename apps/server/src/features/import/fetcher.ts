@@ -37,6 +37,8 @@ function getFailureReason(error: unknown): ImportFailureReason {
   if (isCancel(error)) return "timeout";
   if (!isAxiosError(error)) return "unreachable";
   if (error.message.startsWith("maxContentLength")) return "too_large";
+  // Sites redirect in a loop until the client returns their cookie.
+  if (error.code === "ERR_FR_TOO_MANY_REDIRECTS") return "access_denied";
   return REASON_BY_STATUS[error.response?.status ?? 0] ?? "unreachable";
 }
 
@@ -70,8 +72,14 @@ export function createFetcher(options: FetcherOptions = {}): Fetcher {
         const { data, headers } = await client.get<Buffer>(url, {
           maxContentLength: maxByteCount,
           signal: AbortSignal.timeout(timeoutMs),
-          beforeRedirect: (request) => {
-            url = String(request.href);
+          beforeRedirect: (request, { headers: { location = "" } }) => {
+            // Node reads a header as Latin-1, and browsers read `Location` as UTF-8.
+            const { href, pathname, search } = new URL(
+              Buffer.from(location, "latin1").toString(),
+              url,
+            );
+            Object.assign(request, { pathname, search, path: pathname + search });
+            url = href;
           },
         });
         const contentType = headers["content-type"];

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { IMPORT_LIMITS, importApi } from "@cloche/domain";
 import { afterAll, describe, expect, it } from "vitest";
 import { startLoopbackSite } from "../../../../../dev/testing/loopback-site";
+import { createPdf } from "../../../../../packages/menu-import/src/test/create-pdf";
 import { SMALL_PHOTO } from "../../test/photos";
 import { setUpServer } from "../../test/set-up-server";
 import { createMenuParserPool } from "./menu-parser.pool";
@@ -169,6 +170,19 @@ describe("files", () => {
       params: { id: menu.id },
     });
     expect(csv).toContain("Risotto");
+  });
+
+  it("reads a PDF", async () => {
+    const names = ["Margherita", "Salami", "Funghi"];
+    const texts = names.flatMap((text, index) => [
+      { text, x: 50, y: 100 + index * 30 },
+      { text: "9,50 €", x: 300, y: 100 + index * 30 },
+    ]);
+    const venue = await server.createVenue();
+    const { body } = await venue.owner.sendFile(importApi.readFile, createPdf([texts]));
+    expect(body).toMatchObject({
+      categories: [{ items: names.map((name) => ({ name, price: "9.50" })) }],
+    });
   });
 
   it("answers 422 with the cause for a damaged PDF", async () => {
