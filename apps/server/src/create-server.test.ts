@@ -150,12 +150,21 @@ describe("the database", () => {
     const results = await Promise.allSettled([1, 2, 3].map(() => migrateDatabase(databaseUrl)));
     expect(results).toMatchObject(Array(3).fill({ status: "fulfilled" }));
   });
+
+  test.each([
+    ["options", "--default_transaction_read_only=on", "DATABASE_URL: it is read-only"],
+    ["sslrootcert", "missing.pem", "DATABASE_URL: ENOENT"],
+  ])("the start names the cause for %s=%s", async (name, value, expectedMessage) => {
+    const url = new URL(server.databaseUrl);
+    url.searchParams.set(name, value);
+    await expect(migrateDatabase(url.href)).rejects.toThrow(expectedMessage);
+  });
 });
 
 describe("a pool that receives nothing", () => {
-  async function connectThroughProxy() {
+  async function connectThroughProxy(databaseUrl = server.databaseUrl) {
     vi.useFakeTimers({ toFake: ["setInterval"] });
-    const proxy = new DatabaseProxy(server.databaseUrl);
+    const proxy = new DatabaseProxy(databaseUrl);
     const database = connectDatabase(await proxy.startListening(), 1, logger);
     onTestFinished(async () => {
       vi.useRealTimers();
@@ -187,6 +196,18 @@ describe("a pool that receives nothing", () => {
     proxy.setState("forwarding");
     vi.advanceTimersByTime(CHECK_INTERVAL_MS);
     await expect.poll(async () => (await database.execute("select 1")).rowCount).toBe(1);
+  });
+
+  test("fails a waiting query with 503 if new connections reach another server", async () => {
+    const url = new URL(server.databaseUrl);
+    url.searchParams.set("options", "--search_path=standby,pg_catalog");
+    const { database } = await connectThroughProxy(url.href);
+    await server.services.database.execute(`create schema standby;
+      create function standby.pg_postmaster_start_time() returns timestamptz return now()`);
+    const error = database.execute("select pg_sleep(10)").catch(toApiError);
+    await expect.poll(() => database.$client.idleCount).toBe(0);
+    vi.advanceTimersByTime(MAX_UNANSWERED_CHECK_COUNT * CHECK_INTERVAL_MS);
+    expect((await error).status).toBe(503);
   });
 
   test("lets a slow query finish", async () => {

@@ -21,14 +21,19 @@ const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 const UNAVAILABLE_SQL_STATE = /^(08|28|3D|53|55|57|58)/;
 
 export function connectDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
-  const config = { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
+  const config = {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  };
   const monitor = new DatabaseMonitor(config);
   const pool = new pg.Pool({
     ...config,
     stream: (): Socket => monitor.createSocket(),
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits this hook.
+    onConnect: (client): Promise<void> => monitor.identifyServer(client),
     max: poolSize,
     keepAlive: true,
-    query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   monitor.watchPool(pool);
