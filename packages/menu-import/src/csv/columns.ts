@@ -114,7 +114,7 @@ function identifyColumn(header: string, index: number): Column | undefined {
   if (header.length > MAX_HEADER_LENGTH) return undefined;
   // "Category ID" is not the category in Indonesian, so a bare suffix is never `id`.
   const [, title = "", qualifier = ""] =
-    /^(.+?) ?[([](.+)[)\]]$/.exec(header) ??
+    /^(.+?) ?[([（](.+)[)\]）]$/.exec(header) ??
     /^(.+?)(?: in)?[ _.:-]+(?!id$)(\S+)$/i.exec(header) ??
     [];
   const field = FIELDS_BY_HEADER.get(normalizeHeader(header));

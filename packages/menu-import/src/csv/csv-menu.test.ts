@@ -44,6 +44,11 @@ describe("CSV import", () => {
     ["the category on its first row only", "Category,Name,Price\nMains,Crème,9.50\n,Caviar,1250"],
     ["the category as a row of its own", "Name,Price\nMains,\nCrème,9.50\nCaviar,1250"],
     ["a category typed two ways", "Category,Name,Price\nMains,Crème,9.50\nMAINS.,Caviar,1250"],
+    ["full-width brackets", "Category,Name（en）,Price\nMains,Crème,9.50\nMains,Caviar,1250"],
+    [
+      "a note in the ID column",
+      "ID,Category,Name,Price\n1,Mains,Crème,9.50\n2,Mains,Caviar,1250\nPrices include VAT",
+    ],
   ])("gives the same result with %s", async (_form, text) => {
     expect(summarizeDraft(await parseCsv(text))).toEqual([
       "Mains: Crème 9.50",

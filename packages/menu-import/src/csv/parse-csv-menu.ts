@@ -175,7 +175,10 @@ export function parseCsvMenu(
   const language = nameColumns.every((column) => column.language)
     ? nameColumns[0]?.language
     : undefined;
-  const allRecords = readRecords(rows, columns, language);
+  // A note below an exported table is in the ID column.
+  const idIndex = columns.find((column) => column.field === "id")?.index;
+  const dataRows = rows.filter((cells) => cells.some((cell, index) => cell && index !== idIndex));
+  const allRecords = readRecords(dataRows, columns, language);
   convertHeadingRows(allRecords);
   fillDown(allRecords);
   const records = allRecords.filter((record) => record.id || hasText(record.name));
