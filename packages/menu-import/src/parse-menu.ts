@@ -30,7 +30,7 @@ async function parseSource({
   }
   if (contentType.startsWith("image/"))
     throw new MenuImportError("image", `Content-Type is ${contentType}`);
-  if (!url || contentType.includes("csv") || /\.csv$/i.test(url)) {
+  if (!url || contentType.includes("csv") || /\.csv(?:$|[?#])/i.test(url)) {
     return parseCsvMenu(bytes, { venueCurrency });
   }
   assertWithinLimit("HTML size in bytes", bytes.length, IMPORT_LIMITS.htmlBytes);

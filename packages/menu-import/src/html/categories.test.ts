@@ -27,6 +27,10 @@ describe("categories", () => {
       "an event handler",
       `<div onclick="show(event, 'b')">Chilled</div><div onclick="show(event, 'a')">Warm</div>`,
     ],
+    [
+      "an option's value",
+      '<select><option value="tab-b">Chilled<option value="tab-a">Warm</select>',
+    ],
     ["part of an ID", '<button data-tab="b">Chilled</button><button data-tab="a">Warm</button>'],
   ])("come from tabs that name their panel by %s", (_kind, tabs) => {
     const html = `<nav>${tabs}</nav>
@@ -90,6 +94,21 @@ describe("categories", () => {
     );
     const html = `<button data-filter="c0">Warm</button><button data-filter="c1">Chilled</button><div>${products.join("")}</div>`;
     expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
+  });
+
+  it("come from the values that a filter without buttons selects by", () => {
+    const html =
+      renderProducts('data-category="Warm"', "Coffee", "Tea") +
+      renderProducts('data-category="Chilled"', "Cola", "Juice");
+    expect(summarizeDraft(parsePage(html))).toEqual(expectedLines);
+  });
+
+  it("do not give a plain number to the dishes of a menu without prices", () => {
+    const dishes = ["Beef", "Lamb", "Fish", "Tofu"].map(
+      (name) => `<li>${name} curry<li>${name} pie`,
+    );
+    const html = `<h2>Mains</h2><p>Served at Market Street 24</p><ul>${dishes.join("")}</ul>`;
+    expect(parsePage(html).categories[0]?.items[0]?.flagged).toBe(true);
   });
 
   it("are read once from a page that holds its menu twice", () => {

@@ -24,7 +24,9 @@ function getControlKey({ attribs }: Element): string | undefined {
     if (TARGET_ATTRIBUTE.test(name)) return attribs[name]?.replace(/^[#.]/, "");
   }
   if (attribs.href && /^#[^!]/.test(attribs.href)) return attribs.href.slice(1);
-  return attribs.for ?? (attribs.onclick && HANDLER_ARGUMENT.exec(attribs.onclick)?.[1]);
+  return (
+    attribs.for ?? attribs.value ?? (attribs.onclick && HANDLER_ARGUMENT.exec(attribs.onclick)?.[1])
+  );
 }
 
 export function indexPanels(elements: readonly Element[]): PanelIndex {
@@ -39,6 +41,16 @@ export function indexPanels(elements: readonly Element[]): PanelIndex {
     if (!index.labelsByKey.has(key))
       index.labelsByKey.set(key, { text: heading ? getText(heading) : fullText });
     index.controls.add(element);
+  }
+  // Without a control, as where a script adds them, the value that a filter selects by is the label.
+  for (const { attribs } of elements) {
+    const key = attribs["data-category"];
+    if (
+      key &&
+      !/\d/.test(key) &&
+      ![key, ...key.split(" ")].some((part) => index.labelsByKey.has(part))
+    )
+      index.labelsByKey.set(key, { text: key });
   }
   return index;
 }

@@ -153,6 +153,21 @@ it("suggests the site's other menu pages and PDFs only", async () => {
   ]);
 });
 
+it("suggests the page that an empty one redirects to", async () => {
+  await expect(
+    parsePage('<meta http-equiv="refresh" content="0; url=/en/">'),
+  ).rejects.toMatchObject({
+    failure: { suggestedUrls: ["https://www.example.com/en/"] },
+  });
+});
+
+it("reads a link to a CSV file with a query as CSV", async () => {
+  const draft = await parsePage("Category,Name,Price\nSoups,Tomato,6", {
+    url: "https://example.com/menu.csv?dl=1",
+  });
+  expect(summarizeDraft(draft)).toEqual(["Soups: Tomato 6.00"]);
+});
+
 it("suggests the further pages of a long list", async () => {
   const { suggestedUrls } = await parsePage(
     `${CARDS}<a href="page/1/">1</a><a href="page/2/">2</a>`,

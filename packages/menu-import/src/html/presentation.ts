@@ -13,7 +13,6 @@ export interface Presentation extends Pick<
   selector: string;
   /** Whether a `footer` or `nav` here belongs to a section or card, not to the page. */
   isInContent: boolean;
-  isInPageHeader: boolean;
   children: Map<string, Presentation>;
 }
 
@@ -44,7 +43,6 @@ const TAG_PROMINENCE = new Map([
   ...["caption", "legend", "summary", "lh"].map((tag) => [tag, 2.4] as const),
   ...["b", "strong", "th", "dt", "big"].map((tag) => [tag, BOLD_PROMINENCE] as const),
 ]);
-const MAX_PAGE_HEADER_DEPTH = 4;
 const FONT_DECLARATION = /(?:font-size|font-weight|font-style|(?<!-)color) ?:[^;]+|line-through/g;
 const TEXT_DECLARATION = /^(?:font-|color|letter-spacing|text-decoration)/;
 const BOLD_DECLARATION = /font-weight ?: ?(?:bold|[6-9]00)/;
@@ -64,12 +62,11 @@ export function createRootPresentation(elements: readonly Element[]): Presentati
     isControl: false,
     depth: 0,
     isInContent: hasCardFooters,
-    isInPageHeader: false,
     children: new Map(),
   };
 }
 
-function getKind({ name, attribs, children }: Element): Traits["kind"] {
+function getKind({ name, attribs, children }: Element, parent: Presentation): Traits["kind"] {
   if (FORMATTING_TAGS.has(name)) return "formatting";
   const isPlainSpan = name === "span" && !attribs.class;
   if (
@@ -78,6 +75,8 @@ function getKind({ name, attribs, children }: Element): Traits["kind"] {
     (isPlainSpan || TEXT_DECLARATION.test(attribs.style))
   )
     return "formatting";
+  // Word processors split formatted text into spans at any word.
+  if (isPlainSpan && parent.display === "formatting") return "formatting";
   let blockCount = 0;
   for (const child of children) {
     if (!isTag(child) || INLINE_TAGS.has(child.name) || FORMATTING_TAGS.has(child.name)) continue;
@@ -103,8 +102,6 @@ function getDisplay(
 ): Presentation["display"] {
   if (SKIPPED_TAGS.has(tag) || ((tag === "footer" || tag === "nav") && !parent.isInContent))
     return "none";
-  // A list in the page's header is navigation, even if it features a few products.
-  if (tag === "ul" && parent.isInPageHeader) return "none";
   if (hints.isIgnored && tag !== "body") return "none";
   if (variation.includes("line-through")) return "none";
   if (kind === "formatting") return kind;
@@ -157,9 +154,6 @@ function createPresentation(
     isControl: parent.isControl || kind === "control",
     depth,
     isInContent,
-    isInPageHeader:
-      !isInContent &&
-      (parent.isInPageHeader || (tag === "header" && depth <= MAX_PAGE_HEADER_DEPTH)),
     children: new Map(),
   };
 }
@@ -173,7 +167,7 @@ export function getPresentation(
   const classAttribute = getClassNames(element);
   const { role, "aria-level": level = "2" } = element.attribs;
   const tag = role === "heading" ? `h${level}` : element.name;
-  const kind = getKind(element);
+  const kind = getKind(element, parent);
   const variation = getVariation(element, siblingIndex);
   const key = tag + (classAttribute && `.${classAttribute}`) + kind + variation;
   let presentation = parent.children.get(key);

@@ -72,6 +72,7 @@ describe("a product's price", () => {
       "cup 4 / bowl 6",
       { variants: [{ name: "cup" }, { name: "bowl" }] },
     ],
+    ["a former price before it", "Was $12 now $9", { price: "9.00", variants: [] }],
     ["a cent sign", "50¢", { price: "0.50" }],
     ["a thousands space", "12 990,-", { price: "12990.00" }],
     [
@@ -94,8 +95,15 @@ describe("a product's price", () => {
   });
 
   it("is flagged if every product has a higher price before it", () => {
-    const html = renderMenu('<div><h3>NAME</h3><span class="a">$UNITS.90</span> $PRICE</div>');
+    const html = renderMenu(
+      '<div><h3>NAME</h3><span class="a">$UNITS.90</span> <span>$PRICE</span></div>',
+    );
     expect(parsePage(html).categories[0]?.items[0]?.flagged).toBe(true);
+  });
+
+  it("is the first of two columns that every product has", () => {
+    const html = renderMenu("<tr><td>NAME<td>$UNITS.90<td>$PRICE", "<table>PRODUCTS</table>");
+    expect(parsePage(html).categories[0]?.items[0]?.price).toBe("6.90");
   });
 
   it("does not include the prices that open the next card", () => {
@@ -125,6 +133,11 @@ describe("a product's photo", () => {
       '<picture><source srcset="full.jpg"><img src="blank.gif"></picture>',
     ],
     ["the JPEG file after a sticker", '<img src="new.png"><img src="full.jpg">'],
+    ["the file that a text links to", '<a href="full.jpg">View</a>'],
+    [
+      "the lazy source that is no placeholder",
+      '<img data-a-src="loader.jpg" data-b-src="full.jpg">',
+    ],
     ["a CSS background", `<div style="background-image: url('full.jpg')"></div>`],
     ["a lazily loaded background", '<div data-setbg="full.jpg"></div>'],
     ["the image after an icon", '<img src="chilli.png" width="16"><img src="full.jpg">'],
@@ -200,6 +213,11 @@ it.each(["a,c,7", "GF V", "(GF/V)", "[V]"])("removes the codes %j after a name",
 
 it.each(["B-52", "Lemonade – diet"])("keeps the whole name %j", (name) => {
   expect(parseCard(`<h3>${name}</h3><div>$9</div>`)?.name).toBe(name);
+});
+
+it("joins a name that a word processor split into spans", () => {
+  const name = "<b><span>Clam </span><span>chowder</span></b>";
+  expect(parseCard(`<h3>${name}</h3><div>$9</div>`)?.name).toBe("Clam chowder");
 });
 
 it("takes the first size from the end of a name", () => {

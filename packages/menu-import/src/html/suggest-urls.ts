@@ -15,6 +15,12 @@ const OTHER_FILE = /\.(?:jpe?g|png|gif|webp|svg|docx?|zip|mp4)$/i;
 const PAGE_NUMBER = /(?:\bpage\/|[?&-]paged?=)(?!1\b)\d+\/?$/;
 const MAX_LINK_TEXT_LENGTH = 40;
 
+/** Returns the address that a `meta` element redirects to. */
+function findRefreshTarget({ attribs }: Element): string | undefined {
+  if (attribs["http-equiv"]?.toLowerCase() !== "refresh") return undefined;
+  return /url ?= ?['"]?([^'"]+)/i.exec(attribs.content ?? "")?.[1];
+}
+
 function getPageKey(url: URL): string {
   return url.pathname.replace(/\/(?:index\.\w+)?$/, "") + url.search;
 }
@@ -24,21 +30,24 @@ function isSameSite(url: URL, pageUrl: URL): boolean {
 }
 
 /**
- * Lists the site's other menu pages, this list's further pages, and menu PDFs on any host, since
- * builders serve files from a CDN.
+ * Lists the site's other menu pages, this list's further pages, the page that this one redirects to,
+ * and menu PDFs on any host, since builders serve files from a CDN.
  */
 export function suggestUrls(elements: readonly Element[], pageUrl: URL, baseUrl: URL): string[] {
   const urlsByKey = new Map<string, string>();
   for (const element of elements) {
     const attribute = LINK_ATTRIBUTES.get(element.name);
-    const href = attribute && element.attribs[attribute];
+    const href = attribute ? element.attribs[attribute] : findRefreshTarget(element);
     if (!href || href.startsWith("#") || element.attribs.hreflang) continue;
     const text = getShortText(element, MAX_LINK_TEXT_LENGTH);
     const fileName = /([^/?#]*)\/?(?:[?#]|$)/.exec(href.slice(0, 300))?.[1] ?? "";
     const isPdf = /\.pdf$/i.test(fileName);
     const namesMenu =
       MENU_WORD.test(`${text} ${fileName.replaceAll("_", " ")}`) || CATEGORY_WORD.test(text);
-    const url = namesMenu || isPdf || PAGE_NUMBER.test(href) ? resolveWebUrl(href, baseUrl) : null;
+    const url =
+      !attribute || namesMenu || isPdf || PAGE_NUMBER.test(href)
+        ? resolveWebUrl(href, baseUrl)
+        : null;
     if (!url || OTHER_FILE.test(url.pathname)) continue;
     if (!isSameSite(url, pageUrl) && !(isPdf && namesMenu)) continue;
     url.hash = "";

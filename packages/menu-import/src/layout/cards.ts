@@ -1,13 +1,7 @@
 import type { ParsedPrice } from "../parsed-menu";
 import type { Entry } from "./entries";
 import type { StyleProfiles } from "./style-profiles";
-import {
-  BLANK_LINE_DEPTH,
-  getBoundaryDepth,
-  getCommonDepth,
-  HEADING_PROMINENCE,
-  type Token,
-} from "./text-run";
+import { BLANK_LINE_DEPTH, getBoundaryDepth, getCommonDepth, type Token } from "./text-run";
 import { getSentenceScore } from "./text-shape";
 
 /** The tokens from `start` to `end`, inclusive, that one product's element or line holds. */
@@ -35,13 +29,10 @@ function createCard(
     listHeight === null
       ? Math.min(name.depth, getCommonDepth(tokens, start, end)) - 0.5
       : name.depth - listHeight;
-  const isSingleton = listHeight === null;
   // Where only blank lines separate cards, the line above a name is a heading.
   while (start > minIndex && getBoundaryDepth(tokens, start) > listDepth + BLANK_LINE_DEPTH) {
-    const { kind, prominence = 0 } = tokens[start - 1] ?? {};
     // A category's heading can share an element with its first product.
-    const isHeading = kind === "text" && prominence >= HEADING_PROMINENCE;
-    if ((isSingleton || isHeading) && prominence > name.prominence) break;
+    if ((tokens[start - 1]?.prominence ?? 0) > name.prominence) break;
     start--;
   }
   while (end < maxIndex && getBoundaryDepth(tokens, end + 1) > listDepth) end++;

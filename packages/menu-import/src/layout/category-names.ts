@@ -13,7 +13,6 @@ export interface CategoryNames {
   isInterleaved: boolean;
 }
 
-const MAX_LABEL_LENGTH = 25;
 const PRODUCT_COUNT = / ?\(\d+\)$/;
 
 /**
@@ -25,19 +24,15 @@ function findStatedCategories(
   cards: readonly Card[],
   sectionCount: number,
 ): (string | undefined)[] {
-  // On a page without sections, a label need not be marked up as a category.
-  const mayBeCategory = ({ kind, roleHint, text }: Token): boolean =>
-    kind === "text" &&
-    (roleHint === "heading" || (sectionCount === 1 && text.length <= MAX_LABEL_LENGTH));
   const labelLists = cards.map(({ start, end, name }) =>
-    tokens.slice(start, end + 1).filter((token) => token !== name && mayBeCategory(token)),
+    tokens.slice(start, end + 1).filter((token) => token !== name && token.kind === "text"),
   );
   function namesCategories(labels: readonly Token[]): boolean {
     const names = [...new Set(labels.map(({ text }) => text))];
     const dividesMenu = names.length > sectionCount && names.length <= cards.length / 2;
     if (!dividesMenu || labels.length <= cards.length * 0.8) return false;
     if (labels[0]?.roleHint === "heading") return true;
-    return labels.length <= cards.length && names.some(isCategoryName);
+    return sectionCount === 1 && labels.length <= cards.length && names.some(isCategoryName);
   }
   const labelsByStyle = groupBy(concatLists(labelLists), ({ style }) => style);
   const categoryLabels = new Set([...labelsByStyle.values()].find(namesCategories));

@@ -5,8 +5,14 @@ import type { Token } from "./text-run";
 import { isCategoryName, PRICE_FOR_EACH, SET_MENU_TITLE } from "./vocabulary";
 
 /** Returns the prices in the `introduction` of a category: its heading and the text before its first product. */
-export function findCategoryPrices(introduction: readonly Token[]): ParsedPrice[] {
-  const groups = findPriceGroups(introduction.map((token, index) => ({ ...token, index })));
+export function findCategoryPrices(
+  introduction: readonly Token[],
+  ownPrices: readonly ParsedPrice[],
+): ParsedPrice[] {
+  const groups = findPriceGroups(introduction.map((token, index) => ({ ...token, index }))).filter(
+    // Where no dish has its own price, a plain number is more likely a count or part of an address.
+    ({ first }) => ownPrices.length > 0 || /\D/.test(first.text),
+  );
   if (groups.length === 1) return groups[0]?.prices ?? [];
   return groups.flatMap(({ first, prices }) =>
     prices.map((price) => ({

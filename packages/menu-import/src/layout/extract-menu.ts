@@ -47,7 +47,7 @@ function createCategories(
     const next = cards[index + 1];
     const heading = headings.get(card);
     const gap = tokens.slice(heading?.index ?? (previous?.end ?? -1) + 1, card.start);
-    if (heading) categoryPrices = findCategoryPrices(gap);
+    if (heading) categoryPrices = findCategoryPrices(gap, ownPrices);
     if (heading && card.prices.length === 0 && isSetMenu(gap, ownPrices)) {
       const name = names[index] ?? "";
       appendProduct(categories, name, {

@@ -85,14 +85,6 @@ function scoreWording(token: Token, name: Token): number {
   );
 }
 
-/** Whether `token` follows a price, a sentence or a stronger text on its line. */
-function isInsideLine(tokens: readonly Token[], token: Token): boolean {
-  const previous = tokens[token.index - 1];
-  if (token.startsLine || !previous) return false;
-  if (previous.kind !== "text") return previous.kind === "price";
-  return previous.prominence > token.prominence || LONG_PHRASE.test(previous.text);
-}
-
 /** Scores how much `token` opens the list of `card` and does not close that of `previous`. */
 function scorePosition(
   tokens: readonly Token[],
@@ -100,7 +92,7 @@ function scorePosition(
   card: Card,
   previous: Card | undefined,
 ): number {
-  if (isInsideLine(tokens, token)) return -3;
+  if (!token.startsLine && tokens[token.index - 1]?.kind === "price") return -3;
   if (!previous) return 1;
   const depth = getCommonDepth(tokens, token.index, card.start);
   if (getCommonDepth(tokens, previous.end, token.index) >= depth + 1) return -1;

@@ -16,7 +16,7 @@ export function bindLeadingPrices(tokens: readonly Token[]): void {
   const countStyle = createCounter(tokens.map((token) => token.style));
   for (const prices of pricesByStyle.values()) {
     if (!prices[0] || prices.length < MIN_PRICE_COUNT) continue;
-    const styleBefore = tokens[prices[0].index - 1]?.style ?? "";
+    const styleBefore = tokens.slice(0, prices[0].index).findLast(({ text }) => text)?.style ?? "";
     const nameStyle = tokens[prices[0].index + 1]?.style;
     const precedesName = ({ index, boundaryDepth }: Token): boolean => {
       const next = tokens[index + 1];

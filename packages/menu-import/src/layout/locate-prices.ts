@@ -99,12 +99,6 @@ function findBarePriceTags(pricedRuns: readonly ScannedRun[]): ScannedRun[] {
   });
 }
 
-/** Whether words surround `match`, as in "vodka, 18.21 bitters". */
-function isInsideSentence(text: string, { start, end }: PriceMatch): boolean {
-  const nextWord = /^ (\p{Ll}{3,})/u.exec(text.slice(end))?.[1];
-  return !!nextWord && !isSizeText(nextWord) && start > 0;
-}
-
 /** Removes the matches that are not written the way this document writes its prices. */
 function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
   const allMatches = concatLists(pricedRuns.map(({ matches }) => matches));
@@ -144,7 +138,8 @@ function removeUnconventionalPrices(pricedRuns: readonly ScannedRun[]): void {
       )
         return false;
       if (match.evidence === "bare") return usesBareNumbers || bareNumberRuns.has(scannedRun);
-      if (!usesCurrency) return !hasFewCents || !isInsideSentence(run.text, match);
+      if (!usesCurrency)
+        return !hasFewCents || match.start === 0 || isSizeText(run.text.slice(match.end));
       const amountText = match.amountText ?? "";
       return (
         match.end === run.text.length &&

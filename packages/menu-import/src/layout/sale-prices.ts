@@ -12,8 +12,7 @@ function getAmount({ matches: [match], run }: ScannedRun): number {
 
 /** Returns the two prices, higher first, if they are presented as an offer's old and new price are. */
 function findSalePair(left: ScannedRun, right: ScannedRun | undefined): [ScannedRun, ScannedRun][] {
-  if (right?.index !== left.index + 1 || right.run.startsLine) return [];
-  if (right.run.style === left.run.style) return [];
+  if (right?.index !== left.index + 1 || right.run.style === left.run.style) return [];
   const [higher, lower] = getAmount(left) > getAmount(right) ? [left, right] : [right, left];
   const ratio = getAmount(lower) / getAmount(higher);
   // Sizes ascend, each in a like element.
@@ -23,7 +22,8 @@ function findSalePair(left: ScannedRun, right: ScannedRun | undefined): [Scanned
 
 /**
  * Removes the old prices that a style sheet crosses out: those beside a lower price, in a style that
- * no product's only price has. If every product has such a pair, which is its price is unknown.
+ * no product's only price has. Where most products have two, blocks are taken for columns, and like
+ * elements on one line make the price unknown.
  */
 export function removeOldPrices(pricedRuns: readonly ScannedRun[]): void {
   const tags = pricedRuns.filter(({ matches }) => matches.length > 0);
@@ -31,9 +31,12 @@ export function removeOldPrices(pricedRuns: readonly ScannedRun[]): void {
   if (pairs.length === 0) return;
   const countTags = createCounter(tags.map(({ run }) => run.style));
   const countPaired = createCounter(pairs.map(([higher]) => higher.run.style));
+  const arePairsUsual = pairs.length > (tags.length - pairs.length) * 0.6;
   for (const [higher, lower] of pairs) {
     if (countPaired(higher.run.style) < countTags(higher.run.style) * 0.8) continue;
+    if (arePairsUsual && higher.run.startsLine && lower.run.startsLine) continue;
     higher.matches = [];
-    if (pairs.length * 2 === tags.length) lower.matches.forEach((match) => (match.amountText = ""));
+    if (arePairsUsual && higher.run.depth === lower.run.depth)
+      lower.matches = lower.matches.map((match) => ({ ...match, amountText: "" }));
   }
 }

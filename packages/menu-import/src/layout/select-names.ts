@@ -99,11 +99,11 @@ function scoreAppearance({ token, isInCard, offset }: Candidate): number {
   return (
     Math.min(2, token.prominence * 1.5) +
     (token.roleHint ? ROLE_HINT_SCORES[token.roleHint] : 0) +
-    (isUppercase(name) ? 0.5 : 0) +
+    (isUppercase(name) ? 0.3 : 0) +
     (DETAIL.test(name) || (/^\d/.test(name) && isSizeText(name)) ? -3 : 0) +
     (!isInCard && offset < -1 && isCategoryName(name) ? -1.5 : 0) +
-    (isInCard ? 1.5 : 0) -
-    getSentenceScore(name) * (token.prominence > 0 || token.roleHint === "name" ? 0.4 : 1)
+    (isInCard ? 2 : 0) -
+    getSentenceScore(name) * (token.prominence > 0 || token.roleHint === "name" ? 0.3 : 0.7)
   );
 }
 
@@ -111,7 +111,7 @@ function scoreAppearance({ token, isInCard, offset }: Candidate): number {
 function scoreLetterCase(text: string, uppercaseRatio: number): number {
   if (isUppercase(text)) return uppercaseRatio < 0.25 ? -2 : 0;
   const [name] = splitNameAndDescription(text);
-  return -Math.min(1.5, (name.match(/ \p{Ll}{3}/gu)?.length ?? 0) * 0.6);
+  return -Math.min(1, (name.match(/ \p{Ll}{3}/gu)?.length ?? 0) * 0.6);
 }
 
 /** How one style, or one distance from the price, fares across the document's prices. */

@@ -22,7 +22,7 @@ const SIZES = joinAlternatives(`
 `);
 
 const PRICE_QUALIFIERS = joinAlternatives(`
-  each ea per pp pro je from only prices? preise? prix precios? preços? prezz[io] prijs pris
+  each ea per pp pro je from only now prices? preise? prix precios? preços? prezz[io] prijs pris
   cen[ay] ár(?:ak)? giá harga
   fiyat цена ab desde dès vanaf od for or à_partir_de a_partir_de starting_at la le 税込 税抜 税別
 `);
@@ -92,7 +92,7 @@ export const MARKET_PRICE = new RegExp(
 
 /** Text before an amount that makes it a surcharge or a fee. */
 export const SURCHARGE_PREFIX = new RegExp(
-  `[+＋] ?$|\\bsave:? $|プラス|(?:\\([^)]*|\\. )extra (?!large)[^.)]*$|(?:^|[ (*])(?:${joinAlternatives(`
+  `[+＋] ?$|\\b(?:save|was|statt|antes|au lieu de):? $|プラス|(?:\\([^)]*|\\. )extra (?!large)[^.)]*$|(?:^|[ (*])(?:${joinAlternatives(`
     add(?!_to_(?:cart|bag|basket|order)) substitute additional surcharge upgrade suppl[eé]ment suppl suplemento aufpreis zzgl
     minimum min\\._order orders?_(?:over|above) delivery_(?:fee|charge) shipping corkage
     gift_(?:card|certificate|voucher)s? (?:sub)?total mindestbestellwert liefer\\S+ livraison
