@@ -1,12 +1,22 @@
 import type { PanelLabel, TextRun } from "../layout/text-run";
 import { getStyle, type Span } from "./lines/text-lines";
 
+const SEPARATOR_ONLY = /^[–—·•-]?$/;
+
+/** Splits `span` at its leaders, and leaves out the parts that only separate others. */
+function splitIntoCells(span: Span): Span[] {
+  return span.text
+    .split("…")
+    .map((text) => ({ ...span, text: text.trim() }))
+    .filter(({ text }) => !SEPARATOR_ONLY.test(text));
+}
+
 export function createRuns(
   lines: readonly Span[][],
   panelLabel: PanelLabel | null = null,
 ): TextRun[] {
   return lines.flatMap((line) =>
-    line.map((span, index) => ({
+    line.flatMap(splitIntoCells).map((span, index) => ({
       text: span.text,
       imageUrl: null,
       style: getStyle(span),

@@ -1,28 +1,18 @@
 import type { ImportDraft } from "@cloche/domain";
-import { getRatio } from "../collections";
 import { createDraft } from "../create-draft";
-import { isMenu } from "../is-menu";
-import { extractMenu } from "../layout/extract-menu";
+import { scanPrices } from "../layout/scan-prices";
 import { MenuImportError } from "../menu-import-error";
-import type { ParsedCategory } from "../parsed-menu";
-import { createRuns } from "./create-runs";
+import { flagDoubtfulPrices } from "./doubtful-prices";
 import { createLines } from "./lines/create-lines";
-import { isPriced, type TextLine } from "./lines/text-lines";
-import { groupIntoProducts } from "./products/product-lines";
-import { readProducts } from "./products/read-products";
-import { readPdfText } from "./text/read-pdf-text";
+import { readCategories } from "./read-categories";
+import { readPdfText, type PageText } from "./text/read-pdf-text";
 import { countCharacters } from "./text/words";
 
 /** A scan may still carry a page number or a watermark as text. */
 const MIN_TEXT_LAYER_LENGTH = 20;
-const MIN_PRICED_LINE_RATIO = 0.08;
 
-function readCategories(lines: readonly TextLine[]): ParsedCategory[] {
-  // Without prices to divide the lines, dishes are recognised by their words, as on a web page.
-  if (getRatio(lines, isPriced) < MIN_PRICED_LINE_RATIO)
-    return extractMenu(createRuns(lines), true);
-  const categories = readProducts(groupIntoProducts(lines));
-  return isMenu(categories, true) ? categories : [];
+function hasScannedPrice({ isScan, words }: PageText): boolean {
+  return isScan && words.some(({ text }) => scanPrices(text).length > 0);
 }
 
 /** Reads the menu in a PDF's text layer. Throws `MenuImportError` if it has none. */
@@ -39,5 +29,8 @@ export async function parsePdfMenu(
   const draft = createDraft(categories, { languageTag, venueCurrency: options.venueCurrency });
   if (draft.categories.length === 0)
     throw new MenuImportError("no_items", "The PDF lists no products");
-  return draft;
+  return {
+    ...draft,
+    categories: flagDoubtfulPrices(draft.categories, pages.some(hasScannedPrice)),
+  };
 }

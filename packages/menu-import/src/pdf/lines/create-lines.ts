@@ -1,10 +1,10 @@
 import type { TextBox } from "../text/words";
 import { splitAdjacentNames } from "./adjacent-names";
-import { shareCenteredPrices } from "./centered-prices";
 import { createSpans } from "./create-spans";
 import { attachOffsetPrices, moveLeadingPrices } from "./offset-prices";
 import { resolvePriceGrids } from "./price-grids";
 import { assignProminence } from "./prominence";
+import { removeQuantityColumns } from "./quantity-columns";
 import { orderBlocks } from "./reading-order";
 import { shareSectionPrices } from "./section-prices";
 import { markSizesUsedAsNames } from "./size-names";
@@ -13,7 +13,6 @@ import {
   removeCaptionNumbers,
   removeDetachedNumbers,
   removeRunningLines,
-  removeVerticalTitles,
 } from "./stray-text";
 import { resolveSuperscripts } from "./superscripts";
 import { joinSurcharges } from "./surcharges";
@@ -24,7 +23,7 @@ import { joinWrappedLines } from "./wrapped-lines";
 export function createLines(pages: readonly TextBox[][]): TextLine[] {
   const spanPages = createSpans(pages.map(resolveSuperscripts));
   const blocks = removeCaptionNumbers(removeRunningLines(spanPages))
-    .map(removeVerticalTitles)
+    .map(removeQuantityColumns)
     .map(assignProminence)
     .map(markSizesUsedAsNames)
     .flatMap(orderBlocks)
@@ -32,8 +31,8 @@ export function createLines(pages: readonly TextBox[][]): TextLine[] {
     .map(joinSurcharges)
     .map(resolvePriceGrids)
     .map(attachOffsetPrices);
-  const lines = removeDetachedNumbers(moveLeadingPrices(splitAdjacentNames(blocks)))
-    .map(joinWrappedLines)
-    .flatMap(shareCenteredPrices);
+  const lines = removeDetachedNumbers(moveLeadingPrices(splitAdjacentNames(blocks))).flatMap(
+    joinWrappedLines,
+  );
   return shareSectionPrices(lines);
 }

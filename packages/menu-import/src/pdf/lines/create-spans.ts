@@ -1,6 +1,6 @@
 import { getRatio } from "../../collections";
 import { scanPrices, type PriceMatch } from "../../layout/scan-prices";
-import { isSizeText } from "../../layout/vocabulary";
+import { isSizeText, SURCHARGE_PREFIX } from "../../layout/vocabulary";
 import { MIN_GAP_WITH_SPACE, type TextBox } from "../text/words";
 import { normalizeText } from "./normalize-text";
 import { groupIntoLines, type Span } from "./text-lines";
@@ -16,14 +16,11 @@ interface ScannedBox {
 const MIN_WORD_GAP = 0.12;
 const MAX_WORD_GAP = 0.9;
 const MAX_GAP_BEFORE_NUMBER = 0.65;
-const MAX_NUMBERING_GAP = 3;
-const ORDINAL_NUMBER = /^\d{1,3}[a-z]?\.$/;
 const WORD = /\p{L}{3}|\p{Lo}{2}/u;
 
-function isCurrencyAndAmount(left: string, right: string): boolean {
-  return (
-    (/^\p{Sc}$/u.test(left) && /^\d/.test(right)) || (/\d$/.test(left) && /^\p{Sc}$/u.test(right))
-  );
+/** Whether `amount` follows a word such as "add", without which it would read as a price. */
+function isSurcharge(textBefore: string, amount: string): boolean {
+  return /\d/.test(amount) && SURCHARGE_PREFIX.test(textBefore.split(/[ .…]/).at(-1) ?? "");
 }
 
 function continuesBox(previous: TextBox, word: TextBox, gap: number): boolean {
@@ -31,7 +28,7 @@ function continuesBox(previous: TextBox, word: TextBox, gap: number): boolean {
   const hasSameSize = previous.fontSize === word.fontSize;
   if (hasSameFont && hasSameSize)
     return gap < MAX_GAP_BEFORE_NUMBER || (gap < MAX_WORD_GAP && !/\d/.test(word.text));
-  if (isCurrencyAndAmount(previous.text, word.text)) return gap < MAX_GAP_BEFORE_NUMBER;
+  if (isSurcharge(previous.text, word.text)) return gap < MAX_WORD_GAP;
   // A PDF editor sets retyped characters, such as part of a price, in a substitute font.
   return gap < MIN_WORD_GAP && (hasSameFont || (hasSameSize && /^[\d.,'’\p{Ll}]/u.test(word.text)));
 }
@@ -42,14 +39,7 @@ function joinWords(line: readonly TextBox[]): TextBox[] {
     const previous = boxes.at(-1);
     const gap = previous ? (word.left - previous.right) / word.fontSize : Infinity;
     const text = word.text.trimStart();
-    if (
-      previous &&
-      gap < MAX_NUMBERING_GAP &&
-      ORDINAL_NUMBER.test(previous.text) &&
-      WORD.test(text)
-    ) {
-      boxes[boxes.length - 1] = { ...word, text: `${previous.text} ${text}`, left: previous.left };
-    } else if (previous && continuesBox(previous, word, gap)) {
+    if (previous && continuesBox(previous, word, gap)) {
       const minGap = text === word.text ? MIN_WORD_GAP : MIN_GAP_WITH_SPACE;
       previous.text += gap > minGap ? ` ${text}` : text;
       previous.right = Math.max(previous.right, word.right);

@@ -1,6 +1,6 @@
 import { findMaxBy, getRatio, splitBefore } from "../../collections";
 import { isPriceQualifier, isSizeText } from "../../layout/vocabulary";
-import { takeWhile } from "../take-while";
+import { takeWhile } from "../lists";
 import {
   getLead,
   isLine,

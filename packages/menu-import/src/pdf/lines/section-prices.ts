@@ -1,8 +1,10 @@
 import { FLAGGED_PRICE } from "@cloche/domain";
-import { splitBefore } from "../../collections";
+import { cleanName } from "../../clean-text";
+import { getRatio, splitBefore } from "../../collections";
 import { scanPrices } from "../../layout/scan-prices";
 import { getSentenceScore } from "../../layout/text-shape";
-import { takeWhile } from "../take-while";
+import { PRICE_FOR_EACH, SET_MENU_TITLE } from "../../layout/vocabulary";
+import { takeWhile } from "../lists";
 import {
   getLead,
   isHeading,
@@ -14,21 +16,19 @@ import {
   type TextLine,
 } from "./text-lines";
 
-const UNIVERSAL_WORD =
-  /^\W*(?:all|any|each|alle|je|jede[rs]?|tous|toutes|tod[ao]s|cada|tutt[ei])\b/i;
-const SET_MENU_WORD = /men[uüúù]|formule|courses|prix fixe|gänge|pp\b|person/i;
 /** The number of lines below a heading in which its first product starts. */
 const MAX_INTRODUCTION_LENGTH = 3;
 
+/** A title such as "Sides, 4 each" is a heading even if it is only slightly larger than the names. */
 function startsSection(line: TextLine, next: TextLine | undefined): boolean {
-  const precedesName = !!next && next[0].prominence > 0 && next[0].fontSize < line[0].fontSize;
-  return isHeading(line[0]) || (precedesName && line.some(({ text }) => /\beach$/i.test(text)));
+  const isLarger = !!next && line[0].fontSize > next[0].fontSize;
+  return isHeading(line[0]) || (isLarger && line.some(({ text }) => /\beach$/i.test(text)));
 }
 
 /** Returns the line that states a price for a whole section: the heading, or a remark below it. */
 function findPriceLine(heading: TextLine, remark: TextLine): TextLine | undefined {
   if (isPriced(heading)) return heading;
-  const isUniversal = !isWorded(remark) || UNIVERSAL_WORD.test(remark[0].text);
+  const isUniversal = !isWorded(remark) || cleanName(remark[0].text).search(PRICE_FOR_EACH) === 0;
   return isPriced(remark) && isUniversal ? remark : undefined;
 }
 
@@ -40,8 +40,11 @@ function isName({ hasWords, text }: Span): boolean {
 function listUnpricedNames(lines: readonly TextLine[]): TextLine[] {
   const firstName = lines.slice(0, MAX_INTRODUCTION_LENGTH).map(getLead).find(isName);
   if (!firstName) return [];
+  const leads = lines.map(getLead).filter((lead) => isStyledAlike(lead, firstName));
+  // A few lines of any description look like names.
+  if (getRatio(leads, isName) <= 0.5) return [];
   const startsProduct = (line: TextLine): boolean =>
-    isStyledAlike(getLead(line), firstName) && isName(getLead(line));
+    leads.includes(getLead(line)) && isName(getLead(line));
   const products = splitBefore(lines.slice(lines.findIndex(startsProduct)), startsProduct);
   const names = products.flatMap((product) => (product.some(isPriced) ? [] : product.slice(0, 1)));
   return names.length >= Math.max(2, products.length / 2) ? names : [];
@@ -76,7 +79,7 @@ function distributePrice(section: TextLine[]): Span[][] {
   if (names.length === 0) return section;
 
   const [title, prices] = splitAtPrice(priceLine);
-  const isSetMenu = [...heading, ...priceLine].some(({ text }) => SET_MENU_WORD.test(text));
+  const isSetMenu = [...heading, ...priceLine].some(({ text }) => SET_MENU_TITLE.test(text));
   return section.map((line): Span[] => {
     if (line === priceLine) return line === heading ? title : [];
     if (!names.includes(line)) return line;

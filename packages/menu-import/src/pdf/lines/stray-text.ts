@@ -13,8 +13,6 @@ import {
 
 const MIN_CAPTION_COUNT = 3;
 const MIN_RUNNING_LINE_PAGE_COUNT = 3;
-/** More than the sizes S, M and L. */
-const MIN_TITLE_LETTER_COUNT = 4;
 /** How far a price may stand below its product's text, in multiples of the font size. */
 const MAX_PRICE_SPACING = 3.5;
 const MAX_SMALL_PRINT_SCALE = 0.85;
@@ -56,18 +54,6 @@ export function removeCaptionNumbers(pages: readonly Span[][]): Span[][] {
     [...groupBy(pages.flat(), getStyle).values()].filter(isCaptionStyle).flat(),
   );
   return pages.map((page) => page.filter((span) => !captions.has(span)));
-}
-
-/** Removes titles that are written downwards: different single letters at one left edge. */
-export function removeVerticalTitles(page: readonly Span[]): Span[] {
-  const columns = groupBy(
-    page.filter(({ text }) => /^[A-Z]$/.test(text)),
-    ({ left, fontSize }) => Math.round(left / fontSize),
-  );
-  const isTitle = (letters: readonly Span[]): boolean =>
-    new Set(letters.map(({ text }) => text)).size >= MIN_TITLE_LETTER_COUNT;
-  const titleLetters = new Set([...columns.values()].filter(isTitle).flat());
-  return page.filter((span) => !titleLetters.has(span));
 }
 
 /** Removes the allergen numbers, such as `12,18`, in small print between a name and its price. */

@@ -15,6 +15,7 @@ const MAX_LEADING = 1.6;
 const TRAILING_HYPHEN = /\S-$/;
 const TRAILING_CONNECTIVE =
   /(?:[&+]| (?:and|with|or|of|in|und|mit|oder|vom|et|avec|aux?|de|du|y|con|com|al|alla|di|met|en))$/i;
+const BRACKETED_REMARK = /^\(.*\)$/;
 const LOWERCASE_START = /^[\p{Ll}&+]/u;
 const SHORT_ENDING = /^\p{Ll}[^,]{0,20}$/u;
 
@@ -25,6 +26,7 @@ function findLastWords(line: TextLine): Span | undefined {
 function canContinue(start: Span, rest: Span): boolean {
   return (
     !start.hasPrice &&
+    !BRACKETED_REMARK.test(start.text) &&
     rest.hasWords &&
     !rest.roleHint &&
     isStyledAlike(start, rest) &&
@@ -46,18 +48,13 @@ function continuesLineAbove(block: TextBlock, index: number): boolean {
   // In body text, a second line is more likely a description than the rest of a name.
   if (start.prominence === 0 && !isUppercase(start.text + rest.text))
     return !isPriced(above) && isPriced(line) && SHORT_ENDING.test(rest.text);
-  const isPriceBetween = above.some(
-    ({ hasPrice, y }) => hasPrice && y > start.y + (rest.y - start.y) / 3,
-  );
 
   const isSibling = (other: TextLine | undefined): other is TextLine =>
     !!other && isStyledAlike(getLead(other), rest);
   const isApart = (other: TextLine | undefined, { y }: Span): boolean =>
     !isSibling(other) || Math.abs(other[0].y - y) > (rest.y - start.y) * MIN_PARAGRAPH_SPACING;
   if (isPriced(above))
-    return isSibling(after)
-      ? isApart(after, rest)
-      : isPriceBetween || LOWERCASE_START.test(rest.text);
+    return isSibling(after) ? isApart(after, rest) : LOWERCASE_START.test(rest.text);
   if (CONTINUATION.test(rest.text)) return !CONTINUATION.test(after?.[0].text ?? "");
   return isApart(before, start) && isApart(after, rest);
 }

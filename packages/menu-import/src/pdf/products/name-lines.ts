@@ -1,7 +1,5 @@
-import { splitBefore } from "../../collections";
 import { CATEGORY_WORD, CONTINUATION } from "../../layout/vocabulary";
 import { isBold, MIN_PARAGRAPH_SPACING } from "../lines/text-lines";
-import { takeWhile } from "../take-while";
 import {
   createStyleCounter,
   isAttached,
@@ -13,9 +11,6 @@ import { findNamesAbove, listTitles } from "./titles";
 
 /** A style with a smaller share of names among its lines is one of descriptions. */
 const MIN_NAME_RATIO = 0.4;
-/** Fewer lines may be translations of the name. */
-const MIN_LIST_LENGTH = 3;
-const SHORT_TITLE = /^\p{Lu}[^ ,]+(?: [^ ,]+){0,2}$/u;
 const WORDS_AFTER_AMOUNT = /(?:\p{Sc} ?\d[\d.,]*|\d[.,]\d\d(?: ?\p{Sc})?) \p{L}{3}/u;
 
 /** Whether a line is presented as a product of the same rank as `name`. */
@@ -63,19 +58,12 @@ function findUnpricedNames(
   outline: readonly OutlineLine[],
   pricedNames: ReadonlySet<OutlineLine>,
 ): OutlineLine[] {
-  const names = outline.filter((line) => pricedNames.has(line));
-  const countNames = createStyleCounter(names);
+  const countNames = createStyleCounter([...pricedNames]);
   const countLines = createStyleCounter(outline);
-  const firstPageIndex = names[0]?.lead.pageIndex ?? 0;
-  const lastPageIndex = names.at(-1)?.lead.pageIndex ?? 0;
   return outline.filter((line, index) => {
     const { lead, style } = line;
     if (line.isPriced || !lead.hasWords || lead.roleHint === "description") return false;
     if (line.sentenceScore >= 1 || CATEGORY_WORD.test(lead.text) || CONTINUATION.test(lead.text))
-      return false;
-    // A cover precedes the menu, and a key to its allergens may follow it.
-    const isEmphasized = lead.prominence > 0;
-    if (lead.pageIndex < firstPageIndex || (lead.pageIndex > lastPageIndex && !isEmphasized))
       return false;
     const next = outline[index + 1];
     const endsProduct =
@@ -85,23 +73,8 @@ function findUnpricedNames(
       next.spaceAbove > line.spaceAbove * MIN_PARAGRAPH_SPACING;
     return (
       !endsProduct &&
-      countNames(style) >= Math.max(2, countLines(style) * (isEmphasized ? 0.5 : 0.7))
+      countNames(style) >= Math.max(2, countLines(style) * (lead.prominence > 0 ? 0.5 : 0.7))
     );
-  });
-}
-
-/** Finds the lists of short lines that continue a priced name in its own style. */
-function findListedNames(
-  outline: readonly OutlineLine[],
-  pricedNames: ReadonlySet<OutlineLine>,
-): OutlineLine[] {
-  return splitBefore(outline, (line) => pricedNames.has(line)).flatMap(([name, ...linesBelow]) => {
-    if (!name?.isPriced) return [];
-    const list = takeWhile(
-      linesBelow,
-      (line) => line.style === name.style && SHORT_TITLE.test(line.lead.text),
-    );
-    return list.length >= MIN_LIST_LENGTH ? list : [];
   });
 }
 
@@ -113,5 +86,5 @@ export function findNameLines(outline: readonly OutlineLine[]): Set<OutlineLine>
   const unpricedNames = findUnpricedNames(outline, pricedNames).filter(
     (line) => !titleLines.has(line),
   );
-  return new Set([...pricedNames, ...unpricedNames, ...findListedNames(outline, pricedNames)]);
+  return new Set([...pricedNames, ...unpricedNames]);
 }

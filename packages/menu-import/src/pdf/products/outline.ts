@@ -33,8 +33,8 @@ export const MIN_EMPHASIS_DIFFERENCE = 0.5;
 // In multiples of the font size.
 const MIN_COLUMN_WIDTH = 10;
 const MAX_LINE_SPACING = 3.5;
-const PRODUCT_NUMBER = /^[A-Z]?\.?\d{1,3}[a-f]?$/;
-const BULLET_OR_LEADER = /^[-–*•· ]+|(?: ?[.…_]){2}.*/g;
+const PRODUCT_NUMBER = /^[A-Z]?\.?\d{1,3}[a-f]?(?:\.?$|\. )/;
+const BULLET_OR_LEADER = /^[-–*•· ]+| *(?:…|\.\.).*/g;
 
 function isMostlyUppercase(text: string): boolean {
   const countLetters = (otherCharacters: RegExp): number =>
@@ -45,11 +45,6 @@ function isMostlyUppercase(text: string): boolean {
 function getFontEmphasis(span: Span): number {
   const isItalic = /italic|oblique/i.test(span.fontName);
   return Math.log(span.fontSize) * 10 + (isBold(span) ? 2 : 0) - (isItalic ? 0.7 : 0);
-}
-
-/** A section, such as a wine list, may drop the cents and currency that the others have. */
-function statesPrice(spans: readonly Span[]): boolean {
-  return isPriced(spans) || (spans.length > 1 && /^\d{1,3}$/.test(spans.at(-1)?.text ?? ""));
 }
 
 function getSpaceAbove(lead: Span, above: Span | undefined): number {
@@ -75,8 +70,8 @@ function describeLine(spans: TextLine, lineAbove: readonly Span[]): OutlineLine 
     sentenceScore: getSentenceScore(title),
     isNumbered,
     startsMidSentence: !isNumbered && (/^\p{Ll}/u.test(title) || CONTINUATION.test(title)),
-    isPriced: statesPrice(spans),
-    followsPrice: statesPrice(lineAbove),
+    isPriced: isPriced(spans),
+    followsPrice: isPriced(lineAbove),
     spaceAbove: getSpaceAbove(lead, lineAbove[0]),
   };
 }

@@ -1,7 +1,7 @@
 import { createCounter, findMaxBy, splitBefore } from "../../collections";
 import { CATEGORY_WORD } from "../../layout/vocabulary";
 import type { Span, TextLine } from "../lines/text-lines";
-import { takeWhile } from "../take-while";
+import { takeWhile } from "../lists";
 import { findNameLines } from "./name-lines";
 import {
   createOutline,
@@ -26,11 +26,8 @@ function canHead(line: OutlineLine, name: OutlineLine): boolean {
   const { text, hasWords, roleHint, fontSize } = line.lead;
   if (!hasWords || roleHint || line.isPriced) return false;
   if (text.length > MAX_HEADING_LENGTH || SENTENCE_OR_ADDRESS.test(text)) return false;
-  // A watermark overlaps the line above it.
-  if (line.spaceAbove < fontSize * 0.2) return false;
-  const isTitle = line.sentenceScore < 1;
-  if (isTitle && CATEGORY_WORD.test(text) && line.spaceAbove > name.spaceAbove * 0.9) return true;
-  const minDifference = isTitle ? -MIN_EMPHASIS_DIFFERENCE : MIN_EMPHASIS_DIFFERENCE;
+  if (CATEGORY_WORD.test(text) && line.spaceAbove > name.spaceAbove * 0.9) return true;
+  const minDifference = line.sentenceScore < 1 ? -MIN_EMPHASIS_DIFFERENCE : MIN_EMPHASIS_DIFFERENCE;
   return line.style !== name.style && line.emphasis - name.emphasis > minDifference;
 }
 

@@ -1,7 +1,6 @@
 import { findPriceGroups, type PriceGroup } from "../../layout/price-groups";
 import type { Token } from "../../layout/text-run";
-import type { ParsedPrice } from "../../parsed-menu";
-import { readPrice } from "../../price-reader";
+import { estimateAmount, type ParsedPrice } from "../../parsed-menu";
 import { LABEL_SEPARATOR } from "../lines/price-grids";
 
 const MAX_OPTION_LENGTH = 40;
@@ -18,8 +17,8 @@ function findOptionLabel(tokens: readonly Token[], { first, last }: PriceGroup):
   return isLabel && endsLine && !first.startsLine ? label : undefined;
 }
 
-function getAmount({ first }: PriceGroup): number {
-  return Number(readPrice(first.price?.amountText ?? "", { fractionDigits: 2 }));
+function getAmount({ prices: [price] }: PriceGroup): number {
+  return price ? estimateAmount(price) : NaN;
 }
 
 /** Divides a column's title among the prices in one of its cells. */

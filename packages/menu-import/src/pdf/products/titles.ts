@@ -1,7 +1,7 @@
 import { createCounter } from "../../collections";
 import { CATEGORY_WORD } from "../../layout/vocabulary";
 import { getStyle } from "../lines/text-lines";
-import { takeWhile } from "../take-while";
+import { takeWhile } from "../lists";
 import {
   createStyleCounter,
   isAttached,
@@ -91,7 +91,6 @@ function listNamedLines({ line, pricedLines, headsList }: Title, usage: StyleUsa
 }
 
 function isLikelierName(inner: OutlineLine, outer: OutlineLine, usage: StyleUsage): boolean {
-  if (inner.sentenceScore >= 1 && inner.lead.prominence === 0) return false;
   return usage.isHeadingStyle(outer) || usage.countNames(inner) > usage.countNamesInFont(outer) * 3;
 }
 

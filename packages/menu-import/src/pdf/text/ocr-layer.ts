@@ -1,23 +1,23 @@
-import { getRatio } from "../../collections";
-import type { Glyph } from "./glyphs";
+import { getMedian } from "../lists";
+import type { PageDrawing } from "./trace-page";
 import type { TextBox } from "./words";
 
-/** The rest may be a stamp, a footer or a corrected price. */
-const MIN_TRANSPARENT_RATIO = 0.8;
+/** A scan may show a stamp, a footer or a corrected price as text. */
+const MAX_SHOWN_RATIO = 0.2;
 const MIN_HEADING_SCALE = 1.4;
 // In multiples of the font size.
 const WORD_GAP = 0.3;
 const MAX_WORD_GAP = 1.5;
 
-/** Whether `glyphs` are the transparent text that character recognition lays over a scan. */
-export function isOcrLayer(glyphs: readonly Glyph[]): boolean {
-  return getRatio(glyphs, (glyph) => glyph.isTransparent) >= MIN_TRANSPARENT_RATIO;
+/** Whether a page's text is recognised text, which is transparent or lies under the scanned image. */
+export function hasOcrLayer({ glyphs, coveredGlyphCount }: PageDrawing): boolean {
+  const shownGlyphs = glyphs.slice(coveredGlyphCount).filter((glyph) => !glyph.isTransparent);
+  return shownGlyphs.length <= glyphs.length * MAX_SHOWN_RATIO;
 }
 
 /** Gives the words of each phrase one font size and even gaps, which recognition only estimates. */
 export function normalizeOcrWords(words: readonly TextBox[]): TextBox[] {
-  const sizes = words.map(({ fontSize }) => fontSize).sort((a, b) => a - b);
-  const bodySize = sizes[Math.floor(sizes.length / 2)] ?? 0;
+  const bodySize = getMedian(words.map(({ fontSize }) => fontSize));
   const headingSize = bodySize * MIN_HEADING_SCALE;
   return words.map((word, index) => {
     const fontSize = word.fontSize < headingSize ? bodySize : headingSize;

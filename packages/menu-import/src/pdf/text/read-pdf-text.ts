@@ -6,9 +6,9 @@ import { memoize } from "../../collections";
 import { assertWithinLimit, MenuImportError } from "../../menu-import-error";
 import type { Matrix } from "./geometry";
 import { createGraphicsState, type Font } from "./graphics-state";
-import { isOcrLayer, normalizeOcrWords } from "./ocr-layer";
+import { hasOcrLayer, normalizeOcrWords } from "./ocr-layer";
 import { removeOverprintedWords } from "./overprinted-words";
-import { tracePage, type PageResources } from "./trace-page";
+import { tracePage, type PageDrawing, type PageResources } from "./trace-page";
 import { findVisibleGlyphs } from "./visible-glyphs";
 import { createWordLists, type TextBox } from "./words";
 
@@ -25,6 +25,9 @@ export interface PdfText {
   languageTag: string | undefined;
 }
 
+const MAX_OPERATOR_COUNT = 1_000_000;
+/** Finding a page's columns takes quadratic time. */
+const MAX_PAGE_WORD_COUNT = 5000;
 const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve("pdfjs-dist/package.json"));
 const SUBSET_PREFIX = /^[A-Z]{6}\+/;
 const DEFAULT_WIDTH_SCALE = 0.001;
@@ -37,21 +40,13 @@ function readFont(page: PDFPageProxy, id: string): Font {
   };
 }
 
-async function readPage(
-  page: PDFPageProxy,
-  resources: Omit<PageResources, "getFont">,
-): Promise<PageText[]> {
-  const { transform, width, height } = page.getViewport({ scale: 1 });
-  const operatorList = await page.getOperatorList();
-  const drawing = tracePage(
-    operatorList,
-    createGraphicsState(transform as unknown as Matrix, [0, 0, width, height]),
-    { ...resources, getFont: memoize((id) => readFont(page, id)) },
-  );
-  const isScan = isOcrLayer(drawing.glyphs);
-  return createWordLists(findVisibleGlyphs(drawing, isScan))
-    .map(removeOverprintedWords)
-    .map((words) => ({ words: isScan ? normalizeOcrWords(words) : words, isScan }));
+function readWords(drawing: PageDrawing): PageText[] {
+  const isScan = hasOcrLayer(drawing);
+  return createWordLists(findVisibleGlyphs(drawing, isScan)).map((drawnWords) => {
+    assertWithinLimit("Word count of a PDF page", drawnWords.length, MAX_PAGE_WORD_COUNT);
+    const words = removeOverprintedWords(drawnWords);
+    return { words: isScan ? normalizeOcrWords(words) : words, isScan };
+  });
 }
 
 async function readDocument(
@@ -62,9 +57,19 @@ async function readDocument(
   const layers = await pdf.getOptionalContentConfig();
   const isLayerVisible = (layer: unknown): boolean => Boolean(layers.isVisible(layer));
   const pages: PageText[] = [];
+  let operatorCount = 0;
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const page = await pdf.getPage(pageNumber);
-    pages.push(...(await readPage(page, { operatorNames, isLayerVisible })));
+    const operatorList = await page.getOperatorList();
+    operatorCount += operatorList.fnArray.length;
+    assertWithinLimit("PDF operator count", operatorCount, MAX_OPERATOR_COUNT);
+    const { transform, width, height } = page.getViewport({ scale: 1 });
+    const drawing = tracePage(
+      operatorList,
+      createGraphicsState(transform as unknown as Matrix, [0, 0, width, height]),
+      { operatorNames, isLayerVisible, getFont: memoize((id) => readFont(page, id)) },
+    );
+    pages.push(...readWords(drawing));
     page.cleanup();
   }
   const { info } = await pdf.getMetadata();
@@ -81,7 +86,7 @@ function assertComplete(bytes: Uint8Array): void {
 /** Reads the text that a viewer shows of a PDF. */
 export async function readPdfText(bytes: Uint8Array): Promise<PdfText> {
   assertComplete(bytes);
-  // This is PDF.js's build for Node. It is slow to load, so pages and CSV files do not load it.
+  // This is PDF.js's build for Node. It is slow to load, so it is imported on first use.
   const { getDocument, OPS } = await import("pdfjs-dist/legacy/build/pdf.mjs");
   const operatorNames = new Map(Object.entries(OPS).map(([name, operator]) => [operator, name]));
   const loadingTask = getDocument({

@@ -31,6 +31,8 @@ export interface PageResources {
 export interface PageDrawing {
   glyphs: Glyph[];
   shapes: Shape[];
+  /** The number of glyphs that were drawn before an image that fills the page. */
+  coveredGlyphCount: number;
 }
 
 interface Trace extends PageDrawing, PageResources {
@@ -78,7 +80,12 @@ function restoreState(trace: Trace): void {
 function applyMatrix(trace: Trace, matrix: Matrix): void {
   trace.state.matrix = multiplyMatrices(trace.state.matrix, matrix);
   // Undecoded images are absent from the operator list, but any image fills this unit square.
-  addShape(trace, transformBounds(UNIT_SQUARE, trace.state.matrix), null);
+  const imageBounds = transformBounds(UNIT_SQUARE, trace.state.matrix);
+  addShape(trace, imageBounds, null);
+  const fillsPage = trace.initialState.clipBounds.every(
+    (edge, index) => Math.abs(edge - (imageBounds[index] ?? 0)) < MIN_SHAPE_SIZE,
+  );
+  if (fillsPage) trace.coveredGlyphCount = trace.glyphs.length;
 }
 
 function clipToBounds({ state }: Trace, bounds: Bounds): void {
@@ -210,6 +217,7 @@ export function tracePage(
     ...resources,
     glyphs: [],
     shapes: [],
+    coveredGlyphCount: 0,
     initialState,
     state: { ...initialState },
     savedStates: [],

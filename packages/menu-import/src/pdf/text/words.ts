@@ -1,4 +1,5 @@
 import { groupBy } from "../../collections";
+import { getMedian } from "../lists";
 import { CENTER_HEIGHT, type Glyph } from "./glyphs";
 
 /** A piece of text on a page, in points. `y` is the baseline and grows downwards. */
@@ -90,8 +91,8 @@ function getLetterSpacing(phrase: readonly TextBox[]): number {
     const next = phrase[index + 1];
     if (next && !next.text.startsWith(" ")) gaps.push(getGap(letter, next));
   });
-  const wideGaps = gaps.filter((gap) => gap > MIN_GAP_WITH_SPACE).sort((a, b) => a - b);
-  const medianGap = wideGaps[Math.floor(wideGaps.length / 2)] ?? 0;
+  const wideGaps = gaps.filter((gap) => gap > MIN_GAP_WITH_SPACE);
+  const medianGap = getMedian(wideGaps);
   // Digits or a few letters that stand far apart are the cells of a table.
   const isText =
     phrase.length >= MIN_LETTER_SPACED_LENGTH && phrase.some(({ text }) => /\D/.test(text));
