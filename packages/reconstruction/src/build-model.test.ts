@@ -70,6 +70,11 @@ describe("the model of a cake on a plate", () => {
     expect(blueness).toBeLessThan(40);
   });
 
+  it("leaves no part of its texture black", async () => {
+    const { channels } = await sharp(textureJpeg).stats();
+    expect(channels[0]!.min).toBeGreaterThan(40);
+  });
+
   it("has a poster of the dish on a transparent background", async () => {
     const alphas = await sharp(model.poster).extractChannel("alpha").raw().toBuffer();
     expect(alphas[0]).toBe(0);

@@ -55,7 +55,7 @@ export function bakeRows({ mesh, plan, texture, coverage, firstRow, rowCount }: 
       normal: getVector(normals, fragment),
     };
     const color = paintSurfel(surfel);
-    const correction = sampleColorField(plan.correction, surfel);
+    const correction = sampleColorField(plan.correction, surfel).color;
     const pixel = firstRow * texture.width + fragment;
     for (let channel = 0; channel < 3; channel++)
       levels[3 * pixel + channel] = color[channel]! + correction[channel]!;

@@ -1,6 +1,6 @@
 import type { Vector3 } from "../geometry/vector";
 import { blurAxis } from "../grid/blur-grid";
-import { clamp } from "../grid/sample-grid";
+import { clamp, smoothStep } from "../grid/sample-grid";
 import { getBounds } from "../mesh/triangle-mesh";
 import type { Paint } from "./blend-photos";
 import { liftSurfel, type Surfel } from "./surfel";
@@ -17,6 +17,7 @@ const CELL_SIZE_WIDTHS = 0.03;
 const CHANNEL_COUNT = 4;
 /** Each wider blur shows only where the narrower ones have almost no paint. */
 const WIDER_BLUR_WEIGHT = 0.002;
+const NEAR_PAINT_SUMS = [0.002, 0.02] as const;
 
 function getCoordinate({ origin, size }: ColorField, point: Vector3, axis: 0 | 1 | 2): number {
   return clamp((point[axis] - origin[axis]) / CELL_SIZE_WIDTHS, 0, size[axis] - 2);
@@ -64,7 +65,8 @@ export function createColorField(
   return field;
 }
 
-export function sampleColorField(field: ColorField, surfel: Surfel): Vector3 {
+/** The opacity is 0 where only the wider blurs reach. */
+export function sampleColorField(field: ColorField, surfel: Surfel): Paint {
   const point = liftSurfel(surfel);
   const x = getCoordinate(field, point, 0);
   const y = getCoordinate(field, point, 1);
@@ -85,5 +87,8 @@ export function sampleColorField(field: ColorField, surfel: Surfel): Vector3 {
     opacity += weight * field.cells[offset + 3]!;
   }
   const scale = opacity > 0 ? 1 / opacity : 0;
-  return [scale * red, scale * green, scale * blue];
+  return {
+    color: [scale * red, scale * green, scale * blue],
+    opacity: smoothStep(NEAR_PAINT_SUMS[0], NEAR_PAINT_SUMS[1], opacity),
+  };
 }

@@ -55,8 +55,10 @@ export function createPainter(
     const photoPaint = blendPhotos(projectors, surfel, mode);
     if (photoPaint.quality === 1) return photoPaint.color;
     const patchPaint = blendPatches(surfel);
-    const base = applyPaint(photoPaint, sampleColorField(background, surfel));
+    const backgroundPaint = sampleColorField(background, surfel);
+    const base = applyPaint(photoPaint, backgroundPaint.color);
     const intrusion =
+      backgroundPaint.opacity *
       (1 - photoPaint.opacity) *
       smoothStep(LEVEL_NORMAL_Y[0], LEVEL_NORMAL_Y[1], surfel.normal[1]) *
       getMismatch(patchPaint.color, base);

@@ -27,9 +27,10 @@ const SILHOUETTE_FADE_PX = 6;
 const OCCLUSION_MARGIN_PX = 2.5;
 const OCCLUSION_FADE_PX = 10;
 const MIN_OCCLUSION_TRUST = 0.01;
-// From the side, leaves that stick out of tall food are not in the mesh, and would be painted on
-// the plate far behind them.
-const FRINGE_OFFSETS_PX = [-32, -16, 16, 32];
+// Leaves and edges that stick out of tall food are not in the mesh, and would be painted on the
+// plate far behind them.
+const SIDE_FRINGE_OFFSETS_PX = [-32, -16, 16, 32];
+const TOP_FRINGE_OFFSETS_PX = [-18, 18];
 const FRINGE_DEPTH_WIDTHS = 0.2;
 const MAX_SIDE_VIEW_SINE = 0.82;
 const MIN_FACING_COSINE = 0.1;
@@ -64,7 +65,10 @@ export function createProjector({
   view,
 }: { mesh: TriangleMesh } & Pick<Projector, "photo" | "view">): Projector {
   const { depth } = rasterizeMesh(mesh, view.camera);
-  const fringeOffsets = -view.camera.forward[1] < MAX_SIDE_VIEW_SINE ? FRINGE_OFFSETS_PX : [];
+  const fringeOffsets =
+    -view.camera.forward[1] < MAX_SIDE_VIEW_SINE
+      ? SIDE_FRINGE_OFFSETS_PX
+      : TOP_FRINGE_OFFSETS_PX.flatMap((offset) => [offset, offset * depth.width]);
   const trust = computeSignedDistance(findContinuousPixels(depth, fringeOffsets));
   for (let pixel = 0; pixel < trust.data.length; pixel++) {
     trust.data[pixel] =
