@@ -105,6 +105,19 @@ test("places the cameras above a plain table, at the given width", async () => {
   expect(getPositionError({ ...calibration, dishWidthM: 0.315 })).toBeLessThan(0.03);
 });
 
+test("scales by the plate when all three masks lack it", async () => {
+  const calibration = await calibrateCapture({ photos }, (image, pass) =>
+    pass <= TOP ? selectChannels(image, [FOOD_CHANNEL]) : selectDish(image),
+  );
+  expect(getPositionError(calibration)).toBeLessThan(0.03);
+});
+
+test("follows a plate that was turned on the table after the front photo", async () => {
+  const front = await renderPhoto(cameras[FRONT], "turned");
+  const calibration = await calibrateCapture({ photos: [front, photos[1], photos[2]] }, selectDish);
+  expect(getPositionError(calibration)).toBeLessThan(0.03);
+});
+
 test("refuses the same photo twice", async () => {
   await expect(
     calibrateCapture({ photos: [photos[0], photos[1], photos[0]] }, selectDish),

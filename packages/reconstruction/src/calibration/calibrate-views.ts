@@ -15,7 +15,7 @@ import { mapPhotos, TOP, type Calibration, type PerPhoto } from "./calibration";
 import { checkDishFound, checkPhotosDiffer } from "./check-photos";
 import { decodePhoto } from "./decode-photo";
 import { readFocalLength } from "./read-focal-length";
-import type { WorkingPhoto } from "./reconcile-masks";
+import type { WorkingPhoto } from "./capture-estimate";
 import { solveCapture } from "./solve-capture";
 
 const CENTIMETRES_PER_METRE = 100;

@@ -16,7 +16,7 @@ import {
   checkSameDish,
   checkViewpointsDiffer,
 } from "./check-estimate";
-import type { CaptureEstimate } from "./reconcile-masks";
+import type { CaptureEstimate } from "./capture-estimate";
 
 const SIZE_PX = 500;
 
@@ -129,4 +129,15 @@ test("refuses cameras that rule out most of a mask", () => {
       checkMasksSupported([soup, soup, soup], [soup, soup, trimmed]);
     }),
   ).toBe("cameras_not_recovered");
+});
+
+test("accepts trimming a large protrusion off the top mask", () => {
+  const trimmed = createDiscPhoto(RED, 100);
+  const data = trimmed.mask.data.slice().fill(1, 220 * SIZE_PX, 280 * SIZE_PX);
+  const striped = { ...trimmed, mask: { ...trimmed.mask, data } };
+  expect(
+    getErrorCode(() => {
+      checkMasksSupported([soup, soup, striped], [soup, soup, trimmed]);
+    }),
+  ).toBeNull();
 });

@@ -6,7 +6,7 @@ import { ReconstructionError } from "../reconstruction-error";
 import { countBorderPixels, countMaskPixels, measureSolidity } from "../segmentation/measure-mask";
 import { FRONT, OBLIQUE, TOP, type PerPhoto, type SegmentedPhoto } from "./calibration";
 import { getColorSimilarity } from "./compare-colors";
-import type { CaptureEstimate } from "./reconcile-masks";
+import type { CaptureEstimate } from "./capture-estimate";
 
 /** In dish widths. A plate that touches the frame along this length has lost 1% of its width. */
 const MAX_BORDER_CONTACT = 0.2;
@@ -20,8 +20,9 @@ const MAX_SMOOTH_DISH_FEATURE_COUNT = 60;
 const MAX_PLAIN_TABLE_TRACK_COUNT = 150;
 /** In dish widths. */
 const MAX_SILHOUETTE_ERROR = 0.04;
-/** How much of each mask must remain after trimming. Clutter overlaps most in the front photo. */
-const MIN_SUPPORTED_FRACTIONS: PerPhoto<number> = [0.4, 0.8, 0.85];
+// How much of each mask must remain after trimming. Clutter overlaps most in the front photo.
+const MIN_CLUTTERED_FRACTION = 0.4;
+const MIN_SUPPORTED_FRACTIONS: PerPhoto<number> = [MIN_CLUTTERED_FRACTION, 0.8, 0.85];
 /** Trimming that makes a mask this much more convex removed clutter, not a part of the vessel. */
 const MIN_SOLIDITY_GAIN = 0.03;
 
@@ -112,7 +113,7 @@ export function checkMasksSupported(
     const trimmedMask = trimmedPhotos[index]!.mask;
     const fraction = countMaskPixels(trimmedMask) / countMaskPixels(mask);
     const hadProtrusion = measureSolidity(trimmedMask) - measureSolidity(mask) > MIN_SOLIDITY_GAIN;
-    if (fraction < MIN_SUPPORTED_FRACTIONS[hadProtrusion ? FRONT : index]!) {
+    if (fraction < (hadProtrusion ? MIN_CLUTTERED_FRACTION : MIN_SUPPORTED_FRACTIONS[index]!)) {
       throw new ReconstructionError(
         "cameras_not_recovered",
         `The other photos support ${fraction.toFixed(2)} of mask ${index}`,

@@ -7,19 +7,17 @@ import { isTableMatched, isTargetMatched, TARGET_INDICES } from "../cameras/scen
 import { countMaskPixels } from "../segmentation/measure-mask";
 import type { Segmenter } from "../segmentation/segmenter";
 import type { TaskPool } from "../workers/task-pool";
+import { addMissingVessels } from "./add-missing-vessels";
 import { mapPhotos, type PerPhoto } from "./calibration";
+import type { CaptureEstimate, WorkingPhoto } from "./capture-estimate";
 import {
   checkEstimate,
   checkMasksSupported,
   checkSameDish,
   checkViewpointsDiffer,
 } from "./check-estimate";
-import {
-  addMissingVessels,
-  removeOverlappingClutter,
-  type CaptureEstimate,
-  type WorkingPhoto,
-} from "./reconcile-masks";
+import { removeOverlappingClutter } from "./remove-overlapping-clutter";
+import { repairRoundVessel } from "./repair-round-vessel";
 
 /** Clutter disturbs the first cameras, so the masks are trimmed again with the corrected ones. */
 const TRIMMING_ROUND_COUNT = 2;
@@ -37,7 +35,10 @@ function canRefineEstimate(previous: CaptureEstimate, photos: PerPhoto<WorkingPh
   );
 }
 
-/** Estimates the cameras, corrects the masks with them, and checks the result. */
+/**
+ * Estimates the cameras and checks the result. The network segments each photo alone; once the
+ * cameras are known, the masks correct each other.
+ */
 export async function solveCapture(
   segmentedPhotos: PerPhoto<WorkingPhoto>,
   readings: PerPhoto<CapturePhoto>,
@@ -65,16 +66,18 @@ export async function solveCapture(
   const initial = await estimateCapture(segmentedPhotos);
   checkViewpointsDiffer(initial);
 
-  const completedPhotos = await addMissingVessels(initial, segmenter, pool);
-  const completed =
-    completedPhotos === null ? initial : await estimateCapture(completedPhotos, initial);
-  checkSameDish(completed);
+  const platedPhotos = await addMissingVessels(initial, segmenter, pool);
+  const plated = platedPhotos === null ? initial : await estimateCapture(platedPhotos, initial);
+  checkSameDish(plated);
 
-  let trimmed = completed;
+  const repairedPhotos = await repairRoundVessel(plated, pool);
+  const repaired = repairedPhotos === null ? plated : await estimateCapture(repairedPhotos, plated);
+
+  let trimmed = repaired;
   for (let round = 0; round < TRIMMING_ROUND_COUNT; round++) {
-    const photos = await removeOverlappingClutter({ ...trimmed, photos: completed.photos }, pool);
+    const photos = await removeOverlappingClutter({ ...trimmed, photos: repaired.photos }, pool);
     if (photos === null) break;
-    checkMasksSupported(completed.photos, photos);
+    checkMasksSupported(repaired.photos, photos);
     trimmed = await estimateCapture(photos, trimmed);
   }
   checkEstimate(trimmed);

@@ -20,11 +20,11 @@ import { orbitCamera } from "./transform-camera";
 // constrains cameras that have few matches. Lengths are in dish widths.
 
 /** About half the thickness of a rim. */
-const RIM_SIGMA = 0.006;
+export const RIM_SIGMA = 0.006;
 /** The errors of a rim's points are correlated, so together they count as a few measurements. */
 const RIM_WEIGHT = 0.3;
 /** A rim point further inside an outline than this is hidden or in front of the vessel's wall. */
-const CONTACT_DISTANCE = 0.012;
+export const CONTACT_DISTANCE = 0.012;
 /** The fraction of a rim that lies on the oblique outline. Food without a vessel has less. */
 const MIN_RIM_SUPPORT = 0.5;
 /** Some tilted plane passes near the outline of any thick object, so a free tilt needs more. */

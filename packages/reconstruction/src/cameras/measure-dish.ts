@@ -1,6 +1,7 @@
 import { greatest, least, max, min, range } from "d3-array";
 import { FRONT, OBLIQUE, TOP, type PerPhoto, type PhotoIndex } from "../calibration/calibration";
 import { getRayDirection, projectPoint, unprojectPixel, type Camera } from "../geometry/camera";
+import { sampleCircle } from "../geometry/circle";
 import type { Vector2, Vector3 } from "../geometry/vector";
 import type { CameraPrior } from "./camera-prior";
 import { findRimHeight, getOutlineDistance } from "./fit-rim";
@@ -13,9 +14,8 @@ const RIM_ATTRACTION = 0.05;
 /** How far below the visual hull's front edge the foot of a bowl can reach. */
 const MAX_FOOT_HEIGHT = 0.16;
 const OUTLINE_TOLERANCE = 0.02;
-const BASE_RADII = range(0, 1, FINE_SPACING);
+const BASE_RADII = range(0.3, 0.7, FINE_SPACING);
 const BASE_HEIGHTS = range(0, MAX_FOOT_HEIGHT, FINE_SPACING);
-const BASE_ANGLES_RAD = range(0, 2 * Math.PI, Math.PI / 12);
 /** The outlines that bound each photo's rays. Oblique rays are needed before the front is known. */
 const BOUNDING_PHOTOS: PerPhoto<PhotoIndex[]> = [[OBLIQUE, TOP], [TOP], [FRONT, OBLIQUE]];
 
@@ -80,20 +80,15 @@ export function locateTopOutline(
 export function measureBaseDiameter(
   priors: PerPhoto<CameraPrior>,
   cameras: PerPhoto<Camera>,
-  [centerX, centerZ]: Vector2,
+  center: Vector2,
   tableHeight: number,
 ): number {
   const isInOutlines = (radius: number, height: number): boolean =>
-    BASE_ANGLES_RAD.every((angle) => {
-      const point: Vector3 = [
-        centerX + radius * Math.cos(angle),
-        tableHeight + height,
-        centerZ + radius * Math.sin(angle),
-      ];
-      return priors.every(
+    sampleCircle({ center, radius, height: tableHeight + height }).every((point) =>
+      priors.every(
         ({ outline }, index) => getOutlineDistance(cameras[index]!, outline, point) <= 0,
-      );
-    });
+      ),
+    );
   const radius = BASE_RADII.findLast((candidate) =>
     BASE_HEIGHTS.some((height) => isInOutlines(candidate, height)),
   );

@@ -2,21 +2,10 @@ import { expect, test } from "vitest";
 import { isInsideMask } from "../image/raster";
 import { extractDishMask } from "./extract-dish-mask";
 import { countMaskPixels } from "./measure-mask";
+import { paintDiscs, PLATE, type Disc } from "./test/paint-discs";
 
-const SIZE_PX = 600;
-
-type Disc = [x: number, y: number, radius: number, matte: number];
-const PLATE: Disc = [300, 300, 150, 255];
-
-/** Later discs cover earlier ones. */
 function extractFromDiscs(discs: Disc[], isTopView = false) {
-  const data = new Uint8Array(SIZE_PX ** 2).map(
-    (_, pixel) =>
-      discs.findLast(
-        ([x, y, radius]) => ((pixel % SIZE_PX) - x) ** 2 + (pixel / SIZE_PX - y) ** 2 < radius ** 2,
-      )?.[3] ?? 0,
-  );
-  return extractDishMask({ matte: { width: SIZE_PX, height: SIZE_PX, data }, isTopView });
+  return extractDishMask({ matte: paintDiscs(discs), isTopView });
 }
 
 test("returns an empty mask for an empty matte", () => {
@@ -44,7 +33,11 @@ test("fills a hole of which the network is unsure", () => {
 });
 
 test("keeps a small, definite opening such as a handle's", () => {
-  expect(isInsideMask(extractFromDiscs([PLATE, [410, 300, 20, 0]]), 410, 300)).toBe(false);
+  expect(isInsideMask(extractFromDiscs([PLATE, [420, 300, 20, 0]]), 420, 300)).toBe(false);
+});
+
+test("fills a definite hole in the middle of the dish", () => {
+  expect(isInsideMask(extractFromDiscs([PLATE, [300, 300, 20, 0]]), 300, 300)).toBe(true);
 });
 
 test("includes a faint part that completes the plate", () => {

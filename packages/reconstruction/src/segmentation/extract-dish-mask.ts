@@ -14,11 +14,10 @@ import type { Matte } from "./segmenter";
 
 // Matte values are from 0 to 255.
 const FOREGROUND_THRESHOLD = 128;
+export const FAINT_THRESHOLD = 16;
 /** The network is often unsure of part of a plate. A lower threshold can complete it. */
-const LOW_THRESHOLDS = [48, 16];
+const LOW_THRESHOLDS = [48, FAINT_THRESHOLD];
 const MIN_SOLIDITY_GAIN = 0.004;
-/** Of a certain matte, the lowest threshold adds only a soft edge. */
-const MAX_CERTAIN_AREA_RATIO = 1.05;
 // A hole is real, as in a cup's handle, only if it is small, definite and near the outline.
 const MAX_OPENING_AREA_FRACTION = 0.03;
 const MAX_OPENING_MATTE = 20;
@@ -38,14 +37,6 @@ export function thresholdMatte(
   for (let pixel = 0; pixel < data.length; pixel++)
     mask.data[pixel] = data[pixel]! >= threshold ? 1 : 0;
   return mask;
-}
-
-/** Whether the network was unsure of a large area, which is often a part of the plate. */
-export function isMatteUncertain(matte: Matte): boolean {
-  const area = countMaskPixels(thresholdMatte(matte));
-  return (
-    countMaskPixels(thresholdMatte(matte, LOW_THRESHOLDS.at(-1))) > MAX_CERTAIN_AREA_RATIO * area
-  );
 }
 
 function measureLargestSolidity(matte: Matte, threshold: number): number {

@@ -37,7 +37,8 @@ function mergeMattes(foodMatte: Matte, vesselMatte: Matte): Matte {
     sampleCells(vesselDepths, food, pixel) > -PAINT_DISTANCE_CELLS - 3;
   const data = vesselMatte.data.map((value, pixel) => {
     if (food.data[pixel] === 1) return 255;
-    return value > 0 && isPainted(pixel) && !isBesideVessel(pixel) ? 0 : value;
+    const foodValue = foodMatte.data[pixel]!;
+    return value > foodValue && (!isPainted(pixel) || isBesideVessel(pixel)) ? value : foodValue;
   });
   return replaceData(vesselMatte, data);
 }

@@ -1,15 +1,15 @@
-import { greatest, mean, range } from "d3-array";
+import { greatest, mean } from "d3-array";
 import { intersectLevelPlane } from "../geometry/camera";
+import { sampleCircle, type Circle } from "../geometry/circle";
 import { addScaledVector, type Vector3 } from "../geometry/vector";
 import { listOutline } from "../grid/list-outline";
 import { smoothStep } from "../grid/sample-grid";
 import type { FramedView } from "../stereo/frame-view";
-import { createFreeFootprint, type Circle, type Footprint } from "./footprint";
+import { createFreeFootprint, type Footprint } from "./footprint";
 import { maximizeScore } from "./maximize-score";
 import { getHullDistance, getSilhouetteDistance, getTopView, listHeights } from "./visual-hull";
 
 const OUTLINE_POINT_COUNT = 120;
-const CIRCLE_ANGLES_RAD = range(0, 2 * Math.PI - 1e-6, Math.PI / 32);
 /** A circle is fitted with the loose tolerance first. */
 const LOOSE_TOLERANCE_WIDTHS = 0.02;
 const CONTACT_TOLERANCE_WIDTHS = 0.008;
@@ -74,14 +74,6 @@ function getMeanRadius({ outline }: Footprint): number {
   return mean(outline, ({ position }) => Math.hypot(...position)) ?? 0.5;
 }
 
-function listCirclePoints({ center, radius, height }: Circle): Vector3[] {
-  return CIRCLE_ANGLES_RAD.map((angle) => [
-    center[0] + radius * Math.cos(angle),
-    height,
-    center[1] + radius * Math.sin(angle),
-  ]);
-}
-
 /** Maximises `scoreContact` over the parameters of `createCircle`, from each of `starts`. */
 function fitCircle(
   views: FramedView[],
@@ -92,7 +84,7 @@ function fitCircle(
     let optimum = { parameters: start, score: 0 };
     for (const tolerance of [LOOSE_TOLERANCE_WIDTHS, CONTACT_TOLERANCE_WIDTHS]) {
       const getScore = (parameters: number[]): number =>
-        scoreContact(views, listCirclePoints(createCircle(parameters)), tolerance);
+        scoreContact(views, sampleCircle(createCircle(parameters)), tolerance);
       optimum = maximizeScore(getScore, optimum.parameters, tolerance, tolerance / 10);
     }
     return optimum;

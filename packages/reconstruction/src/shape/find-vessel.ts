@@ -20,13 +20,14 @@ const ROUNDNESS_TOLERANCE_WIDTHS = 0.01;
 const MIN_ROUND_FRACTION = 0.7;
 /** A rim is all of the top photo's outline (1), and its far half is on each other outline (0.5). */
 const MIN_RIM_CONTACT = 1.6;
+/** Less is enough for an outline that is round, or that lies on the table as a board does. */
+const MIN_LIKELY_RIM_CONTACT = 1.45;
+const MAX_BOARD_HEIGHT_WIDTHS = 0.04;
 // Above a rim the hull narrows at once. Above the widest part of a bun or a fruit it narrows
 // slowly.
 const RIM_INSET_WIDTHS = 0.015;
 const RIM_PROBE_HEIGHT_WIDTHS = 0.04;
 const MIN_RIM_NARROWING_WIDTHS = 0.045;
-/** A circle this low is a rim even under food that is as wide, as a cake is on its board. */
-const MAX_BOARD_HEIGHT_WIDTHS = 0.08;
 
 function fitVesselBody(views: FramedView[], footprint: Footprint): Body {
   const wallInsets = fitBody(views, footprint, WALL_INSIDE_FRACTION).wallInsets.map(
@@ -80,9 +81,13 @@ export function findVessel(views: FramedView[]): Body | null {
   const hiddenRim = findHiddenRim(views, freeRim);
   if (hiddenRim) return fitVesselBody(views, createRoundFootprint(hiddenRim));
   const roundBody = fitVesselBody(views, createRoundFootprint(findRimCircle(views, freeRim)));
+  const contact = measureContact(views, freeRim);
   if (measureOutlineFit(views, roundBody) >= MIN_ROUND_FRACTION) {
-    const isBoard = roundBody.footprint.height < MAX_BOARD_HEIGHT_WIDTHS;
-    return isBoard || measureNarrowing(roundBody) >= MIN_RIM_NARROWING_WIDTHS ? roundBody : null;
+    const hasRim =
+      contact >= MIN_LIKELY_RIM_CONTACT || measureNarrowing(roundBody) >= MIN_RIM_NARROWING_WIDTHS;
+    return hasRim ? roundBody : null;
   }
-  return measureContact(views, freeRim) >= MIN_RIM_CONTACT ? fitVesselBody(views, freeRim) : null;
+  const minContact =
+    freeRim.height < MAX_BOARD_HEIGHT_WIDTHS ? MIN_LIKELY_RIM_CONTACT : MIN_RIM_CONTACT;
+  return contact >= minContact ? fitVesselBody(views, freeRim) : null;
 }

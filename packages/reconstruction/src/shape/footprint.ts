@@ -1,4 +1,5 @@
 import { maxIndex } from "d3-array";
+import type { Circle } from "../geometry/circle";
 import type { Vector2 } from "../geometry/vector";
 import { blurImage } from "../grid/blur-grid";
 import { listOutline, type OutlinePoint } from "../grid/list-outline";
@@ -18,12 +19,6 @@ export interface Footprint {
   maxInset: number;
   /** The point with that inset, in world X and Z. */
   center: Vector2;
-}
-
-export interface Circle {
-  center: Vector2;
-  radius: number;
-  height: number;
 }
 
 const OUTLINE_POINT_COUNT = 64;

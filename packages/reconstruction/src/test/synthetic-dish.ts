@@ -59,11 +59,25 @@ function createBowl(soupLevel: number): SyntheticDish {
   };
 }
 
-export const CAKE_ON_PLATE: SyntheticDish = {
-  field: (point) => Math.max(getPlateDistance(point), getCakeDistance(point)),
-  getColor: (point) =>
-    getCakeDistance(point) > getPlateDistance(point) ? getCrumbColor(point) : PORCELAIN,
-};
+function placeOnPlate(cake: DistanceField): SyntheticDish {
+  return {
+    field: (point) => Math.max(getPlateDistance(point), cake(point)),
+    getColor: (point) => (cake(point) > getPlateDistance(point) ? getCrumbColor(point) : PORCELAIN),
+  };
+}
+
+function createRoundCake(bottomRadius: number, topRadius: number, height: number): SyntheticDish {
+  return placeOnPlate(([x, y, z]) =>
+    Math.min(
+      bottomRadius + ((topRadius - bottomRadius) * y) / height - getLength(x, z),
+      height - y,
+    ),
+  );
+}
+
+export const CAKE_ON_PLATE = placeOnPlate(getCakeDistance);
+export const TALL_CAKE = createRoundCake(0.42, 0.42, 0.5);
+export const TAPERED_CAKE = createRoundCake(0.49, 0.3, 0.4);
 export const EMPTY_BOWL = createBowl(0);
 export const SMOOTH_SOUP = createBowl(SOUP_LEVEL);
 export const BALL: SyntheticDish = {

@@ -1,6 +1,7 @@
 // The tasks of the worker pool. Each takes one structured-cloneable argument.
 export { fitDishMotion } from "../cameras/dish-motion";
 export { estimatePair } from "../cameras/estimate-pair";
+export { fitRoundRim } from "../cameras/fit-round-rim";
 export { mergePairs } from "../cameras/merge-pairs";
 export { refineScene } from "../cameras/refine-scene";
 export { searchFrontTurn } from "../cameras/search-front-turn";
@@ -17,7 +18,9 @@ export { renderShadow } from "../render/render-shadow";
 export { shadeRows } from "../render/shade-rows";
 export { extractDishMask } from "../segmentation/extract-dish-mask";
 export { extractVesselMask } from "../segmentation/extract-vessel-mask";
+export { extractFaintMask } from "../segmentation/faint-matte";
 export { inpaintForeground } from "../segmentation/inpaint-foreground";
+export { repairRoundMask } from "../segmentation/repair-round-mask";
 export { trimMask } from "../segmentation/trim-mask";
 export { buildShape } from "../shape/build-shape";
 export { findVessel } from "../shape/find-vessel";

@@ -1,3 +1,4 @@
+import { vec3 } from "gl-matrix";
 import { FOOD_RADIUS, TABLE_HEIGHT } from "../../cameras/test/plate-scene";
 import { createNoiseTexture } from "../../features/test/noise-texture";
 import {
@@ -22,6 +23,7 @@ export const FOOD_CHANNEL = 0;
 export const PLATE_CHANNEL = 1;
 const TABLE_CHANNEL = 2;
 
+const TABLE_TURN_RAD = 0.5;
 const TEXTURE_SIZE_PX = 600;
 const TEXELS_PER_UNIT = 160;
 const texture = createNoiseTexture(TEXTURE_SIZE_PX, 0.3);
@@ -46,7 +48,7 @@ function traceRay(
 /** Renders the plate scene as a PNG. A plain table shows only the plate's shadow. */
 export function renderPhoto(
   fullCamera: Camera,
-  table: "textured" | "plain" = "textured",
+  table: "textured" | "turned" | "plain" = "textured",
 ): Promise<Buffer> {
   const camera = resizeCamera(fullCamera, 480, 640);
   const image = createRgbImage(camera.width, camera.height);
@@ -56,7 +58,8 @@ export function renderPhoto(
       (pixel % camera.width) + 0.5,
       Math.floor(pixel / camera.width) + 0.5,
     );
-    const [x, , z] = point ?? [0, 0, -10];
+    const turnRad = channel === TABLE_CHANNEL && table === "turned" ? TABLE_TURN_RAD : 0;
+    const [x, , z] = vec3.rotateY([0, 0, 0], point ?? [0, 0, -10], [0, 0, 0], turnRad) as Vector3;
     const value =
       channel === TABLE_CHANNEL && table === "plain"
         ? 1200 * (Math.hypot(x, z - 0.25) - 0.4)
