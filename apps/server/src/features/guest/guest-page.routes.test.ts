@@ -4,10 +4,12 @@ import { menuApi, tableApi } from "@cloche/domain";
 import { eq } from "drizzle-orm";
 import pg from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { runTransaction } from "../../infrastructure/database";
 import { ITEMS_PER_SLICE } from "../../infrastructure/iterate-slices";
 import { refuseConnections } from "../../test/refuse-connections";
 import { setUpServer } from "../../test/set-up-server";
 import { insertProducts } from "../products/products.repository";
+import { products } from "../products/products.table";
 import { writeVenue } from "../venues/venue-scope";
 import { updateVenueRow } from "../venues/venues.service";
 import { venues } from "../venues/venues.table";
@@ -212,6 +214,28 @@ describe("cache", () => {
     expect(await getContent(url)).toContain("Happy hour");
     server.clock.setTime(endsAt);
     expect(await getContent(url)).not.toContain("Happy hour");
+  });
+
+  test("a revision that a failover lost and a later write reuses gets its own page", async () => {
+    const { venue, product, url } = await createPublishedVenue();
+    const { revision } = await venue.getVenue();
+    async function renameAtRevision(name, newRevision) {
+      await runTransaction(server.services.database, async (transaction) => {
+        await transaction
+          .update(products)
+          .set({ names: { en: name } })
+          .where(eq(products.id, product.id));
+        await transaction
+          .update(venues)
+          .set({ revision: newRevision })
+          .where(eq(venues.id, venue.id));
+      });
+    }
+    await getPage(url);
+    await renameAtRevision("Gnocchi", revision - 1);
+    await expect.poll(() => getContent(url)).toContain("Gnocchi");
+    await renameAtRevision("Polenta", revision);
+    await expect.poll(() => getContent(url)).toContain("Polenta");
   });
 
   test("a poll gets 304 after a write that does not change the page", async () => {

@@ -14,6 +14,7 @@ import { createEtag } from "./guest-headers";
 import type { GuestRequest } from "./guest-request";
 import { type PageSelection, selectLanguage, selectPage } from "./page-selection.service";
 import type { PublishedVenueCache } from "./published-venue.cache";
+import type { PublishedVenue } from "./published-venue.repository";
 import { createServingPeriod, isInPeriod } from "./serving-period";
 
 /** The size of the page cache, relative to `menuCacheBytes`. */
@@ -104,7 +105,7 @@ export class GuestPageService {
         published.period = createServingPeriod(snapshots, now, venue.timeZone);
       }
       const selection = selectPage(published, request);
-      if (!selection) return await this.#getNoticePage(request, 200, "unavailable", venue);
+      if (!selection) return await this.#getNoticePage(request, 200, "unavailable", published);
       return await this.#getCachedPage(request, selection.cacheKey, 200, () =>
         renderMenuPage(selection, venue, now),
       );
@@ -118,10 +119,10 @@ export class GuestPageService {
     request: GuestRequest,
     status: number,
     reason: NoticePageOptions["reason"],
-    venue?: Venue,
+    { loadId, venue }: Partial<PublishedVenue> = {},
   ): Promise<GuestPage> {
     const language = selectLanguage(request, venue ? [venue.defaultLang] : []);
-    const cacheKey = [reason, venue?.id, venue?.revision, language].join();
+    const cacheKey = [reason, loadId, language].join();
     const now = this.#services.clock.now();
     return this.#getCachedPage(request, cacheKey, status, () =>
       renderNoticePage({ reason, venue, language, now, assets: ASSET_URLS }),

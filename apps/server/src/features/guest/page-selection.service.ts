@@ -40,7 +40,7 @@ export function selectLanguage(request: LanguageRequest, menuLanguages: Language
 
 /** Returns the page that answers `request`, or undefined if the venue has no menu for it. */
 export function selectPage(
-  { venue, menus, period, menuIdByProductId, menuIdByTableCode }: PublishedVenue,
+  { loadId, venue, menus, period, menuIdByProductId, menuIdByTableCode }: PublishedVenue,
   request: GuestRequest,
 ): PageSelection | undefined {
   const { address } = request;
@@ -67,7 +67,7 @@ export function selectPage(
   const extraLanguage = menuLanguages.includes(browserLanguage) ? undefined : browserLanguage;
   const productId = productMenuId === menuId ? request.productId : undefined;
 
-  let cacheKey = `${menuId},${venue.revision},${expiryMs},${language},${extraLanguage},${productId}`;
+  let cacheKey = `${loadId},${menuId},${expiryMs},${language},${extraLanguage},${productId}`;
   for (const { menu } of visibleMenus) if (menu.unlisted) cacheKey += `,${menu.id}`;
   return { cacheKey, currentMenu, visibleMenus, servedMenuIds, language, extraLanguage, productId };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { MenuSnapshot, Venue } from "@cloche/domain";
 import { sql } from "drizzle-orm";
 import type { Queryable } from "../../infrastructure/database";
@@ -19,6 +20,8 @@ export interface VenueAddress {
 
 /** Everything that a venue's guest pages are rendered from, at `venue.revision`. */
 export interface PublishedVenue {
+  /** Names this data in cache keys. A revision can repeat, after a failover that loses writes. */
+  loadId: string;
   venue: Venue;
   /** The published menus in position order; empty once the plan has expired. */
   menus: PublishedMenu[];
@@ -49,6 +52,7 @@ export function readPublishedVenue(services: Services, venueId: string): Promise
     }
     const tables = await listTables(scope);
     return {
+      loadId: randomUUID(),
       venue: toVenue(scope),
       menus,
       period: createServingPeriod(snapshots, scope.now, scope.venue.timeZone),
