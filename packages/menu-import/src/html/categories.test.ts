@@ -216,6 +216,34 @@ describe("categories", () => {
     expect(getCategoryNames(`<h2>Kitchen</h2>${html}`)[0]).toBe("Kitchen");
   });
 
+  it("keep a name whose first word ends with a hyphen", () => {
+    const html = `<h2>Heiß- und Kaltgetränke</h2>${renderProducts("", "Kaffee", "Tee", "Cola")}`;
+    expect(getCategoryNames(html)).toEqual(["Heiß- und Kaltgetränke"]);
+  });
+
+  it("leave out the part of their heading that the link to them lacks", () => {
+    const html = `<a href="#a">Warm</a><div id="a"><h2>Warm <i>Freshly Brewed</i></h2>${renderProducts("", "Coffee", "Tea")}</div>`;
+    expect(getCategoryNames(html)).toEqual(["Warm"]);
+  });
+
+  it("are not named after text in a style that follows most products", () => {
+    const wines = [..."ABCDEFGH"].map(
+      (letter) => `<div><h3>Merlot ${letter}</h3>$30</div><h2 class="a">Valley ${letter}</h2>`,
+    );
+    expect(getCategoryNames(`<h2>Red</h2>${wines.join("")}`)).toEqual(["Red"]);
+  });
+
+  it("do not give their price to one unpriced dish among priced ones", () => {
+    const html = renderMenu(
+      "<div><h3>NAME</h3>$PRICE</div>",
+      "<h2>TITLE from $4</h2><div>PRODUCTS</div>",
+    ).replace("$9.00", "");
+    expect(parsePage(html).categories[0]?.items.at(-1)).toMatchObject({
+      name: "Calamari",
+      flagged: true,
+    });
+  });
+
   it("come from letter-spaced headings", () => {
     const titles = ["m o r n i n g s", "e v e n i n g s"];
     const sections = titles.map(

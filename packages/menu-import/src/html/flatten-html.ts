@@ -6,6 +6,7 @@ import { getText, type HtmlDocument } from "./dom";
 import { findPhotoUrl } from "./images";
 import { findPanelLabel, indexPanels } from "./panel-labels";
 import { createRootPresentation, getPresentation, type Presentation } from "./presentation";
+import { findReplacedPrices } from "./replaced-prices";
 import { findShoppingCarts } from "./shopping-carts";
 import { findTranslations } from "./translations";
 
@@ -60,7 +61,11 @@ function isPicturedHeading(element: Element): boolean {
 export function flattenHtml({ root, elements }: HtmlDocument): TextRun[] {
   const getClassHints = createClassHintReader(elements);
   const panels = indexPanels(elements);
-  const skippedElements = new Set([...findTranslations(elements), ...findShoppingCarts(elements)]);
+  const skippedElements = new Set([
+    ...findTranslations(elements),
+    ...findShoppingCarts(elements),
+    ...findReplacedPrices(elements),
+  ]);
   const runs: TextRun[] = [];
   let boundaryDepth = 0;
   let startsLine = true;

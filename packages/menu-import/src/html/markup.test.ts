@@ -306,6 +306,21 @@ describe("layouts", () => {
     expect(category?.items[6]).toMatchObject({ name: "Squid", flagged: true });
   });
 
+  it("gives the price that ends a list of unpriced dishes to its last dish", () => {
+    const html = renderMenu('<li><span class="name">NAME</span> <span>$PRICE</span></li>').replace(
+      /<span>\$(?:6.50|4.00)<\/span>/g,
+      "",
+    );
+    expect(summarizeDraft(parsePage(html))).toContain("To begin: Calamari 9.00");
+  });
+
+  it("keeps a priced list that precedes a category without prices", () => {
+    const html = `${renderMenu('<li><span class="name">NAME</span> $PRICE</li>')}
+      <h2>Sides</h2><p>Fries $3<p>Rice $2<p>Slaw $4
+      <h2>Cakes</h2><div><li><span class="name">Brownie</span></li></div>`;
+    expect(summarizeDraft(parsePage(html))).toContain("Sides: Slaw 4.00");
+  });
+
   it("keeps the products of a menu that prices only half of them", () => {
     const html = renderMenu("<div><h3>NAME</h3>$PRICE</div><div><h3>NAME buffet</h3></div>");
     expect(summarizeDraft(parsePage(html))).toContain("To begin: Garlic bread buffet 0.00");

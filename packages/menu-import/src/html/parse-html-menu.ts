@@ -3,6 +3,7 @@ import { groupBy } from "../collections";
 import { createDraft } from "../create-draft";
 import { isMenu } from "../is-menu";
 import { extractMenu } from "../layout/extract-menu";
+import type { TextRun } from "../layout/text-run";
 import { MenuImportError } from "../menu-import-error";
 import { countPriced, type ParsedCategory } from "../parsed-menu";
 import { extractEmbeddedMenu } from "../structured/embedded-data";
@@ -28,15 +29,17 @@ export interface HtmlMenuOptions {
 
 /** With fewer priced products than this in its markup, a page may hold the rest as data. */
 const SPARSE_MARKUP_PRODUCT_COUNT = 15;
+const MAX_EXTRA_COUNT = 5;
 /** A page with scripts and less text than this is built by them. */
 const SCRIPTED_PAGE_TEXT_LENGTH = 200;
 
 function selectMenu(
   { root, elements }: HtmlDocument,
-  markup: ParsedCategory[],
+  runs: readonly TextRun[],
   isTitledMenu: boolean,
   venueCurrency: string | undefined,
 ): ParsedCategory[] {
+  const markup = extractMenu(runs, isTitledMenu);
   const scripts = elements.filter((element) => element.name === "script");
   const jsonLd = extractSchemaOrgMenu(readSchemaOrgData(scripts));
   const hasMicrodata = elements.some((element) => element.attribs.itemtype?.endsWith("MenuItem"));
@@ -46,7 +49,10 @@ function selectMenu(
   const pricedCount = countPriced(categories);
   if (pricedCount >= SPARSE_MARKUP_PRODUCT_COUNT) return categories;
   const embedded = extractEmbeddedMenu(readEmbeddedData(elements), venueCurrency);
-  return countPriced(embedded) > pricedCount * 2 && isMenu(embedded, isTitledMenu)
+  // A few products in the data of a page with its own content are a cart's extras or offers.
+  const minCount = getTextLength(runs) > SCRIPTED_PAGE_TEXT_LENGTH ? MAX_EXTRA_COUNT : 0;
+  return countPriced(embedded) > Math.max(minCount, pricedCount * 2) &&
+    isMenu(embedded, isTitledMenu)
     ? embedded
     : categories;
 }
@@ -70,8 +76,7 @@ export function parseHtmlMenu(bytes: Uint8Array, options: HtmlMenuOptions): Impo
     linksToMenu: suggestedUrls.length > 0,
   };
   const isTitledMenu = listMenuTitles(outline).length > 0;
-  const markup = extractMenu(runs, isTitledMenu);
-  const categories = selectMenu(document, markup, isTitledMenu, options.venueCurrency);
+  const categories = selectMenu(document, runs, isTitledMenu, options.venueCurrency);
   const draft = createDraft(categories, {
     baseUrl,
     largeImageUrls: indexLargeRenditions(document.elements),

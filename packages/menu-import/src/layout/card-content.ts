@@ -46,8 +46,9 @@ export function getCardText(
 ): { name: string; description: string } {
   const { text, index, style, depth, roleHint, prominence } = card.name;
   const next = tokens[index + 1];
+  const isTitle = roleHint === "name" || prominence >= HEADING_PROMINENCE;
   const wraps =
-    (roleHint === "name" || prominence >= HEADING_PROMINENCE) &&
+    isTitle &&
     index < card.end &&
     next?.kind === "text" &&
     next.style === style &&
@@ -55,7 +56,7 @@ export function getCardText(
     next.text.length <= MAX_WRAPPED_NAME_LENGTH;
   const fullName = wraps ? `${text} ${next.text}` : text;
   const description = getDescription(tokens, card, index + (wraps ? 2 : 1), endIndex);
-  if (description) return { name: fullName, description };
+  if (description || (isTitle && !usesInlineDescriptions)) return { name: fullName, description };
   const [name, inlineDescription] = splitNameAndDescription(fullName, usesInlineDescriptions);
   return { name, description: inlineDescription };
 }

@@ -3,7 +3,7 @@ import { FOOD_WORD } from "./food-words";
 import { findPriceGroups, type PriceGroup } from "./price-groups";
 import { selectNames, type NamedPriceGroup } from "./select-names";
 import { createStyleProfiles, type StyleProfiles } from "./style-profiles";
-import { getCommonDepth, type Token } from "./text-run";
+import { getCommonDepth, HEADING_PROMINENCE, type Token } from "./text-run";
 import { getSentenceScore, splitNameAndDescription } from "./text-shape";
 import {
   findNamesUnderHeading,
@@ -21,6 +21,7 @@ export interface Entry {
 /** Fewer prices than this may be incidental to the page, unless they are presented alike. */
 const FEW_PRICES_COUNT = 20;
 const MAX_FIGURE_COUNT = 7;
+const MAX_INTRODUCTION_LENGTH = 20;
 const MIN_REPETITION_COUNT = 2;
 /** Plain integers are common outside menus, so they need more repetition to count as prices. */
 const MIN_BARE_REPETITION_COUNT = 5;
@@ -62,6 +63,21 @@ function isSiblingEntry(
   );
 }
 
+/** Whether `name` stands just above a dish without a price, as the options "Chicken $12, Beef $14" do. */
+function introducesUnpricedDish(tokens: readonly Token[], name: Token, next: Entry): boolean {
+  return (
+    !next.group &&
+    next.name.style !== name.style &&
+    next.name.index - name.index <= MAX_INTRODUCTION_LENGTH &&
+    tokens
+      .slice(name.index + 1, next.name.index)
+      .every(
+        ({ kind, prominence, roleHint }) =>
+          kind !== "text" || (prominence < HEADING_PROMINENCE && roleHint !== "name"),
+      )
+  );
+}
+
 /** Whether `entry` is a heading or a remark that states a price, as in "Sides, $4 each". */
 function isPricedRemark(
   tokens: readonly Token[],
@@ -72,10 +88,9 @@ function isPricedRemark(
   const profile = profiles.get(name.style);
   if (!group || !profile) return false;
   if (SURCHARGE_NAME.test(name.text)) return true;
-  // "Chicken $12, Beef $14" above dishes without prices gives the options of each.
-  const isOption =
+  const mayBeOption =
     profile.distinctRatio <= 0.5 || (next?.name.roleHint === "name" && !name.roleHint);
-  if (isOption && next && !next.group && next.name.style !== name.style) return true;
+  if (mayBeOption && next && introducesUnpricedDish(tokens, name, next)) return true;
   if (profile.nameRatio > 0.5 && profile.nameCount > 2) return false;
   if (next && isSiblingEntry(tokens, { name, group }, next)) return false;
   const sentenceScore = getSentenceScore(splitNameAndDescription(name.text)[0]);

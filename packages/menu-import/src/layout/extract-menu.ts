@@ -16,7 +16,8 @@ import { splitNameAndDescription } from "./text-shape";
 import { tokenizeRuns } from "./tokenize";
 import { isPriceQualifier } from "./vocabulary";
 
-const SAMPLE_SIZE = 40;
+const NAME_SAMPLE_SIZE = 40;
+const PRICE_SAMPLE_SIZE = 200;
 
 /** Labels a row of several prices with the sizes that head their columns. */
 function applyColumnLabels(prices: ParsedPrice[], labels: readonly string[]): ParsedPrice[] {
@@ -34,11 +35,11 @@ function createCategories(
   const { names, isInterleaved } = findCategoryNames(tokens, cards, headings);
   const usesInlineDescriptions =
     getRatio(
-      cards.slice(0, SAMPLE_SIZE),
+      cards.slice(0, NAME_SAMPLE_SIZE),
       ({ name }) => splitNameAndDescription(name.text)[1] !== "",
     ) > 0.3;
   const categories: ParsedCategory[] = [];
-  const ownPrices = concatLists(cards.map(({ prices }) => prices));
+  const ownPrices = concatLists(cards.map(({ prices }) => prices)).slice(0, PRICE_SAMPLE_SIZE);
   let categoryPrices: ParsedPrice[] = [];
   let columnLabels: string[] = [];
 
@@ -58,6 +59,8 @@ function createCategories(
       });
       categoryPrices = [];
     }
+    // Among dishes with their own prices, one without is unpriced, whatever the heading says.
+    if (!heading && card.prices[0] && previous?.prices[0]) categoryPrices = [];
     const sizes = gap.filter((token) => token.kind === "size" && !isPriceQualifier(token.text));
     if (heading || sizes.length > 1) columnLabels = sizes.map((token) => token.text);
 

@@ -92,7 +92,8 @@ function scorePosition(
   card: Card,
   previous: Card | undefined,
 ): number {
-  if (!token.startsLine && tokens[token.index - 1]?.kind === "price") return -3;
+  const { kind, prominence = 0 } = tokens[token.index - 1] ?? {};
+  if (!token.startsLine && (kind === "price" || prominence > token.prominence)) return -3;
   if (!previous) return 1;
   const depth = getCommonDepth(tokens, token.index, card.start);
   if (getCommonDepth(tokens, previous.end, token.index) >= depth + 1) return -1;

@@ -1,4 +1,4 @@
-import { findMaxBy, memoize } from "../collections";
+import { findMaxBy, groupBy, memoize } from "../collections";
 import type { PriceGroup } from "./price-groups";
 import {
   getBoundaryDepth,
@@ -55,17 +55,17 @@ function listCandidates(
   let start = previousIndex + 1;
   while (getBoundaryDepth(tokens, start) > depthBefore) start++;
 
-  const candidates: Candidate[] = [];
+  const preceding: Candidate[] = [];
   let isInCard = true;
   for (let index = group.first.index - 1; index >= start; index--) {
     isInCard &&= getBoundaryDepth(tokens, index + 1) > cardDepth;
     const token = tokens[index];
     if (token?.kind !== "text") continue;
-    if (!isInCard && isHeadingAfter(token, candidates.at(-1)?.token)) break;
-    candidates.push({ token, isInCard, offset: -candidates.length - 1, score: 0 });
-    if (candidates.length === MAX_CANDIDATES_PER_SIDE) break;
+    if (!isInCard && isHeadingAfter(token, preceding.at(-1)?.token)) break;
+    preceding.push({ token, isInCard, offset: -preceding.length - 1, score: 0 });
+    if (preceding.length === MAX_CANDIDATES_PER_SIDE) break;
   }
-  candidates.reverse();
+  const candidates = removeUnpricedDishes(tokens, preceding.reverse(), group.first);
   // A name follows its price only if the price does not end a phrase, as in "Sides $8".
   const { style, startsLine, index: priceIndex } = group.first;
   const previous = tokens[priceIndex - 1];
@@ -78,20 +78,33 @@ function listCandidates(
       following.push({ token, isInCard: true, offset: following.length + 1, score: 0 });
   }
   // A price between a heading and a list of titles is the heading's.
-  return candidates.length > 0 && listsTitles(following)
+  return candidates.length > 0 && findTitleList(following).length > 0
     ? candidates
     : candidates.concat(following);
 }
 
-function listsTitles(candidates: readonly Candidate[]): boolean {
-  if (candidates.length < MIN_TITLE_LIST_LENGTH) return false;
+/** Returns the emphasised candidates that share a style, if they are enough to be a list. */
+function findTitleList(candidates: readonly Candidate[]): Candidate[] {
+  if (candidates.length < MIN_TITLE_LIST_LENGTH) return [];
   const titles = candidates.filter(
-    ({ token }) => token.prominence > 0 || token.roleHint === "name",
+    ({ token }) => (token.prominence > 0 || token.roleHint === "name") && !token.text.endsWith(":"),
   );
-  return (
-    titles.filter(({ token }) => token.style === titles[0]?.token.style).length >=
-    MIN_TITLE_LIST_LENGTH
-  );
+  const lists = [...groupBy(titles, ({ token }) => token.style + token.depth).values()];
+  return lists.find(({ length }) => length >= MIN_TITLE_LIST_LENGTH) ?? [];
+}
+
+/** Of a list of dishes before `price`, keeps only the last, and only if an element joins the two. */
+function removeUnpricedDishes(
+  tokens: readonly Token[],
+  candidates: Candidate[],
+  price: Token,
+): Candidate[] {
+  const [first, last] = findTitleList(candidates).slice(-2);
+  if (!first || !last) return candidates;
+  const listDepth = getCommonDepth(tokens, first.token.index, last.token.index);
+  const priceDepth = getCommonDepth(tokens, last.token.index, price.index);
+  const remaining = candidates.slice(candidates.indexOf(last) + (priceDepth < listDepth ? 1 : 0));
+  return remaining.length > 0 ? remaining : candidates;
 }
 
 function scoreAppearance({ token, isInCard, offset }: Candidate): number {

@@ -4,7 +4,7 @@ import { CONTINUATION } from "./vocabulary";
 const UPPERCASE_LETTER = /\p{Lu}/u;
 const LOWERCASE_LETTER = /\p{Ll}/u;
 const NAME_SEPARATOR =
-  /(?: [-–—|•~]|[:–—]|-(?= )| \/(?<=[A-Z] \/)(?= [a-z]))\s*| (?=\((?:[^)]*,[^)]*,|[^)]{45}))/;
+  /(?: [-–—|•~]|[:–—]|-(?= (?!(?:und|oder|en|och|og|and|&) ))| \/(?<=[A-Z] \/)(?= [a-z]))\s*| (?=\((?:[^)]*,[^)]*,|[^)]{45}))/;
 const OPEN_BRACKET = /\([^)]*$/;
 const UPPERCASE_NAME = /^([^\p{Ll}]*\p{Lu}{3}[^\p{Ll}( ]*) (?=\p{Lu}?\p{Ll}{2})/u;
 

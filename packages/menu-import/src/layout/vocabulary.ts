@@ -103,7 +103,7 @@ export const SURCHARGE_PREFIX = new RegExp(
 
 /** The name of a row that prices an addition to another product, or a fee. */
 export const SURCHARGE_NAME =
-  /^(?:add |substitute |make it |upgrade |meerprijs |aufpreis |suppl[eé]ment |(?:coperto|couvert|(?:sub ?)?total)\W*$)/i;
+  /^(?:add |substitute |make it an? |upgrade |meerprijs |aufpreis |suppl[eé]ment |(?:coperto|couvert|(?:sub ?)?total)\W*$)/i;
 
 /** Text after an amount that makes it a surcharge, a discount or a recurring charge. */
 export const SURCHARGE_SUFFIX = new RegExp(
@@ -176,7 +176,8 @@ export function isCategoryName(text: string): boolean {
   return (
     text.length <= MAX_CATEGORY_NAME_LENGTH &&
     (CATEGORY_WORD.test(text) || /^(?:lunch|dinner)/i.test(text)) &&
-    !/\d|course/i.test(text)
+    !/\d/.test(text) &&
+    !SET_MENU_TITLE.test(text)
   );
 }
 

@@ -90,6 +90,11 @@ describe("embedded data", () => {
     expect(summarizeDraft(parsePage(`<script>${script}</script>`))).toEqual(EXPECTED_LINES);
   });
 
+  it("is refused when it holds a few extras for a page with other content", () => {
+    const html = `<p>${"We deliver daily. ".repeat(20)}</p>${renderJson({ Soups: items })}`;
+    expect(() => parsePage(html)).toThrow("The page lists no products");
+  });
+
   it("is refused when its indexes only form a cycle", () => {
     expect(() => parsePage(renderJson([{ name: 1, price: 0, image: 0 }, [1, 0]]))).toThrow(
       "The page lists no products",

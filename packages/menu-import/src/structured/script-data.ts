@@ -64,7 +64,7 @@ function resolveIndexes(table: unknown): unknown {
   if (!Array.isArray(table)) return table;
   const holdsIndexes = (entry: object): boolean => Object.values(entry).every(Number.isInteger);
   if (!table.filter(isJsonObject).every(holdsIndexes)) return table;
-  for (const entry of table.filter((entry) => entry instanceof Object)) {
+  for (const entry of table.filter((entry): entry is object => entry instanceof Object)) {
     for (const [key, index] of Object.entries(entry)) {
       if (typeof index === "number") Reflect.set(entry, key, table[index]);
     }
