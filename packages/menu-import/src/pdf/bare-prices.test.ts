@@ -73,6 +73,21 @@ describe("a menu priced in plain numbers", () => {
     expect(summarizeDraft(draft)).toContain("Cellar: cava, brut, catalonia 10.00");
   });
 
+  it("does not take a number for a price if its unit follows in another font", async () => {
+    const weight = [
+      { text: "12", x: 130, y: 100 },
+      { text: "oz", x: 144, y: 100, isBold: true },
+    ];
+    const { categories } = await parsePages([...menu, ...weight]);
+    expect(categories[0]?.items[0]).toMatchObject({ price: "6.00", variants: [] });
+  });
+
+  it("reads prices that count up", async () => {
+    const rows = names.map((name, index) => [`#${name}`, String(index + 5)]);
+    const { categories } = await parsePages(layOutRows(rows, 100));
+    expect(categories[0]?.items.map(({ price }) => Number(price))).toEqual([5, 6, 7, 8, 9, 10, 11]);
+  });
+
   it("keeps the number that ends a name before a dash and the price", async () => {
     const draft = await parsePages([...menu, ...layOutRows([["#Chicken 65", "-", "15"]], 380)]);
     expect(summarizeDraft(draft)).toContain("Kitchen: Chicken 65 15.00");

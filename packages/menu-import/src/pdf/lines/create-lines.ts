@@ -15,7 +15,7 @@ import {
   removeRunningLines,
 } from "./stray-text";
 import { resolveSuperscripts } from "./superscripts";
-import { joinSurcharges } from "./surcharges";
+import { markSurcharges } from "./surcharges";
 import type { TextLine } from "./text-lines";
 import { joinWrappedLines } from "./wrapped-lines";
 
@@ -28,7 +28,7 @@ export function createLines(pages: readonly TextBox[][]): TextLine[] {
     .map(markSizesUsedAsNames)
     .flatMap(orderBlocks)
     .map(removeAllergenNumbers)
-    .map(joinSurcharges)
+    .map(markSurcharges)
     .map(resolvePriceGrids)
     .map(attachOffsetPrices);
   const lines = removeDetachedNumbers(moveLeadingPrices(splitAdjacentNames(blocks))).flatMap(

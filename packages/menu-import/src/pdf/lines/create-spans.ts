@@ -1,6 +1,6 @@
 import { getRatio } from "../../collections";
 import { scanPrices, type PriceMatch } from "../../layout/scan-prices";
-import { isSizeText, SURCHARGE_PREFIX } from "../../layout/vocabulary";
+import { isSizeText, UNIT_SUFFIX } from "../../layout/vocabulary";
 import { MIN_GAP_WITH_SPACE, type TextBox } from "../text/words";
 import { normalizeText } from "./normalize-text";
 import { groupIntoLines, type Span } from "./text-lines";
@@ -16,11 +16,14 @@ interface ScannedBox {
 const MIN_WORD_GAP = 0.12;
 const MAX_WORD_GAP = 0.9;
 const MAX_GAP_BEFORE_NUMBER = 0.65;
+/** A single letter may be an allergen code. */
+const UNIT = new RegExp(`^(?= ?\\p{L}{2})${UNIT_SUFFIX.source}$`, "iu");
+const NUMBERED_NAME = /^\d{1,3}[.)] \p{L}{3}/u;
 const WORD = /\p{L}{3}|\p{Lo}{2}/u;
 
-/** Whether `amount` follows a word such as "add", without which it would read as a price. */
-function isSurcharge(textBefore: string, amount: string): boolean {
-  return /\d/.test(amount) && SURCHARGE_PREFIX.test(textBefore.split(/[ .…]/).at(-1) ?? "");
+/** Whether `word` is a unit such as `am` or `oz`, without which an integer would read as a price. */
+function isUnitOfInteger(textBefore: string, word: string): boolean {
+  return /^\d+$/.test(textBefore) && UNIT.test(word);
 }
 
 function continuesBox(previous: TextBox, word: TextBox, gap: number): boolean {
@@ -28,7 +31,7 @@ function continuesBox(previous: TextBox, word: TextBox, gap: number): boolean {
   const hasSameSize = previous.fontSize === word.fontSize;
   if (hasSameFont && hasSameSize)
     return gap < MAX_GAP_BEFORE_NUMBER || (gap < MAX_WORD_GAP && !/\d/.test(word.text));
-  if (isSurcharge(previous.text, word.text)) return gap < MAX_WORD_GAP;
+  if (isUnitOfInteger(previous.text, word.text)) return gap < MAX_WORD_GAP;
   // A PDF editor sets retyped characters, such as part of a price, in a substitute font.
   return gap < MIN_WORD_GAP && (hasSameFont || (hasSameSize && /^[\d.,'’\p{Ll}]/u.test(word.text)));
 }
@@ -64,7 +67,7 @@ function scanLine(words: readonly TextBox[]): ScannedBox[] {
     return {
       box,
       matches,
-      hasWords: WORD.test(text) || isShortName,
+      hasWords: WORD.test(text) || isShortName || NUMBERED_NAME.test(box.text),
       isProductNumber: index === 0 && /^\d+$/.test(box.text) && WORD.test(nextText),
     };
   });

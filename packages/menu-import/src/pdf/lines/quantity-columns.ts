@@ -3,11 +3,12 @@ import { QUANTITY_TITLE } from "../../layout/vocabulary";
 import { takeWhile } from "../lists";
 import { groupIntoLines, isPriced, type Span, type TextLine } from "./text-lines";
 
-const UNIT_TITLE = /^(?:cl|ml|gr|oz|cal|abv|ibu|(?:vol|alc)\.? ?%?|%(?: ?vol\.?)?)$/i;
+const UNIT_TITLE = /^(?:cl|ml|gr?|oz|cal|мл|гр?|ккал|abv|ibu|(?:vol|alc)\.? ?%?|%(?: ?vol\.?)?)$/i;
 const PLAIN_NUMBERS = /^\d[\d.,/ ]*$/;
+const MAX_CELL_LENGTH = 25;
 
-function isQuantityTitle({ text }: Span, previous: Span | undefined): boolean {
-  const isUnitOfNumber = /\d$/.test(previous?.text ?? "");
+function isQuantityTitle({ text, left, fontSize }: Span, previous: Span | undefined): boolean {
+  const isUnitOfNumber = previous && /\d$/.test(previous.text) && left - previous.right < fontSize;
   return !isUnitOfNumber && (UNIT_TITLE.test(text) || QUANTITY_TITLE.test(text));
 }
 
@@ -15,7 +16,9 @@ function isQuantityTitle({ text }: Span, previous: Span | undefined): boolean {
 function listQuantities(title: Span, linesBelow: readonly TextLine[]): Span[] {
   const cells = linesBelow.flatMap((line) => {
     const span = line.find(({ left, right }) => left < title.right && right > title.left);
-    return span ? { span, precedesPrice: isPriced(line.slice(line.indexOf(span) + 1)) } : [];
+    // A long description may run across the column.
+    if (!span || (span.hasWords && span.text.length > MAX_CELL_LENGTH)) return [];
+    return { span, precedesPrice: isPriced(line.slice(line.indexOf(span) + 1)) };
   });
   const column = takeWhile(cells, ({ span }) => PLAIN_NUMBERS.test(span.text));
   return getRatio(column, (cell) => cell.precedesPrice) >= 0.5

@@ -30,6 +30,10 @@ export function isBold({ fontName }: TextBox): boolean {
   return /bold|black|heavy|demi|-bd/i.test(fontName);
 }
 
+export function isItalic({ fontName }: TextBox): boolean {
+  return /italic|oblique/i.test(fontName);
+}
+
 export function isStyledAlike(a: TextBox, b: TextBox): boolean {
   return a.fontName === b.fontName && a.fontSize === b.fontSize && a.color === b.color;
 }
@@ -54,9 +58,12 @@ export function isWorded(spans: readonly Span[]): boolean {
   return spans.some((span) => span.hasWords);
 }
 
-/** Returns the first span with words, or else the first span. */
+/** Returns the span that may be a name: the first with words, unless it introduces a bold one. */
 export function getLead(line: TextLine): Span {
-  return line.find((span) => span.hasWords) ?? line[0];
+  const [first = line[0], second] = line.filter((span) => span.hasWords);
+  return second && isItalic(first) && !isBold(first) && isBold(second) && !isItalic(second)
+    ? second
+    : first;
 }
 
 export function groupIntoLines<Box extends TextBox>(boxes: readonly Box[]): [Box, ...Box[]][] {

@@ -6,6 +6,7 @@ import {
   getStyle,
   isBold,
   isHeading,
+  isItalic,
   isPriced,
   MIN_PARAGRAPH_SPACING,
   type Span,
@@ -43,8 +44,7 @@ function isMostlyUppercase(text: string): boolean {
 }
 
 function getFontEmphasis(span: Span): number {
-  const isItalic = /italic|oblique/i.test(span.fontName);
-  return Math.log(span.fontSize) * 10 + (isBold(span) ? 2 : 0) - (isItalic ? 0.7 : 0);
+  return Math.log(span.fontSize) * 10 + (isBold(span) ? 2 : 0) - (isItalic(span) ? 0.7 : 0);
 }
 
 function getSpaceAbove(lead: Span, above: Span | undefined): number {

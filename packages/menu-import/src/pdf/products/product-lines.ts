@@ -23,7 +23,7 @@ const MAX_HEADING_LENGTH = 55;
 const SENTENCE_OR_ADDRESS = /[^.][.!?,]$|@|www\./;
 
 function canHead(line: OutlineLine, name: OutlineLine): boolean {
-  const { text, hasWords, roleHint, fontSize } = line.lead;
+  const { text, hasWords, roleHint } = line.lead;
   if (!hasWords || roleHint || line.isPriced) return false;
   if (text.length > MAX_HEADING_LENGTH || SENTENCE_OR_ADDRESS.test(text)) return false;
   if (CATEGORY_WORD.test(text) && line.spaceAbove > name.spaceAbove * 0.9) return true;

@@ -125,3 +125,15 @@ it("does not take a surcharge in another font for the price", async () => {
   const [product] = await parseSection([...layOutRows([["#Lamb......add"]], 300), amount]);
   expect(product).toBe("Lamb: flagged");
 });
+
+it("does not take a surcharge that wraps to the next line for a price", async () => {
+  const rows = [["#Sauces", "pesto, add a drizzle"], ["#1.00"]];
+  expect(await parseSection(layOutRows(rows, 300, 12))).not.toContain("Sauces: 1.00");
+});
+
+it("names a product after the bold words that italic ones introduce", async () => {
+  const introduction = "BT /Regular 10 Tf 1 0 0.3 1 130 542 Tm (Roasted) Tj ET";
+  expect(await parseSection([introduction, ...layOutRows([["", "#Lamb", "19.00"]], 300)])).toEqual([
+    "Lamb: 19.00",
+  ]);
+});

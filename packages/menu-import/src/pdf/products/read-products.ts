@@ -22,8 +22,7 @@ function createProduct(productTokens: readonly Token[]): ParsedProduct | undefin
   if (!nameToken) return undefined;
   const groups = findProductPrices(tokens, nameToken);
   const isDescription = ({ kind, index }: Token): boolean =>
-    index > nameToken.index &&
-    kind !== "size" &&
+    (kind === "text" ? index !== nameToken.index : kind === "price" && index > nameToken.index) &&
     groups.every(({ first, last }) => index < first.index || index > last.index);
   const [name, inlineDescription] = splitNameAndDescription(nameToken.text);
   return {
