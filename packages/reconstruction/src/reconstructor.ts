@@ -27,11 +27,11 @@ export interface Reconstructor {
 /** The typical fraction of a job's time that has passed when each stage starts. */
 const STAGE_START_PROGRESS: Record<JobStage, number> = {
   segmentation: 0,
-  cameras: 0.45,
-  stereo: 0.65,
-  shape: 0.73,
-  mesh: 0.82,
-  texture: 0.92,
+  cameras: 0.36,
+  stereo: 0.6,
+  shape: 0.7,
+  mesh: 0.8,
+  texture: 0.9,
   export: 0.97,
 };
 

@@ -13,7 +13,7 @@ import { TARGET_INDICES, type Scene, type TargetIndex, type Track } from "../sce
 export const TABLE_HEIGHT = -0.1;
 export const FOOD_RADIUS = 0.25;
 const ELEVATIONS_DEG: PerPhoto<number> = [15, 48, 86];
-export const FOCAL_LENGTH_35MM = 26;
+const FOCAL_LENGTH_35MM = 26;
 
 export function createCameras(azimuthsDeg: PerPhoto<number> = [0, 0, 0]): PerPhoto<Camera> {
   return mapPhotos(azimuthsDeg, (azimuthDeg, index) => {
