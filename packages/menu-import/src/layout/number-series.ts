@@ -1,7 +1,7 @@
 import { createCounter, getRatio, groupBy } from "../collections";
 import type { ScannedRun } from "./scan-prices";
 import type { TextRun } from "./text-run";
-import { QUANTITY_TITLE, WEEKDAYS } from "./vocabulary";
+import { MONTH, QUANTITY_TITLE, WEEKDAYS } from "./vocabulary";
 
 const MIN_SERIES_LENGTH = 5;
 const MAX_COLUMN_TITLE_DISTANCE = 12;
@@ -23,7 +23,7 @@ function isRatings(amounts: readonly string[], hasOtherPrices: boolean): boolean
   );
 }
 
-/** Removes the bare numbers of a style that shows product numbers, ratings or counts. */
+/** Removes the bare numbers of a style that shows product numbers, ratings, counts or days. */
 export function removeNumberSeries(
   runs: readonly TextRun[],
   pricedRuns: readonly ScannedRun[],
@@ -32,6 +32,8 @@ export function removeNumberSeries(
     ({ run, matches }) => matches[0]?.evidence === "bare" && run.roleHint !== "price",
   );
   if (numberedRuns.length === 0) return;
+  const isDay = ({ index }: ScannedRun): boolean =>
+    MONTH.test(runs[index - 1]?.text ?? "") || MONTH.test(runs[index + 1]?.text ?? "");
   const isCountInLink = ({ run, index }: ScannedRun): boolean =>
     run.isControl && !run.startsLine && (runs[index - 1]?.depth ?? Infinity) < run.depth;
   // A style whose numbers rarely follow each other alternates with other prices.
@@ -55,7 +57,8 @@ export function removeNumberSeries(
       isRatings(amounts, hasOtherPrices) ||
       amounts.every((amount) => amount === "1") ||
       (hasMarkedPrices && sameStyle.every(isCountInLink)) ||
-      isQuantityColumn(sameStyle)
+      isQuantityColumn(sameStyle) ||
+      getRatio(sameStyle, isDay) > 0.6
     )
       sameStyle.forEach(({ matches }) => matches.shift());
   }

@@ -9,22 +9,46 @@ function isImage({ kind, roleHint }: Token): boolean {
   return kind === "image" && roleHint !== "badge";
 }
 
-/** Lists the images between each card and its neighbour or heading on one side, nearest first. */
+/** The images on one side of a card, between it and its neighbour or heading. */
+interface AdjacentImages {
+  /** Those in an element that holds the card and no other. */
+  wrapped: Token[];
+  /** Those in the element that lists the cards. */
+  listed: Token[];
+  isBetweenCards: boolean;
+}
+
 function listAdjacentImages(
   tokens: readonly Token[],
   cards: readonly Card[],
   headings: ReadonlyMap<Card, Token>,
   direction: 1 | -1,
-): Token[][] {
-  const headingTokens = new Set(headings.values());
+): AdjacentImages[] {
+  // Rounding drops the fractions for a shared line and for a blank line.
+  const getElementDepth = (indexA: number, indexB: number): number =>
+    Math.ceil(getCommonDepth(tokens, indexA, indexB) - 0.5);
   return cards.map((card, index) => {
+    const previous = cards[index - 1];
+    const next = cards[index + 1];
+    const listDepth = Math.max(
+      previous ? getElementDepth(previous.end, card.start) : 0,
+      next ? getElementDepth(card.end, next.start) : 0,
+    );
+    const heading = direction === 1 ? next && headings.get(next) : headings.get(card);
     const edge = direction === 1 ? card.end : card.start;
-    const limit = direction === 1 ? cards[index + 1]?.start : cards[index - 1]?.end;
-    const images: Token[] = [];
+    const limit = heading?.index ?? (direction === 1 ? next?.start : previous?.end);
+    const images: AdjacentImages = {
+      wrapped: [],
+      listed: [],
+      isBetweenCards: !heading && limit !== undefined,
+    };
     for (let distance = 1; distance <= MAX_PHOTO_DISTANCE; distance++) {
       const token = tokens[edge + distance * direction];
-      if (!token || token.index === limit || headingTokens.has(token)) break;
-      if (isImage(token)) images.push(token);
+      if (!token || token.index === limit) break;
+      if (!isImage(token)) continue;
+      const depth = getElementDepth(token.index, card.name.index);
+      if (depth > listDepth) images.wrapped.push(token);
+      else if (depth === listDepth) images.listed.push(token);
     }
     return images;
   });
@@ -39,35 +63,19 @@ function listCardImages(
   cards: readonly Card[],
   headings: ReadonlyMap<Card, Token>,
 ): Token[][] {
-  const gapDepths = cards.map((card, index) =>
-    Math.round(getCommonDepth(tokens, cards[index - 1]?.end ?? -1, card.start)),
+  const sides = ([-1, 1] as const).map((direction) =>
+    listAdjacentImages(tokens, cards, headings, direction),
   );
-  const sides = ([-1, 1] as const).map((direction) => {
-    const imageLists = listAdjacentImages(tokens, cards, headings, direction);
-    return cards.map((card, index) => {
-      const listDepth = Math.max(gapDepths[index] ?? 0, gapDepths[index + 1] ?? 0);
-      const images = groupBy(imageLists[index] ?? [], (image) =>
-        Math.sign(
-          Math.ceil(getCommonDepth(tokens, image.index, card.name.index) - 0.5) - listDepth,
-        ),
-      );
-      const neighbour = cards[direction === 1 ? index + 1 : index];
-      const isAtHeading = !neighbour || neighbour === cards[0] || headings.has(neighbour);
-      return { own: images.get(1) ?? [], listed: images.get(0) ?? [], isAtHeading };
-    });
-  });
-  const side =
-    findMaxBy(sides, (all) => all.filter(({ listed }) => listed.length > 0).length) ?? [];
+  const hasListed = ({ listed }: AdjacentImages): boolean => listed.length > 0;
+  const side = findMaxBy(sides, (all) => all.filter(hasListed).length) ?? [];
   // Images that stand only beside headings illustrate their categories.
-  const betweenCount = side.filter(
-    ({ listed, isAtHeading }) => listed.length > 0 && !isAtHeading,
-  ).length;
+  const betweenCount = side.filter((images) => hasListed(images) && images.isBetweenCards).length;
   const usesListedImages = betweenCount > Math.max(1, cards.length * 0.15);
   return cards.map(({ start, end }, index) => {
     const images = tokens.slice(start, end + 1).filter(isImage);
     if (images.length > 0) return images;
     const listedImages = (usesListedImages && side[index]?.listed) || [];
-    return [...sides.flatMap((all) => all[index]?.own ?? []), ...listedImages];
+    return [...sides.flatMap((all) => all[index]?.wrapped ?? []), ...listedImages];
   });
 }
 

@@ -53,6 +53,14 @@ export function isPriceQualifier(text: string): boolean {
   return PRICE_QUALIFIER.test(text);
 }
 
+export const MONTH = new RegExp(
+  `^(?:${joinAlternatives(`
+    jan(?:uary?)? feb(?:ruary?)? mar(?:ch)? apr(?:il)? ma[iy] jun[ei]? jul[iy]? aug(?:ust)?
+    sept?(?:ember)? o[ck]t(?:ober)? nov(?:ember)? de[cz](?:ember)?
+  `)})\\.?$`,
+  "i",
+);
+
 const WEEKDAY = joinAlternatives(`
   (?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun|week)(?:days?)? daily open(?:ing_hours)?
   mo di mi do fr sa so [a-zåäöø]{2,7}[dt]ags? mittwochs? täglich (?:lun|mar|mercre|jeu|vendre|same)di dimanche
