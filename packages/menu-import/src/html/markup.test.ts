@@ -297,6 +297,7 @@ describe("layouts", () => {
 
   it.each([
     ["a number with decimals", "fried, with 18.21 bitters"],
+    ["the first of two volumes", "with a dip, 125 / 250 ml"],
     ["a serving count", "fried in a pan (for 2)"],
     ["an extra charge", "Fried. Extra dip: 1.50"],
     ["a delivery charge", "fried, with a $2 delivery charge"],

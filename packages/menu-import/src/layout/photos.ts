@@ -1,4 +1,4 @@
-import { findMaxBy, groupBy } from "../collections";
+import { findMaxBy } from "../collections";
 import type { Card } from "./cards";
 import { getCommonDepth, type Token } from "./text-run";
 

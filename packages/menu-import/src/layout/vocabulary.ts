@@ -28,11 +28,11 @@ const PRICE_QUALIFIERS = joinAlternatives(`
 `);
 
 /**
- * Matches, with `lastIndex` set, a unit that makes the number before it a quantity. In `150/50 g`,
- * the weights of a dish and its side share one unit.
+ * Matches, with `lastIndex` set, a unit that makes the number before it a quantity. In `150/50 g`
+ * and `330 / 500 ml`, two quantities share one unit.
  */
 export const UNIT_SUFFIX = new RegExp(
-  ` ?(?:[%"”″°]|(?:${UNITS}|k?cal|min|[ap]\\.?m|uhr|h|km|abv|(?:/\\d+)+ ?(?:gr?|гр?))(?!\\p{L}))`,
+  ` ?(?:[%"”″°]|(?:${UNITS}|k?cal|min|[ap]\\.?m|uhr|h|km|abv|(?:/\\d+)+ ?(?:gr?|гр?)|(?<=\\d\\d[05] ?)(?:/ ?\\d{3,4} ?)+(?:ml|мл|gr?|гр?))(?!\\p{L}))`,
   "iuy",
 );
 
