@@ -32,7 +32,7 @@ const PRICE_QUALIFIERS = joinAlternatives(`
  * and `330 / 500 ml`, two quantities share one unit.
  */
 export const UNIT_SUFFIX = new RegExp(
-  ` ?(?:[%"”″°]|(?:${UNITS}|k?cal|min|[ap]\\.?m|uhr|h|km|abv|(?:/\\d+)+ ?(?:gr?|гр?)|(?<=\\d\\d[05] ?)(?:/ ?\\d{3,4} ?)+(?:ml|мл|gr?|гр?))(?!\\p{L}))`,
+  ` ?(?:[%"”″°]|(?:${UNITS}|k?cal|min|[ap]\\.?m|uhr|h|km|abv|(?:/\\d+)+ ?(?:gr?|гр?)|(?<=\\d\\d[05] ?)(?:/ ?\\d{3,4} ?)+(?:ml|мл))(?!\\p{L}))`,
   "iuy",
 );
 
