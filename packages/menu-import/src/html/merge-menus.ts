@@ -11,6 +11,8 @@ import {
 
 /** Structured data with fewer products than this share of the markup's is only a selection. */
 const MIN_COVERAGE = 0.85;
+/** Structured data often appends a quantity that the page shows apart from the name: `Soup (400 g)`. */
+const TRAILING_QUANTITY = /\(\d[^()]*\)$/;
 
 function getProductKey({ name }: ParsedProduct): string {
   return getNameKey(name);
@@ -54,7 +56,9 @@ function fillFromMarkup(
   for (const section of structured) {
     let categoryName = section.name;
     for (const product of section.products) {
-      const shown = shownByName.get(getProductKey(product))?.shift();
+      const shown =
+        shownByName.get(getProductKey(product))?.shift() ??
+        shownByName.get(getNameKey(product.name.replace(TRAILING_QUANTITY, "")))?.shift();
       const shownCategory = shown && shownCategories.get(shown);
       if (shownCategory && !startedCategories.has(shownCategory)) {
         startedCategories.add(shownCategory);

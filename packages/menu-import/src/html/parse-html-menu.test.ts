@@ -72,6 +72,14 @@ describe("structured data", () => {
     expect(draft.categories[0]?.items[0]?.price).toBe("6.00");
   });
 
+  it("is matched to the markup despite an appended quantity", async () => {
+    const names = ["Tomato (400g)", "Onion (400g)", "Fish (350g)"];
+    const draft = await parsePage(
+      renderJsonLd(...names.map((name) => ({ name, offers: { price: 6 } }))) + CARDS,
+    );
+    expect(draft.categories[0]?.items[0]?.imageUrl).toBe("https://www.example.com/tomato.jpg");
+  });
+
   it("takes a subcategory from the markup even if its first name differs there", async () => {
     const names = ["Tomato", "Onion", "Fish", "Gazpacho from Seville", "Cucumber"];
     const data = renderJsonLd(...names.map((name) => ({ name, offers: { price: 6 } })));
@@ -126,6 +134,22 @@ it.each([
   ["CHF ", "CHF"],
 ])("reads the currency of prices that start with %j", async (symbol, currency) => {
   expect(await parsePage(CARDS.replaceAll("$", symbol))).toMatchObject({ currency });
+});
+
+it("does not take the calories beside each price for a name", async () => {
+  const prices = `<div class="pr">410 ₺<small>≈ 600 kcal</small></div><div class="pr">600 ₺<small>≈ 740 kcal</small></div><div class="pr">790 ₺<small>≈ 880 kcal</small></div>`;
+  const names = ["Döner Dürüm", "Gobit Döner", "Somun Döner", "Döner Burger"];
+  const rows = names.map((name) => `<div class="nm">${name}</div>${prices}`);
+  const draft = await parsePage(`<h2>Döner</h2><div>${rows.join("")}</div>`);
+  expect(draft.categories[0]?.items.map(({ name }) => name)).toEqual(names);
+});
+
+it("recognises a short menu in Hindi", async () => {
+  const rows = ["पनीर टिक्का ₹250", "दाल मखनी ₹180", "मसाला चाय ₹40"].map(
+    (row) => `<li>${row}</li>`,
+  );
+  const draft = await parsePage(`<meta charset="utf-8"><ul>${rows.join("")}</ul>`);
+  expect(draft.categories[0]?.items).toHaveLength(3);
 });
 
 it("reads a thousands point in a menu without cents", async () => {

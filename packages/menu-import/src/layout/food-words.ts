@@ -29,10 +29,13 @@ export const FOOD_WORD = new RegExp(
 
     soep slagroom wafel koffie \\bkip kaas saus friet broodje pannen?koek
     ky(?:ck|l)ling sås potatis fläsk \\bla(?:x|ks)\\b \\bbiff keitto juusto kastike
+    kött räkor sallad soppa kjøtt reker poteter kød rejer kartofler smørrebrød peruna\b lohi\b salaatti
 
     kuřecí sýr omáčk poli?[eé]vk brambor hovězí vepřov pierogi zupa kurczak frytki ziemnia sałat
     csirke sajt leves burgony sült \\b(?:juha|supa)\\b [čcç]i?orb[aă] piletin pileć kobasic ćevap
-    pljeskav odrezak \\briba\\b
+    pljeskav odrezak \\briba\\b \\briblj lignj janjet teletin palačin pršut rižot
+    kuraci bravčov zemiak halušk knedl wołow wieprz naleśnik marha sertés gulyás palacsint
+    cașcaval pește\\b ceafă clătit ızgara balık pilav lahmacun ayran
     kr[ou]mpir \\bpui\\b cartofi brânz köfte tavuk peynir dürüm \\bpide\\b kahve çay
 
     ayam nasi goreng \\bikan \\bsate\\b bakso \\bkopi\\b \\bteh\\b adobo
@@ -40,7 +43,9 @@ export const FOOD_WORD = new RegExp(
 
     салат суп соус сыр кури пицц говя свин картоф кофе чай борщ пиле мяс рыб лосос кревет овощ ветчин
     бургер сэндвич шашлы блин торт молоч шоколад пиво коктейл смузи завтрак месо
-    σαλάτα κοτόπουλο πατάτ τυρί χοιριν καφέ
+    курк картопл вареник кава сирене кашкавал кюфте
+    σαλάτα κοτόπουλο πατάτ τυρί χοιριν καφέ σουβλάκ μοσχάρ ψάρι
+    पनीर चिकन दाल रोटी मसाला बिरयानी थाली चाय
     دجاج لحم سلطة شاورما عصير جبن برجر كباب کباب مرغ پیتزا سالاد סלט עוף גבינ פיצה קפה
     طاجين سمك مشوي قهوة شاي
     肉 鶏 鸡 雞 飯 饭 麺 麵 面 茶 酒 丼 焼 揚 魚 鱼 蝦 虾 湯 汤 炒 刺身 定食 咖啡

@@ -1,8 +1,8 @@
 import type { ParsedPrice } from "../parsed-menu";
 import { getCommonDepth, type Token } from "./text-run";
-import { isPriceQualifier } from "./vocabulary";
+import { ENERGY_VALUE, isPriceQualifier } from "./vocabulary";
 
-/** Consecutive prices with nothing but sizes between them, such as `Small 4.50 / Large 6`. */
+/** Consecutive prices with only sizes or calories between them: `Small 4.50 / Large 6`. */
 export interface PriceGroup {
   first: Token;
   last: Token;
@@ -51,11 +51,15 @@ function startsCard(tokens: readonly Token[], group: PriceGroup, token: Token): 
   return isNearerToText(token.index, 1) && isNearerToText(group.first.index, -1);
 }
 
+function endsPriceGroup({ kind, text, startsLine }: Token): boolean {
+  return kind === "image" || (kind === "text" && (startsLine || !ENERGY_VALUE.test(text)));
+}
+
 export function findPriceGroups(tokens: readonly Token[]): PriceGroup[] {
   const groups: PriceGroup[] = [];
   let openGroup: PriceGroup | null = null;
   for (const token of tokens) {
-    if (token.kind === "text" || token.kind === "image") openGroup = null;
+    if (endsPriceGroup(token)) openGroup = null;
     if (!token.price) continue;
     if (!openGroup || startsCard(tokens, openGroup, token)) {
       openGroup = { first: token, last: token, prices: [] };

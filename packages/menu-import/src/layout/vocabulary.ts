@@ -53,6 +53,8 @@ export function isPriceQualifier(text: string): boolean {
   return PRICE_QUALIFIER.test(text);
 }
 
+export const ENERGY_VALUE = /^[≈~( ]*\d[\d .,/–-]*(?:k?cals?|kj|ккал)[.)]*$/i;
+
 export const MONTH = new RegExp(
   `^(?:${joinAlternatives(`
     jan(?:uary?)? feb(?:ruary?)? mar(?:ch)? apr(?:il)? ma[iy] jun[ei]? jul[iy]? aug(?:ust)?
@@ -153,7 +155,7 @@ export const CONTROL_TEXT = new RegExp(
 export const MENU_WORD = new RegExp(
   joinAlternatives(`
     men[uüúùy] \\bmeniu?\\b \\bcart[ae]\\b karte kaart card[aá]pio l[ií]stek [eé]tlap jad[lł]ospis jelovnik
-    ruokalista th[uự]c.[dđ][oơ]n \\bfood\\b \\bdrinks\\b wine.list happy.hour \\blunch\\b \\bdinner\\b \\bbrunch\\b
+    ruokalista matsedel spisekort मेन्?य?ू th[uự]c.[dđ][oơ]n \\bfood\\b \\bdrinks\\b wine.list happy.hour \\blunch\\b \\bdinner\\b \\bbrunch\\b
     \\bbreakfast\\b \\bdesserts\\b \\bcocktails\\b speisen getr[aä]e?nke boissons bebidas меню μενού
     תפריט منيو قائمة メニュー 品書 菜单 菜單 메뉴 เมนู
   `),
