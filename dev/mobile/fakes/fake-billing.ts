@@ -64,7 +64,7 @@ export class FakeBilling implements Billing {
       isPending: status === "pending",
       replacedToken: replacedReceipt?.token,
     };
-    const { data: receipt } = await this.api.send(fakeStoreApi.createPurchase, { body });
+    const { data: receipt } = await this.api.sendRequest(fakeStoreApi.createPurchase, { body });
     await this.savePurchase({ receipt, state: status === "pending" ? "pending" : "unfinished" });
     return status === "pending" ? { status } : { status, receipt };
   }
@@ -77,7 +77,7 @@ export class FakeBilling implements Billing {
     const receipt = await this.findSubscription();
     if (!receipt) return { plan: "free" };
     const params = { id: receipt.token };
-    const { data } = await this.api.send(fakeStoreApi.getPurchase, { params });
+    const { data } = await this.api.sendRequest(fakeStoreApi.getPurchase, { params });
     return data.isEntitled ? { plan: "premium", receipt } : { plan: "free" };
   }
 
@@ -127,7 +127,7 @@ export class FakeBilling implements Billing {
   }
 
   private async sendEvent({ token }: Receipt, event: FakeStoreEvent): Promise<void> {
-    await this.api.send(fakeStoreApi.sendEvent, { params: { id: token }, body: { event } });
+    await this.api.sendRequest(fakeStoreApi.sendEvent, { params: { id: token }, body: { event } });
   }
 
   private async savePurchase(purchase: AccountPurchase): Promise<void> {

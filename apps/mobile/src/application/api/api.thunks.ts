@@ -38,7 +38,7 @@ export function sendRequest<E extends Endpoint>(
 ): AppThunk<Promise<ApiResponse<EndpointResponse<E>>>> {
   return (dispatch, getState, { api }) => {
     const venueId = getState().session.currentVenueId ?? undefined;
-    return dispatch(trackRequest(() => api.send(endpoint, input, { venueId, ...options })));
+    return dispatch(trackRequest(() => api.sendRequest(endpoint, input, { venueId, ...options })));
   };
 }
 

@@ -57,7 +57,7 @@ function advanceCapture(submission: CaptureSubmission): AppThunk<Promise<void>> 
 
 export const captureSender: QueueWorker<CaptureSubmission> = {
   selectNext: (state) => selectCaptures(state).find(({ failure }) => !failure),
-  send: advanceCapture,
+  sendItem: advanceCapture,
   itemDeferred: captureDeferred,
   itemFailed: captureFailed,
 };

@@ -39,7 +39,7 @@ function selectNextEntry(state: RootState): OutboxEntry | undefined {
 
 export const outboxSender: QueueWorker<OutboxEntry> = {
   selectNext: selectNextEntry,
-  send: sendEntry,
+  sendItem: sendEntry,
   itemDeferred: entryDeferred,
   itemFailed: entryFailed,
 };

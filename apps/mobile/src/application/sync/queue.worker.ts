@@ -19,7 +19,7 @@ import { waitUntil } from "./wait-until";
 export interface QueueWorker<Item extends QueueItem> {
   selectNext: (state: RootState) => Item | undefined;
   /** Sends `item` and advances the queue, or rejects with a `RequestError`. */
-  send: (item: Item) => AppThunk<Promise<void>>;
+  sendItem: (item: Item) => AppThunk<Promise<void>>;
   itemDeferred: (payload: ItemDeferral) => UnknownAction;
   itemFailed: (payload: ItemFailure) => UnknownAction;
 }
@@ -39,7 +39,7 @@ function attemptItem<Item extends QueueItem>(
 ): AppThunk<Promise<SendResult>> {
   return async (dispatch, _getState, { crashReporter }) => {
     try {
-      await dispatch(worker.send(item));
+      await dispatch(worker.sendItem(item));
       return "finished";
     } catch (error) {
       if (!(error instanceof RequestError)) crashReporter.reportError(error);

@@ -49,7 +49,7 @@ function sendUpload(upload: QueuedUpload): AppThunk<Promise<void>> {
 
 export const uploadSender: QueueWorker<QueuedUpload> = {
   selectNext: (state) => selectUploads(state).find(({ failure }) => !failure),
-  send: sendUpload,
+  sendItem: sendUpload,
   itemDeferred: uploadDeferred,
   itemFailed: uploadFailed,
 };

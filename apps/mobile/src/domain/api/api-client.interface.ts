@@ -25,7 +25,7 @@ export interface ApiClient {
   /** The server's address, without a trailing slash. */
   readonly baseUrl: string;
   /** @throws RequestError */
-  send<E extends Endpoint>(
+  sendRequest<E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,
     options?: RequestOptions,

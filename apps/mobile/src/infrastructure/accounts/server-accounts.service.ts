@@ -5,26 +5,26 @@ import type { ApiClient } from "@/domain/api/api-client.interface";
 export function createServerAccounts(api: ApiClient): Accounts {
   return {
     async signInWithPassword(credentials) {
-      const { data } = await api.send(sessionApi.signInWithPassword, { body: credentials });
+      const { data } = await api.sendRequest(sessionApi.signInWithPassword, { body: credentials });
       return data.token;
     },
     async requestVerification(request) {
-      await api.send(verificationApi.requestVerification, { body: request });
+      await api.sendRequest(verificationApi.requestVerification, { body: request });
     },
     async signInWithProof(proof) {
-      const { data } = await api.send(verificationApi.verifyEmail, { body: proof });
+      const { data } = await api.sendRequest(verificationApi.verifyEmail, { body: proof });
       return data.token;
     },
     async getAccount(token) {
-      const { data } = await api.send(sessionApi.getCurrentUser, {}, { token });
+      const { data } = await api.sendRequest(sessionApi.getCurrentUser, {}, { token });
       return data;
     },
     async listInvitations() {
-      const { data } = await api.send(invitationApi.listInvitations, {});
+      const { data } = await api.sendRequest(invitationApi.listInvitations, {});
       return data.invitations;
     },
     async revokeToken(token, body) {
-      await api.send(sessionApi.signOut, { body }, { token });
+      await api.sendRequest(sessionApi.signOut, { body }, { token });
     },
   };
 }

@@ -81,7 +81,7 @@ export function createHttpApiClient(options: HttpApiClientOptions): ApiClient {
     return headers;
   }
 
-  async function sendRequest(
+  async function transmitRequest(
     endpoint: Endpoint,
     { params, query, body }: RequestParts,
     requestOptions: RequestOptions,
@@ -103,12 +103,12 @@ export function createHttpApiClient(options: HttpApiClientOptions): ApiClient {
     });
   }
 
-  async function send<E extends Endpoint>(
+  async function sendRequest<E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,
     requestOptions: RequestOptions = {},
   ): Promise<ApiResponse<EndpointResponse<E>>> {
-    const response = await sendRequest(endpoint, input as RequestParts, requestOptions).catch(
+    const response = await transmitRequest(endpoint, input as RequestParts, requestOptions).catch(
       (error: unknown) => {
         if (error instanceof RequestError) throw error;
         throw createNetworkError(`${endpoint.method} ${endpoint.path} failed: ${String(error)}`);
@@ -123,5 +123,5 @@ export function createHttpApiClient(options: HttpApiClientOptions): ApiClient {
     };
   }
 
-  return { baseUrl, send };
+  return { baseUrl, sendRequest };
 }

@@ -64,7 +64,7 @@ export function Offer({ type, heading }: OfferProps): ReactElement {
             label={getButtonLabel()}
             isLoading={flow.isPending}
             disabled={flow.isDisabled || !selectedProduct}
-            onPress={() => selectedProduct && flow.buy(selectedProduct.sku)}
+            onPress={() => selectedProduct && flow.buyProduct(selectedProduct.sku)}
           />
         </>
       }

@@ -18,7 +18,7 @@ export function OfferLinks({ flow }: { flow: PurchaseFlow }): ReactElement {
         {...linkProps}
         label="Restore purchases"
         disabled={flow.isDisabled}
-        onPress={flow.restore}
+        onPress={flow.restorePurchases}
       />
       <Button
         {...linkProps}

@@ -15,9 +15,9 @@ import { useAsyncAction } from "@/presentation/hooks";
 import { describePurchaseResult, type PurchaseNotice } from "./billing.text";
 
 export interface PurchaseFlow {
-  buy: (sku: Sku) => Promise<void>;
+  buyProduct: (sku: Sku) => Promise<void>;
   changePeriod: (sku: SubscriptionSku) => Promise<void>;
-  restore: () => Promise<void>;
+  restorePurchases: () => Promise<void>;
   isPending: boolean;
   isDisabled: boolean;
   /** Why the last attempt granted nothing. */
@@ -42,9 +42,9 @@ export function usePurchaseFlow(): PurchaseFlow {
   );
 
   return {
-    buy: (sku) => run(buyProduct(sku)),
+    buyProduct: (sku) => run(buyProduct(sku)),
     changePeriod: (sku) => run(changeSubscriptionPeriod(sku), "Your plan is changed"),
-    restore: () => run(restorePurchases(), "Purchases restored"),
+    restorePurchases: () => run(restorePurchases(), "Purchases restored"),
     isPending,
     isDisabled: isPending || !isOnline,
     notice: errorMessage ? { tone: "danger", message: errorMessage } : notice,

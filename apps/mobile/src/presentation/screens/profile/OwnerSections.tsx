@@ -56,7 +56,7 @@ export function OwnerSections(): ReactElement {
           icon="refresh-outline"
           title={flow.isPending ? "Checking with the store…" : "Restore purchases"}
           disabled={flow.isDisabled}
-          onPress={flow.restore}
+          onPress={flow.restorePurchases}
         />
       </View>
       <ConnectionNotice subject="Restoring" />
