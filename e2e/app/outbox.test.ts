@@ -36,6 +36,19 @@ function listFiles(device, prefix) {
   return readdirSync(device.directory).filter((name) => name.startsWith(prefix));
 }
 
+/** Makes every write fail, and returns a function that ends the failure. */
+function simulateFullDisk(device) {
+  const spies = [
+    jest.spyOn(device.fileStorage, "writeText").mockRejectedValue(new Error("ENOSPC")),
+    // redux-persist logs each failure that it passes to the crash reporter.
+    jest.spyOn(console, "error").mockImplementation(() => {}),
+  ];
+  return () => {
+    for (const spy of spies) spy.mockRestore();
+    device.reportedErrors.splice(0);
+  };
+}
+
 describe("a mutation made offline", () => {
   async function setUpOfflineMutation() {
     const context = await setUpSyncedDevice();
@@ -96,24 +109,21 @@ describe("a mutation made offline", () => {
 
   it("never gets another user's token while its own session is still on disk", async () => {
     const { device, venue } = await setUpOfflineMutation();
-    jest.spyOn(device.fileStorage, "writeText").mockRejectedValue(new Error("ENOSPC"));
+    const restoreDisk = simulateFullDisk(device);
     await device.dispatch(signOut());
     device.goOnline();
     await expect(device.signIn(venue.logins.manager)).rejects.toThrow("ENOSPC");
     await device.kill();
-    device.reportedErrors.splice(0);
+    restoreDisk();
     expect(await device.tokenStore.getToken()).toBeNull();
   });
 
   it("lets another user sign in once storage is available again", async () => {
     const { device, venue } = await setUpOfflineMutation();
-    const writeText = jest
-      .spyOn(device.fileStorage, "writeText")
-      .mockRejectedValue(new Error("ENOSPC"));
+    const restoreDisk = simulateFullDisk(device);
     await device.dispatch(signOut());
     await expect(device.flushCache()).rejects.toThrow("ENOSPC");
-    writeText.mockRestore();
-    device.reportedErrors.splice(0);
+    restoreDisk();
     device.goOnline();
     await device.signIn(venue.logins.manager);
     expect(device.state.session.user.id).toBe(venue.logins.manager.userId);
@@ -311,6 +321,60 @@ describe("the outbox file", () => {
     await device.restart();
     expect(listFiles(device, "outbox-unreadable")).toHaveLength(1);
     expect(device.reportedErrors.splice(0)).toHaveLength(1);
+  });
+});
+
+describe("a power loss", () => {
+  /** Runs `action`, then restarts the app with every file that `action` wrote left empty. */
+  async function losePowerAfter(device, action) {
+    const writeText = jest.spyOn(device.fileStorage, "writeText");
+    await action();
+    await device.flushCache();
+    await device.kill();
+    for (const [name] of writeText.mock.calls) writeFileSync(device.fileStorage.getUri(name), "");
+    await device.start();
+    device.reportedErrors.splice(0);
+  }
+
+  it("keeps the mutations from before the last two minutes of continuous editing", async () => {
+    const { device, product } = await setUpSyncedDevice();
+    device.goOffline();
+    const startMs = Date.now();
+    const clock = jest.spyOn(Date, "now");
+    async function editEveryHalfMinute(...minutes) {
+      for (const minute of minutes) {
+        clock.mockReturnValue(startMs + minute * 60_000);
+        await device.dispatch(saveProduct(product.id, { price: minute.toFixed(2) }));
+      }
+    }
+    await editEveryHalfMinute(1, 1.5, 2, 2.5, 3, 3.5, 4);
+    await losePowerAfter(device, () => editEveryHalfMinute(4.5, 5));
+    clock.mockRestore();
+    expect(selectProductById(device.state, product.id).price).toBe("3.50");
+  });
+
+  it("keeps the menu and the mutations from before the app's last start", async () => {
+    const { device, product } = await setUpSyncedDevice();
+    device.goOffline();
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.restart();
+    await losePowerAfter(device, () => device.dispatch(saveProduct(product.id, { calories: 1 })));
+    expect(selectProductById(device.state, product.id).price).toBe("12.50");
+  });
+
+  it("that empties the cache costs a sign-in and no mutation", async () => {
+    const { device, venue, product, getServerProduct } = await setUpSyncedDevice();
+    device.goOffline();
+    await device.dispatch(saveProduct(product.id, { price: "12.50" }));
+    await device.kill();
+    for (const name of ["session.json", "snapshot.json"]) {
+      writeFileSync(device.fileStorage.getUri(name), "");
+    }
+    device.goOnline();
+    await device.start();
+    await device.signIn(venue.logins.owner);
+    await device.waitUntilSynced();
+    expect((await getServerProduct()).price).toBe("12.50");
   });
 });
 

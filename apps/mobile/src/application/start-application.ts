@@ -81,7 +81,7 @@ export function startApplication(services: AppServices, timing?: Partial<SyncTim
   const rehydrated = waitForRehydration(persistor);
 
   async function restoreState(): Promise<void> {
-    const [queues] = await Promise.all([context.outboxFile.read(), rehydrated]);
+    const [queues] = await Promise.all([context.outboxFile.readQueues(), rehydrated]);
     await store.dispatch(restoreSession());
     store.dispatch(queuesRestored(queues));
   }

@@ -25,7 +25,7 @@ export function changePassword(body: PasswordChange): AppThunk<Promise<void>> {
 
 /** Removes what a sign-out keeps for the user's return: unsent mutations, photos and captures. */
 function discardQueuedItems(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { outboxFile }) => {
     const { outbox, uploads, captures } = getState();
     const listOwnIds = (items: { id: string; userId: string }[]): string[] =>
       items.filter((item) => item.userId === userId).map(({ id }) => id);
@@ -33,6 +33,7 @@ function discardQueuedItems(userId: string): AppThunk<Promise<void>> {
     await dispatch(saveQueues());
     for (const id of listOwnIds(uploads)) await dispatch(discardUpload(id));
     for (const id of listOwnIds(captures)) await dispatch(discardCapture(id));
+    await outboxFile.deletePreviousFiles();
   };
 }
 

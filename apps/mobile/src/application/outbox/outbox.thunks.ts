@@ -22,7 +22,7 @@ import { findSubjectName } from "./subject-name";
 
 /** Writes the outbox, upload and capture queues to their file. */
 export function saveQueues(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { outboxFile }) => outboxFile.write(getState());
+  return (_dispatch, getState, { outboxFile }) => outboxFile.writeQueues(getState());
 }
 
 /** Returns the common fields of a new item for the current user and venue. */

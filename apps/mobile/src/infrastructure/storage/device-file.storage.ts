@@ -15,7 +15,9 @@ export function createDeviceFileStorage(): FileStorage {
   return {
     async readText(name) {
       const file = [openFile(name), openBackup(name)].find(({ exists }) => exists);
-      return file ? file.text() : null;
+      if (!file) return null;
+      // iOS rejects invalid UTF-8, as in a file that a power loss truncated inside a character.
+      return file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
     },
     // `move` with `overwrite` deletes the destination first, so a backup covers that interval.
     async writeText(name, text) {
