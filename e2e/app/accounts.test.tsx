@@ -1,6 +1,7 @@
 import { sessionApi, teamApi, verificationApi } from "@cloche/domain";
 import { screen, waitFor } from "@testing-library/react-native";
 import { readdirSync } from "node:fs";
+import { Appearance } from "react-native";
 import { deleteAccount } from "@/application/account";
 import { saveProduct } from "@/application/products";
 import { selectCurrentVenue, selectUser } from "@/application/session";
@@ -128,6 +129,14 @@ describe("Settings", () => {
     });
   });
 
+  test("passes the chosen mode to the keyboard and other native controls", async () => {
+    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+    await openScreen("Settings", "staff");
+    await pressControls("Dark");
+
+    expect(setColorScheme).toHaveBeenLastCalledWith("dark");
+  });
+
   test("joins a second venue from Home, and switches back", async () => {
     await venue.createMenu({ name: "Lunch" });
     await (await inviteOwnerToOtherVenue()).createMenu({ name: "Drinks" });
@@ -227,10 +236,14 @@ test("deleting an account removes its unsent changes and photos from the phone",
   await device.dispatch(saveProduct(product.id, { price: "12.00" }));
   const photo = { uri: getSamplePhotoPath(), format: "jpeg" };
   await device.dispatch(enqueuePhoto(photo, { type: "product", id: product.id }));
+  await device.restart();
   await device.dispatch(deleteAccount([]));
 
-  expect(await device.fileStorage.readText("outbox.json")).not.toContain(venue.logins.staff.userId);
-  expect(readdirSync(device.directory).filter((name) => name.endsWith(".jpeg"))).toEqual([]);
+  const fileNames = readdirSync(device.directory);
+  const outboxNames = fileNames.filter((name) => /^outbox.*\.json$/.test(name));
+  const outboxTexts = await Promise.all(outboxNames.map(device.fileStorage.readText));
+  expect(outboxTexts).toEqual([expect.not.stringContaining(venue.logins.staff.userId)]);
+  expect(fileNames.filter((name) => name.endsWith(".jpeg"))).toEqual([]);
 });
 
 describe("Team", () => {

@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useMemo, type ReactElement } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { useEffect, useMemo, type ReactElement } from "react";
+import { Appearance, StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { selectAccent, selectThemeMode } from "@/application/preferences";
@@ -26,6 +26,11 @@ export function AppRoot({ application }: AppRootProps): ReactElement {
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = themeMode === "system" ? systemScheme : themeMode;
   const theme = useMemo(() => createTheme(colorScheme, accent), [colorScheme, accent]);
+
+  // The keyboard, alerts and pickers are native, and do not read the theme.
+  useEffect(() => {
+    Appearance.setColorScheme(themeMode === "system" ? "unspecified" : themeMode);
+  }, [themeMode]);
 
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
