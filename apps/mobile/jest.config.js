@@ -20,6 +20,19 @@ const TRANSFORMED_PACKAGES = [
   "uuid",
 ];
 
+/**
+ * Reading a global in Jest's `vm` context calls into C++. React reads these for every element, so
+ * they are passed to each module as parameters.
+ */
+const INJECTED_GLOBALS = ["__DEV__", "Array", "Error", "Map", "Math", "Object", "Set", "String"];
+
+/** Compiles for Hermes, as Metro does. The default target needs many more Babel plugins. */
+const [babelJestPath, babelOptions] = expoPreset.transform["\\.[jt]sx?$"];
+const babelTransform = [
+  babelJestPath,
+  { ...babelOptions, caller: { ...babelOptions.caller, engine: "hermes" } },
+];
+
 /** @type {import("jest").Config} */
 module.exports = {
   preset: "jest-expo",
@@ -32,9 +45,15 @@ module.exports = {
   globalSetup: "<rootDir>/../../e2e/app/test/global-setup.ts",
   globalTeardown: "<rootDir>/../../e2e/app/test/global-teardown.ts",
   setupFilesAfterEnv: ["<rootDir>/src/test/setup.ts"],
-  transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
+  globals: { __DEV__: true },
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
+  transform: { "\\.[jt]sx?$": babelTransform, "\\.mjs$": babelTransform },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+    // These are already CommonJS.
+    "/lib/commonjs/.*\\.js$",
+    "/react-native/Libraries/Renderer/implementations/",
+    "/expo/virtual/streams",
     ...expoPreset.transformIgnorePatterns.slice(1),
   ],
   moduleNameMapper: {

@@ -6,7 +6,6 @@ import { Linking } from "react-native";
 import { Calendar } from "react-native-calendars";
 import { requestReservation } from "../../dev/testing/request-reservation";
 import { launchApp } from "./test/launch-app";
-import { clearTimeoutsAfterAll } from "./test/pending-timeouts";
 import {
   openDrawerEntry,
   pressControls,
@@ -133,8 +132,6 @@ describe("Analytics", () => {
     await openDrawerEntry("Analytics");
     await screen.findByText("Menu views");
   }
-
-  clearTimeoutsAfterAll();
 
   test('Acceptance check 11: a guest\'s search for "xyz" is listed as having no result', async () => {
     const { url } = await venue.getVenue();

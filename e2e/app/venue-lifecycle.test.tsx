@@ -95,6 +95,7 @@ test("a new user creates a venue, pays, invites the team, and renews after expir
   await waitFor(async () => expect(await fetchGuestPage()).not.toContain("Shakshuka"));
 
   await ownerApp.start();
+  ownerApp.renderScreens();
   await ownerApp.waitUntil((state) => selectCurrentVenue(state).plan === "free");
   await openDrawerEntry("Profile");
   await pressControls("Buy Premium", /^Subscribe for/);

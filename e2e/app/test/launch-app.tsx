@@ -1,4 +1,5 @@
 import { render, type RenderResult } from "@testing-library/react-native";
+import type { ComponentType } from "react";
 import type { SyncTiming } from "@/application/sync";
 import { createApp } from "@/createApp";
 import type { AppServices } from "@/domain/services.interface";
@@ -13,15 +14,20 @@ beforeEach(() => {
 class TestApp extends TestDevice {
   /** This instance's queries. Testing Library sends events only to the instance rendered last. */
   screen!: RenderResult;
+  private App!: ComponentType;
+
+  renderScreens() {
+    this.screen = render(<this.App />);
+  }
 
   override async restart() {
     this.screen.unmount();
-    await super.restart();
+    await super.restart().finally(() => this.renderScreens());
   }
 
   protected override createApplication(services: AppServices, timing: SyncTiming) {
     const { App, ...application } = createApp(services, timing);
-    this.screen = render(<App />);
+    this.App = App;
     return application;
   }
 }
@@ -31,5 +37,6 @@ export async function launchApp(user?: { token: string }, options?: TestDeviceOp
   const app = new TestApp(options);
   await app.start();
   if (user) await app.signIn(user);
+  app.renderScreens();
   return app;
 }

@@ -1,6 +1,7 @@
 /**
- * Call in each suite that renders a chart: its timeouts crash Jest if they fire after the last
- * test. Testing Library would mistake a `jest.spyOn` of `setTimeout` for fake timers.
+ * Redux Toolkit does not clear the timeout of a cancelled `condition`, which keeps Jest's worker
+ * alive, and a chart's timeouts crash Jest if they fire after the last test. Testing Library would
+ * mistake a `jest.spyOn` of `setTimeout` for fake timers.
  */
 export function clearTimeoutsAfterAll() {
   const { setTimeout } = globalThis;

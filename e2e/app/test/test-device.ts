@@ -17,6 +17,7 @@ import { FakeTokenStore } from "../../../dev/mobile/fakes/fake-token-store";
 import { FakeNetwork } from "./fake-network";
 import { createNodeFileStorage } from "./node-file-storage";
 import { NodePhotoService } from "./node-photo-service";
+import { clearTimeoutsAfterAll } from "./pending-timeouts";
 import { getServerUrl } from "./test-venue";
 
 const TEST_TIMING: SyncTiming = {
@@ -33,6 +34,8 @@ export interface TestDeviceOptions {
 }
 
 const devices = new Set<TestDevice>();
+
+clearTimeoutsAfterAll();
 
 afterEach(async () => {
   const finishedDevices = [...devices];

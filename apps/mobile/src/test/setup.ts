@@ -7,6 +7,9 @@ configure({ asyncUtilTimeout: 30_000 });
 // React captures a stack trace for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
+// The preset's mock would record each of React's calls, of which there are several per component.
+performance.now = Date.now;
+
 // React Navigation reads the deprecated InteractionManager on import, in every test file.
 jest.mock("react-native/Libraries/Utilities/warnOnce");
 
