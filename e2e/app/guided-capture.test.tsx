@@ -11,7 +11,7 @@ import { takePhoto, takeThreePhotos } from "./test/capture-steps";
 import { createErrorResponse, dropResponse, interceptMatching } from "./test/fake-network";
 import { launchApp } from "./test/launch-app";
 import { getSamplePhotoPath } from "./test/node-photo-service";
-import { pressControls, pressText } from "./test/screen-steps";
+import { pressControls, pressText, typeText } from "./test/screen-steps";
 import { startDevice } from "./test/test-device";
 import { controlApi, createTestVenue } from "./test/test-venue";
 
@@ -29,7 +29,7 @@ async function seedModel(error?) {
   const id = randomUUID();
   const { url } = await venue.owner.uploadImage(readFileSync(getSamplePhotoPath()));
   await venue.owner.callEndpoint(jobApi.createJob, {
-    body: { id, productId: product.id, photoUrls: [url, url, url] },
+    body: { id, productId: product.id, photoUrls: [url, url, url], capture: { dishWidthCm: 25.4 } },
   });
   await venue.owner.callEndpoint(controlApi.finishJob, { params: { id }, body: { error } });
   return id;
@@ -131,6 +131,15 @@ describe("Retry", () => {
     expect(await listServerModels()).toMatchObject([{ status: "ready" }]);
   });
 
+  it("keeps the dish's width after a quality failure", async () => {
+    await seedRisotto();
+    await seedModel("different_dishes");
+    await openProduct();
+    await pressText("Retry");
+    // The mocked locale measures in inches.
+    expect(await screen.findByLabelText("Width with the plate")).toHaveDisplayValue("10");
+  });
+
   it("continues a refused submission without retaking or uploading again", async () => {
     await openCapture();
     app.network.intercept(interceptMatching("POST /jobs", () => createErrorResponse(409), 1));
@@ -177,6 +186,40 @@ describe("the camera", () => {
     await pressControls("Choose from library", "Use this photo");
     expect(screen.getByText("Photo 2 of 3: 45°")).toBeOnTheScreen();
   });
+});
+
+describe("Back", () => {
+  it("returns from the first photo to the typed width", async () => {
+    await openCapture();
+    await typeText("Width with the plate", "31");
+    await pressControls("Continue");
+    await screen.findByText("Photo 1 of 3: Front");
+    await pressControls("Back");
+    expect(await screen.findByLabelText("Width with the plate")).toHaveDisplayValue("31");
+  });
+
+  it("returns from a retake to the review, with all three photos", async () => {
+    await openCapture();
+    await pressControls("Continue");
+    await takeThreePhotos();
+    await pressControls("Retake Top", "Back");
+    expect(await screen.findAllByLabelText(/^Retake /)).toHaveLength(3);
+  });
+});
+
+test("a library photo is confirmed against its step's angle", async () => {
+  await openCapture();
+  app.photos.pickedPaths.push(getSamplePhotoPath("top"));
+  await pressControls("Continue", "Choose from library");
+  expect(await screen.findByText(/^Check that .* from the front/)).toBeOnTheScreen();
+});
+
+test("the menu editor marks an item whose capture was refused", async () => {
+  await seedRisotto({ genUsed: 6 });
+  app = await launchApp(venue.logins.owner);
+  await pressControls("Dinner");
+  await submitSamplePhotos(app);
+  expect(await screen.findByText("3D failed")).toBeOnTheScreen();
 });
 
 test("a capture is discarded if another phone has deleted its item", async () => {

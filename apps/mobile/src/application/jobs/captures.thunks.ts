@@ -1,5 +1,4 @@
-import { captureSchema, jobApi } from "@cloche/domain";
-import { callApi } from "@/application/api/api.thunks";
+import { captureSchema } from "@cloche/domain";
 import type { QueueItem } from "@/application/outbox/mutation.types";
 import { createQueueItem, saveQueues } from "@/application/outbox/outbox.thunks";
 import type { AppThunk } from "@/application/store/store.types";
@@ -8,6 +7,7 @@ import { storePhoto } from "@/application/uploads/uploads.thunks";
 import type { CaptureShot, CaptureSubmission } from "./capture.types";
 import { captureQueued, captureRemoved, captureRetried } from "./captures.slice";
 import { selectCaptureById } from "./jobs.selectors";
+import { loadJob } from "./jobs.thunks";
 
 export interface CaptureRequest {
   productId: string;
@@ -58,7 +58,7 @@ export function submitCapture({
  */
 export function resubmitJob(jobId: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const job = await dispatch(callApi(jobApi.getJob, { params: { id: jobId } }));
+    const job = await dispatch(loadJob(jobId));
     const { productId, mediaId: replacesMediaId, capture, photoUrls } = job;
     await dispatch(enqueueCapture({ productId, replacesMediaId, capture, photos: [], photoUrls }));
   };

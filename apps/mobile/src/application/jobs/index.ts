@@ -1,3 +1,4 @@
 export type { CaptureShot, CaptureSubmission } from "./capture.types";
 export * from "./captures.thunks";
 export * from "./jobs.selectors";
+export * from "./jobs.thunks";

@@ -1,19 +1,16 @@
-import { jobApi } from "@cloche/domain";
-import { callApi } from "@/application/api/api.thunks";
 import type { AppListener, AppThunk } from "@/application/store/store.types";
 import { selectCanPoll } from "@/application/sync/sync.selectors";
 import { refreshRequested } from "@/application/sync/sync.slice";
 import { waitUntil } from "@/application/sync/wait-until";
 import { RequestError } from "@/domain/api/request.error";
 import { isJobRunning, selectRunningJobIds } from "./jobs.selectors";
-import { jobReceived } from "./jobs.slice";
+import { loadJob } from "./jobs.thunks";
 
 /** A job that ended or was deleted has changed its slot and may have changed the balance. */
 function pollJob(id: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     try {
-      const job = await dispatch(callApi(jobApi.getJob, { params: { id } }));
-      dispatch(jobReceived(job));
+      const job = await dispatch(loadJob(id));
       if (!isJobRunning(job)) dispatch(refreshRequested());
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;

@@ -58,6 +58,21 @@ export const selectMediaSlots = createSelector(
   },
 );
 
+/** From the status that needs the user's attention most. */
+const MODEL_STATUS_ORDER: Media["status"][] = ["failed", "pending", "processing", "ready"];
+
+/** Summarises a product's 3D models, including captures that the server has not accepted yet. */
+export function selectModelStatus(
+  state: RootState,
+  productId: string,
+): Media["status"] | undefined {
+  const statuses = selectMediaSlots(state, productId).flatMap((slot) => {
+    if (slot.kind === "capture") return slot.capture.failure ? "failed" : "pending";
+    return slot.kind === "model" ? slot.media.status : [];
+  });
+  return MODEL_STATUS_ORDER.find((status) => statuses.includes(status));
+}
+
 export function selectProductThumbnailUrl(state: RootState, productId: string): string | undefined {
   return (
     listChildren(state, "media", productId).find(({ thumbUrl }) => thumbUrl)?.thumbUrl ?? undefined

@@ -8,6 +8,7 @@ import { getPhotoTilt, getTiltAdvice } from "@/domain/capture/tilt.rules";
 import { Button, EmptyState, Notice, ScreenContainer } from "@/presentation/components";
 import { useAsyncAction } from "@/presentation/hooks";
 import { AngleGuide } from "./AngleGuide";
+import { ANGLE_NAMES } from "./capture.text";
 import { CaptureOverlay } from "./CaptureOverlay";
 import { PhotoFrame } from "./PhotoFrame";
 import { TiltIndicator } from "./TiltIndicator";
@@ -70,7 +71,7 @@ export function CameraStep({ angle, onShot }: CameraStepProps): ReactElement {
         <EmptyState
           icon="camera-outline"
           title="The camera is off for Cloche"
-          message="Allow it in your phone's settings, or choose a photo from your library."
+          message={`Allow it in your phone's settings, or choose the ${ANGLE_NAMES[angle].toLowerCase()} photo from your library.`}
         />
       )}
       {cameraStatus === "failed" && (

@@ -5,11 +5,13 @@ import {
   selectGenerationSource,
   type CaptureAngle,
 } from "@cloche/domain";
+import { usePreventRemove } from "@react-navigation/native";
 import { getLocales } from "expo-localization";
 import { useEffect, useState, type ReactElement } from "react";
 import {
   discardCapture,
   selectCaptureById,
+  selectJobById,
   submitCapture,
   type CaptureShot,
 } from "@/application/jobs";
@@ -35,8 +37,8 @@ import { ShotStep } from "./ShotStep";
 
 type GuidedCaptureScreenProps = FeatureScreenProps<CaptureStackParams, "GuidedCapture">;
 
-function createInitialWidth(): DishWidth {
-  return { widthCm: null, unit: getLocales()[0]?.measurementSystem === "us" ? "in" : "cm" };
+function createInitialWidth(widthCm: number | null = null): DishWidth {
+  return { widthCm, unit: getLocales()[0]?.measurementSystem === "us" ? "in" : "cm" };
 }
 
 function formatStepTitle(angle: CaptureAngle): string {
@@ -52,16 +54,31 @@ export function GuidedCaptureScreen({ route }: GuidedCaptureScreenProps): ReactE
   const venue = useCurrentVenue();
   const product = useAppSelector((state) => selectProductById(state, productId));
   const replacedMedia = useAppSelector((state) => selectMediaById(state, replacedMediaId));
+  const replacedJob = useAppSelector((state) => selectJobById(state, replacedMedia?.jobId ?? ""));
   const slotCount = useAppSelector((state) => selectMediaSlots(state, productId).length);
 
-  const [dishWidth, setDishWidth] = useState(createInitialWidth);
+  const [dishWidth, setDishWidth] = useState(() =>
+    createInitialWidth(replacedJob?.capture.dishWidthCm),
+  );
   const [isSetupOpen, setIsSetupOpen] = useState(true);
   const [shotsByAngle, setShotsByAngle] = useState<Partial<Record<CaptureAngle, CaptureShot>>>({});
+  const [retakenAngle, setRetakenAngle] = useState<CaptureAngle>();
   const [jobId, setJobId] = useState<string | null>(null);
   const submission = useAppSelector((state) => selectCaptureById(state, jobId ?? ""));
   const shots = CAPTURE_ANGLES.flatMap((angle) => shotsByAngle[angle] ?? []);
-  const nextAngle = CAPTURE_ANGLES.find((angle) => !shotsByAngle[angle]);
-  const { closeScreen } = useUnsavedChangesGuard(shots.length > 0 && jobId === null);
+  const nextAngle = retakenAngle ?? CAPTURE_ANGLES.find((angle) => !shotsByAngle[angle]);
+
+  // Back returns from the first photo to the setup, and from a step that the review opened to it.
+  const isAtFirstPhoto = !isSetupOpen && shots.length === 0;
+  const isRevising = retakenAngle !== undefined || (isSetupOpen && shots.length > 0);
+  const hasPreviousStep = product !== undefined && (isAtFirstPhoto || isRevising);
+  usePreventRemove(hasPreviousStep, () => {
+    setIsSetupOpen(isAtFirstPhoto);
+    setRetakenAngle(undefined);
+  });
+  const { closeScreen } = useUnsavedChangesGuard(
+    !hasPreviousStep && shots.length > 0 && jobId === null,
+  );
 
   const isAccepted = jobId !== null && !submission && product !== undefined;
   useEffect(() => {
@@ -75,9 +92,15 @@ export function GuidedCaptureScreen({ route }: GuidedCaptureScreenProps): ReactE
     setJobId(await dispatch(submitCapture({ ...target, shots, dishWidthCm: dishWidth.widthCm })));
   }
 
-  /** Without an `angle`, all three are taken again. */
+  function confirmShot(shot: CaptureShot): void {
+    setShotsByAngle({ ...shotsByAngle, [shot.angle]: shot });
+    setRetakenAngle(undefined);
+  }
+
+  /** The shot of `angle` stays until another is confirmed. Without an `angle`, all three go. */
   async function retakeShots(angle?: CaptureAngle): Promise<void> {
-    setShotsByAngle(angle ? { ...shotsByAngle, [angle]: undefined } : {});
+    setRetakenAngle(angle);
+    if (!angle) setShotsByAngle({});
     setJobId(null);
     if (jobId !== null) await dispatch(discardCapture(jobId));
   }
@@ -113,11 +136,7 @@ export function GuidedCaptureScreen({ route }: GuidedCaptureScreenProps): ReactE
 
   function renderPhotoSteps(): ReactElement {
     return nextAngle ? (
-      <ShotStep
-        key={nextAngle}
-        angle={nextAngle}
-        onConfirm={(shot) => setShotsByAngle({ ...shotsByAngle, [nextAngle]: shot })}
-      />
+      <ShotStep key={nextAngle} angle={nextAngle} onConfirm={confirmShot} />
     ) : (
       <ReviewStep
         productId={productId}

@@ -2,6 +2,7 @@ import { isQualityError, type Media } from "@cloche/domain";
 import type { ReactElement } from "react";
 import {
   discardCapture,
+  loadJob,
   resubmitJob,
   selectJobById,
   type CaptureSubmission,
@@ -42,8 +43,10 @@ function FailedModel({ media: { id, productId, jobId, error } }: MediaProps): Re
   const openCapture = useOpenCapture();
   const errorCode = error ?? "generation_failed";
   const retry = useAsyncAction(async () => {
-    if (isQualityError(errorCode) || !jobId) openCapture(productId, id);
-    else await dispatch(resubmitJob(jobId));
+    if (jobId && !isQualityError(errorCode)) return dispatch(resubmitJob(jobId));
+    // Guided capture takes the dish's width from the failed job.
+    if (jobId) await dispatch(loadJob(jobId));
+    openCapture(productId, id);
   });
   const message = retry.errorMessage ?? `${JOB_ERROR_ADVICE[errorCode]} This attempt was free.`;
   return <Notice tone="danger" message={message} action={{ label: "Retry", onPress: retry.run }} />;

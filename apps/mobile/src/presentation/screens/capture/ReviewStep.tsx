@@ -15,6 +15,7 @@ import {
   Notice,
   ScreenContainer,
   SwitchRow,
+  Text,
 } from "@/presentation/components";
 import { useAsyncAction } from "@/presentation/hooks";
 import { GenerationCost } from "./GenerationCost";
@@ -75,12 +76,15 @@ export function ReviewStep({
     >
       {!submission && <ConnectionNotice subject="Creating a 3D model" />}
       {submit.errorMessage !== null && <Notice tone="danger" message={submit.errorMessage} />}
-      {!submission && <GenerationCost />}
+      {!submission && shots.some(({ elevationDeg }) => elevationDeg === null) && (
+        <Text color="textMuted">Check each photo against its angle.</Text>
+      )}
       <ShotList
         shots={shots}
         disabled={submit.isPending || (submission !== undefined && !submission.failure)}
         onRetake={onRetake}
       />
+      {!submission && <GenerationCost />}
       {submission ? (
         <Notice message="Your photos are saved with the item, so you can leave this screen." />
       ) : (

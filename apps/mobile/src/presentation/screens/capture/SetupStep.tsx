@@ -33,8 +33,9 @@ interface SetupStepProps {
 }
 
 const TIPS: { icon: IconName; text: string }[] = [
-  { icon: "hand-left-outline", text: "Leave the plate still, and move only the phone." },
+  { icon: "hand-left-outline", text: "Leave the plate still." },
   { icon: "sparkles-outline", text: "Clear the table around it." },
+  { icon: "contrast-outline", text: "Contrast the plate with the table." },
   { icon: "wine-outline", text: "Avoid clear glass." },
 ];
 

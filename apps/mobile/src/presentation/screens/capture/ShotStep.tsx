@@ -7,7 +7,7 @@ import { useServices } from "@/application/services/useServices";
 import { findPhotoDefect, type PhotoDefect } from "@/domain/capture/photo-quality.rules";
 import { Button, Notice, ScreenContainer } from "@/presentation/components";
 import { CameraStep } from "./CameraStep";
-import { ANGLE_NAMES, PHOTO_DEFECT_MESSAGES } from "./capture.text";
+import { ANGLE_NAMES, ANGLE_VIEWS, PHOTO_DEFECT_MESSAGES } from "./capture.text";
 import { PhotoFrame } from "./PhotoFrame";
 
 interface ShotStepProps {
@@ -52,10 +52,7 @@ export function ShotStep({ angle, onConfirm }: ShotStepProps): ReactElement {
       {defect ? (
         <Notice tone="danger" message={PHOTO_DEFECT_MESSAGES[defect]} />
       ) : (
-        <Notice
-          tone="success"
-          message="This photo is sharp. Check that it shows the whole plate."
-        />
+        <Notice message={`Check that this photo shows ${ANGLE_VIEWS[angle]}.`} />
       )}
       <PhotoFrame>
         <Image

@@ -1,7 +1,7 @@
 import { getLocalizedText } from "@cloche/domain";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { selectProductMedia, useProductThumbnail } from "@/application/media";
+import { selectModelStatus, useProductThumbnail } from "@/application/media";
 import { selectIsAvailabilityUnsent } from "@/application/outbox";
 import { selectProductById } from "@/application/products";
 import { useCurrentVenue } from "@/application/session";
@@ -36,9 +36,7 @@ export const ProductRow = memo(function ProductRow({
   const { defaultLang, timeZone } = useCurrentVenue();
   const product = useAppSelector((state) => selectProductById(state, id));
   const isUnsent = useAppSelector((state) => selectIsAvailabilityUnsent(state, id));
-  const modelStatus = useAppSelector(
-    (state) => selectProductMedia(state, id).find(({ kind }) => kind === "model")?.status,
-  );
+  const modelStatus = useAppSelector((state) => selectModelStatus(state, id));
   const hasFailedUpload = useAppSelector((state) =>
     selectFailedUploads(state).some(({ target }) => target.id === id),
   );
