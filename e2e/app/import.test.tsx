@@ -44,6 +44,10 @@ async function runMenuAction(label) {
 
 async function confirmReview(countText) {
   await pressText(`Import ${countText}`);
+  return waitForImportedMenu(countText);
+}
+
+async function waitForImportedMenu(countText) {
   await screen.findByText(`Imported ${countText}`);
   const { menus } = await venue.owner.callEndpoint(menuApi.listMenus);
   expect(menus).toHaveLength(1);
@@ -74,6 +78,15 @@ test("the ticked products are written with the user's edits", async () => {
     { names: { en: "Margherita" }, price: "9.50" },
     { names: { en: "Catch of the day" }, price: "0.00", flagged: true },
   ]);
+});
+
+test("a name wraps, and takes no line break", async () => {
+  await readLinkFromHome("/food-menu");
+  await typeText("Name of Pizza", "Pizza\nMargherita");
+  expect(screen.getByDisplayValue("Pizza Margherita").props).toMatchObject({
+    multiline: true,
+    value: "Pizza Margherita",
+  });
 });
 
 test("leaving the review asks before it discards a typed menu name", async () => {
@@ -108,6 +121,7 @@ test("products take the page's language and their category's alcohol switch", as
 
 test("one tap adds another page of the site to the review", async () => {
   await readLinkFromHome("/food-menu");
+  await screen.findByText("This site has other menu pages.");
   await pressText("Drinks");
   expect((await confirmReview("6 items")).categories).toHaveLength(2);
 });
@@ -119,6 +133,7 @@ test("a product that the menu already has starts unticked", async () => {
   await submitLink("/food-menu");
   expect(await screen.findByLabelText("Risotto")).not.toBeChecked();
   expect(screen.getByLabelText("Pizza")).toBeChecked();
+  expect(screen.getByText("1 likely duplicate starts unticked.")).toBeOnTheScreen();
 });
 
 test("a retry after a lost reply imports once", async () => {
@@ -126,8 +141,21 @@ test("a retry after a lost reply imports once", async () => {
   const replaceResponseWith504 = (_request, send) => send().then(() => createErrorResponse(504));
   app.network.intercept(interceptMatching("POST /import/confirm", replaceResponseWith504, 1));
   await pressText("Import 2 items");
-  await screen.findByText(/Try again/);
-  expect((await confirmReview("2 items")).products).toHaveLength(2);
+  await pressText("Finish the import");
+  expect((await waitForImportedMenu("2 items")).products).toHaveLength(2);
+});
+
+test.each([
+  [504, "closed, because the server may have written it", 0],
+  [422, "open for corrections", 1],
+])("after status %i, the review is %s", async (status, _state, expectedInputCount) => {
+  await readLinkFromHome("/drinks");
+  app.network.intercept(
+    interceptMatching("POST /import/confirm", () => createErrorResponse(status)),
+  );
+  await pressText("Import 2 items");
+  await screen.findByText(/was interrupted|Try again/);
+  expect(screen.queryAllByDisplayValue("Merlot")).toHaveLength(expectedInputCount);
 });
 
 test("an exported CSV file, once edited, updates its product", async () => {

@@ -43,6 +43,7 @@ export function DraftCategoryRow({ row, edits, onEdit }: DraftCategoryRowProps):
           <View style={styles.fields}>
             <InlineInput
               label={`Name of category ${title}`}
+              multiline
               value={getCategoryName(row, edit)}
               placeholder={title}
               maxLength={LIMITS.nameLength}

@@ -68,6 +68,7 @@ export const DraftProductRow = memo(function DraftProductRow({
       <View style={styles.line}>
         <InlineInput
           label={`Name of ${title}`}
+          multiline
           value={product.name}
           placeholder={title}
           maxLength={LIMITS.nameLength}
@@ -83,6 +84,7 @@ export const DraftProductRow = memo(function DraftProductRow({
         <View key={index} style={[styles.line, styles.variant]}>
           <InlineInput
             label={`Size ${index + 1} of ${title}`}
+            multiline
             value={product.variants[index]?.name}
             placeholder="Size"
             style={styles.name}
@@ -123,6 +125,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   variant: { paddingStart: SPACING.lg },
   name: { flex: 1 },
-  price: { width: 92, textAlign: "right" },
+  price: { alignSelf: "flex-start", width: 92, textAlign: "right" },
   details: { flex: 1 },
 });

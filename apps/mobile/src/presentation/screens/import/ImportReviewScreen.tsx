@@ -1,26 +1,27 @@
-import type { ImportDraft } from "@cloche/domain";
+import type { ImportConfirmation, ImportDraft } from "@cloche/domain";
 import { StackActions } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { selectCategoryById } from "@/application/categories";
-import { confirmImport } from "@/application/import";
 import { selectMenuSnapshot } from "@/application/menus";
 import { selectProductById } from "@/application/products";
 import { useServices } from "@/application/services/useServices";
 import { useCurrentVenue } from "@/application/session";
-import { useAppDispatch, useAppSelector, useAppStore } from "@/application/store/hooks";
+import { useAppSelector, useAppStore } from "@/application/store/hooks";
 import type { RootState } from "@/application/store/store";
 import { selectIsOnline } from "@/application/sync";
 import { SPACING } from "@/config/theme";
 import {
   Button,
   ConnectionNotice,
+  EmptyState,
+  LoadingState,
   Notice,
   ScreenContainer,
   useToast,
 } from "@/presentation/components";
-import { useAsyncAction, useUnsavedChangesGuard } from "@/presentation/hooks";
+import { useUnsavedChangesGuard } from "@/presentation/hooks";
 import type { FeatureScreenProps, ImportStackParams } from "@/presentation/navigation/routes";
 import { formatProductCount } from "@/presentation/text/count.text";
 import { DraftCategoryRow } from "./DraftCategoryRow";
@@ -31,6 +32,7 @@ import type { EditRows, ReviewEdits } from "./review.edits";
 import { createReviewRows, type CategoryRow, type ChildRow } from "./review.rows";
 import { getMenuNameError, ReviewSettings, type ImportSettings } from "./ReviewSettings";
 import { UpdateRow } from "./UpdateRow";
+import { useImportSubmission } from "./useImportSubmission";
 
 type ListRow = CategoryRow | ChildRow;
 
@@ -47,7 +49,6 @@ export function ImportReviewScreen({
   route,
 }: FeatureScreenProps<ImportStackParams, "ImportReview">): ReactElement {
   const { draft } = route.params;
-  const dispatch = useAppDispatch();
   const store = useAppStore();
   const showToast = useToast();
   const { createId } = useServices();
@@ -88,6 +89,7 @@ export function ImportReviewScreen({
     () => categories.flatMap((category) => [category, ...category.children]),
     [categories],
   );
+  const duplicateCount = rows.filter((row) => row.type === "newProduct" && row.duplicateIn).length;
   const selected = filterSelectedRows(categories, edits);
   const selectedCount = selected.reduce((sum, { children }) => sum + children.length, 0);
 
@@ -98,20 +100,19 @@ export function ImportReviewScreen({
     }));
   }, []);
 
-  const submission = useAsyncAction(async () => {
-    const target = menuId ? { menuId } : { menuId: ids.newMenu, newMenuName };
-    await dispatch(
-      confirmImport({
-        id: ids.confirmation,
-        ...target,
-        ...createImportChanges(selected, edits, context, currency),
-      }),
-    );
-    showToast(`Imported ${formatProductCount(selectedCount)}`);
-    closeScreen(
-      StackActions.popTo("MenuStack", { screen: "MenuEditor", params: { menuId: target.menuId } }),
-    );
+  const submission = useImportSubmission(({ confirmation, productCount }) => {
+    showToast(`Imported ${formatProductCount(productCount)}`);
+    const params = { menuId: confirmation.menuId };
+    closeScreen(StackActions.popTo("MenuStack", { screen: "MenuEditor", params }));
   });
+
+  function createConfirmation(): ImportConfirmation {
+    return {
+      id: ids.confirmation,
+      ...(menuId ? { menuId } : { menuId: ids.newMenu, newMenuName }),
+      ...createImportChanges(selected, edits, context, currency),
+    };
+  }
 
   async function submitReview(): Promise<void> {
     const invalidKey = findInvalidRowKey(selected, edits, currency);
@@ -119,7 +120,7 @@ export function ImportReviewScreen({
     if (getMenuNameError(settings)) listRef.current?.scrollToTop({ animated: true });
     else if (invalidIndex >= 0)
       await listRef.current?.scrollToIndex({ index: invalidIndex, animated: true });
-    else await submission.run();
+    else await submission.run({ confirmation: createConfirmation(), productCount: selectedCount });
   }
 
   function renderRow({ item: row }: { item: ListRow }): ReactElement {
@@ -128,6 +129,28 @@ export function ImportReviewScreen({
     if (row.type === "newProduct")
       return <DraftProductRow row={row} edit={edits[row.key]} onEdit={editRows} />;
     return <UpdateRow row={row} edit={edits[row.key]} onEdit={editRows} />;
+  }
+
+  const { unansweredRequest } = submission;
+  if (unansweredRequest) {
+    return (
+      <ScreenContainer>
+        {submission.isPending ? (
+          <LoadingState message="Importing…" />
+        ) : (
+          <EmptyState
+            icon="cloud-offline-outline"
+            tone="warning"
+            title="The import was interrupted"
+            message="Check your connection, then finish it. Your corrections are kept, and nothing is imported twice."
+            action={{
+              label: "Finish the import",
+              onPress: () => submission.run(unansweredRequest),
+            }}
+          />
+        )}
+      </ScreenContainer>
+    );
   }
 
   return (
@@ -168,7 +191,9 @@ export function ImportReviewScreen({
             settings={settings}
             drafts={drafts}
             unchangedCount={unchangedCount}
+            duplicateCount={duplicateCount}
             onChange={setSettings}
+            onShowMorePages={() => listRef.current?.scrollToEnd({ animated: true })}
           />
         }
         ListFooterComponent={

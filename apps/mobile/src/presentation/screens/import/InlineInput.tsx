@@ -8,6 +8,7 @@ interface InlineInputProps extends TextInputProps {
   label: string;
   isInvalid?: boolean;
   isDimmed?: boolean;
+  onChangeText: (text: string) => void;
 }
 
 export function InlineInput({
@@ -15,6 +16,7 @@ export function InlineInput({
   isInvalid,
   isDimmed,
   style,
+  onChangeText,
   ...inputProps
 }: InlineInputProps): ReactElement {
   const colors = useColors();
@@ -26,6 +28,10 @@ export function InlineInput({
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       returnKeyType="done"
+      // A multiline name wraps and grows, but takes no line break.
+      submitBehavior="blurAndSubmit"
+      scrollEnabled={false}
+      onChangeText={(text) => onChangeText(text.replace(/[\r\n]+/g, " "))}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       style={[
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: 10,
     borderWidth: 1,
     borderRadius: RADIUS.control,
     fontSize: TYPOGRAPHY.body.fontSize,

@@ -26,7 +26,9 @@ interface ReviewSettingsProps {
   settings: ImportSettings;
   drafts: ImportDraft[];
   unchangedCount: number;
+  duplicateCount: number;
   onChange: (settings: ImportSettings) => void;
+  onShowMorePages: () => void;
 }
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
@@ -43,7 +45,9 @@ export function ReviewSettings({
   settings,
   drafts,
   unchangedCount,
+  duplicateCount,
   onChange,
+  onShowMorePages,
 }: ReviewSettingsProps): ReactElement {
   const { currency } = useCurrentVenue();
   const menus = useAppSelector(selectMenus);
@@ -93,6 +97,19 @@ export function ReviewSettings({
       )}
       {ignoredColumns.length > 0 && (
         <Notice message={`These columns are not imported: ${ignoredColumns.join(", ")}.`} />
+      )}
+      {duplicateCount > 0 && (
+        <Notice
+          icon="copy-outline"
+          message={`${formatCount(duplicateCount, "likely duplicate starts", "likely duplicates start")} unticked.`}
+        />
+      )}
+      {drafts.length === 1 && drafts.some(({ suggestedUrls }) => suggestedUrls.length > 0) && (
+        <Notice
+          icon="link-outline"
+          message="This site has other menu pages."
+          action={{ label: "Show", onPress: onShowMorePages }}
+        />
       )}
       {unchangedCount > 0 && (
         <Notice
