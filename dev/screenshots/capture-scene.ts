@@ -20,9 +20,12 @@ export interface CaptureOptions extends AppPageOptions {
 /** One token for each login keeps a full run under the sign-in rate limit. */
 const tokensByLogin = new Map<string, string>();
 
-async function getToken({ login = "owner" }: Scene, serverUrl: string): Promise<string | null> {
+async function getToken(
+  { login = "owner", createSession }: Scene,
+  serverUrl: string,
+): Promise<string | null> {
+  if (createSession) return createSession(serverUrl);
   if (login === null) return null;
-  if (typeof login === "function") return login(serverUrl);
   let token = tokensByLogin.get(login);
   if (token === undefined) {
     const body = { email: TEST_EMAILS[login], password: TEST_PASSWORD };
@@ -38,7 +41,7 @@ async function openScene(page: Page, scene: Scene, options: CaptureOptions): Pro
   const { serverUrl, hasLargeText } = options;
   if (scene.path) await page.goto(serverUrl + scene.path);
   else await openApp(page, await getToken(scene, serverUrl), options);
-  await scene.prepare?.({ page, serverUrl });
+  await scene.preparePage?.({ page, serverUrl });
   if (!hasLargeText) return;
   if (scene.path) {
     await page.evaluate((scale) => {

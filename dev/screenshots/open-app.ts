@@ -7,7 +7,10 @@ const FONT_URL = new URL(
   import.meta.resolve("@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2"),
 );
 
-/** Supplies Android's system font, and removes the browser's teal switch thumb and focus ring. */
+/**
+ * Supplies Android's system font and growing multiline inputs, and removes the browser's teal switch
+ * thumb and focus ring.
+ */
 const PHONE_STYLES = `
   @font-face {
     font-family: Roboto;
@@ -16,6 +19,7 @@ const PHONE_STYLES = `
   }
   h1 { font-family: Roboto !important; }
   [style*="background-color: rgb(0, 150, 136)"] { background-color: white !important; }
+  textarea { field-sizing: content; }
   * { outline: none; }
 `;
 

@@ -11,15 +11,14 @@ export interface SceneContext {
 export interface Scene {
   /** The start of the file names. */
   name: string;
-  /**
-   * A demo login (default "owner"), `null` for none, or a function that sets up its own venue and
-   * resolves to a token.
-   */
-  login?: keyof typeof TEST_EMAILS | null | ((serverUrl: string) => Promise<string>);
+  /** A demo login (default "owner"), or `null` for none. */
+  login?: keyof typeof TEST_EMAILS | null;
+  /** Replaces `login`: sets up the scene's own venue, and resolves to a token. */
+  createSession?: (serverUrl: string) => Promise<string>;
   /** A page of the server to open instead of the app, such as "/m/demo". */
   path?: string;
   /** Leads from the first screen to the state to capture. */
-  prepare?: (context: SceneContext) => Promise<unknown>;
+  preparePage?: (context: SceneContext) => Promise<unknown>;
 }
 
 const SCENES_DIRECTORY = new URL("scenes/", import.meta.url);

@@ -30,7 +30,11 @@ async function signInAsStaff(
 }
 
 /** Opens a drawer entry, presses `buttonNames`, and waits for `expectedText`. */
-function createSteps(entry: string, buttonNames: string[], expectedText: string): Scene["prepare"] {
+function createSteps(
+  entry: string,
+  buttonNames: string[],
+  expectedText: string,
+): Scene["preparePage"] {
   return async ({ page }) => {
     await openDrawerEntry(page, entry);
     await pressButtons(page, ...buttonNames);
@@ -65,27 +69,27 @@ export const scenes: Scene[] = [
   {
     name: "account-sign-up",
     login: null,
-    prepare: ({ page }) => pressButtons(page, "Create an account"),
+    preparePage: ({ page }) => pressButtons(page, "Create an account"),
   },
-  { name: "account-code", login: null, prepare: ({ page }) => requestSignUpCode(page) },
+  { name: "account-code", login: null, preparePage: ({ page }) => requestSignUpCode(page) },
   {
     name: "account-create-venue",
-    login: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: false, isInvited: false }),
-    prepare: ({ page }) => waitForText(page, "Create your venue"),
+    createSession: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: false, isInvited: false }),
+    preparePage: ({ page }) => waitForText(page, "Create your venue"),
   },
   {
     name: "account-invitation",
-    login: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: false, isInvited: true }),
-    prepare: ({ page }) => waitForText(page, "Harbour Bar"),
+    createSession: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: false, isInvited: true }),
+    preparePage: ({ page }) => waitForText(page, "Harbour Bar"),
   },
   { name: "account-link-page", path: "/auth/link?purpose=sign_in&token=example" },
   { name: "account-deletion-page", path: "/account/delete" },
-  { name: "account-deletion-page-confirm", path: "/account/delete", prepare: openDeletionLink },
-  { name: "settings", prepare: createSteps("Settings", [], "Appearance") },
-  { name: "settings-venue", prepare: createSteps("Settings", ["Venue settings"], "Time zone") },
+  { name: "account-deletion-page-confirm", path: "/account/delete", preparePage: openDeletionLink },
+  { name: "settings", preparePage: createSteps("Settings", [], "Appearance") },
+  { name: "settings-venue", preparePage: createSteps("Settings", ["Venue settings"], "Time zone") },
   {
     name: "settings-venue-hours",
-    prepare: async ({ page }) => {
+    preparePage: async ({ page }) => {
       await openDrawerEntry(page, "Settings");
       await pressButtons(page, "Venue settings");
       await page.getByText("Guests can request a table").scrollIntoViewIfNeeded();
@@ -93,38 +97,38 @@ export const scenes: Scene[] = [
   },
   {
     name: "account-invitation-home",
-    login: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: true, isInvited: true }),
-    prepare: ({ page }) => waitForText(page, "You have 1 invitation"),
+    createSession: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: true, isInvited: true }),
+    preparePage: ({ page }) => waitForText(page, "You have 1 invitation"),
   },
   {
     name: "settings-venues",
-    login: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: true, isInvited: true }),
-    prepare: createSteps("Settings", ["Your venues"], "Harbour Bar"),
+    createSession: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: true, isInvited: true }),
+    preparePage: createSteps("Settings", ["Your venues"], "Harbour Bar"),
   },
   {
     name: "settings-switcher",
-    login: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: true, isInvited: true }),
-    prepare: async ({ page }) => {
+    createSession: (serverUrl) => signInAsStaff(serverUrl, { hasVenue: true, isInvited: true }),
+    preparePage: async ({ page }) => {
       await openDrawerEntry(page, "Settings");
       await pressButtons(page, "Your venues", "Join Harbour Bar");
       await waitForText(page, "Create menu");
       await pressButtons(page, "Open navigation");
     },
   },
-  { name: "settings-account", prepare: createSteps("Settings", ["Account"], "Change name") },
+  { name: "settings-account", preparePage: createSteps("Settings", ["Account"], "Change name") },
   {
     name: "settings-password",
-    prepare: createSteps("Settings", ["Account", "Change password"], "Current password"),
+    preparePage: createSteps("Settings", ["Account", "Change password"], "Current password"),
   },
   {
     name: "settings-delete-account",
-    prepare: createSteps("Settings", ["Account", "Delete account"], "only owner"),
+    preparePage: createSteps("Settings", ["Account", "Delete account"], "only owner"),
   },
   {
     name: "settings-delete-venue",
-    prepare: createSteps("Settings", ["Delete venue"], "to confirm"),
+    preparePage: createSteps("Settings", ["Delete venue"], "to confirm"),
   },
-  { name: "team", prepare: createSteps("Team", [], "Members") },
-  { name: "team-member", prepare: createSteps("Team", ["invited@example.com"], "Resend") },
-  { name: "team-invite", prepare: createSteps("Team", ["Invite a member"], "Send invitation") },
+  { name: "team", preparePage: createSteps("Team", [], "Members") },
+  { name: "team-member", preparePage: createSteps("Team", ["invited@example.com"], "Resend") },
+  { name: "team-invite", preparePage: createSteps("Team", ["Invite a member"], "Send invitation") },
 ];

@@ -13,7 +13,7 @@ async function openReport(page: Page, preset = "7 days"): Promise<void> {
 function createSectionScene(name: string, heading: string): Scene {
   return {
     name,
-    async prepare({ page }) {
+    async preparePage({ page }) {
       await openReport(page, "30 days");
       await page.getByRole("heading", { name: heading }).evaluate((element) => {
         element.scrollIntoView();
@@ -23,11 +23,11 @@ function createSectionScene(name: string, heading: string): Scene {
 }
 
 export const scenes: Scene[] = [
-  { name: "analytics", prepare: ({ page }) => openReport(page) },
+  { name: "analytics", preparePage: ({ page }) => openReport(page) },
   {
     name: "analytics-today",
     // The demo venue has no views before it opens.
-    async login(serverUrl) {
+    async createSession(serverUrl) {
       const venue = await createTestVenue(serverUrl);
       const { menu } = await venue.createMenuTree({}, { published: true });
       const view = { type: "view", venueId: venue.id, menuId: menu.id, lang: "en" } as const;
@@ -36,11 +36,11 @@ export const scenes: Scene[] = [
       });
       return venue.logins.owner.token;
     },
-    prepare: ({ page }) => openReport(page, "Today"),
+    preparePage: ({ page }) => openReport(page, "Today"),
   },
   {
     name: "analytics-offline",
-    async prepare({ page }) {
+    async preparePage({ page }) {
       await goOffline(page);
       await openDrawerEntry(page, "Analytics");
       await waitForText(page, "Couldn't load analytics");
@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
   createSectionScene("analytics-hours", "Peak hours"),
   {
     name: "analytics-calendar",
-    async prepare({ page }) {
+    async preparePage({ page }) {
       await openReport(page);
       await pressControl(page, / – /);
     },
@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
   {
     name: "analytics-empty",
     login: "free",
-    async prepare({ page }) {
+    async preparePage({ page }) {
       await openDrawerEntry(page, "Analytics");
       await waitForText(page, "No views in this period");
     },

@@ -3,10 +3,10 @@ import type { Scene } from "../scene";
 import { goOffline, openDrawerEntry, pressButtons, pressControl } from "../scene-steps";
 
 export const scenes: Scene[] = [
-  { name: "availability", prepare: ({ page }) => openDrawerEntry(page, "Availability") },
+  { name: "availability", preparePage: ({ page }) => openDrawerEntry(page, "Availability") },
   {
     name: "availability-offline",
-    prepare: async ({ page }) => {
+    preparePage: async ({ page }) => {
       await openDrawerEntry(page, "Availability");
       await page.getByRole("switch", { name: "Pizza Margherita" }).first().waitFor();
       await goOffline(page);
@@ -16,7 +16,7 @@ export const scenes: Scene[] = [
   {
     name: "failed-mutations",
     login: "staff",
-    prepare: async ({ page }) => {
+    preparePage: async ({ page }) => {
       await page.route(`**${productApi.setAvailability.path.replace(":id", "*")}`, (route) =>
         route.fulfill({
           status: 410,

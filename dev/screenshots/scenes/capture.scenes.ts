@@ -16,10 +16,10 @@ function getPhotoPath(angle: CaptureAngle): string {
 }
 
 /** With `jobResult`, the venue's product has a model that is ready or failed with its `error`. */
-function createLogin(
+function createSessionFactory(
   options: TestVenueOptions = {},
   jobResult?: { error?: JobErrorCode },
-): Scene["login"] {
+): Scene["createSession"] {
   return async (serverUrl) => {
     const venue = await createTestVenue(serverUrl, options);
     const { product } = await venue.createMenuTree({ names: { en: PRODUCT_NAME } });
@@ -80,28 +80,32 @@ async function openReview(page: Page): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: "capture-setup",
-    login: createLogin({ genUsed: 2 }),
-    prepare: ({ page }) => openSetup(page),
+    createSession: createSessionFactory({ genUsed: 2 }),
+    preparePage: ({ page }) => openSetup(page),
   },
   {
     name: "capture-no-generations",
-    login: createLogin({ genUsed: 6 }),
-    prepare: ({ page }) => openSetup(page),
+    createSession: createSessionFactory({ genUsed: 6 }),
+    preparePage: ({ page }) => openSetup(page),
   },
   {
     name: "capture-camera",
-    login: createLogin(),
-    async prepare({ page }): Promise<void> {
+    createSession: createSessionFactory(),
+    async preparePage({ page }): Promise<void> {
       await installCamera(page);
       await openCamera(page);
       await waitForText(page, "Good angle");
     },
   },
-  { name: "capture-denied", login: createLogin(), prepare: ({ page }) => openCamera(page) },
+  {
+    name: "capture-denied",
+    createSession: createSessionFactory(),
+    preparePage: ({ page }) => openCamera(page),
+  },
   {
     name: "capture-confirm",
-    login: createLogin(),
-    async prepare({ page }): Promise<void> {
+    createSession: createSessionFactory(),
+    async preparePage({ page }): Promise<void> {
       await openCamera(page);
       await pickPhoto(page, "Choose from library", getPhotoPath("front"));
       await waitForText(page, "Use this photo");
@@ -109,13 +113,13 @@ export const scenes: Scene[] = [
   },
   {
     name: "capture-review",
-    login: createLogin({ genUsed: 6, credits: 5 }),
-    prepare: ({ page }) => openReview(page),
+    createSession: createSessionFactory({ genUsed: 6, credits: 5 }),
+    preparePage: ({ page }) => openReview(page),
   },
   {
     name: "capture-uploading",
-    login: createLogin(),
-    async prepare({ page }): Promise<void> {
+    createSession: createSessionFactory(),
+    async preparePage({ page }): Promise<void> {
       await openReview(page);
       await page.route("**/media", () => undefined);
       await pressControl(page, "Create 3D model");
@@ -124,16 +128,16 @@ export const scenes: Scene[] = [
   },
   {
     name: "capture-failed-slot",
-    login: createLogin({}, { error: "dish_cut_off" }),
-    async prepare({ page }): Promise<void> {
+    createSession: createSessionFactory({}, { error: "dish_cut_off" }),
+    async preparePage({ page }): Promise<void> {
       await openProduct(page);
       await page.getByText("Retry").scrollIntoViewIfNeeded();
     },
   },
   {
     name: "capture-viewer",
-    login: createLogin({}, {}),
-    async prepare({ page }): Promise<void> {
+    createSession: createSessionFactory({}, {}),
+    async preparePage({ page }): Promise<void> {
       await openProduct(page);
       await pressControl(page, "View in 3D");
       // A browser has no WebView, so the poster stays.

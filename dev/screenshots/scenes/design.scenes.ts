@@ -21,7 +21,7 @@ async function showGuestPage({ page, serverUrl }: SceneContext): Promise<void> {
 function createDesignScene(name: string, steps: (page: Page) => Promise<void>): Scene {
   return {
     name,
-    async prepare(context): Promise<void> {
+    async preparePage(context): Promise<void> {
       await pressButtons(context.page, "Actions for All day", "Design");
       await showGuestPage(context);
       await steps(context.page);
@@ -66,10 +66,10 @@ export const scenes: Scene[] = [
     await pressControl(page, "Your colour", "radio");
     await pressControl(page, "Light teal", "radio");
   }),
-  { name: "preview-menu", prepare: openPreview },
+  { name: "preview-menu", preparePage: openPreview },
   {
     name: "preview-time",
-    async prepare(context): Promise<void> {
+    async preparePage(context): Promise<void> {
       await openPreview(context);
       await pressControl(context.page, "Now");
       await pressControl(context.page, "Lunch", "radio");
@@ -77,29 +77,29 @@ export const scenes: Scene[] = [
   },
   {
     name: "campaigns-list",
-    prepare: ({ page }) => pressButtons(page, "Actions for All day", "Campaigns"),
+    preparePage: ({ page }) => pressButtons(page, "Actions for All day", "Campaigns"),
   },
   {
     name: "campaigns-empty",
-    prepare: ({ page }) => pressButtons(page, "Actions for Kids", "Campaigns"),
+    preparePage: ({ page }) => pressButtons(page, "Actions for Kids", "Campaigns"),
   },
   {
     name: "campaigns-form",
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await pressButtons(page, "Actions for All day", "Campaigns");
       await page.getByText("Leads to").click();
     },
   },
   {
     name: "translations-pending",
-    login: signInToPartlyTranslatedVenue,
-    async prepare({ page }): Promise<void> {
+    createSession: signInToPartlyTranslatedVenue,
+    async preparePage({ page }): Promise<void> {
       await pressButtons(page, "Actions for Dinner", "Translations");
       await fillField(page, "Mains in German", "Hauptgerichte");
     },
   },
   {
     name: "translations-complete",
-    prepare: ({ page }) => pressButtons(page, "Actions for All day", "Translations"),
+    preparePage: ({ page }) => pressButtons(page, "Actions for All day", "Translations"),
   },
 ];

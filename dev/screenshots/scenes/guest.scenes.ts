@@ -78,7 +78,7 @@ const designScenes: Scene[] = DESIGN_STYLES.flatMap((style) =>
   DESIGN_LAYOUTS.map((layout) => ({
     name: `guest-design-${style}-${layout}`,
     path: DEMO_PATH,
-    prepare: (context: SceneContext) => showDesign(context, { style, layout }),
+    preparePage: (context: SceneContext) => showDesign(context, { style, layout }),
   })),
 );
 
@@ -88,27 +88,27 @@ export const scenes: Scene[] = [
   {
     name: "guest-page-hours",
     path: DEMO_PATH,
-    prepare: ({ page }) => page.getByText("Opening hours").click(),
+    preparePage: ({ page }) => page.getByText("Opening hours").click(),
   },
   {
     name: "guest-page-product",
     path: DEMO_PATH,
-    prepare: ({ page }) => page.getByRole("link", { name: "Cheeseburger" }).click(),
+    preparePage: ({ page }) => page.getByRole("link", { name: "Cheeseburger" }).click(),
   },
   {
     name: "guest-page-search",
     path: DEMO_PATH,
-    prepare: ({ page }) => page.getByRole("searchbox").fill("lemon"),
+    preparePage: ({ page }) => page.getByRole("searchbox").fill("lemon"),
   },
   {
     name: "guest-page-filters",
     path: DEMO_PATH,
-    prepare: ({ page }) => page.getByRole("button", { name: "Filters" }).click(),
+    preparePage: ({ page }) => page.getByRole("button", { name: "Filters" }).click(),
   },
   {
     name: "guest-page-shortlist",
     path: `${DEMO_PATH}?lang=de`,
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await addToShortlist(page, "Buttermilch-Pancakes");
       await addToShortlist(page, "Rauchiger Hummus");
       await page.locator("#shortlist-button").click();

@@ -12,7 +12,7 @@ export const scenes: Scene[] = [
   {
     name: "sign-in-error",
     login: null,
-    prepare: async ({ page }) => {
+    preparePage: async ({ page }) => {
       await fillField(page, "E-mail", "nobody@example.com");
       await fillField(page, "Password", "not the password");
       await pressButtons(page, "Sign in");
@@ -20,14 +20,14 @@ export const scenes: Scene[] = [
     },
   },
   { name: "home" },
-  { name: "home-empty", login: signInToNewVenue },
+  { name: "home-empty", createSession: signInToNewVenue },
   { name: "home-checklist", login: "free" },
   { name: "home-staff", login: "staff" },
-  { name: "home-capture-picker", prepare: ({ page }) => pressButtons(page, "Capture 3D") },
-  { name: "drawer", prepare: ({ page }) => pressButtons(page, "Open navigation") },
+  { name: "home-capture-picker", preparePage: ({ page }) => pressButtons(page, "Capture 3D") },
+  { name: "drawer", preparePage: ({ page }) => pressButtons(page, "Open navigation") },
   {
     name: "drawer-free",
     login: "free",
-    prepare: ({ page }) => pressButtons(page, "Open navigation"),
+    preparePage: ({ page }) => pressButtons(page, "Open navigation"),
   },
 ];

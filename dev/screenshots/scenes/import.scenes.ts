@@ -5,7 +5,7 @@ import type { ApiClient } from "../../testing/api-client";
 import { type SiteResource, startLoopbackSite } from "../../testing/loopback-site";
 import { createTestVenue } from "../../testing/start-test-server";
 import type { Scene } from "../scene";
-import { fillField, pressButtons, waitForText } from "../scene-steps";
+import { fillField, openDrawerEntry, pressButtons, waitForText } from "../scene-steps";
 
 const MENU_PAGE = `<html lang="en"><title>Menu</title>
   <nav><a href="/wine-list.pdf">Wine list</a></nav>
@@ -15,8 +15,47 @@ const MENU_PAGE = `<html lang="en"><title>Menu</title>
   <div><img src="/cheeseburger.jpg"><h3>Cheeseburger</h3><p>Dry-aged beef, cheddar and pickles</p><b>Single £13 / Double £16.50</b></div>
   <div><h3>Catch of the day</h3><p>Ask your waiter</p></div>`;
 
+const LARGE_MENU_CATEGORIES = [
+  "Small plates to share while you decide",
+  "Salads",
+  "Fresh pasta",
+  "From the charcoal grill and the wood oven",
+  "Risotto",
+  "Sandwiches",
+  "Pies",
+  "Curries",
+  "Soups",
+  "Children",
+];
+const LARGE_MENU_PRODUCTS = [
+  "Slow-cooked wild boar with juniper, roasted chestnuts and aged pecorino",
+  "Rindfleischroulade mit Preiselbeerrotkohl",
+  "Crab",
+  "Smoked aubergine and pomegranate",
+  "Chicken, leek and tarragon",
+  "Wild mushrooms",
+  "Tiger prawns with chilli and lime",
+  "Pumpkin and sage",
+  "Lamb shoulder",
+  "Spinach and ricotta",
+  "Duck confit",
+  "Catch of the day",
+];
+
+/** Returns 120 products with long names. The last price of each category is unparseable. */
+function createLargeMenuCsv(): string {
+  const rows = LARGE_MENU_CATEGORIES.flatMap((category, categoryIndex) =>
+    LARGE_MENU_PRODUCTS.map((name, index) => {
+      const price = name === LARGE_MENU_PRODUCTS.at(-1) ? "tbc" : `${6 + categoryIndex + index},50`;
+      return `${category};${name};${category}, with seasonal vegetables and our own bread;${price}`;
+    }),
+  );
+  return ["Category;Name;Description;Price", ...rows].join("\n");
+}
+
 const resources: Record<string, SiteResource> = {
   "/": '<h1>Welcome</h1><a href="/dinner-menu">Dinner</a><a href="/wine-list.pdf">Wine list</a>',
+  "/large.csv": createLargeMenuCsv(),
 };
 const site = await startLoopbackSite(resources);
 
@@ -67,27 +106,79 @@ async function readLink(page: Page, path: string, expectedText: string): Promise
   await waitForText(page, expectedText);
 }
 
-const login = signInToVenueWithMenu;
+async function importLargeMenu(page: Page): Promise<void> {
+  await readLink(page, "/large.csv", "Written in");
+  await pressButtons(page, "Import 120 items");
+  await waitForText(page, "Imported 120 items");
+  await page.getByText("Imported 120 items").waitFor({ state: "detached" });
+}
+
+const createSession = signInToVenueWithMenu;
 
 export const scenes: Scene[] = [
-  { name: "import", login, prepare: ({ page }) => openImport(page) },
-  { name: "import-no-menu", login, prepare: ({ page }) => readLink(page, "/", "No menu found") },
+  { name: "import", createSession, preparePage: ({ page }) => openImport(page) },
+  {
+    name: "import-no-menu",
+    createSession,
+    preparePage: ({ page }) => readLink(page, "/", "No menu found"),
+  },
   {
     name: "import-review",
-    login,
-    prepare: ({ page }) => readLink(page, "/dinner-menu", "Written in"),
+    createSession,
+    preparePage: ({ page }) => readLink(page, "/dinner-menu", "Written in"),
   },
   {
     name: "import-review-end",
-    login,
-    prepare: async ({ page }) => {
+    createSession,
+    preparePage: async ({ page }) => {
       await readLink(page, "/dinner-menu", "Ask your waiter");
       await page.getByRole("button", { name: "Wine list" }).scrollIntoViewIfNeeded();
     },
   },
   {
     name: "import-review-csv",
-    login: (serverUrl) => signInToVenueWithMenu(serverUrl, "/edited.csv"),
-    prepare: ({ page }) => readLink(page, "/edited.csv", "Written in"),
+    createSession: (serverUrl) => signInToVenueWithMenu(serverUrl, "/edited.csv"),
+    preparePage: ({ page }) => readLink(page, "/edited.csv", "Written in"),
+  },
+  {
+    name: "import-interrupted",
+    createSession,
+    preparePage: async ({ page }) => {
+      await readLink(page, "/dinner-menu", "Written in");
+      await page.route("**/import/confirm", (route) => route.abort());
+      await pressButtons(page, "Import 3 items");
+      await waitForText(page, "The import was interrupted");
+    },
+  },
+  {
+    name: "import-large-review",
+    createSession,
+    preparePage: ({ page }) => readLink(page, "/large.csv", "Written in"),
+  },
+  {
+    name: "import-large-editor",
+    createSession,
+    preparePage: async ({ page }) => {
+      await importLargeMenu(page);
+      await fillField(page, "Search this menu", "boar");
+    },
+  },
+  {
+    name: "import-large-publish",
+    createSession,
+    preparePage: async ({ page }) => {
+      await importLargeMenu(page);
+      await pressButtons(page, "Publish");
+    },
+  },
+  {
+    name: "import-large-availability",
+    createSession,
+    preparePage: async ({ page }) => {
+      await importLargeMenu(page);
+      await page.getByLabel("Back", { exact: true }).last().click();
+      await openDrawerEntry(page, "Availability");
+      await fillField(page, "Search all menus", "boar");
+    },
   },
 ];

@@ -29,48 +29,49 @@ async function selectFavourites(page: Page): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: "menu-actions", prepare: ({ page }) => pressButtons(page, "Actions for All day") },
+  { name: "menu-actions", preparePage: ({ page }) => pressButtons(page, "Actions for All day") },
   {
     name: "menu-settings",
-    prepare: ({ page }) => pressButtons(page, "Actions for All day", "Menu settings"),
+    preparePage: ({ page }) => pressButtons(page, "Actions for All day", "Menu settings"),
   },
   {
     name: "menu-languages",
-    prepare: ({ page }) => pressButtons(page, "Actions for All day", "Menu settings", "Languages"),
+    preparePage: ({ page }) =>
+      pressButtons(page, "Actions for All day", "Menu settings", "Languages"),
   },
-  { name: "menu-order", prepare: ({ page }) => pressButtons(page, "Reorder") },
+  { name: "menu-order", preparePage: ({ page }) => pressButtons(page, "Reorder") },
   {
     name: "menu-publish",
-    login: signInToDraftVenue,
-    prepare: ({ page }) => pressButtons(page, "Dinner", "Publish"),
+    createSession: signInToDraftVenue,
+    preparePage: ({ page }) => pressButtons(page, "Dinner", "Publish"),
   },
   {
     name: "menu-delete",
-    login: signInToDraftVenue,
-    prepare: ({ page }) => pressButtons(page, "Actions for Dinner", "Delete"),
+    createSession: signInToDraftVenue,
+    preparePage: ({ page }) => pressButtons(page, "Actions for Dinner", "Delete"),
   },
-  { name: "menu-editor", prepare: ({ page }) => pressButtons(page, "All day") },
+  { name: "menu-editor", preparePage: ({ page }) => pressButtons(page, "All day") },
   {
     name: "menu-editor-draft-offline",
-    login: signInToDraftVenue,
-    prepare: async ({ page }) => {
+    createSession: signInToDraftVenue,
+    preparePage: async ({ page }) => {
       await pressButtons(page, "Dinner");
       await goOffline(page);
     },
   },
   {
     name: "menu-editor-empty",
-    login: signInToDraftVenue,
-    prepare: ({ page }) => pressButtons(page, "Drinks"),
+    createSession: signInToDraftVenue,
+    preparePage: ({ page }) => pressButtons(page, "Drinks"),
   },
   {
     name: "menu-editor-item-actions",
-    prepare: ({ page }) => pressButtons(page, "All day", "Actions for Cheeseburger"),
+    preparePage: ({ page }) => pressButtons(page, "All day", "Actions for Cheeseburger"),
   },
-  { name: "menu-editor-selection", prepare: ({ page }) => selectFavourites(page) },
+  { name: "menu-editor-selection", preparePage: ({ page }) => selectFavourites(page) },
   {
     name: "menu-editor-prices",
-    prepare: async ({ page }) => {
+    preparePage: async ({ page }) => {
       await selectFavourites(page);
       await pressButtons(page, "Edit selected", "Change prices by a percentage");
       await fillField(page, "Percentage", "7,5");
@@ -78,7 +79,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "category-form",
-    prepare: ({ page }) =>
+    preparePage: ({ page }) =>
       pressButtons(page, "All day", "Actions for Starters", "Rename or schedule"),
   },
 ];

@@ -28,28 +28,28 @@ async function scrollToText(page: Page, text: string): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: "product-new", prepare: ({ page }) => pressButtons(page, "All day", "Add item") },
+  { name: "product-new", preparePage: ({ page }) => pressButtons(page, "All day", "Add item") },
   {
     name: "product-errors",
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await pressButtons(page, "Kids", "Add item");
       await fillField(page, "Price", "1.250");
       await fillField(page, "Discount", "95");
       await pressControl(page, "Save");
     },
   },
-  { name: "product-edit", prepare: ({ page }) => openProduct(page, "Roasted pumpkin soup") },
-  { name: "product-variants", prepare: ({ page }) => openProduct(page, "Mosel Riesling") },
+  { name: "product-edit", preparePage: ({ page }) => openProduct(page, "Roasted pumpkin soup") },
+  { name: "product-variants", preparePage: ({ page }) => openProduct(page, "Mosel Riesling") },
   {
     name: "product-translation",
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await openProduct(page, "Mosel Riesling");
       await pressControl(page, "German", "tab");
     },
   },
   {
     name: "product-media",
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await openProduct(page, "Cheeseburger");
       await waitForText(page, "View in 3D");
       await scrollToText(page, "Category");
@@ -57,17 +57,18 @@ export const scenes: Scene[] = [
   },
   {
     name: "product-media-offline",
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await openProduct(page, "Pizza Margherita");
       await goOffline(page);
       await pressControl(page, "Add media");
       await pickPhoto(page, "Choose photo", PHOTO_PATH);
+      await waitForText(page, "is saved on this phone");
       await scrollToText(page, "Category");
     },
   },
   {
     name: "product-details",
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await openProduct(page, "Pizza Margherita");
       await pressControl(page, "More details");
       await scrollToText(page, "More details");
@@ -75,19 +76,22 @@ export const scenes: Scene[] = [
   },
   {
     name: "product-allergens",
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await openProduct(page, "Cheeseburger");
       await pressControl(page, "Allergens");
     },
   },
   {
     name: "product-schedule",
-    async prepare({ page }): Promise<void> {
+    async preparePage({ page }): Promise<void> {
       await openProduct(page, "Cheeseburger");
       await pressControl(page, "Schedule");
       await pressControl(page, "Saturday", "checkbox");
       await pressControl(page, "Sunday", "checkbox");
     },
   },
-  { name: "product-undeclared", prepare: ({ page }) => pressButtons(page, "All day", "Declare") },
+  {
+    name: "product-undeclared",
+    preparePage: ({ page }) => pressButtons(page, "All day", "Declare"),
+  },
 ];

@@ -17,17 +17,17 @@ async function openList(page: Page, tab: string): Promise<void> {
 /** `prepare` gets a venue of its own, with a published menu. */
 function createVenueScene(
   name: string,
-  prepare: (page: Page, venue: TestVenue) => Promise<void>,
+  preparePage: (page: Page, venue: TestVenue) => Promise<void>,
 ): Scene {
   let venue: TestVenue;
   return {
     name,
-    async login(serverUrl) {
+    async createSession(serverUrl) {
       venue = await createTestVenue(serverUrl);
       await venue.createMenuTree({}, { published: true });
       return venue.logins.staff.token;
     },
-    prepare: ({ page }) => prepare(page, venue),
+    preparePage: ({ page }) => preparePage(page, venue),
   };
 }
 
@@ -42,18 +42,18 @@ async function fillGuestForm(page: Page, values: Record<string, string>): Promis
 export const scenes: Scene[] = [
   ...["New", "Accepted", "Declined", "Past"].map((tab): Scene => ({
     name: `reservations-${tab.toLowerCase()}`,
-    prepare: ({ page }) => openList(page, tab),
+    preparePage: ({ page }) => openList(page, tab),
   })),
   {
     name: "reservations-offline",
-    async prepare({ page }) {
+    async preparePage({ page }) {
       await openList(page, "New");
       await goOffline(page);
     },
   },
   {
     name: "reservations-message",
-    async prepare({ page }) {
+    async preparePage({ page }) {
       await openList(page, "New");
       await pressControl(page, `Decline ${GUEST.name}`);
     },
@@ -76,12 +76,12 @@ export const scenes: Scene[] = [
   {
     name: "guest-reservation-form",
     path: "/m/demo",
-    prepare: ({ page }) => fillGuestForm(page, {}),
+    preparePage: ({ page }) => fillGuestForm(page, {}),
   },
   ...["en", "ar"].map((language): Scene => ({
     name: `guest-reservation-errors-${language}`,
     path: `/m/demo?lang=${language}`,
-    async prepare({ page }) {
+    async preparePage({ page }) {
       await fillGuestForm(page, {
         name: GUEST.name,
         contact: "lena@",
@@ -94,7 +94,7 @@ export const scenes: Scene[] = [
   {
     name: "guest-reservation-status",
     path: "/m/demo",
-    async prepare({ page, serverUrl }) {
+    async preparePage({ page, serverUrl }) {
       const venue = await createTestVenue(serverUrl, { name: "Osteria Verde" });
       await venue.createMenuTree({}, { published: true });
       await page.goto(await requestReservation(venue, GUEST));
