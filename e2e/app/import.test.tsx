@@ -105,6 +105,46 @@ test("an ambiguous price is asked about and not sent", async () => {
   expect((await confirmReview("4 items")).products[1].price).toBe("9.50");
 });
 
+describe("a flagged price", () => {
+  /** Opens the review with `unparsedPrice` as the text of the flagged product's price. */
+  async function reviewFlaggedPrice(unparsedPrice) {
+    app = await launchApp(venue.logins.owner);
+    const addPriceText = async (_request, send) => {
+      const response = await send();
+      const draft = JSON.parse(response.data);
+      Object.assign(draft.categories[0].items.at(-1), { unparsedPrice });
+      return { ...response, data: JSON.stringify(draft) };
+    };
+    app.network.intercept(interceptMatching("POST /import", addPriceText, 1));
+    await pressText("Import from link");
+    await submitLink("/food-menu");
+  }
+
+  test.each([
+    ["6.50", { price: "6.50", variants: [] }],
+    [
+      "Half 6.50 / 500 g 12.00",
+      {
+        variants: [
+          { names: { en: "Half" }, price: "6.50" },
+          { names: { en: "500 g" }, price: "12.00" },
+        ],
+      },
+    ],
+  ])("that reads %s is accepted with one tap", async (unparsedPrice, expected) => {
+    await reviewFlaggedPrice(unparsedPrice);
+    await pressText("Accept");
+    const { products } = await confirmReview("4 items");
+    expect(products.at(-1)).toMatchObject({ ...expected, flagged: false });
+  });
+
+  test("that is not a number cannot be accepted", async () => {
+    await reviewFlaggedPrice("tbc");
+    await screen.findByText(/Couldn't read “tbc”/);
+    expect(screen.queryByText("Accept")).toBeNull();
+  });
+});
+
 test("the review points out another currency", async () => {
   await readLinkFromHome("/drinks");
   expect(await screen.findByText(/prices are in CHF, and your venue uses EUR/)).toBeOnTheScreen();

@@ -141,6 +141,19 @@ export const scenes: Scene[] = [
     preparePage: ({ page }) => readLink(page, "/edited.csv", "Written in"),
   },
   {
+    name: "import-review-doubtful",
+    createSession,
+    preparePage: async ({ page }) => {
+      await page.route("**/import", async (route) => {
+        const draftJson = await (await route.fetch()).text();
+        const body = draftJson.replace('"flagged":true', '$&,"unparsedPrice":"16.50"');
+        await route.fulfill({ body, contentType: "application/json" });
+      });
+      await readLink(page, "/dinner-menu", "Ask your waiter");
+      await page.getByText("Accept").scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: "import-interrupted",
     createSession,
     preparePage: async ({ page }) => {

@@ -14,7 +14,7 @@ async function openList(page: Page, tab: string): Promise<void> {
   await waitForText(page, /covers? booked/);
 }
 
-/** `prepare` gets a venue of its own, with a published menu. */
+/** `preparePage` gets a venue of its own, with a published menu. */
 function createVenueScene(
   name: string,
   preparePage: (page: Page, venue: TestVenue) => Promise<void>,

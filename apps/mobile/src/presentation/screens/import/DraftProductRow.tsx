@@ -1,11 +1,13 @@
-import { getCurrencyDecimalCount, LIMITS } from "@cloche/domain";
+import { getCurrencyDecimalCount, LIMITS, type DraftProduct } from "@cloche/domain";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCurrentVenue } from "@/application/session";
 import { SPACING } from "@/config/theme";
-import { Badge, FieldMessage, Text, Thumbnail } from "@/presentation/components";
+import { Badge, FieldMessage, Notice, Text, Thumbnail } from "@/presentation/components";
+import { acceptDoubtfulPrices } from "./doubtful-price.rules";
 import { InlineInput } from "./InlineInput";
 import {
+  applyPriceAcceptance,
   applyProductEdit,
   getNameError,
   getPriceError,
@@ -25,13 +27,36 @@ interface DraftProductRowProps {
 
 const DUPLICATE_LABELS = { menu: "Already in this menu", draft: "Listed above" };
 
+interface FlaggedPriceMessageProps {
+  draft: DraftProduct;
+  onAccept: () => void;
+}
+
+function FlaggedPriceMessage({ draft, onAccept }: FlaggedPriceMessageProps): ReactElement {
+  const { currency } = useCurrentVenue();
+  const priceText = draft.flagged ? draft.unparsedPrice : undefined;
+  return acceptDoubtfulPrices(draft, currency) ? (
+    <Notice
+      tone="warning"
+      message={`Is “${priceText}” right? Hidden from guests until confirmed.`}
+      action={{ label: "Accept", onPress: onAccept }}
+    />
+  ) : (
+    <Text variant="caption" color="warning">
+      {priceText ? `Couldn't read “${priceText}”.` : "No price."} Hidden from guests until
+      confirmed.
+    </Text>
+  );
+}
+
 export const DraftProductRow = memo(function DraftProductRow({
   row,
   edit,
   onEdit,
 }: DraftProductRowProps): ReactElement {
   const { currency } = useCurrentVenue();
-  const { key, draft, duplicateIn } = row;
+  const { key, duplicateIn } = row;
+  const draft = applyPriceAcceptance(row.draft, edit, currency);
   const product = applyProductEdit(draft, edit, currency);
   const title = draft.name || (Object.values(draft.nameTranslations ?? {})[0] ?? "");
   const isSelected = isRowSelected(row, edit);
@@ -112,10 +137,10 @@ export const DraftProductRow = memo(function DraftProductRow({
       )}
       <FieldMessage error={error} />
       {isSelected && product.flagged && !error && (
-        <Text variant="caption" color="warning">
-          {draft.unparsedPrice ? `Couldn't read “${draft.unparsedPrice}”.` : "No price."} Hidden
-          from guests until confirmed.
-        </Text>
+        <FlaggedPriceMessage
+          draft={draft}
+          onAccept={() => onEdit([key], { isPriceAccepted: true, priceTexts: {} })}
+        />
       )}
     </ReviewRow>
   );

@@ -1,5 +1,6 @@
 import { FLAGGED_PRICE, priceSchema, type DraftProduct } from "@cloche/domain";
 import { parseTypedPrice } from "@/presentation/screens/product/product-form.patch";
+import { acceptDoubtfulPrices } from "./doubtful-price.rules";
 import type { CategoryRow, ChildRow } from "./review.rows";
 
 /** What the user changed in one row. An absent field keeps the draft's value. */
@@ -7,6 +8,8 @@ export interface RowEdit {
   isSelected?: boolean;
   name?: string;
   containsAlcohol?: boolean;
+  /** Whether the user has confirmed the prices that the import read but flagged. */
+  isPriceAccepted?: boolean;
   /** By variant index; a product without variants has its price at 0. */
   priceTexts?: Partial<Record<number, string>>;
   variantNames?: Partial<Record<number, string>>;
@@ -46,12 +49,23 @@ export function getRowError(edit: RowEdit | undefined, currency: string): string
   return getNameError(edit) ?? priceErrors.find(Boolean);
 }
 
-/** Returns `draft` with the user's names and prices. A price with an error counts as empty. */
-export function applyProductEdit(
+/** Returns `draft`, with its doubtful prices if the user has accepted them. */
+export function applyPriceAcceptance(
   draft: DraftProduct,
   edit: RowEdit | undefined,
   currency: string,
 ): DraftProduct {
+  return edit?.isPriceAccepted ? (acceptDoubtfulPrices(draft, currency) ?? draft) : draft;
+}
+
+/** Returns `importedDraft` with the user's names and prices. A price with an error counts as empty. */
+export function applyProductEdit(
+  importedDraft: DraftProduct,
+  edit: RowEdit | undefined,
+  currency: string,
+): DraftProduct {
+  const draft = applyPriceAcceptance(importedDraft, edit, currency);
+
   function getPrice(index: number, draftPrice: string | null): string | null {
     const text = edit?.priceTexts?.[index];
     if (text === undefined) return draftPrice;
