@@ -201,6 +201,28 @@ describe("search and filters", () => {
     expect(y).toBeLessThan(200);
   });
 
+  test("choosing a filter far down the menu shows the start of the results", async () => {
+    const page = await openPage(longMenu.url);
+    await page.getByRole("link", { name: "Desserts", exact: true }).click();
+    await selectFilter(page, "Milk");
+    const { y } = await page.getByText("Results: 15").boundingBox();
+    expect(y).toBeGreaterThan(44);
+    expect(y).toBeLessThan(200);
+  });
+
+  test.each([
+    { filter: "Peanuts", hasCaution: true },
+    { filter: "Vegan", hasCaution: false },
+  ])(
+    "only an allergen filter's results have the caution: $filter",
+    async ({ filter, hasCaution }) => {
+      const page = await openPage(dinner.url);
+      await selectFilter(page, filter);
+      const status = await page.getByRole("main").getByRole("status").textContent();
+      expect(status.includes("hides dishes whose allergens aren’t declared")).toBe(hasCaution);
+    },
+  );
+
   test("a search without results says so", async () => {
     const page = await openPage(dinner.url);
     await page.getByRole("searchbox").fill("xyz");

@@ -40,6 +40,7 @@ export const LONG_MENU = Object.fromEntries(
     Array.from({ length: 5 }, (_, index) => ({
       names: { en: `${name} ${index + 1}` },
       descriptions: { en: "Slowly cooked with seasonal vegetables and herbs. ".repeat(4) },
+      allergens: [],
     })),
   ]),
 );

@@ -2,6 +2,7 @@ import { type Allergen, isFreeOfAllergens } from "@cloche/domain";
 import { delegateEvent, setText } from "./dom";
 import { formatCount } from "./format-count";
 import { addPageListener, emitPageEvent } from "./page-events";
+import { scrollToResults } from "./search";
 import { readStoredValue, writeStoredValue } from "./storage";
 
 const STORAGE_KEY = "filters";
@@ -18,6 +19,10 @@ function findCheckboxes(): HTMLInputElement[] {
 
 export function countActiveFilters(): number {
   return activeFilters.length;
+}
+
+export function hasAllergenFilter(): boolean {
+  return activeFilters.some((filter) => !DIETS.includes(filter));
 }
 
 export function matchesFilters(product: HTMLElement): boolean {
@@ -38,6 +43,7 @@ function setFilters(filters: string[]): void {
   writeStoredValue("sessionStorage", STORAGE_KEY, filters);
   renderFilters();
   emitPageEvent("criteriaChanged");
+  if (filters.length > 0) scrollToResults();
 }
 
 export function startFilters(): void {

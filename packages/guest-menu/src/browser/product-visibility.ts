@@ -2,7 +2,7 @@ import { formatMessage } from "../locales/format-message";
 import { isAgeAnswered, isAgeRestricted } from "./age-gate";
 import { findCategoryLink } from "./category-navigation";
 import { findElements, setText } from "./dom";
-import { countActiveFilters, matchesFilters } from "./filters";
+import { countActiveFilters, hasAllergenFilter, matchesFilters } from "./filters";
 import { formatCount } from "./format-count";
 import { getPageData } from "./page-data";
 import { addPageListener, emitPageEvent } from "./page-events";
@@ -12,8 +12,11 @@ function describeResults(resultCount: number): string {
   const { messages } = getPageData();
   const isNarrowed = getQuery() !== "" || countActiveFilters() > 0;
   if (!isNarrowed) return resultCount === 0 && isAgeAnswered() ? messages.ageRestricted : "";
-  if (resultCount === 0) return messages.noResults;
-  return formatMessage(messages.resultCount, { count: formatCount(resultCount) });
+  const summary =
+    resultCount === 0
+      ? messages.noResults
+      : formatMessage(messages.resultCount, { count: formatCount(resultCount) });
+  return hasAllergenFilter() ? `${summary}\n${messages.allergenCaution}` : summary;
 }
 
 /** Hides the products that the age gate, filters or search exclude, and emptied categories. */

@@ -28,6 +28,10 @@ export function createQueryMatcher(query: string): (product: HTMLElement) => boo
   return (product) => words.every((word) => getSearchText(product).includes(word));
 }
 
+export function scrollToResults(): void {
+  findElement("#search-status")?.scrollIntoView();
+}
+
 export function startSearch(): void {
   addPageListener("pageRendered", () => {
     searchTextByProduct.clear();
@@ -35,7 +39,7 @@ export function startSearch(): void {
   delegateEvent("input", "#query", () => {
     emitPageEvent("criteriaChanged");
     // Leaves the space above the on-screen keyboard to the results.
-    findElement("#search-status")?.scrollIntoView();
+    scrollToResults();
   });
   delegateEvent("submit", "#search", (_form, event) => {
     event.preventDefault();

@@ -166,6 +166,7 @@ nav.scroller > :not(svg) {
   color: var(--muted);
   font-size: 0.875rem;
   text-align: center;
+  white-space: pre-line;
   scroll-margin-top: 3.25rem;
 
   &:not(:empty) {

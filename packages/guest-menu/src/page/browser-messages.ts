@@ -3,11 +3,12 @@ import type { PageData } from "./page-contract";
 
 /** Returns the messages that the browser script writes itself. The rest are in the markup. */
 export function selectBrowserMessages(messages: GuestMessages): PageData["messages"] {
-  const { ageGate, notice, page, product, search, shortlist, viewer } = messages;
+  const { ageGate, filters, notice, page, product, search, shortlist, viewer } = messages;
   return {
     ...viewer,
     addToShortlist: shortlist.add,
     ageRestricted: `${ageGate.explanation} ${notice.askStaff}`,
+    allergenCaution: filters.caution,
     decrease: shortlist.decrease,
     endsIn: page.endsIn,
     gallery: product.gallery,

@@ -24,6 +24,7 @@ export interface PageData {
 export type BrowserMessageKey =
   | "addToShortlist"
   | "ageRestricted"
+  | "allergenCaution"
   | "decrease"
   | "endsIn"
   | "gallery"
