@@ -1,7 +1,7 @@
 import { DESIGN_LAYOUTS, DESIGN_STYLES } from "@cloche/domain";
 import { GUEST_STYLES } from "@cloche/guest-menu";
 import { createPreviewUpdateScript, renderPreviewPage } from "@cloche/guest-menu/preview";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { findAxeViolations } from "./test/axe";
 import { getProduct, openProduct, setUpBrowser } from "./test/guest-browser";
 import { createPreviewOptions } from "./test/sample-snapshot";
@@ -71,6 +71,44 @@ test("no design overflows 320 px with German text at 200%", async () => {
       );
     expect.soft(overflowing, `${design.style} ${design.layout}`).toEqual([]);
   }
+});
+
+describe("at 320 px with text at 200%", () => {
+  async function openLargeTextMenu(word) {
+    const page = await openSampleMenu();
+    await page.addStyleTag({ content: "html { font-size: 200% }" });
+    await showDesign(
+      page,
+      {},
+      createPreviewOptions({}, (text) => text.replace(/Mains|Lemonade/, word)),
+    );
+    await page.evaluate(() => document.fonts.ready);
+    return page;
+  }
+
+  function countLines(locator) {
+    return locator.evaluate((element) => {
+      const range = new Range();
+      range.selectNodeContents(element);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size;
+    });
+  }
+
+  test("a category's name does not break inside a word", async () => {
+    const page = await openLargeTextMenu("SPECIALITIES");
+    expect(await countLines(page.locator(".category h2"))).toBe(1);
+  });
+
+  test("a sheet's title does not break inside a word", async () => {
+    const dialog = await openProduct(await openLargeTextMenu("LEMONADE"), "LEMONADE");
+    expect(await countLines(dialog.getByRole("heading"))).toBe(1);
+  });
+
+  test("a sheet's pinned buttons cover under a third of a 568 px screen", async () => {
+    const dialog = await openProduct(await openLargeTextMenu("Lemonade"), "Mushroom risotto");
+    const { height } = await dialog.locator(".sheet-actions").boundingBox();
+    expect(height).toBeLessThan(568 / 3);
+  });
 });
 
 test("the printed menu has the products and no controls", async () => {

@@ -55,6 +55,12 @@ h2 {
   text-wrap: balance;
 }
 
+/* With large text on a narrow screen, a heading at its full size would break inside words. */
+.category h2,
+.sheet h2 {
+  font-size: clamp(1.125rem, 10vw, var(--heading-size, 1.625rem));
+}
+
 ul {
   list-style: none;
 }

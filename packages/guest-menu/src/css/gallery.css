@@ -38,7 +38,7 @@
 
   figcaption {
     position: absolute;
-    inset: 0.75rem 4rem auto;
+    inset: 12px 64px auto;
     color: var(--muted);
     font-size: 0.75rem;
     text-align: center;

@@ -8,7 +8,6 @@
 
   h2 {
     margin-bottom: 0.75rem;
-    font-size: 1.625rem;
     hyphens: auto;
   }
 }

@@ -63,9 +63,12 @@
   display: flex;
   flex-wrap: wrap;
   column-gap: 0.75rem;
+  margin-top: -1rem;
 
+  /* The margin separates wrapped fields. A row gap would also precede an empty callout. */
   .field {
     flex: 1 1 9rem;
+    margin-top: 1rem;
   }
 
   .callout {

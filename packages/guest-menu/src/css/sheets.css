@@ -17,10 +17,6 @@ html:has(dialog[open]) {
     background: #000a;
   }
 
-  h2 {
-    font-size: 1.625rem;
-  }
-
   .details {
     gap: 0.625rem;
   }
@@ -48,6 +44,7 @@ html:has(dialog[open]) {
   }
 }
 
+/* Pinned controls are sized in pixels, so that large text leaves room for the content. */
 .sheet-close {
   position: sticky;
   top: 0;
@@ -56,10 +53,13 @@ html:has(dialog[open]) {
   text-align: end;
 
   button {
-    margin: 0.625rem;
+    min-width: 44px;
+    min-height: 44px;
+    margin: 10px;
     border-radius: 50%;
     background: var(--surface);
     box-shadow: 0 0 0 1px var(--line);
+    font-size: 16px;
   }
 }
 
@@ -71,7 +71,7 @@ html:has(dialog[open]) {
 
   > h2,
   .gallery:empty + & .details > .priced {
-    padding-inline-end: 2.75rem;
+    padding-inline-end: 44px;
   }
 
   > p {
@@ -85,10 +85,14 @@ html:has(dialog[open]) {
   bottom: 0;
   display: flex;
   flex-wrap: wrap;
-  gap: 0.5rem;
-  padding: 0.75rem var(--gutter);
+  gap: 8px;
+  padding: 12px var(--gutter);
   border-top: 1px solid var(--line);
   background: var(--background);
+
+  .button {
+    min-height: 44px;
+  }
 
   .is-primary {
     flex-grow: 1;

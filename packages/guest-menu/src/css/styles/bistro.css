@@ -36,7 +36,7 @@
 
 .category h2 {
   display: flex;
-  gap: 0.875rem;
+  gap: 14px;
   align-items: center;
   color: var(--accent);
   text-align: center;
@@ -44,7 +44,8 @@
   &::before,
   &::after {
     content: "";
-    flex: 1 0 1rem;
+    /* With large text on a narrow screen, the name gets the width of these borders. */
+    flex: 1 0 clamp(0px, 25vw - 4rem, 1rem);
     border-top: 4px double;
   }
 }

@@ -60,7 +60,7 @@
   background: var(--brand);
   clip-path: polygon(0 0, 100% 0, calc(100% - 1rem) 50%, 100% 100%, 0 100%, 1rem 50%);
   color: var(--on-brand);
-  font-size: 1.25rem;
+  --heading-size: 1.25rem;
   letter-spacing: 0.04em;
   text-align: center;
   text-transform: uppercase;

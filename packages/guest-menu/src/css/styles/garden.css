@@ -38,7 +38,7 @@ h1,
 }
 
 .category h2 {
-  font-size: 1.75rem;
+  --heading-size: 1.75rem;
   text-align: center;
 }
 

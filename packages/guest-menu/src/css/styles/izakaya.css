@@ -72,7 +72,7 @@
   align-items: center;
   padding-bottom: 0.5rem;
   border-bottom: 2px solid var(--accent);
-  font-size: 1.375rem;
+  --heading-size: 1.375rem;
   letter-spacing: 0.05em;
 
   &::before {

@@ -83,7 +83,7 @@ h3,
     background: var(--text);
     box-shadow: 5px 5px var(--brand);
     color: var(--background);
-    font-size: 2rem;
+    --heading-size: 2rem;
   }
 }
 

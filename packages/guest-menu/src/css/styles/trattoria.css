@@ -43,7 +43,7 @@
 
 .category h2 {
   color: var(--accent);
-  font-size: 2rem;
+  --heading-size: 2rem;
 
   &::after {
     content: "";
