@@ -5,18 +5,13 @@ import { projectPoint } from "../geometry/camera";
 import { getDistance, scaleVector } from "../geometry/vector";
 import { isInsideMask, type RgbImage } from "../image/raster";
 import type { Matte } from "../segmentation/segmenter";
-import * as tasks from "../workers/tasks";
-import type { TaskPool } from "../workers/task-pool";
+import { INLINE_POOL } from "../test/inline-pool";
 import { calibrateViews, type CalibrationInput } from "./calibrate-views";
 import { FRONT, mapPhotos, TOP, type Calibration } from "./calibration";
 import { FOOD_CHANNEL, PLATE_CHANNEL, renderPhoto, selectChannels } from "./test/render-photo";
 
 vi.setConfig({ testTimeout: 300_000, hookTimeout: 300_000 });
 
-const pool: TaskPool = {
-  run: (name, input) => Promise.resolve(tasks[name](input as never)) as never,
-  close: () => Promise.resolve(),
-};
 const cameras = createCameras([0, 25, -40]);
 const photos = await Promise.all(mapPhotos(cameras, (camera) => renderPhoto(camera)));
 
@@ -30,7 +25,7 @@ function calibrateCapture(
     segmentImage: (image: RgbImage) => Promise.resolve(createMatte(image, pass++)),
     dispose: () => Promise.resolve(),
   };
-  return calibrateViews(input, { segmenter, pool });
+  return calibrateViews(input, { segmenter, pool: INLINE_POOL });
 }
 
 function selectDish(image: RgbImage) {

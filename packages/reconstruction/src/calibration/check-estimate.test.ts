@@ -10,6 +10,7 @@ import { orbitCamera, translateCamera } from "../cameras/transform-camera";
 import { createNoiseTexture } from "../features/test/noise-texture";
 import { createFloatImage } from "../image/raster";
 import { ReconstructionError } from "../reconstruction-error";
+import { mapPhotos } from "./calibration";
 import {
   checkEstimate,
   checkMasksSupported,
@@ -120,6 +121,11 @@ test("refuses cameras under which the outlines disagree", () => {
   expect(
     checkCapture({ scene: createScene([translateCamera(front, [0.1, 0, 0]), oblique, top]) }),
   ).toBe("cameras_not_recovered");
+});
+
+test("refuses upside-down cameras, which photos in reverse order give", () => {
+  const inverted = mapPhotos(cameras, (camera) => orbitCamera(camera, [0, 0, Math.PI]));
+  expect(checkCapture({ scene: createScene(inverted) })).toBe("cameras_not_recovered");
 });
 
 test("refuses cameras that rule out most of a mask", () => {

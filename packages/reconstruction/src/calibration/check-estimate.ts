@@ -3,14 +3,15 @@ import { getSilhouetteErrors } from "../cameras/adjust-bundle";
 import { isTargetMatched, selectDishTracks, TARGET_INDICES } from "../cameras/scene";
 import { countStrongFeatures } from "../features/select-seeds";
 import { ReconstructionError } from "../reconstruction-error";
-import { countBorderPixels, countMaskPixels, measureSolidity } from "../segmentation/measure-mask";
+import { countMaskPixels, measureSolidity } from "../segmentation/measure-mask";
 import { FRONT, OBLIQUE, TOP, type PerPhoto, type SegmentedPhoto } from "./calibration";
+import { checkMaskInFrame } from "./check-photos";
 import { getColorSimilarity } from "./compare-colors";
 import type { CaptureEstimate } from "./capture-estimate";
 
-/** In dish widths. A plate that touches the frame along this length has lost 1% of its width. */
-const MAX_BORDER_CONTACT = 0.2;
 const MIN_VIEW_SEPARATION_DEG = 5;
+/** An upright camera has a negative value, and one held sideways has 0. */
+const MAX_DOWN_AXIS_Y = 0.3;
 const MIN_COLOR_SIMILARITY = 0.75;
 /** The front photo of a deep bowl shows none of the food. */
 const MIN_BOWL_FRONT_COLOR_SIMILARITY = 0.3;
@@ -20,23 +21,11 @@ const MAX_SMOOTH_DISH_FEATURE_COUNT = 60;
 const MAX_PLAIN_TABLE_TRACK_COUNT = 150;
 /** In dish widths. */
 const MAX_SILHOUETTE_ERROR = 0.04;
-// How much of each mask must remain after trimming. Clutter overlaps most in the front photo.
+// How much of a mask must remain after trimming: little if it held clutter, as a front mask often does.
 const MIN_CLUTTERED_FRACTION = 0.4;
 const MIN_SUPPORTED_FRACTIONS: PerPhoto<number> = [MIN_CLUTTERED_FRACTION, 0.8, 0.85];
 /** Trimming that makes a mask this much more convex removed clutter, not a part of the vessel. */
 const MIN_SOLIDITY_GAIN = 0.03;
-
-function checkDishInFrame({ photos, priors }: CaptureEstimate): void {
-  for (const [index, { mask }] of photos.entries()) {
-    const contactPx = countBorderPixels(mask);
-    if (contactPx > MAX_BORDER_CONTACT * priors[index]!.outline.diameterPx) {
-      throw new ReconstructionError(
-        "dish_cut_off",
-        `Mask ${index} touches the frame along ${contactPx} px`,
-      );
-    }
-  }
-}
 
 /** Refuses photos taken from nearly the same position. */
 export function checkViewpointsDiffer({ scene: { cameras }, tracks }: CaptureEstimate): void {
@@ -94,6 +83,19 @@ function checkCamerasDetermined({ priors, scene, tracks }: CaptureEstimate): voi
   }
 }
 
+/** Photos in reverse order match as well, but only with the cameras upside down. */
+function checkCamerasUpright({ scene: { cameras } }: CaptureEstimate): void {
+  for (const index of [FRONT, OBLIQUE] as const) {
+    const downY = cameras[index].down[1];
+    if (downY > MAX_DOWN_AXIS_Y) {
+      throw new ReconstructionError(
+        "cameras_not_recovered",
+        `Camera ${index} is upside down: its down axis has y = ${downY.toFixed(2)}`,
+      );
+    }
+  }
+}
+
 function checkOutlinesAgree({ priors, scene, tracks }: CaptureEstimate): void {
   const errors = getSilhouetteErrors({ priors, targetIndices: TARGET_INDICES, tracks }, scene);
   if (!errors.every((error) => Math.abs(error) <= MAX_SILHOUETTE_ERROR)) {
@@ -124,7 +126,8 @@ export function checkMasksSupported(
 
 /** Refuses an estimate that would give a wrong model. The more specific reasons come first. */
 export function checkEstimate(estimate: CaptureEstimate): void {
-  checkDishInFrame(estimate);
+  for (const { mask } of estimate.photos) checkMaskInFrame(mask);
   checkCamerasDetermined(estimate);
+  checkCamerasUpright(estimate);
   checkOutlinesAgree(estimate);
 }

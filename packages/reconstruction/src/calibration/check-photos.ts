@@ -1,8 +1,9 @@
 import { mean, pairs } from "d3-array";
+import { getMaskOutline } from "../cameras/outline";
 import { createSharpPipeline } from "../image/convert-image";
 import type { Mask, RgbImage } from "../image/raster";
 import { ReconstructionError } from "../reconstruction-error";
-import { countMaskPixels, filterMask } from "../segmentation/measure-mask";
+import { countBorderPixels, countMaskPixels, filterMask } from "../segmentation/measure-mask";
 import type { Matte } from "../segmentation/segmenter";
 import type { PerPhoto } from "./calibration";
 
@@ -12,6 +13,8 @@ const MIN_THUMBNAIL_DIFFERENCE = 1;
 const MIN_DISH_AREA_FRACTION = 0.008;
 /** Without a salient object, the network returns nothing or a faint blob. From 0 to 255. */
 const MIN_CONFIDENT_MATTE = 230;
+/** A plate that touches the frame along this length has lost 1% of its width. */
+const MAX_BORDER_CONTACT_WIDTHS = 0.2;
 
 /** Refuses a capture that holds the same photo more than once. */
 export async function checkPhotosDiffer(images: PerPhoto<RgbImage>): Promise<void> {
@@ -40,5 +43,13 @@ export function checkDishFound(mask: Mask, matte: Matte): void {
       "no_dish_found",
       `The dish covers ${areaFraction.toFixed(3)} of a photo; the minimum is ${MIN_DISH_AREA_FRACTION}`,
     );
+  }
+}
+
+/** Refuses a photo whose frame cuts off the dish. */
+export function checkMaskInFrame(mask: Mask): void {
+  const contactPx = countBorderPixels(mask);
+  if (contactPx > 0 && contactPx > MAX_BORDER_CONTACT_WIDTHS * getMaskOutline(mask).diameterPx) {
+    throw new ReconstructionError("dish_cut_off", `A mask touches the frame along ${contactPx} px`);
   }
 }

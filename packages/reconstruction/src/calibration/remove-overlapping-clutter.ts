@@ -7,8 +7,7 @@ import type { TaskPool } from "../workers/task-pool";
 import { FRONT, mapPhotos, OBLIQUE, TOP, type PerPhoto } from "./calibration";
 import { replaceMasks, type CaptureEstimate, type WorkingPhoto } from "./capture-estimate";
 
-/** In dish widths. */
-const DISH_POINT_TOLERANCE = 0.01;
+const DISH_POINT_TOLERANCE_WIDTHS = 0.01;
 
 /** Removes from each mask what the other two rule out. Returns null if no mask changes. */
 export async function removeOverlappingClutter(
@@ -24,7 +23,7 @@ export async function removeOverlappingClutter(
     .filter((point) =>
       priors.every(
         ({ outline }, index) =>
-          getOutlineDistance(cameras[index]!, outline, point) < DISH_POINT_TOLERANCE,
+          getOutlineDistance(cameras[index]!, outline, point) < DISH_POINT_TOLERANCE_WIDTHS,
       ),
     );
   const masks: PerPhoto<Mask | null> = [null, null, null];

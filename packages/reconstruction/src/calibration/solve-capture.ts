@@ -17,6 +17,7 @@ import {
   checkViewpointsDiffer,
 } from "./check-estimate";
 import { removeOverlappingClutter } from "./remove-overlapping-clutter";
+import { removePlaceMat } from "./remove-place-mat";
 import { repairRoundVessel } from "./repair-round-vessel";
 
 /** Clutter disturbs the first cameras, so the masks are trimmed again with the corrected ones. */
@@ -63,21 +64,29 @@ export async function solveCapture(
     };
   }
 
+  /** A correction returns null if it changes no mask. */
+  async function applyCorrection(
+    estimate: CaptureEstimate,
+    photos: PerPhoto<WorkingPhoto> | null,
+  ): Promise<CaptureEstimate> {
+    return photos === null ? estimate : estimateCapture(photos, estimate);
+  }
+
   const initial = await estimateCapture(segmentedPhotos);
   checkViewpointsDiffer(initial);
 
-  const platedPhotos = await addMissingVessels(initial, segmenter, pool);
-  const plated = platedPhotos === null ? initial : await estimateCapture(platedPhotos, initial);
-  checkSameDish(plated);
+  let corrected = await applyCorrection(initial, await addMissingVessels(initial, segmenter, pool));
+  checkSameDish(corrected);
+  if (corrected !== initial) {
+    corrected = await applyCorrection(corrected, await removePlaceMat(initial, corrected, pool));
+  }
+  corrected = await applyCorrection(corrected, await repairRoundVessel(corrected, pool));
 
-  const repairedPhotos = await repairRoundVessel(plated, pool);
-  const repaired = repairedPhotos === null ? plated : await estimateCapture(repairedPhotos, plated);
-
-  let trimmed = repaired;
+  let trimmed = corrected;
   for (let round = 0; round < TRIMMING_ROUND_COUNT; round++) {
-    const photos = await removeOverlappingClutter({ ...trimmed, photos: repaired.photos }, pool);
+    const photos = await removeOverlappingClutter({ ...trimmed, photos: corrected.photos }, pool);
     if (photos === null) break;
-    checkMasksSupported(repaired.photos, photos);
+    checkMasksSupported(corrected.photos, photos);
     trimmed = await estimateCapture(photos, trimmed);
   }
   checkEstimate(trimmed);

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { TOP } from "../calibration/calibration";
 import { getDistance } from "../geometry/vector";
 import { fitDishMotion } from "./dish-motion";
-import { selectTableTracks } from "./scene";
+import { selectOffDishTracks } from "./scene";
 import {
   createCameras,
   createPriors,
@@ -32,7 +32,7 @@ test("turns the camera with the dish", () => {
 });
 
 test("keeps the table's tracks in agreement with the turned camera", () => {
-  expect(selectInliers(scene, selectTableTracks(tracks), INLIER_ERROR)).toHaveLength(
+  expect(selectInliers(scene, selectOffDishTracks(tracks), INLIER_ERROR)).toHaveLength(
     TABLE_POINTS.length,
   );
 });

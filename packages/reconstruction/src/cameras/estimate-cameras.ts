@@ -7,7 +7,7 @@ import { matchPair, SUFFICIENT_INLIER_COUNT } from "./match-pair";
 import {
   isTargetMatched,
   selectDishTracks,
-  selectTableTracks,
+  selectOffDishTracks,
   subsampleTracks,
   TARGET_INDICES,
   type SceneEstimate,
@@ -51,7 +51,7 @@ function dropTable({ scene, tracks }: SceneEstimate): SceneEstimate {
   return { scene, tracks: dishTracks.length >= MIN_INLIER_COUNT ? dishTracks : [] };
 }
 
-function isSufficient(onTable: SceneEstimate | null): onTable is SceneEstimate {
+function hasSufficientInliers(onTable: SceneEstimate | null): onTable is SceneEstimate {
   return onTable !== null && onTable.tracks.length >= SUFFICIENT_INLIER_COUNT;
 }
 
@@ -63,10 +63,10 @@ async function followMovedDish(
 ): Promise<SceneEstimate> {
   const { priors, pool } = context;
   const { [FRONT]: front, [TOP]: top } = pairs;
-  if (!isSufficient(front.onTable) || !isSufficient(top.onTable)) {
+  if (!hasSufficientInliers(front.onTable) || !hasSufficientInliers(top.onTable)) {
     return joinPairs(context, dropTable(front), dropTable(top), selectDishTracks(seeds));
   }
-  let estimate = await joinPairs(context, front.onTable, top.onTable, selectTableTracks(seeds));
+  let estimate = await joinPairs(context, front.onTable, top.onTable, selectOffDishTracks(seeds));
   for (const targetIndex of TARGET_INDICES.filter((index) => pairs[index].hasDishMoved)) {
     const dishTracks = pairs[targetIndex].tracks;
     estimate = await pool.run("fitDishMotion", { priors, estimate, targetIndex, dishTracks });

@@ -6,7 +6,7 @@ import type { CameraPrior } from "./camera-prior";
 import { createRandomSampler, type RandomSampler } from "./random-sampler";
 import {
   selectDishTracks,
-  selectTableTracks,
+  selectOffDishTracks,
   subsampleTracks,
   type Scene,
   type SceneEstimate,
@@ -120,7 +120,7 @@ function explainsTracks(estimate: SceneEstimate, part: SceneEstimate): boolean {
 export function estimatePair(task: PairTask): PairEstimate {
   const dishMatches = selectDishTracks(task.matches);
   const onDish = findConsensus({ ...task, matches: dishMatches });
-  const onTable = findConsensus({ ...task, matches: selectTableTracks(task.matches) });
+  const onTable = findConsensus({ ...task, matches: selectOffDishTracks(task.matches) });
   const parts = [onDish, onTable].filter((part) => part !== null);
   const tracks = parts.flatMap((part) => part.tracks);
   const overall =

@@ -2,7 +2,7 @@ import { OBLIQUE, type PerPhoto } from "../calibration/calibration";
 import { UP, type Vector3 } from "../geometry/vector";
 import type { CameraPrior } from "./camera-prior";
 import { findPlane, isOnPlane, levelCameras } from "./find-plane";
-import { selectDishTracks, selectTableTracks, type Scene, type Track } from "./scene";
+import { selectDishTracks, selectOffDishTracks, type Scene, type Track } from "./scene";
 import { triangulateTrack } from "./triangulate-track";
 
 const MIN_POINT_COUNT = 12;
@@ -24,7 +24,7 @@ function triangulateFreely(scene: Scene, track: Track): Vector3 {
  * the plane is level, or with a null `tableHeight` if there is no such plane.
  */
 export function findTable(priors: PerPhoto<CameraPrior>, scene: Scene, tracks: Track[]): Scene {
-  const points = selectTableTracks(tracks).map((track) => triangulateFreely(scene, track));
+  const points = selectOffDishTracks(tracks).map((track) => triangulateFreely(scene, track));
   const minPointCount = scene.tableHeight === null ? MIN_POINT_COUNT : MIN_CONFIRMING_POINT_COUNT;
   const table = findPlane(
     points,

@@ -1,4 +1,4 @@
-import { least, mean } from "d3-array";
+import { least, mean, range } from "d3-array";
 import { FRONT, OBLIQUE, TOP, type PerPhoto, type PhotoIndex } from "../calibration/calibration";
 import { intersectLevelPlane, type Camera } from "../geometry/camera";
 import { getCircumcircle, sampleCircle, type Circle } from "../geometry/circle";
@@ -13,9 +13,12 @@ import type { Scene } from "./scene";
 const SAMPLE_STRIDES = [4, 8];
 const LOSS_SCALE = 1;
 // The fraction of the circle that must lie on each of two outlines. An oval plate has less.
-const MIN_VISIBLE_RIM_SUPPORT = 0.4;
-const MIN_HIDDEN_RIM_SUPPORT = 0.2;
-/** Above the table, in dish widths. */
+const MIN_VISIBLE_RIM_SUPPORTS = [0.4, 0.4];
+const MIN_HIDDEN_RIM_SUPPORTS = [0.2, 0.2];
+/** The oblique photo shows more than half of a plate's rim, but not of the edge of a cake. */
+const MIN_RAISED_RIM_SUPPORTS = [0.6, 0.35];
+// Above the table, in dish widths.
+const RAISED_RIM_HEIGHTS = range(0.02, 0.3, 0.015);
 const HIDDEN_RIM_HEIGHTS = [0.01, 0.025, 0.04, 0.06, 0.08];
 
 interface OutlineView {
@@ -54,7 +57,11 @@ function getViewResiduals({ camera, outline }: OutlineView, circle: Circle): num
 }
 
 /** Fits a circle to `views`, starting from arcs of the first view's outline at `heights`. */
-function fitCircle(views: OutlineView[], heights: number[], minSupport: number): Circle | null {
+function fitOutlineCircle(
+  views: OutlineView[],
+  heights: number[],
+  minSupports: number[],
+): Circle | null {
   const getResiduals = (circle: Circle): number[] =>
     views.flatMap((view) => getViewResiduals(view, circle));
   const start = least(
@@ -70,7 +77,43 @@ function fitCircle(views: OutlineView[], heights: number[], minSupport: number):
   const supports = views.map((view) =>
     mean(getViewResiduals(view, circle), (residual) => Number(Math.abs(residual) < 1))!,
   );
-  return Math.min(...supports) >= minSupport ? circle : null;
+  return supports.every((support, index) => support >= minSupports[index]!) ? circle : null;
+}
+
+function listViews(
+  priors: PerPhoto<CameraPrior>,
+  cameras: PerPhoto<Camera>,
+  indices: PhotoIndex[],
+): OutlineView[] {
+  return indices.map((index) => ({ camera: cameras[index], outline: priors[index].outline }));
+}
+
+/** Whether a large part of the top photo's outline is an arc of one circle. */
+export function isRoundFromAbove(topView: OutlineView): boolean {
+  return fitOutlineCircle([topView], [0], MIN_VISIBLE_RIM_SUPPORTS) !== null;
+}
+
+/** Returns the round rim that forms the top photo's outline, or null if there is none. */
+export function fitVisibleRim(
+  priors: PerPhoto<CameraPrior>,
+  cameras: PerPhoto<Camera>,
+): Circle | null {
+  const views = listViews(priors, cameras, [TOP, OBLIQUE]);
+  return fitOutlineCircle(views, [findRimHeight(priors, cameras)], MIN_VISIBLE_RIM_SUPPORTS);
+}
+
+/** Returns the round rim that the side photos alone show clearly, or null if there is none. */
+export function fitRaisedRim(
+  priors: PerPhoto<CameraPrior>,
+  cameras: PerPhoto<Camera>,
+  tableHeight: number,
+): Circle | null {
+  const heights = RAISED_RIM_HEIGHTS.map((height) => tableHeight + height);
+  return fitOutlineCircle(
+    listViews(priors, cameras, [OBLIQUE, FRONT]),
+    heights,
+    MIN_RAISED_RIM_SUPPORTS,
+  );
 }
 
 /** Returns the circle that the outlines follow wherever they are sound, or null if there is none. */
@@ -82,17 +125,13 @@ export function fitRoundRim({
   scene: Scene;
 }): Circle | null {
   const { cameras, rimHeight, tableHeight } = scene;
-  const getView = (index: PhotoIndex): OutlineView => ({
-    camera: cameras[index],
-    outline: priors[index].outline,
-  });
-  const visibleRim = fitCircle(
-    [getView(TOP), getView(OBLIQUE)],
-    [findRimHeight(priors, cameras)],
-    MIN_VISIBLE_RIM_SUPPORT,
-  );
+  const visibleRim = fitVisibleRim(priors, cameras);
   if (visibleRim !== null || rimHeight !== null || tableHeight === null) return visibleRim;
   // Tall food can hide the whole rim in the top photo.
   const heights = HIDDEN_RIM_HEIGHTS.map((height) => tableHeight + height);
-  return fitCircle([getView(OBLIQUE), getView(FRONT)], heights, MIN_HIDDEN_RIM_SUPPORT);
+  return fitOutlineCircle(
+    listViews(priors, cameras, [OBLIQUE, FRONT]),
+    heights,
+    MIN_HIDDEN_RIM_SUPPORTS,
+  );
 }

@@ -63,7 +63,7 @@ export function selectDishTracks<Item extends Track>(tracks: Item[]): Item[] {
 }
 
 /** Includes the background, which is not told from the table until the cameras are known. */
-export function selectTableTracks<Item extends Track>(tracks: Item[]): Item[] {
+export function selectOffDishTracks<Item extends Track>(tracks: Item[]): Item[] {
   return tracks.filter(({ surface }) => surface !== "dish");
 }
 

@@ -31,7 +31,7 @@ export interface FrontTurnTask {
  * turned after it was taken. Returns null if no turn makes them match.
  */
 export function searchFrontTurn({ images, priors, estimate }: FrontTurnTask): SceneEstimate | null {
-  const findInFront = (scene: Scene, seeds: Track[]): Track[] =>
+  const trackInFrontPhoto = (scene: Scene, seeds: Track[]): Track[] =>
     trackSeeds({ images, priors, scene, seeds }).filter((track) => findObservation(track, FRONT));
   const seeds = selectDishTracks(estimate.tracks).flatMap((track) => {
     const observation = findObservation(track, TOP);
@@ -43,9 +43,9 @@ export function searchFrontTurn({ images, priors, estimate }: FrontTurnTask): Sc
     CANDIDATE_TURNS_RAD.map((turnRad) =>
       turnTarget({ priors, targetIndices: [FRONT], tracks: [] }, estimate.scene, turnRad),
     ),
-    (candidate) => findInFront(candidate, probes).length,
+    (candidate) => trackInFrontPhoto(candidate, probes).length,
   )!;
-  const dishTracks = findInFront(scene, seeds);
+  const dishTracks = trackInFrontPhoto(scene, seeds);
   if (!isTargetMatched(dishTracks, FRONT)) return null;
   const turned = fitDishMotion({ priors, estimate, targetIndex: FRONT, dishTracks });
   const inliers = selectInliers(turned.scene, dishTracks, COARSE_INLIER_ERROR);

@@ -6,13 +6,13 @@ import type { Scene, SceneEstimate } from "./scene";
 
 const MAX_ROUND_COUNT = 3;
 const TASK_COUNT = 4;
-/** A camera that moves less than this, in dish widths, would find the same tracks again. */
-const CONVERGED_MOVEMENT = 0.02;
+/** A camera that moves less than this would find the same tracks again. */
+const CONVERGED_MOVEMENT_WIDTHS = 0.02;
 
 function hasConverged(previous: Scene, current: Scene): boolean {
   return previous.cameras.every(
     ({ position }, index) =>
-      getDistance(position, current.cameras[index]!.position) < CONVERGED_MOVEMENT,
+      getDistance(position, current.cameras[index]!.position) < CONVERGED_MOVEMENT_WIDTHS,
   );
 }
 

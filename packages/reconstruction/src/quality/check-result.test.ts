@@ -2,8 +2,12 @@ import { expect, it } from "vitest";
 import { checkResult } from "./check-result";
 import type { Agreement, Block } from "./measure-agreement";
 
-function createBlocks(correlation: number | null, hueDifference = 0): Block[] {
-  return Array.from({ length: 50 }, () => ({ correlation, hueDifference }));
+function createBlocks(
+  correlation: number | null,
+  hueDifference = 0,
+  isSeenFromAbove = true,
+): Block[] {
+  return Array.from({ length: 50 }, () => ({ correlation, hueDifference, isSeenFromAbove }));
 }
 
 const FAITHFUL: Agreement = {
@@ -15,7 +19,7 @@ const FAITHFUL: Agreement = {
 it.each<[string, Partial<Agreement>]>([
   [
     "a glossy wall that two photos show differently",
-    { blockLists: [createBlocks(0), createBlocks(0.9)] },
+    { blockLists: [createBlocks(0, 0, false), createBlocks(0.9)] },
   ],
   [
     "a featureless dish with the right outlines",
@@ -31,7 +35,11 @@ it.each<[string, Partial<Agreement>]>([
     "puts the photos' detail in different places",
     { blockLists: [createBlocks(0.1), createBlocks(0.2)] },
   ],
-  ["has other colours in one photo", { blockLists: [createBlocks(0, 0.2), createBlocks(0.9)] }],
+  ["has other food in one photo", { blockLists: [createBlocks(0), createBlocks(0.9)] }],
+  [
+    "has other colours in one photo",
+    { blockLists: [createBlocks(0, 0.2, false), createBlocks(0.9)] },
+  ],
   ["leaves out measured food", { omittedFraction: 0.3 }],
 ])("refuses a model that %s", (_name, agreement) => {
   expect(() => checkResult({ ...FAITHFUL, ...agreement })).toThrow(

@@ -20,6 +20,13 @@ export interface Block {
   correlation: number | null;
   /** The distance between the two mean colours, each scaled to sum to about 1. */
   hueDifference: number;
+  /** False on a vessel's outer wall, which is often glossy. */
+  isSeenFromAbove: boolean;
+}
+
+interface BlockPixel {
+  point: Vector3;
+  colors: [target: Vector3, source: Vector3];
 }
 
 /** How well the model, rendered from the recovered cameras, reproduces the photos. */
@@ -77,14 +84,31 @@ function getHue(colors: Vector3[]): Vector3 {
   return scaleVector(total, 1 / sum(total));
 }
 
+function isPointVisible({ view, depth }: Projector, point: Vector3): boolean {
+  const [x, y, pointDepth] = projectPoint(view.camera, point);
+  return Math.abs(pointDepth - sampleFloat(depth, x, y)) < OCCLUSION_TOLERANCE_WIDTHS;
+}
+
+function createBlock(pixels: BlockPixel[], top: Projector): Block {
+  const pairs = pixels.map(({ colors }) => colors);
+  return {
+    correlation: correlateLevels(pairs.map(([first, second]) => [mean(first)!, mean(second)!])),
+    hueDifference: getDistance(
+      getHue(pairs.map(([first]) => first)),
+      getHue(pairs.map(([, second]) => second)),
+    ),
+    isSeenFromAbove: isPointVisible(top, pixels[pixels.length >> 1]!.point),
+  };
+}
+
 /** Compares the photo of `target` with the mesh, painted with the photo of `source` alone. */
-function compareBlocks(target: Projector, source: Projector): Block[] {
+function compareBlocks(target: Projector, source: Projector, top: Projector): Block[] {
   const targetView = halveView(halveView(target.view));
   const sourceView = halveView(halveView(source.view));
   const { camera } = targetView;
   const columnCount = Math.ceil(camera.width / BLOCK_SIZE_PX);
   const blocks = range(columnCount * Math.ceil(camera.height / BLOCK_SIZE_PX)).map(
-    (): [Vector3, Vector3][] => [],
+    (): BlockPixel[] => [],
   );
   for (let pixel = 0; pixel < camera.width * camera.height; pixel++) {
     const x = (pixel % camera.width) + 0.5;
@@ -92,23 +116,19 @@ function compareBlocks(target: Projector, source: Projector): Block[] {
     const depth = sampleFloat(target.depth, REDUCTION * x, REDUCTION * y);
     if (!Number.isFinite(depth) || targetView.silhouette.data[pixel]! < 1) continue;
     const point = addScaledVector(camera.position, getPixelRay(camera, pixel), depth);
-    const [sourceX, sourceY, sourceDepth] = projectPoint(sourceView.camera, point);
-    const nearestDepth = sampleFloat(source.depth, REDUCTION * sourceX, REDUCTION * sourceY);
-    if (!(Math.abs(sourceDepth - nearestDepth) < OCCLUSION_TOLERANCE_WIDTHS)) continue;
-    blocks[Math.floor(y / BLOCK_SIZE_PX) * columnCount + Math.floor(x / BLOCK_SIZE_PX)]!.push([
-      sampleColor(targetView.image, x, y),
-      sampleColor(sourceView.image, sourceX, sourceY),
-    ]);
+    if (!isPointVisible(source, point)) continue;
+    const [sourceX, sourceY] = projectPoint(sourceView.camera, point);
+    blocks[Math.floor(y / BLOCK_SIZE_PX) * columnCount + Math.floor(x / BLOCK_SIZE_PX)]!.push({
+      point,
+      colors: [
+        sampleColor(targetView.image, x, y),
+        sampleColor(sourceView.image, sourceX, sourceY),
+      ],
+    });
   }
   return blocks
-    .filter((pairs) => pairs.length >= MIN_BLOCK_PIXEL_COUNT)
-    .map((pairs) => ({
-      correlation: correlateLevels(pairs.map(([first, second]) => [mean(first)!, mean(second)!])),
-      hueDifference: getDistance(
-        getHue(pairs.map(([first]) => first)),
-        getHue(pairs.map(([, second]) => second)),
-      ),
-    }));
+    .filter((pixels) => pixels.length >= MIN_BLOCK_PIXEL_COUNT)
+    .map((pixels) => createBlock(pixels, top));
 }
 
 function measureOmission(projectors: Projector[], stereoPairs: StereoPair[]): number {
@@ -133,8 +153,8 @@ export function measureAgreement({
     omittedFraction: measureOmission(projectors, stereoPairs),
     outlineOverlaps: projectors.map(measureOutlineOverlap),
     blockLists: [
-      compareBlocks(projectors[FRONT]!, projectors[OBLIQUE]!),
-      compareBlocks(projectors[OBLIQUE]!, projectors[TOP]!),
+      compareBlocks(projectors[FRONT]!, projectors[OBLIQUE]!, projectors[TOP]!),
+      compareBlocks(projectors[OBLIQUE]!, projectors[TOP]!, projectors[TOP]!),
     ],
   };
 }

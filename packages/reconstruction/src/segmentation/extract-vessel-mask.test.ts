@@ -28,6 +28,10 @@ test("does not take the paint over the food for a vessel", () => {
   expect(extractFromDiscs([FOOD], [[300, 300, 86, 255]], true)).toBeNull();
 });
 
+test("keeps a plate that the frame cuts off, so that the capture can be refused", () => {
+  expect(isInsideMask(extractFromDiscs([FOOD], [[300, 300, 330, 255]], true)!, 0, 300)).toBe(true);
+});
+
 test("separates the plate from the wall behind tall food", () => {
   const wall: Disc = [300, 100, 140, 255];
   const mask = extractFromDiscs([FOOD], [wall, [300, 400, 110, 255]], false)!;

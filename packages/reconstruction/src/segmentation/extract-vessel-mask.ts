@@ -12,8 +12,8 @@ import {
 import type { Matte } from "./segmenter";
 
 const MIN_AREA_RATIO = 1.04;
-/** From above, plates, bowls and boards are convex. */
-const MIN_TOP_VIEW_SOLIDITY = 0.96;
+/** A vessel is convex from above. From the side, convexity tells a cut-off one from the room. */
+const MIN_CONVEX_SOLIDITY = 0.96;
 
 export interface VesselExtractionTask {
   /** The dish as `foodMatte` alone shows it. */
@@ -58,9 +58,9 @@ export function extractVesselMask(task: VesselExtractionTask): Mask | null {
   const { foodMatte, isTopView } = task;
   const vesselMatte = isTopView ? task.vesselMatte : removeBackdrop(task.vesselMatte, task.mask);
   const mask = extractDishMask({ matte: mergeMattes(foodMatte, vesselMatte), isTopView });
+  const mustBeConvex = isTopView || countBorderPixels(mask) > 0;
   const isVessel =
     countMaskPixels(mask) > MIN_AREA_RATIO * countMaskPixels(task.mask) &&
-    countBorderPixels(mask) === 0 &&
-    (!isTopView || measureSolidity(mask) > MIN_TOP_VIEW_SOLIDITY);
+    (!mustBeConvex || measureSolidity(mask) > MIN_CONVEX_SOLIDITY);
   return isVessel ? mask : null;
 }

@@ -2,7 +2,6 @@ import { range } from "d3-array";
 import type { Camera } from "../geometry/camera";
 import { sampleCircle, type Circle } from "../geometry/circle";
 import { createMask, type Mask } from "../image/raster";
-import type { TriangleMesh } from "../mesh/triangle-mesh";
 import { rasterizeMesh } from "../render/rasterize";
 import { thresholdMatte } from "./extract-dish-mask";
 import type { Matte } from "./segmenter";
@@ -16,12 +15,18 @@ export interface MaskRepairTask {
   isTopView: boolean;
 }
 
-function createDisc(circle: Circle): TriangleMesh {
+export function createDiscMask({ circle, camera }: { circle: Circle; camera: Camera }): Mask {
   const points = sampleCircle(circle);
-  return {
+  const disc = {
     positions: new Float32Array(points.flat()),
     indices: new Uint32Array(range(2, points.length).flatMap((index) => [0, index - 1, index])),
   };
+  const { depth } = rasterizeMesh(disc, camera);
+  const mask = createMask(camera.width, camera.height);
+  for (let pixel = 0; pixel < mask.data.length; pixel++) {
+    if (depth.data[pixel] !== Infinity) mask.data[pixel] = 1;
+  }
+  return mask;
 }
 
 /**
@@ -29,12 +34,10 @@ function createDisc(circle: Circle): TriangleMesh {
  * this also removes the vessel's shadow.
  */
 export function repairRoundMask({ mask, matte, camera, rim, isTopView }: MaskRepairTask): Mask {
-  const discDepths = rasterizeMesh(createDisc(rim), camera).depth.data;
+  const repaired = createDiscMask({ circle: rim, camera });
   const allowed = isTopView ? thresholdMatte(matte) : mask;
-  const repaired = createMask(mask.width, mask.height);
   for (let pixel = 0; pixel < repaired.data.length; pixel++) {
-    repaired.data[pixel] =
-      discDepths[pixel] === Infinity ? mask.data[pixel]! & allowed.data[pixel]! : 1;
+    if (mask.data[pixel] === 1 && allowed.data[pixel] === 1) repaired.data[pixel] = 1;
   }
   return repaired;
 }

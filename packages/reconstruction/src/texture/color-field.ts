@@ -17,7 +17,7 @@ const CELL_SIZE_WIDTHS = 0.03;
 const CHANNEL_COUNT = 4;
 /** Each wider blur shows only where the narrower ones have almost no paint. */
 const WIDER_BLUR_WEIGHT = 0.002;
-const NEAR_PAINT_SUMS = [0.002, 0.02] as const;
+const NEARBY_OPACITY_RANGE = [0.002, 0.02] as const;
 
 function getCoordinate({ origin, size }: ColorField, point: Vector3, axis: 0 | 1 | 2): number {
   return clamp((point[axis] - origin[axis]) / CELL_SIZE_WIDTHS, 0, size[axis] - 2);
@@ -89,6 +89,6 @@ export function sampleColorField(field: ColorField, surfel: Surfel): Paint {
   const scale = opacity > 0 ? 1 / opacity : 0;
   return {
     color: [scale * red, scale * green, scale * blue],
-    opacity: smoothStep(NEAR_PAINT_SUMS[0], NEAR_PAINT_SUMS[1], opacity),
+    opacity: smoothStep(NEARBY_OPACITY_RANGE[0], NEARBY_OPACITY_RANGE[1], opacity),
   };
 }

@@ -20,7 +20,7 @@ export { extractDishMask } from "../segmentation/extract-dish-mask";
 export { extractVesselMask } from "../segmentation/extract-vessel-mask";
 export { extractFaintMask } from "../segmentation/faint-matte";
 export { inpaintForeground } from "../segmentation/inpaint-foreground";
-export { repairRoundMask } from "../segmentation/repair-round-mask";
+export { createDiscMask, repairRoundMask } from "../segmentation/repair-round-mask";
 export { trimMask } from "../segmentation/trim-mask";
 export { buildShape } from "../shape/build-shape";
 export { findVessel } from "../shape/find-vessel";

@@ -34,7 +34,7 @@ interface SetupStepProps {
 
 const TIPS: { icon: IconName; text: string }[] = [
   { icon: "hand-left-outline", text: "Leave the plate still." },
-  { icon: "sparkles-outline", text: "Clear the table around it." },
+  { icon: "sparkles-outline", text: "Clear the table, mats and cutlery too." },
   { icon: "contrast-outline", text: "Contrast the plate with the table." },
   { icon: "wine-outline", text: "Avoid clear glass." },
 ];
