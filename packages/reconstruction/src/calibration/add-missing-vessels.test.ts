@@ -19,7 +19,12 @@ function addCutOffDisc(priors: typeof platePriors) {
     priors,
     scene: { ...createScene(cameras), rimHeight: 0 },
   };
-  return addMissingVessels(estimate, { segmentImage: () => null }, { run: () => cutOffDisc });
+  return addMissingVessels(
+    estimate,
+    cutOffDisc,
+    { segmentImage: () => null },
+    { run: () => cutOffDisc },
+  );
 }
 
 test("refuses food whose plate runs out of the frame", async () => {

@@ -41,11 +41,12 @@ function isTopVessel(mask: Mask, { priors, scene: { cameras } }: CaptureEstimate
 }
 
 /**
- * Adds the plate to the masks that lack it. Returns null if no mask changes, and rejects with a
- * `ReconstructionError` if the frame cuts the plate off.
+ * Adds the plate to the masks that lack it. `topMask` is what `recoverVessel` found in the top photo.
+ * Returns null if no mask changes, and rejects with a `ReconstructionError` if the plate is cut off.
  */
 export async function addMissingVessels(
   estimate: CaptureEstimate,
+  topMask: Mask | null,
   segmenter: Segmenter,
   pool: TaskPool,
 ): Promise<PerPhoto<WorkingPhoto> | null> {
@@ -55,9 +56,6 @@ export async function addMissingVessels(
     isOutlineNarrower(outlines, scene, TOP, index),
   );
   const masks: PerPhoto<Mask | null> = [null, null, null];
-
-  // Outlines also agree if all three lack the vessel, so the top photo is always searched.
-  const topMask = await recoverVessel(photos[TOP], true, segmenter, pool);
   if (topMask !== null && isTopVessel(topMask, estimate)) {
     checkMaskInFrame(topMask);
     masks[TOP] = topMask;

@@ -5,10 +5,11 @@ import { getMaskOutline } from "../cameras/outline";
 import { rebaseScene } from "../cameras/rebase-scene";
 import { isTableMatched, isTargetMatched, TARGET_INDICES } from "../cameras/scene";
 import { countMaskPixels } from "../segmentation/measure-mask";
+import { recoverVessel } from "../segmentation/recover-vessel";
 import type { Segmenter } from "../segmentation/segmenter";
 import type { TaskPool } from "../workers/task-pool";
 import { addMissingVessels } from "./add-missing-vessels";
-import { mapPhotos, type PerPhoto } from "./calibration";
+import { mapPhotos, TOP, type PerPhoto } from "./calibration";
 import type { CaptureEstimate, WorkingPhoto } from "./capture-estimate";
 import {
   checkEstimate,
@@ -72,10 +73,15 @@ export async function solveCapture(
     return photos === null ? estimate : estimateCapture(photos, estimate);
   }
 
-  const initial = await estimateCapture(segmentedPhotos);
+  // Outlines also agree if all three lack the vessel, so the top photo is always searched for one.
+  const [topMask, initial] = await Promise.all([
+    recoverVessel(segmentedPhotos[TOP], true, segmenter, pool),
+    estimateCapture(segmentedPhotos),
+  ]);
   checkViewpointsDiffer(initial);
 
-  let corrected = await applyCorrection(initial, await addMissingVessels(initial, segmenter, pool));
+  const completedPhotos = await addMissingVessels(initial, topMask, segmenter, pool);
+  let corrected = await applyCorrection(initial, completedPhotos);
   checkSameDish(corrected);
   if (corrected !== initial) {
     corrected = await applyCorrection(corrected, await removePlaceMat(initial, corrected, pool));
