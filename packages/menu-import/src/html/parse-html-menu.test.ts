@@ -144,6 +144,15 @@ it("does not take the calories beside each price for a name", async () => {
   expect(draft.categories[0]?.items.map(({ name }) => name)).toEqual(names);
 });
 
+it("reads a price by weight in an unknown currency", async () => {
+  const prices = { Soup: "6KM", Salad: "9KM", Chicken: "15KM", Lamb: "35KM / Kg", Fish: "75KM/kg" };
+  const cards = Object.entries(prices).map(
+    ([name, price]) => `<div><h3>${name}</h3>${price}</div>`,
+  );
+  const draft = await parsePage(cards.join(""));
+  expect(draft.categories[0]?.items.map(({ price }) => Number(price))).toEqual([6, 9, 15, 35, 75]);
+});
+
 it("recognises a short menu in Hindi", async () => {
   const rows = ["पनीर टिक्का ₹250", "दाल मखनी ₹180", "मसाला चाय ₹40"].map(
     (row) => `<li>${row}</li>`,

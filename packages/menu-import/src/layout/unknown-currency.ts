@@ -3,12 +3,12 @@ import { isNumbering } from "./number-series";
 import type { ScannedRun } from "./scan-prices";
 import { isSizeText } from "./vocabulary";
 
-/** `18.50 KM` at the end of a text. */
-const AMOUNT_AND_WORD = /(?<![\d.,])(\d[\d.,]*) ?(\p{L}{1,5})\.?$/u;
+/** `18.50 KM` or `35 KM / kg` at the end of a text. */
+const AMOUNT_AND_WORD = /(?<![\d.,])(\d[\d.,]*) ?(\p{L}{1,5})\.?(?: ?\/ ?kg)?$/iu;
 /** `Q25` or `Bs. 40` at the end of a text. */
 const WORD_AND_AMOUNT = /(?<!\p{L})(\p{Lu}\p{L}{0,2})\.? ?(\d[\d.,]*)$/u;
 const OTHER_UNIT = /^(?:k|k?cals?|kj|ibu|abv|mins?|[ap]m|h|uhr|items?|stars?|days?|years?)$/i;
-const MAX_WORD_LENGTH = 7;
+const MAX_SUFFIX_LENGTH = 12;
 const MIN_PRICE_COUNT = 5;
 
 interface AmountWithWord {
@@ -21,7 +21,7 @@ interface AmountWithWord {
 function findAmountWithWord(scannedRun: ScannedRun): AmountWithWord[] {
   const { text } = scannedRun.run;
   if (scannedRun.matches[0]?.evidence === "currency") return [];
-  if (!/\d/.test(text.slice(-MAX_WORD_LENGTH - 1))) return [];
+  if (!/\d/.test(text.slice(-MAX_SUFFIX_LENGTH - 1))) return [];
   const suffixed = AMOUNT_AND_WORD.exec(text);
   if (suffixed) {
     const [, amountText = "", word = ""] = suffixed;
