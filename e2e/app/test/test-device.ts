@@ -114,7 +114,7 @@ export class TestDevice {
     const { application } = this;
     this.application = undefined;
     this.killCount++;
-    void application?.stop();
+    void application?.stopTasks();
     await Promise.allSettled(this.fileWrites.splice(0));
   }
 

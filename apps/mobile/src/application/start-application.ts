@@ -28,10 +28,10 @@ export interface Application {
   /** Reads them again, after `restored` has rejected. */
   retryRestore: () => Promise<void>;
   /** Ends the background tasks, and resolves when the cache has been written. */
-  stop: () => Promise<void>;
+  stopTasks: () => Promise<void>;
 }
 
-/** Each task runs from the end of restoration until `stop`. */
+/** Each task runs from the end of restoration until `stopTasks`. */
 const BACKGROUND_TASKS: ((listener: AppListener) => Promise<void>)[] = [
   watchDevice,
   (listener) => runQueue(listener, outboxSender),
@@ -86,12 +86,12 @@ export function startApplication(services: AppServices, timing?: Partial<SyncTim
     store.dispatch(queuesRestored(queues));
   }
 
-  async function stop(): Promise<void> {
+  async function stopTasks(): Promise<void> {
     listeners.clearListeners();
     store.dispatch(serverApi.util.resetApiState());
     persistor.pause();
     await persistor.flush();
   }
 
-  return { store, restored: restoreState(), retryRestore: restoreState, stop };
+  return { store, restored: restoreState(), retryRestore: restoreState, stopTasks };
 }
